@@ -1,0 +1,44 @@
+const { version } = require('./package.json');
+
+const cameraPermission = 'The camera scans voucher codes and takes your profile photo.';
+
+module.exports = {
+  name: 'Store Staff',
+  slug: 'store-staff',
+  scheme: 'storestaff',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  ios: {
+    bundleIdentifier: 'com.storestaff.app',
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: 'com.storestaff.app',
+    // A backup would copy customers and drafts to the employee's personal cloud account.
+    allowBackup: false,
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+    ],
+  },
+  web: { output: 'single' },
+  plugins: [
+    ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission,
+        microphonePermission: false,
+        photosPermission: 'Choose a picture from your gallery as your profile photo.',
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    '@react-native-community/datetimepicker',
+  ],
+};

@@ -1,0 +1,3 @@
+import { buildWeb } from './webBuild.js';
+
+await buildWeb({ precompress: process.argv.includes('--precompress') });
