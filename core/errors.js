@@ -1,0 +1,65 @@
+import { messages } from './messages.js';
+
+/** Every error code, with its HTTP status and default message. */
+export const errorCatalog = {
+  invalid: [400, 'Check what you entered'],
+  unauthorized: [401, 'Your session has ended. Sign in again'],
+  forbidden: [403, 'You do not have access to this'],
+  not_found: [404, 'Not found'],
+
+  already_decided: [409, 'This cashout was already decided'],
+  already_redeemed: [409, 'Already redeemed'],
+  already_submitted: [409, 'This report was already submitted'],
+  author_inactive: [409, 'Its author is no longer active, so nobody could submit it again'],
+  customer_has_transactions: [409, messages.customerHasTransactions],
+  day_locked: [409, 'This day is locked'],
+  label_taken: [409, 'Another machine has this name'],
+  last_manager: [409, 'A store needs a manager. Make someone else a manager first'],
+  missing_readings: [409, 'Every active machine needs a reading'],
+  not_completed: [409, 'Only a completed cashout can be reversed'],
+  not_submitted: [409, 'Submit the store report first'],
+  pending_cashouts: [409, 'Approve or reject the pending cashouts first'],
+  request_conflict: [409, 'This request ID is already in use'],
+  request_retired: [409, 'This attempt was closed without saving. Start it again'],
+  shifts_missing: [409, 'Some shift reports are not submitted. Give a reason to lock without them'],
+  stale_version: [409, 'The figures changed while you were looking. Check them again'],
+  too_many_machines: [409, 'This store has reached its limit of machines'],
+  voucher_invalid: [409, messages.voucherInvalid],
+
+  too_large: [413, 'This is too large to send'],
+  too_many_attempts: [429, 'Too many attempts. Wait a moment and try again'],
+  internal: [500, 'The server hit a problem'],
+  storage_unavailable: [503, 'The server cannot reach its database. Tell whoever runs it'],
+
+  // Raised by the app alone.
+  no_connection: [0, 'No connection'],
+};
+
+/** A refusal that a person can read. On the wire it is `{ code, message, ...details }`. */
+export class AppError extends Error {
+  constructor(code, { message, status, ...details } = {}) {
+    const [defaultStatus, defaultMessage] = errorCatalog[code] ?? errorCatalog.internal;
+    super(message ?? defaultMessage);
+    this.name = 'AppError';
+    this.code = code;
+    this.status = status ?? defaultStatus;
+    this.details = details;
+  }
+
+  toJSON() {
+    return { code: this.code, message: this.message, ...this.details };
+  }
+}
+
+/** `fields` maps each field's path to its problem. The first problem doubles as the message. */
+export const invalidFields = (fields) =>
+  new AppError('invalid', { message: Object.values(fields)[0], fields });
+
+/** Returns the schema's clean value, or throws `invalid` with every field's first problem. */
+export const parseOrThrow = (schema, input) => {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  const fields = {};
+  for (const issue of result.error.issues) fields[issue.path.join('.') || 'body'] ??= issue.message;
+  throw invalidFields(fields);
+};

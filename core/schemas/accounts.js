@@ -1,0 +1,53 @@
+import * as z from 'zod';
+import { MAX_ADDRESS_LENGTH, PASSWORD_LENGTH } from '../limits.js';
+import {
+  body,
+  email,
+  flag,
+  name,
+  newPassword,
+  optionalText,
+  phoneAsTyped,
+  requiredLine,
+  role,
+} from './fields.js';
+
+const code = requiredLine('Enter the code', 100);
+const currentPassword = z
+  .string('Enter your password')
+  .min(1, 'Enter your password')
+  .max(PASSWORD_LENGTH.max, 'This is longer than any password');
+// Whether the name is a real timezone is the server's check, since the phone's list may be short.
+const timezone = requiredLine('Choose a timezone', 64);
+
+export const setupSchema = body({
+  code,
+  storeName: name,
+  timezone,
+  displayName: name,
+  email,
+  password: newPassword,
+});
+
+export const signInSchema = body({ email, password: currentPassword });
+
+export const refreshSchema = body({ refreshToken: requiredLine('Send the refresh token', 200) });
+
+export const acceptInviteSchema = body({ code, displayName: name, password: newPassword });
+
+export const forgotPasswordSchema = body({ email });
+
+export const resetPasswordSchema = body({ code, password: newPassword });
+
+export const changePasswordSchema = body({ currentPassword, password: newPassword });
+
+export const profileSchema = body({
+  phone: optionalText(40).pipe(phoneAsTyped.nullish()),
+  address: optionalText(MAX_ADDRESS_LENGTH),
+});
+
+export const storeSchema = body({ name, timezone });
+
+export const inviteSchema = body({ email, role });
+
+export const staffChangeSchema = body({ role: role.optional(), active: flag.optional() });

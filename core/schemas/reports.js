@@ -1,0 +1,72 @@
+import * as z from 'zod';
+import { daysBetween } from '../dates.js';
+import { READING_FIELDS, SHIFT_FIELDS, STORE_FIELDS } from '../formulas.js';
+import { MAX_MACHINES, MAX_RANGE_DAYS, MAX_SHIFT_NOTE_LENGTH } from '../limits.js';
+import { body, businessDate, cursor, entryCents, flag, id, optionalText, reason, version } from './fields.js';
+
+// In a draft, null blanks a figure and leaving it out keeps what is saved.
+const draftFigures = (fields) => Object.fromEntries(fields.map((field) => [field, entryCents().nullish()]));
+
+const zeroWhenBlank = entryCents()
+  .nullish()
+  .transform((cents) => cents ?? 0);
+
+const readings = z
+  .array(
+    z.object({ machineId: id, ...draftFigures(READING_FIELDS) }, 'Send a reading'),
+    'Send a list of readings',
+  )
+  .max(MAX_MACHINES, `A store has at most ${MAX_MACHINES} machines`)
+  .refine(
+    (list) => new Set(list.map(({ machineId }) => machineId)).size === list.length,
+    'A machine is listed twice',
+  );
+
+export const shiftNote = optionalText(MAX_SHIFT_NOTE_LENGTH);
+
+export const shiftDraftSchema = body({
+  version: version.nullish(),
+  ...draftFigures(SHIFT_FIELDS),
+  note: shiftNote,
+  readings: readings.default([]),
+});
+
+export const shiftSubmitSchema = body({
+  version: version.nullish(),
+  startCents: entryCents('Enter Start, even if it is 0'),
+  bonusCents: zeroWhenBlank,
+  extraCents: zeroWhenBlank,
+  note: shiftNote,
+  readings: readings.default([]),
+});
+
+export const storeDraftSchema = body({ version: version.nullish(), ...draftFigures(STORE_FIELDS) });
+
+export const storeSubmitSchema = body({
+  bankStartCents: entryCents('Enter Bank Start, even if it is 0'),
+  laborCents: zeroWhenBlank,
+  bonusCents: zeroWhenBlank,
+  foodSupplyCents: zeroWhenBlank,
+});
+
+export const reopenSchema = body({
+  staffIds: z.array(id, 'Send a list of staff IDs').max(1000, 'Reopen at most 1000 at a time').default([]),
+  storeReport: flag.default(false),
+}).refine(({ staffIds, storeReport }) => storeReport || staffIds.length > 0, {
+  message: 'Choose a report to reopen',
+  path: ['staffIds'],
+});
+
+export const lockSchema = body({ version, reason: optionalText(1000).pipe(reason.nullish()) });
+
+export const dateRangeSchema = z
+  .object({ from: businessDate, to: businessDate })
+  .refine(({ from, to }) => from <= to, { message: 'The last date is before the first', path: ['to'] })
+  .refine(({ from, to }) => daysBetween(from, to) < MAX_RANGE_DAYS, {
+    message: `Choose at most ${MAX_RANGE_DAYS} days at a time`,
+    path: ['to'],
+  });
+
+export const pageSchema = z.object({ cursor });
+
+export const auditFilterSchema = pageSchema.extend({ businessDate: businessDate.optional() });
