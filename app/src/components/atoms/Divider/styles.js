@@ -1,0 +1,6 @@
+import { StyleSheet } from 'react-native';
+import { colors } from '../../../theme';
+
+export const styles = StyleSheet.create({
+  divider: { height: 1, alignSelf: 'stretch', backgroundColor: colors.line },
+});

@@ -1,0 +1,17 @@
+import Icon from '../Icon/Icon';
+import Touchable from '../Touchable/Touchable';
+import { styles } from './styles';
+
+/** `tone="inverse"` is the round glass button for the header and the camera. */
+const IconButton = ({ icon, label, tone = 'action', disabled, style, ...props }) => (
+  <Touchable
+    aria-label={label}
+    disabled={disabled}
+    style={[styles.button, tone === 'inverse' && styles.glass, disabled && styles.disabled, style]}
+    {...props}
+  >
+    <Icon name={icon} tone={tone} size={22} />
+  </Touchable>
+);
+
+export default IconButton;

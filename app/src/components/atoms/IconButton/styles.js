@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native';
+import { colors, disabledLook, radius, sizes } from '../../../theme';
+
+export const styles = StyleSheet.create({
+  button: {
+    width: sizes.touch,
+    height: sizes.touch,
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  glass: { backgroundColor: colors.glass },
+  disabled: disabledLook,
+});

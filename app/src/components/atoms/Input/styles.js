@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+import { colors, fonts, radius, space } from '../../../theme';
+
+export const styles = StyleSheet.create({
+  input: {
+    width: '100%',
+    minHeight: 48,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderWidth: 1,
+    borderColor: colors.fieldLine,
+    borderRadius: radius.control,
+    backgroundColor: colors.field,
+    color: colors.text,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  readOnly: { backgroundColor: colors.page, borderColor: colors.line },
+  focused: {
+    backgroundColor: colors.surface,
+    borderColor: colors.action,
+    outlineColor: colors.action,
+    outlineWidth: 1,
+  },
+  invalid: { borderColor: colors.bad },
+  invalidFocused: { outlineColor: colors.bad },
+});

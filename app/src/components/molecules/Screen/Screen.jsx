@@ -1,0 +1,78 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import { useContext } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePullToRefresh } from '../../../utils/usePullToRefresh';
+import Header from '../Header/Header';
+import { clearOfBottom, clearOfSides, styles } from './styles';
+
+/** Going back is offered on any screen that a stack has pushed over another. */
+const useStackBack = () => {
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+  const state = navigation?.getState();
+  const isPushed = state?.type === 'stack' && state.routes[0].key !== route.key;
+  return isPushed ? () => navigation.goBack() : null;
+};
+
+const Screen = ({
+  title,
+  subtitle,
+  onSubtitlePress,
+  subtitleLabel,
+  onBack,
+  right,
+  top,
+  footer,
+  scroll = true,
+  scrollRef,
+  scrollProps,
+  onRefresh,
+  narrow,
+  children,
+}) => {
+  const insets = useSafeAreaInsets();
+  const stackBack = useStackBack();
+  const pull = usePullToRefresh(onRefresh);
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
+  const column = [styles.column, narrow && styles.narrow];
+
+  return (
+    // Android draws edge to edge and no longer resizes the window for the keyboard, so it needs padding too.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.screen}>
+      <Header
+        title={title}
+        subtitle={subtitle}
+        onSubtitlePress={onSubtitlePress}
+        subtitleLabel={subtitleLabel}
+        onBack={onBack === undefined ? stackBack : onBack}
+        right={right}
+      />
+      <View style={[styles.fill, clearOfSides(insets), !footer && clearOfBottom(bottomInset)]}>
+        {top ? <View style={[column, styles.top]}>{top}</View> : null}
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[column, styles.content]}
+            refreshControl={onRefresh ? <RefreshControl {...pull} /> : undefined}
+            {...scrollProps}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[column, styles.fill]}>{children}</View>
+        )}
+      </View>
+      {footer ? (
+        <View style={[styles.footerBar, clearOfSides(insets), clearOfBottom(bottomInset)]}>
+          <View style={[column, styles.footer]}>{footer}</View>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+};
+
+export default Screen;
