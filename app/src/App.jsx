@@ -1,16 +1,55 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import Toasts from './components/molecules/Toasts/Toasts';
+import { useCurrentUser } from './data/account';
+import { startQueryCache } from './data/queryCache';
+import { queryClient } from './data/queryClient';
+import { useSessionStore } from './state/session';
+import { fontAssets } from './theme';
+import { watchConnection } from './utils/connection';
 
 const styles = StyleSheet.create({ root: { flex: 1 } });
 
-const App = () => (
-  <GestureHandlerRootView style={styles.root}>
-    <SafeAreaProvider>
-      <StatusBar style="light" />
-    </SafeAreaProvider>
-  </GestureHandlerRootView>
-);
+SplashScreen.preventAutoHideAsync();
+watchConnection();
+const restored = useSessionStore.getState().restore().then(startQueryCache);
+
+const useIsRestored = () => {
+  const [isRestored, setRestored] = useState(false);
+  useEffect(() => {
+    restored.then(() => setRestored(true));
+  }, []);
+  return isRestored;
+};
+
+const CurrentUserSync = () => {
+  useCurrentUser();
+  return null;
+};
+
+const App = () => {
+  // Without its fonts the app is plainer but whole.
+  const [fontsLoaded, fontError] = useFonts(fontAssets);
+  const isRestored = useIsRestored();
+  if (!isRestored || !(fontsLoaded || fontError)) return null;
+
+  return (
+    <GestureHandlerRootView style={styles.root} onLayout={() => SplashScreen.hide()}>
+      <SafeAreaProvider>
+        <QueryClientProvider client={queryClient}>
+          <StatusBar style="light" />
+          <CurrentUserSync />
+          <Toasts />
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};
 
 export default App;

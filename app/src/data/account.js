@@ -1,0 +1,55 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useSessionStore, useUser } from '../state/session';
+import http from '../utils/http';
+import { apiUrl } from '../utils/transport';
+
+// Signing out must work at once on a phone that cannot reach the server.
+const SIGN_OUT_TIMEOUT_MS = 3000;
+
+const session = () => useSessionStore.getState();
+
+const postAsGuest = async (path, body) => (await http.post(path, body, { anonymous: true })).data;
+
+// A finished mutation would otherwise keep the password in memory for minutes.
+const useGuestAction = (mutationFn) => useMutation({ mutationFn, gcTime: 0 });
+
+const useSessionStart = (path) =>
+  useGuestAction(async (body) => session().begin(await postAsGuest(path, body)));
+
+export const useSetUp = () => useSessionStart('/auth/setup');
+export const useSignIn = () => useSessionStart('/auth/sign-in');
+export const useAcceptInvite = () => useSessionStart('/auth/accept-invite');
+
+export const useForgotPassword = () => useGuestAction((body) => postAsGuest('/auth/forgot-password', body));
+export const useResetPassword = () => useGuestAction((body) => postAsGuest('/auth/reset-password', body));
+
+export const signOut = async () => {
+  // A session that the server could not be told about is useless all the same: its tokens are destroyed.
+  await http.post('/auth/sign-out', {}, { timeout: SIGN_OUT_TIMEOUT_MS }).catch(() => {});
+  await session().end();
+};
+
+export const useSignOut = () => useMutation({ mutationFn: signOut });
+
+/** Keeps the remembered user, with their roles and stores, up to date. `refetch` asks again now. */
+export const useCurrentUser = () => {
+  const userId = useUser()?.id;
+  return useQuery({
+    queryKey: ['me', userId],
+    queryFn: async ({ signal }) => {
+      const { data } = await http.get('/me', { userId, signal });
+      await session().setUser(data);
+      return data;
+    },
+    enabled: userId !== undefined,
+  });
+};
+
+/** Checks that a server answers at that origin before the phone takes it as its own. */
+export const useChooseServer = () =>
+  useMutation({
+    mutationFn: async (serverUrl) => {
+      await http.get('/health', { anonymous: true, baseURL: apiUrl(serverUrl) });
+      await session().setServerUrl(serverUrl);
+    },
+  });

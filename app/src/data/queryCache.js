@@ -1,0 +1,74 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { version } from '../../package.json';
+import { useSessionStore } from '../state/session';
+import { onReconnect } from '../utils/connection';
+import { PERSISTED_FOR_MS, queryClient } from './queryClient';
+import { storeIdOfKey } from './storeScope';
+
+const CACHE_KEY = 'query-cache';
+
+const isWorthKeeping = ({ meta, state }) =>
+  meta?.persist === true && state.data !== undefined && Date.now() - state.dataUpdatedAt < PERSISTED_FOR_MS;
+
+// A failed refetch must not cost the last good answer, nor greet the next launch with its error.
+const withoutFailure = (query) => ({
+  ...query,
+  state: { ...query.state, status: 'success', error: null, fetchFailureCount: 0, fetchFailureReason: null },
+});
+
+const serialize = ({ clientState, ...stamp }) =>
+  JSON.stringify({
+    ...stamp,
+    clientState: { mutations: [], queries: clientState.queries.map(withoutFailure) },
+  });
+
+const ownerOf = ({ serverUrl, user }) => user && [version, serverUrl, user.id].join('|');
+
+const persistFor = (owner) => {
+  const storage = {
+    getItem: (key) => AsyncStorage.getItem(key),
+    removeItem: (key) => AsyncStorage.removeItem(key),
+    // Writes are throttled, so one may come due after its owner has signed out.
+    setItem: (key, value) =>
+      ownerOf(useSessionStore.getState()) === owner && AsyncStorage.setItem(key, value),
+  };
+  return persistQueryClient({
+    queryClient,
+    persister: createAsyncStoragePersister({ storage, key: CACHE_KEY, serialize }),
+    buster: owner,
+    maxAge: PERSISTED_FOR_MS,
+    dehydrateOptions: { shouldDehydrateQuery: isWorthKeeping, shouldDehydrateMutation: () => false },
+  });
+};
+
+const dropStoresLostBy = (user) =>
+  queryClient.removeQueries({
+    predicate: ({ queryKey }) => {
+      const storeId = storeIdOfKey(queryKey);
+      return storeId !== null && !user.stores.some((store) => store.id === storeId);
+    },
+  });
+
+/** Keeps the cache to what the signed-in user may see. Resolves once their saved queries are back in it. */
+export const startQueryCache = () => {
+  let stopPersisting;
+
+  const switchTo = async (owner) => {
+    stopPersisting?.();
+    queryClient.clear();
+    if (!owner) return AsyncStorage.removeItem(CACHE_KEY);
+    const [stop, restored] = persistFor(owner);
+    stopPersisting = stop;
+    // An unreadable cache is discarded, and the server has it all.
+    return restored.catch(() => {});
+  };
+
+  useSessionStore.subscribe((state, before) => {
+    if (ownerOf(state) !== ownerOf(before)) switchTo(ownerOf(state));
+    else if (state.user !== before.user) dropStoresLostBy(state.user);
+  });
+  onReconnect(() => queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false }));
+  return switchTo(ownerOf(useSessionStore.getState()));
+};

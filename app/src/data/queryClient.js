@@ -1,0 +1,31 @@
+import { QueryClient } from '@tanstack/react-query';
+import { hasNetwork } from '../utils/connection';
+
+/** How long a query with `meta: { persist: true }` is kept unrefreshed: the days that a report can be for. */
+export const PERSISTED_FOR_MS = 8 * 24 * 60 * 60 * 1000;
+
+const isPassingFault = (error) => (error.code === 'no_connection' && hasNetwork()) || error.status >= 500;
+
+class StoreQueryClient extends QueryClient {
+  // A query that is collected from memory also leaves the phone's storage.
+  defaultQueryOptions(options) {
+    return super.defaultQueryOptions(
+      options.meta?.persist ? { gcTime: PERSISTED_FOR_MS, ...options } : options,
+    );
+  }
+}
+
+// In its default network mode react-query holds work back while offline and sends it later by itself.
+// Here a read fails and says so, and a write is only ever sent by the tap that asked for it.
+export const queryClient = new StoreQueryClient({
+  defaultOptions: {
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: false,
+      refetchOnWindowFocus: false,
+      retry: (failureCount, error) => failureCount < 1 && isPassingFault(error),
+      retryDelay: 500,
+    },
+    mutations: { networkMode: 'always', retry: false },
+  },
+});

@@ -1,0 +1,1 @@
+export const presetServerAddress = () => window.location.origin;
