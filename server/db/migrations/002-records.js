@@ -1,0 +1,160 @@
+export default ({ table, text, int, rowNumber }) => {
+  const entry = (column) => `"${column}" ${int} check ("${column}" between 0 and 999999999)`;
+  const amount = `"amountCents" ${int} not null check ("amountCents" between 1 and 999999999)`;
+  const store = `"storeId" ${text} not null references stores (id)`;
+  const reportState = `
+     status ${text} not null check (status in ('draft', 'submitted', 'locked')),
+     "submittedAt" ${text} check (status = 'locked' or (status = 'submitted') = ("submittedAt" is not null)),
+     revision ${int} not null`;
+
+  return [
+    table(
+      'customers',
+      `seq ${rowNumber},
+       id ${text} not null unique,
+       ${store},
+       name ${text} not null check (length(name) between 1 and 80),
+       "foldedName" ${text} not null,
+       phone ${text} not null check (length(phone) between 7 and 15 and ltrim(phone, '0123456789') = ''),
+       "lastCashoutDate" ${text},
+       "createdBy" ${text} not null references users (id),
+       "createdAt" ${text} not null,
+       "updatedAt" ${text} not null,
+       unique (id, "storeId")`,
+    ),
+    // Holds the phone too, so that a search can filter without reading the table.
+    'create index customers_by_name on customers ("storeId", "foldedName", seq, phone)',
+    'create index customers_by_phone on customers ("storeId", phone)',
+
+    table(
+      'machines',
+      `id ${text} primary key,
+       ${store},
+       label ${text} not null check (length(label) between 1 and 30),
+       active ${int} not null check (active in (0, 1))`,
+    ),
+    'create index machines_by_store on machines ("storeId")',
+
+    table(
+      'vouchers',
+      `seq ${rowNumber},
+       id ${text} not null unique,
+       ${store},
+       code ${text} not null unique check (length(code) = 12),
+       ${amount},
+       status ${text} not null check (status in ('issued', 'redeemed', 'void')),
+       "issuedBy" ${text} not null references users (id),
+       "redeemedCashoutId" ${text} unique,
+       "clientRequestId" ${text} not null,
+       "batchIndex" ${int} not null,
+       "createdAt" ${text} not null,
+       check ((status = 'redeemed') = ("redeemedCashoutId" is not null)),
+       unique ("clientRequestId", "batchIndex"),
+       unique (id, "storeId", "amountCents")`,
+    ),
+    'create index vouchers_by_store on vouchers ("storeId", seq)',
+    'create index vouchers_by_status on vouchers ("storeId", status, seq)',
+
+    // Every clientRequestId ever claimed, by a cashout or by being retired: one key, so never both.
+    table(
+      'cashout_requests',
+      `id ${text} primary key,
+       ${store},
+       "staffId" ${text} not null references users (id),
+       "retiredAt" ${text}`,
+    ),
+
+    table(
+      'cashouts',
+      `seq ${rowNumber},
+       id ${text} not null unique,
+       ${store},
+       "customerId" ${text} not null,
+       "staffId" ${text} not null references users (id),
+       type ${text} not null check (type in ('voucher', 'normal', 'bonus', 'without_proof')),
+       ${amount},
+       "voucherId" ${text},
+       note ${text},
+       reason ${text} check (length(reason) between 5 and 200),
+       status ${text} not null check (status in ('completed', 'pending_approval', 'rejected')),
+       "businessDate" ${text} not null,
+       "createdAt" ${text} not null,
+       "clientRequestId" ${text} not null unique references cashout_requests (id),
+       decision ${text} check (decision in ('approved', 'rejected', 'reversed')),
+       "decidedBy" ${text} references users (id),
+       "decidedAt" ${text},
+       "decisionReason" ${text},
+       check ((type = 'voucher') = ("voucherId" is not null)),
+       check ((type = 'without_proof') = (reason is not null)),
+       check ((status = 'pending_approval') = (type = 'without_proof' and decision is null)),
+       check ((status = 'rejected') = (coalesce(decision, '') in ('rejected', 'reversed'))),
+       foreign key ("customerId", "storeId") references customers (id, "storeId"),
+       foreign key ("voucherId", "storeId", "amountCents") references vouchers (id, "storeId", "amountCents")`,
+    ),
+    'create unique index one_cashout_per_voucher on cashouts ("voucherId") where "voucherId" is not null',
+    'create index cashouts_by_date on cashouts ("storeId", "businessDate", seq)',
+    'create index cashouts_by_customer on cashouts ("customerId", "businessDate", seq)',
+    `create index pending_cashouts on cashouts ("storeId", "businessDate", seq) where status = 'pending_approval'`,
+
+    table(
+      'shift_reports',
+      `id ${text} primary key,
+       ${store},
+       "staffId" ${text} not null references users (id),
+       "businessDate" ${text} not null,
+       ${['startCents', 'bonusCents', 'extraCents'].map(entry).join(', ')},
+       note ${text},
+       "totalInCents" ${int} not null,
+       "totalOutCents" ${int} not null,
+       "payoutCents" ${int} not null,
+       "finalCents" ${int} not null,
+       "payoutAtSubmitCents" ${int},
+       "finalAtSubmitCents" ${int},
+       ${reportState},
+       check ("submittedAt" is null or "startCents" + "bonusCents" + "extraCents" is not null),
+       check ("finalCents" = coalesce("startCents", 0) + coalesce("extraCents", 0)
+         + "totalInCents" - "totalOutCents" - "payoutCents"),
+       unique ("storeId", "businessDate", "staffId")`,
+    ),
+
+    table(
+      'machine_readings',
+      `id ${text} not null,
+       "shiftReportId" ${text} not null references shift_reports (id),
+       "machineId" ${text} not null references machines (id),
+       ${['in1Cents', 'in2Cents', 'out1Cents', 'out2Cents'].map(entry).join(', ')},
+       primary key ("shiftReportId", "machineId")`,
+    ),
+
+    table(
+      'store_reports',
+      `id ${text} primary key,
+       ${store},
+       "businessDate" ${text} not null,
+       ${['bankStartCents', 'laborCents', 'bonusCents', 'foodSupplyCents'].map(entry).join(', ')},
+       "totalInCents" ${int} not null,
+       "totalOutCents" ${int} not null,
+       "profitCents" ${int} not null,
+       "finalCents" ${int} not null,
+       "totalInAtSubmitCents" ${int},
+       "totalOutAtSubmitCents" ${int},
+       "submittedBy" ${text} references users (id),
+       ${reportState},
+       check ("submittedAt" is null or "bankStartCents" + "laborCents" + "bonusCents" + "foodSupplyCents" is not null),
+       check ("profitCents" = "totalInCents" - "totalOutCents"
+         - coalesce("laborCents", 0) - coalesce("bonusCents", 0) - coalesce("foodSupplyCents", 0)),
+       check ("finalCents" = coalesce("bankStartCents", 0) + "profitCents"),
+       unique ("storeId", "businessDate")`,
+    ),
+
+    table(
+      'day_locks',
+      `${store},
+       "businessDate" ${text} not null,
+       "lockedBy" ${text} not null references users (id),
+       "lockedAt" ${text} not null,
+       reason ${text},
+       primary key ("storeId", "businessDate")`,
+    ),
+  ];
+};

@@ -1,0 +1,23 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { Kysely } from 'kysely';
+import { migrate } from './migrate.js';
+import { SQLITE_FILE_NAME, sqliteDialect } from './sqlite.js';
+
+const chooseDialect = async ({ dataDir, databaseUrl }) => {
+  if (dataDir) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  if (databaseUrl) return (await import('./postgres.js')).postgresDialect(databaseUrl);
+  return sqliteDialect(dataDir ? join(dataDir, SQLITE_FILE_NAME) : ':memory:');
+};
+
+/** PostgreSQL at `databaseUrl`, else SQLite in `dataDir`, else SQLite in memory. Migrated and ready. */
+export const openDatabase = async (location = {}) => {
+  const db = new Kysely({ dialect: await chooseDialect(location) });
+  try {
+    await migrate(db);
+    return db;
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+};

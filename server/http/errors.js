@@ -1,0 +1,26 @@
+import { AppError, invalidFields } from '#core/errors';
+
+// SQLite's full, unreadable or busy file; PostgreSQL's classes 08, 53, 57 and 58; a refused or dropped socket.
+const STORAGE_FAILURE =
+  /^(SQLITE_(FULL|IOERR|CANTOPEN|READONLY|BUSY|CORRUPT|NOTADB)|(08|53|57|58)\w{3}$|ECONN|EPIPE)/;
+
+const toAppError = (error) => {
+  if (error instanceof AppError) return error;
+  if (error.statusCode === 413) return new AppError('too_large');
+  if (error.statusCode < 500) return invalidFields({ body: error.message });
+  return new AppError(STORAGE_FAILURE.test(error.code) ? 'storage_unavailable' : 'internal');
+};
+
+export const answerError = (error, request, reply) => {
+  const answer = toAppError(error);
+  // Only these fields: a database error's others quote the row, which holds customer details.
+  if (answer.status >= 500)
+    request.log.error({ route: request.routeOptions.url, code: error.code }, error.stack);
+  if (answer.details.retryAfterSeconds) reply.header('retry-after', answer.details.retryAfterSeconds);
+  return reply.code(answer.status).send(answer.toJSON());
+};
+
+export const orNotFound = (record) => {
+  if (!record) throw new AppError('not_found');
+  return record;
+};

@@ -1,0 +1,28 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+export const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
+
+const administer = async (statement) => {
+  const { default: pg } = await import('pg');
+  const client = new pg.Client(TEST_DATABASE_URL);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+};
+
+/** An empty data folder and, where TEST_DATABASE_URL names a PostgreSQL server, an empty database on it. */
+export const createTestLocation = async () => {
+  const dataDir = mkdtempSync(join(tmpdir(), 'store-staff-'));
+  const removeFolder = () => rmSync(dataDir, { recursive: true, force: true });
+  if (!TEST_DATABASE_URL) return { dataDir, remove: removeFolder };
+
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  await administer(`create database ${name}`);
+  return {
+    dataDir,
+    databaseUrl: Object.assign(new URL(TEST_DATABASE_URL), { pathname: name }).href,
+    remove: () => administer(`drop database ${name} with (force)`).finally(removeFolder),
+  };
+};
