@@ -25,6 +25,7 @@ export const colors = {
   inverse: '#FFFFFF',
   good: '#177E23',
   waiting: '#983A08',
+  waitingStripe: '#E27100',
   bad: '#B10303',
   night: '#1D2030',
   viewfinder: '#88ED93',

@@ -1,0 +1,33 @@
+import { Image } from 'expo-image';
+import { View } from 'react-native';
+import Gradient from '../Gradient/Gradient';
+import Text from '../Text/Text';
+import { styles } from './styles';
+
+const initialsOf = (name) => {
+  const words = name.trim().split(/\s+/);
+  return [words[0], words.length > 1 ? words.at(-1) : '']
+    .map((word) => Array.from(word)[0] ?? '')
+    .join('')
+    .toUpperCase();
+};
+
+const Avatar = ({ name, photoUri, large }) => {
+  const shape = [styles.avatar, large && styles.large];
+  if (photoUri) {
+    return (
+      <View style={shape}>
+        <Image source={{ uri: photoUri }} accessibilityLabel={`Photo of ${name}`} style={styles.photo} />
+      </View>
+    );
+  }
+  return (
+    <Gradient style={shape} aria-hidden>
+      <Text variant={large ? 'total' : 'strong'} tone="inverse" allowFontScaling={false}>
+        {initialsOf(name)}
+      </Text>
+    </Gradient>
+  );
+};
+
+export default Avatar;

@@ -1,0 +1,25 @@
+import Icon from '../Icon/Icon';
+import Text from '../Text/Text';
+import Touchable from '../Touchable/Touchable';
+import { styles } from './styles';
+
+const Chip = ({ label, icon, selected, disabled, style, ...props }) => {
+  const ink = selected ? 'inverse' : 'brand';
+  return (
+    <Touchable
+      // The web calls a toggled button pressed, and the phones call it selected.
+      aria-pressed={selected}
+      accessibilityState={{ selected }}
+      disabled={disabled}
+      style={[styles.chip, selected && styles.selected, disabled && styles.disabled, style]}
+      {...props}
+    >
+      {icon ? <Icon name={icon} tone={ink} size={16} /> : null}
+      <Text variant="strong" tone={ink} align="center" style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+};
+
+export default Chip;

@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native';
+import { disabledLook, sizes, space } from '../../../theme';
+
+export const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingVertical: space.xs,
+  },
+  words: { flex: 1 },
+  disabled: disabledLook,
+});

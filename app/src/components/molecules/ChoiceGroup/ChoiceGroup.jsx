@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+import { useLayout } from '../../../utils/scaling';
+import ChoiceTile from '../../atoms/ChoiceTile/ChoiceTile';
+import { styles } from './styles';
+
+const TWO_BY_TWO_FROM_FONT_SCALE = 1.25;
+
+/** One choice among a few tiles. `options` are `{ value, label, icon }`. */
+const ChoiceGroup = ({ label, options, value, onChange, disabled }) => {
+  const { fontScale } = useLayout();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option) => (
+        <ChoiceTile
+          key={option.value}
+          label={option.label}
+          icon={option.icon}
+          selected={option.value === value}
+          disabled={disabled}
+          onPress={() => onChange(option.value)}
+          style={fontScale >= TWO_BY_TWO_FROM_FONT_SCALE ? styles.half : styles.share}
+        />
+      ))}
+    </View>
+  );
+};
+
+export default ChoiceGroup;

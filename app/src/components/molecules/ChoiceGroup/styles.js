@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../../../theme';
+
+export const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  share: { flexGrow: 1, flexBasis: 0 },
+  half: { flexGrow: 1, flexBasis: '40%' },
+});

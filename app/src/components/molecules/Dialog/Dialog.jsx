@@ -1,0 +1,91 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useEffect, useSyncExternalStore } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { handToastBack } from '../../../utils/toast';
+import Button from '../../atoms/Button/Button';
+import Gradient from '../../atoms/Gradient/Gradient';
+import Text from '../../atoms/Text/Text';
+import Notice from '../Notice/Notice';
+import Toasts from '../Toasts/Toasts';
+import { clearOf, styles } from './styles';
+
+/** Like `useIsFocused`, but also usable outside any screen. */
+const useIsOnTop = () => {
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (notify) => {
+      const stops = ['focus', 'blur'].map((event) => navigation?.addListener(event, notify));
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+};
+
+const OpenDialog = ({
+  title,
+  message,
+  error,
+  confirm,
+  onClose,
+  closeLabel = confirm ? 'Cancel' : 'Close',
+  children,
+}) => {
+  const insets = useSafeAreaInsets();
+  const isBusy = Boolean(confirm?.busy);
+  useEffect(() => handToastBack, []);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => !isBusy && onClose?.()}
+    >
+      {/* The scrim takes no taps: the second half of a double tap must not close what the first opened. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View style={[styles.frame, clearOf(insets)]}>
+          <View style={styles.dialog}>
+            {confirm?.variant === 'danger' ? (
+              <View style={[styles.strip, styles.dangerStrip]} />
+            ) : (
+              <Gradient variant="decor" style={styles.strip} />
+            )}
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.scroll}
+              contentContainerStyle={styles.body}
+            >
+              <Text role="heading" aria-level={2} variant="heading" tone="title" align="center">
+                {title}
+              </Text>
+              {message ? <Text align="center">{message}</Text> : null}
+              {children}
+            </ScrollView>
+            {error ? <Notice tone="bad" title={error} style={styles.error} /> : null}
+            <View style={styles.buttons}>
+              {onClose ? (
+                <Button
+                  variant="outline"
+                  label={closeLabel}
+                  disabled={isBusy}
+                  onPress={() => onClose()}
+                  style={styles.button}
+                />
+              ) : null}
+              {confirm ? <Button style={styles.button} {...confirm} /> : null}
+            </View>
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+      <Toasts />
+    </Modal>
+  );
+};
+
+// A modal floats above every screen, so it steps aside while its own screen is covered.
+const Dialog = ({ visible = true, ...props }) => (useIsOnTop() && visible ? <OpenDialog {...props} /> : null);
+
+export default Dialog;

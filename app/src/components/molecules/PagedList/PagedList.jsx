@@ -1,0 +1,67 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { colors } from '../../../theme';
+import { useLayout } from '../../../utils/scaling';
+import { usePullToRefresh } from '../../../utils/usePullToRefresh';
+import Button from '../../atoms/Button/Button';
+import QueryState from '../QueryState/QueryState';
+import StaleNotice from '../StaleNotice/StaleNotice';
+import { styles } from './styles';
+
+const keyById = (item) => item.id;
+// These lists are newest first: keeping the old first row in place would hide a new one above it.
+const FOLLOW_DATA = { disabled: true };
+
+const Footer = ({ query }) => {
+  if (query.isFetchingNextPage) {
+    return <ActivityIndicator color={colors.brand} aria-label="Loading more" style={styles.cell} />;
+  }
+  return query.isFetchNextPageError ? (
+    <Button variant="link" icon="refresh" label="Load more" onPress={() => query.fetchNextPage()} />
+  ) : null;
+};
+
+/** A long list over a query of `{ items }` pages, or over `items` where the caller holds them all. */
+const PagedList = ({ query, items, renderItem, header, empty, singleColumn, ...props }) => {
+  const { columns } = useLayout();
+  const pull = usePullToRefresh(() => query.refetch());
+  const rows = useMemo(
+    () => items ?? query.data?.pages.flatMap((page) => page.items) ?? [],
+    [items, query.data],
+  );
+  const hasData = query.data !== undefined;
+  const isStale = hasData && (query.isError || query.isPaused);
+
+  const loadMore = () => {
+    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) query.fetchNextPage();
+  };
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={keyById}
+      numColumns={singleColumn ? 1 : columns}
+      renderItem={(row) => <View style={styles.cell}>{renderItem(row)}</View>}
+      ListHeaderComponent={
+        header || isStale ? (
+          <View style={styles.header}>
+            {isStale && <StaleNotice query={query} />}
+            {header}
+          </View>
+        ) : null
+      }
+      ListEmptyComponent={hasData ? empty : <QueryState query={query} />}
+      ListFooterComponent={<Footer query={query} />}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={FOLLOW_DATA}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      {...pull}
+      {...props}
+    />
+  );
+};
+
+export default PagedList;

@@ -1,0 +1,9 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../../../theme';
+
+// Cells carry half of each gap, since the list has no gap of its own between rows or columns.
+export const styles = StyleSheet.create({
+  content: { padding: space.sm },
+  cell: { padding: space.xs },
+  header: { padding: space.xs, paddingBottom: space.sm, gap: space.md },
+});

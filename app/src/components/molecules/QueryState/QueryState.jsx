@@ -1,0 +1,37 @@
+import { ActivityIndicator, View } from 'react-native';
+import { colors } from '../../../theme';
+import EmptyState from '../EmptyState/EmptyState';
+import StaleNotice, { isOffline } from '../StaleNotice/StaleNotice';
+import { styles } from './styles';
+
+/** Loading, failure and data of a react-query result. Cached data outlives a failed refetch, and says so. */
+const QueryState = ({ query, children }) => {
+  if (query.data !== undefined) {
+    return (
+      <>
+        <StaleNotice query={query} />
+        {children(query.data)}
+      </>
+    );
+  }
+  if (query.isError || query.isPaused) {
+    const offline = isOffline(query);
+    return (
+      <EmptyState
+        role="alert"
+        tone={offline ? 'waiting' : 'bad'}
+        icon={offline ? 'cloud-offline-outline' : 'warning-outline'}
+        title={offline ? 'No connection' : 'This could not be loaded'}
+        message={offline ? 'Check the Wi-Fi or mobile data, then try again.' : query.error.message}
+        action={{ label: 'Try again', variant: 'outline', icon: 'refresh', onPress: () => query.refetch() }}
+      />
+    );
+  }
+  return (
+    <View style={styles.loading}>
+      <ActivityIndicator size="large" color={colors.brand} aria-label="Loading" />
+    </View>
+  );
+};
+
+export default QueryState;

@@ -1,0 +1,17 @@
+import Notice from '../Notice/Notice';
+
+export const isOffline = (query) => query.isPaused || query.error?.code === 'no_connection';
+
+/** Says that what is on the screen came from the cache. Draws nothing while the data is current. */
+const StaleNotice = ({ query }) =>
+  query.isError || query.isPaused ? (
+    <Notice
+      tone="waiting"
+      icon={isOffline(query) ? 'cloud-offline-outline' : 'warning-outline'}
+      title={isOffline(query) ? 'Offline' : query.error.message}
+      message="This is what was last loaded, and it may have changed since."
+      action={{ label: 'Refresh', busy: query.isFetching, onPress: () => query.refetch() }}
+    />
+  ) : null;
+
+export default StaleNotice;
