@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { colors } from '../../../theme';
 import { useLayout } from '../../../utils/scaling';
@@ -22,14 +21,10 @@ const Footer = ({ query }) => {
   ) : null;
 };
 
-/** A long list over a query of `{ items }` pages, or over `items` where the caller holds them all. */
-const PagedList = ({ query, items, renderItem, header, empty, singleColumn, ...props }) => {
+/** A long list over a query whose data is its items, paged or not. `items` stands in for that data if given. */
+const PagedList = ({ query, items = query.data, renderItem, header, empty, singleColumn, ...props }) => {
   const { columns } = useLayout();
   const pull = usePullToRefresh(() => query.refetch());
-  const rows = useMemo(
-    () => items ?? query.data?.pages.flatMap((page) => page.items) ?? [],
-    [items, query.data],
-  );
   const hasData = query.data !== undefined;
   const isStale = hasData && (query.isError || query.isPaused);
 
@@ -39,7 +34,7 @@ const PagedList = ({ query, items, renderItem, header, empty, singleColumn, ...p
 
   return (
     <FlashList
-      data={rows}
+      data={items}
       keyExtractor={keyById}
       numColumns={singleColumn ? 1 : columns}
       renderItem={(row) => <View style={styles.cell}>{renderItem(row)}</View>}

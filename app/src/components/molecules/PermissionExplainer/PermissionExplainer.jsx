@@ -1,5 +1,9 @@
-import { openSettings, settingsHint } from '../../../utils/settings';
+import { canOpenSettings, openSettings } from '../../../utils/settings';
 import EmptyState from '../EmptyState/EmptyState';
+
+const WAY_BACK = canOpenSettings
+  ? 'Allow it in the phone’s settings.'
+  : 'Allow it in this site’s settings, behind the icon beside the browser’s address.';
 
 /** Says why a permission is needed. `denied` means that the system will not ask again, so settings must. */
 const PermissionExplainer = ({
@@ -15,11 +19,11 @@ const PermissionExplainer = ({
     icon={icon}
     tone={denied ? 'waiting' : 'info'}
     title={title}
-    message={denied ? `${message} ${settingsHint}` : message}
+    message={denied ? `${message} ${WAY_BACK}` : message}
     action={
-      denied
+      denied && canOpenSettings
         ? { label: 'Open settings', icon: 'settings-outline', onPress: () => openSettings() }
-        : { label: allowLabel, onPress: () => onAllow() }
+        : { label: denied ? 'Try again' : allowLabel, onPress: () => onAllow() }
     }
   >
     {children}

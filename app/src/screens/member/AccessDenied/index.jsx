@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
+import Screen from '../../../components/molecules/Screen/Screen';
+import { useStore } from '../../../state/session';
+
+const AccessDenied = () => {
+  const navigation = useNavigation();
+  return (
+    <Screen title="Access denied" subtitle={useStore()?.name}>
+      <EmptyState
+        icon="lock-closed-outline"
+        tone="waiting"
+        title="This is for managers"
+        message="Your role at this store does not include it. Ask a manager if you need it."
+        action={{ label: 'Go to Home', onPress: () => navigation.navigate('Home') }}
+      />
+    </Screen>
+  );
+};
+
+export default AccessDenied;

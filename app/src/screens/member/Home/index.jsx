@@ -1,0 +1,5 @@
+import Screen from '../../../components/molecules/Screen/Screen';
+
+const Home = () => <Screen title="Home" />;
+
+export default Home;

@@ -1,0 +1,5 @@
+import Screen from '../../../components/molecules/Screen/Screen';
+
+const Manage = () => <Screen title="Manage" />;
+
+export default Manage;

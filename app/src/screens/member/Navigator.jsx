@@ -1,0 +1,113 @@
+import { BottomTabBarHeightContext, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
+import TabBar from '../../components/molecules/TabBar/TabBar';
+import { useIsManager, useSessionStore, useStore } from '../../state/session';
+import AccessDenied from './AccessDenied';
+import NoStore from './NoStore';
+import { routes } from './routes';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const NO_HEADER = { headerShown: false };
+
+const tabs = routes.filter((route) => route.tab);
+const pushed = routes.filter((route) => !route.tab);
+const storeless = routes.filter((route) => route.withoutStore);
+
+const pathsOf = (rows) => Object.fromEntries(rows.map(({ name, path }) => [name, path]));
+
+// The initial route lies beneath whatever a link opens, so that Back works from a cold start.
+export const memberLinks = {
+  initialRouteName: 'Tabs',
+  screens: { Tabs: { screens: pathsOf(tabs) }, ...pathsOf(pushed) },
+};
+export const storelessLinks = {
+  initialRouteName: 'NoStore',
+  screens: { NoStore: '', ...pathsOf(storeless) },
+};
+
+const openTab = (navigation, screen, options) =>
+  navigation.navigate('Tabs', { screen, ...options }, { pop: true });
+
+/** Lets a pushed screen name a tab like any other screen: `navigation.navigate('Cashout', params)`. */
+export const openTabFromAbove = (navigation, { payload }) => {
+  if (tabs.some((tab) => tab.name === payload?.name)) {
+    openTab(navigation, payload.name, { params: payload.params, merge: payload.merge });
+  }
+};
+
+const Frame = ({ row, navigation, children }) => {
+  const isManager = useIsManager();
+  if (row.managerOnly && !isManager) return <AccessDenied />;
+  if (!row.underTab) return children;
+  return (
+    <>
+      <BottomTabBarHeightContext value={0}>{children}</BottomTabBarHeightContext>
+      <TabBar
+        tabs={tabs}
+        activeName={row.underTab}
+        onSelect={(name) => openTab(navigation, name, { merge: true })}
+      />
+    </>
+  );
+};
+
+const screensOf = ({ Screen }, rows) =>
+  rows.map((row) => (
+    <Screen
+      key={row.name}
+      name={row.name}
+      getComponent={() => row.load().default}
+      layout={({ navigation, children }) => (
+        <Frame row={row} navigation={navigation}>
+          {children}
+        </Frame>
+      )}
+    />
+  ));
+
+// `merge` keeps a tab's params, such as the date of the shift report that is being typed.
+const renderTabBar = ({ state, navigation }) => (
+  <TabBar
+    tabs={tabs}
+    activeName={state.routes[state.index].name}
+    onSelect={(name) => navigation.navigate(name, undefined, { merge: true })}
+  />
+);
+
+const Tabs = () => {
+  const navigation = useNavigation();
+  const accessDenied = useSessionStore((state) => state.accessDenied);
+
+  // The refused screen goes too, or Back would return to it and be refused again.
+  useEffect(() => {
+    if (!accessDenied) return;
+    useSessionStore.getState().setAccessDenied(false);
+    const state = navigation.getState();
+    navigation.reset({ ...state, index: 1, routes: [state.routes[0], { name: 'AccessDenied' }] });
+  }, [accessDenied, navigation]);
+
+  return (
+    <Tab.Navigator screenOptions={NO_HEADER} tabBar={renderTabBar}>
+      {screensOf(Tab, tabs)}
+    </Tab.Navigator>
+  );
+};
+
+const MemberNavigator = () =>
+  useStore() ? (
+    <Stack.Navigator screenOptions={NO_HEADER}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      {screensOf(Stack, pushed)}
+    </Stack.Navigator>
+  ) : (
+    <Stack.Navigator screenOptions={NO_HEADER}>
+      <Stack.Screen name="NoStore" component={NoStore} />
+      {screensOf(Stack, storeless)}
+    </Stack.Navigator>
+  );
+
+export default MemberNavigator;

@@ -1,0 +1,5 @@
+import Screen from '../../../components/molecules/Screen/Screen';
+
+const Staff = () => <Screen title="Staff" />;
+
+export default Staff;

@@ -1,0 +1,37 @@
+/**
+ * Every signed-in screen, one row each. `path` is its deep link, and `load` defers its code until it opens.
+ *
+ * - `tab`: it is one of the bottom tabs; every other screen is pushed over them.
+ * - `underTab`: it is pushed, but keeps the tab bar with that tab marked.
+ * - `managerOnly`: staff see Access denied in its place, however they got there.
+ * - `withoutStore`: an account that has no store may open it too.
+ */
+// prettier-ignore
+export const routes = [
+  { name: 'Home', path: '', load: () => require('./Home'), tab: { label: 'Home', icon: 'home' } },
+  { name: 'Customers', path: 'customers', load: () => require('./Customers'), tab: { label: 'Customers', icon: 'people' } },
+  { name: 'Cashout', path: 'cashout', load: () => require('./Cashout'), tab: { label: 'Cashout', icon: 'cash' } },
+  { name: 'ShiftReport', path: 'shift', load: () => require('./ShiftReport'), tab: { label: 'Shift', icon: 'document-text' } },
+  { name: 'Profile', path: 'profile', load: () => require('./Profile'), tab: { label: 'Profile', icon: 'person' }, withoutStore: true },
+
+  // Cashouts
+  { name: 'CustomerDetail', path: 'customers/:customerId', load: () => require('./CustomerDetail') },
+  { name: 'Receipt', path: 'receipts/:cashoutId', load: () => require('./Receipt'), underTab: 'Cashout' },
+  { name: 'Ledger', path: 'cashouts', load: () => require('./Ledger') },
+  { name: 'Approvals', path: 'manage/approvals', load: () => require('./Approvals'), managerOnly: true },
+
+  // Vouchers
+  { name: 'Scanner', path: 'scan', load: () => require('./Scanner') },
+  { name: 'Vouchers', path: 'manage/vouchers', load: () => require('./Vouchers'), managerOnly: true },
+
+  // Closing the day
+  { name: 'StoreReport', path: 'store-report', load: () => require('./StoreReport'), managerOnly: true },
+  { name: 'Days', path: 'days', load: () => require('./Days'), managerOnly: true },
+
+  // Stores and accounts
+  { name: 'Manage', path: 'manage', load: () => require('./Manage'), managerOnly: true },
+  { name: 'Machines', path: 'manage/machines', load: () => require('./Machines'), managerOnly: true },
+  { name: 'Staff', path: 'manage/staff', load: () => require('./Staff'), managerOnly: true },
+  { name: 'Stores', path: 'manage/stores', load: () => require('./Stores'), managerOnly: true },
+  { name: 'AccessDenied', path: 'access-denied', load: () => require('./AccessDenied') },
+];
