@@ -10,6 +10,7 @@ import Toasts from './components/molecules/Toasts/Toasts';
 import { useCurrentUser } from './data/account';
 import { startQueryCache } from './data/queryCache';
 import { queryClient } from './data/queryClient';
+import Navigator from './screens/Navigator';
 import { useSessionStore } from './state/session';
 import { fontAssets } from './theme';
 import { watchConnection } from './utils/connection';
@@ -45,6 +46,7 @@ const App = () => {
         <QueryClientProvider client={queryClient}>
           <StatusBar style="light" />
           <CurrentUserSync />
+          <Navigator />
           <Toasts />
         </QueryClientProvider>
       </SafeAreaProvider>
