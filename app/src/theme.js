@@ -54,7 +54,15 @@ export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const radius = { control: 10, section: 12, card: 14, dialog: 18, round: 999 };
 
-export const sizes = { touch: 44, control: 50, avatar: 38, contentMax: 960, formMax: 560, tabletMin: 600 };
+export const sizes = {
+  touch: 44,
+  control: 50,
+  header: 60,
+  avatar: 38,
+  contentMax: 960,
+  formMax: 560,
+  tabletMin: 600,
+};
 
 export const tabular = { fontVariant: ['tabular-nums'] };
 

@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
   bar: {
     width: '100%',
     maxWidth: sizes.contentMax,
-    minHeight: 60,
+    minHeight: sizes.header,
     alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',

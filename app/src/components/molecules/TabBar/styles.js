@@ -12,7 +12,7 @@ export const styles = StyleSheet.create({
   tabs: { width: '100%', maxWidth: sizes.formMax, alignSelf: 'center', flexDirection: 'row' },
   tab: {
     flexGrow: 1,
-    flexBasis: 0,
+    minWidth: sizes.touch,
     minHeight: 56,
     alignItems: 'center',
     justifyContent: 'center',

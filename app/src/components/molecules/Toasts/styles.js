@@ -2,11 +2,11 @@ import { StyleSheet } from 'react-native';
 import { shadow, sizes, space } from '../../../theme';
 
 export const styles = StyleSheet.create({
-  // Inset past the header's buttons, so that a toast never takes a tap meant for Back.
+  // Taps go through a toast, so it never holds up the next customer.
   frame: {
     width: '100%',
     maxWidth: sizes.formMax,
-    paddingHorizontal: sizes.touch + space.lg,
+    paddingHorizontal: space.md,
     pointerEvents: 'none',
   },
   toast: shadow,
