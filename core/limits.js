@@ -19,3 +19,9 @@ export const PHOTO_SIZE_PX = 512;
 export const SHIFT_LOOKBACK_DAYS = 7;
 export const REPEAT_WARNING_MINUTES = 5;
 export const FAILED_LOOKUPS_PER_MINUTE = 30;
+
+export const INVITATION_DAYS = 7;
+export const RESET_CODE_MINUTES = 60;
+// Backups and outbox mail hold a person's details too. Together these two stay under the promised 30 days.
+export const ERASURE_AFTER_DAYS = 21;
+export const COPY_RETENTION_DAYS = 7;

@@ -33,7 +33,16 @@ export const signInSchema = body({ email, password: currentPassword });
 
 export const refreshSchema = body({ refreshToken: requiredLine('Send the refresh token', 200) });
 
+export const inviteCodeSchema = body({ code });
+
+/** Accepting as someone new. An e-mail that has an account needs only `joinStoreSchema`. */
 export const acceptInviteSchema = body({ code, displayName: name, password: newPassword });
+
+export const joinStoreSchema = body({
+  code,
+  displayName: z.string('Enter a name').optional(),
+  password: currentPassword,
+});
 
 export const forgotPasswordSchema = body({ email });
 

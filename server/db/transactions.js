@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { businessDateAt } from '#core/storeTime';
 import { dialectOf, prepared } from './prepared.js';
 
@@ -31,3 +32,22 @@ export const readSnapshot = (scope, work) =>
     .setAccessMode('read only')
     .setIsolationLevel('repeatable read')
     .execute((db) => work({ ...scope, db }));
+
+const ACCOUNTS_LOCK = 0x5354_4146;
+
+/**
+ * One transaction for a change to accounts, sessions or memberships. These span stores and are rare, so they
+ * all take turns. Money writes never wait for this lock.
+ */
+export const writeAccounts = (scope, work) =>
+  scope.db.transaction().execute(async (db) => {
+    if (dialectOf(db) === 'postgres') await sql`select pg_advisory_xact_lock(${ACCOUNTS_LOCK})`.execute(db);
+    return work({ ...scope, db, now: scope.clock().toISOString() });
+  });
+
+/** Within `writeAccounts`: locks a store too, as `writeInStore` does, and gives the scope for acting in it. */
+export const enterStore = async (scope, store) => {
+  const inStore = { ...scope, storeId: store.id, storeName: store.name, timezone: store.timezone };
+  if (dialectOf(scope.db) === 'postgres') await lockStoreRow(scope.db, inStore);
+  return atPresent(inStore);
+};

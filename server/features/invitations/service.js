@@ -1,0 +1,118 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS, HOUR_MS } from '#core/dates';
+import { AppError, parseOrThrow } from '#core/errors';
+import { INVITATION_DAYS } from '#core/limits';
+import { acceptInviteSchema } from '#core/schemas/accounts';
+import { formatStoreMoment } from '#core/storeTime';
+import { readCursor, toPage } from '#server/db/paging.js';
+import { enterStore, writeAccounts } from '#server/db/transactions.js';
+import { orNotFound } from '#server/http/errors.js';
+import { invitationMail } from '#server/mail/letters.js';
+import { codeDigest, randomCode } from '#server/secrets.js';
+import { fromNow } from '#server/time.js';
+import { findByCode, linkTo, wrongCode } from '../accounts/codes.js';
+import { hashPassword, isRightPassword } from '../accounts/passwords.js';
+import { insertUser, selectUserByEmail } from '../accounts/queries.js';
+import { recordEvent } from '../audit/queries.js';
+import { endSessionsIfDeactivated, startSession } from '../sessions/service.js';
+import { writeAsManager } from '../staff/asManager.js';
+import { insertMembership } from '../stores/queries.js';
+import { spendAttempt } from '../throttle/service.js';
+import {
+  deleteInvitations,
+  insertInvitation,
+  selectInvitationByCode,
+  selectOpenInvitations,
+} from './queries.js';
+
+const INVITATIONS_PER_HOUR = 500;
+
+const wrongInviteCode = wrongCode(
+  'This invitation is not valid, or was used. Ask your manager for a new one',
+);
+
+const wrongPassword = () => {
+  const message = 'This e-mail already has an account. Enter its password';
+  return new AppError('unauthorized', { message, fields: { password: message } });
+};
+
+const presenter =
+  (scope) =>
+  ({ seq, codeHash, ...invitation }) => ({
+    ...invitation,
+    expiresAtLabel: formatStoreMoment(invitation.expiresAt, scope),
+  });
+
+/** Within a transaction in the store. This is the only time that the code can be read. */
+export const createInvitation = async (scope, { email, role }) => {
+  const code = randomCode();
+  const invitation = {
+    id: randomUUID(),
+    storeId: scope.storeId,
+    email,
+    role,
+    issuedBy: scope.userId ?? null,
+    createdAt: scope.now,
+    expiresAt: fromNow(scope, INVITATION_DAYS * DAY_MS),
+  };
+  await insertInvitation(scope, { ...invitation, codeHash: codeDigest(code) });
+  return { ...presenter(scope)(invitation), code };
+};
+
+export const invite = async (manager, { mailer, publicUrl }, invitee) => {
+  await spendAttempt(manager, [
+    { key: `invite:${manager.userId}`, limit: INVITATIONS_PER_HOUR, windowMs: HOUR_MS },
+  ]);
+  const invitation = await writeAsManager(manager, (scope) => createInvitation(scope, invitee));
+  const link = publicUrl && linkTo(publicUrl, 'invite', invitation.code);
+  const mailed = await mailer.send(invitationMail({ ...invitation, storeName: manager.storeName, link }));
+  return { ...invitation, link, mailed };
+};
+
+export const listInvitations = async (scope, { cursor }) =>
+  toPage(await selectOpenInvitations(scope, readCursor(cursor)), presenter(scope));
+
+export const revokeInvitation = (manager, id) =>
+  writeAsManager(manager, async (scope) => {
+    const [revoked] = await deleteInvitations(scope, { id, storeId: scope.storeId });
+    orNotFound(revoked);
+  });
+
+const findInvitation = (scope, code) =>
+  findByCode(scope, () => selectInvitationByCode(scope, codeDigest(code)), wrongInviteCode);
+
+export const lookUpInvitation = async (scope, { code }) => {
+  const { storeId, storeName, email, role } = await findInvitation(scope, code);
+  return { storeId, storeName, email, role, hasAccount: Boolean(await selectUserByEmail(scope, email)) };
+};
+
+/** The account that will join: the existing one once its password is proved, else the details of a new one. */
+const accountFor = async (scope, email, form) => {
+  const existing = await selectUserByEmail(scope, email);
+  if (existing) {
+    if (!(await isRightPassword(scope, existing, form.password))) throw wrongPassword();
+    return existing;
+  }
+  const { displayName, password } = parseOrThrow(acceptInviteSchema, form);
+  return { displayName, email, passwordHash: await hashPassword(password) };
+};
+
+export const acceptInvitation = async (guest, form) => {
+  const { id, storeId, storeName, timezone, email, role, issuedBy } = await findInvitation(guest, form.code);
+  const account = await accountFor(guest, email, form);
+
+  return writeAccounts(guest, async (accounts) => {
+    const [unused] = await deleteInvitations(accounts, { id });
+    if (!unused) throw wrongInviteCode();
+    const current = await selectUserByEmail(accounts, email);
+    const isAsChecked = account.id ? current?.passwordHash === account.passwordHash : !current;
+    if (!isAsChecked) throw wrongPassword();
+
+    const userId = account.id ?? (await insertUser(accounts, account));
+    const scope = await enterStore({ ...accounts, userId }, { id: storeId, name: storeName, timezone });
+    await endSessionsIfDeactivated(scope, userId);
+    if (await insertMembership(scope, userId, role))
+      await recordEvent(scope, 'staff_joined', { staffId: userId, role, invitedBy: issuedBy });
+    return startSession(scope, userId);
+  });
+};

@@ -1,0 +1,13 @@
+export const insertStore = ({ db }, store) => db.insertInto('stores').values(store).execute();
+
+export const selectStore = ({ db }, storeId) =>
+  db.selectFrom('stores').selectAll().where('id', '=', storeId).executeTakeFirst();
+
+/** Gives nothing, and changes nothing, when the user already belongs to the store. */
+export const insertMembership = ({ db, storeId, now }, userId, role) =>
+  db
+    .insertInto('memberships')
+    .values({ storeId, userId, role, active: 1, createdAt: now })
+    .onConflict((conflict) => conflict.columns(['storeId', 'userId']).doNothing())
+    .returning('seq')
+    .executeTakeFirst();

@@ -1,0 +1,29 @@
+import { AppError } from '#core/errors';
+import { id } from '#core/schemas/fields';
+import { atPresent } from '#server/db/transactions.js';
+import { authenticate } from '#server/features/sessions/service.js';
+
+const bearerToken = ({ authorization = '' }) => /^Bearer +(\S+)$/i.exec(authorization)?.[1];
+
+const scopeOf = async ({ db, clock }, request) => {
+  const { access } = request.routeOptions.config;
+  if (access === 'anyone') return { db, clock, address: request.ip };
+
+  const inStore = 'storeId' in request.params;
+  const storeId = (inStore && id.safeParse(request.params.storeId).data) || '';
+  const caller = await authenticate({ db, clock }, bearerToken(request.headers), storeId);
+  const { userId, userName, role, storeName, timezone } = caller;
+  if (access === 'manager' && role !== 'manager') throw new AppError('forbidden');
+  if (!inStore) return { db, clock, userId, userName, sessionId: caller.sessionId };
+  if (!role) throw new AppError('forbidden');
+  return atPresent({ db, clock, userId, userName, role, storeId, storeName, timezone });
+};
+
+/** Sets `request.scope`, or refuses the caller before the body is read. */
+export const enforceAccess = (api) => {
+  api.decorateRequest('scope', null);
+  api.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store');
+    if (!request.is404) request.scope = await scopeOf(api.context, request);
+  });
+};
