@@ -9,6 +9,7 @@ module.exports = {
   version,
   orientation: 'portrait',
   userInterfaceStyle: 'light',
+  icon: './src/assets/icon.png',
   ios: {
     bundleIdentifier: 'com.storestaff.app',
     supportsTablet: true,
@@ -16,6 +17,11 @@ module.exports = {
   },
   android: {
     package: 'com.storestaff.app',
+    adaptiveIcon: {
+      foregroundImage: './src/assets/adaptive-icon.png',
+      monochromeImage: './src/assets/adaptive-icon.png',
+      backgroundImage: './src/assets/adaptive-background.png',
+    },
     // A backup would copy customers and drafts to the employee's personal cloud account.
     allowBackup: false,
     blockedPermissions: [
@@ -27,8 +33,12 @@ module.exports = {
       'android.permission.USE_FINGERPRINT',
     ],
   },
-  web: { output: 'single' },
+  web: { output: 'single', favicon: './src/assets/favicon.png' },
   plugins: [
+    [
+      'expo-splash-screen',
+      { image: './src/assets/splash-icon.png', imageWidth: 180, backgroundColor: '#455CB0' },
+    ],
     ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
     [
       'expo-image-picker',
