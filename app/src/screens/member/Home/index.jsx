@@ -1,5 +1,46 @@
+import { useIsFocused } from '@react-navigation/native';
+import { formatDate, MINUTE_MS } from '@store-staff/core/dates';
+import Notice from '../../../components/molecules/Notice/Notice';
 import Screen from '../../../components/molecules/Screen/Screen';
+import { useHome } from '../../../data/home';
+import { useStore } from '../../../state/session';
+import { useRefetchOnFocus } from '../../../utils/useRefetchOnFocus';
+import Freshness from './Freshness';
+import Reminders from './Reminders';
+import ShiftCard from './ShiftCard';
+import Tiles from './Tiles';
+import Totals from './Totals';
 
-const Home = () => <Screen title="Home" />;
+const Home = () => {
+  const store = useStore();
+  // Colleagues pay out too, and midnight comes, while the phone lies on the counter.
+  const query = useHome({ refetchInterval: useIsFocused() && MINUTE_MS });
+  const home = query.data;
+  useRefetchOnFocus(query);
+
+  // Paying and the tiles need nothing from the server, so they never wait for it.
+  return (
+    <Screen
+      title={store.name}
+      subtitle={home && formatDate(home.businessDate, 'long')}
+      onRefresh={query.refetch}
+    >
+      <Freshness query={query} />
+      {home?.locked && (
+        <Notice
+          tone="waiting"
+          icon="lock-closed"
+          title="Today is locked"
+          message="No cashout can be paid until midnight, store time."
+        />
+      )}
+      <Totals home={home} isStale={query.isError} />
+      {home?.unfinishedShift && <ShiftCard shift={home.unfinishedShift} today={home.businessDate} />}
+      {home && <ShiftCard shift={home.shift} today={home.businessDate} />}
+      {home && <Reminders home={home} />}
+      <Tiles home={home} />
+    </Screen>
+  );
+};
 
 export default Home;

@@ -1,5 +1,69 @@
+import { countOf } from '@store-staff/core/text';
+import Pill from '../../../components/atoms/Pill/Pill';
 import Screen from '../../../components/molecules/Screen/Screen';
+import SectionCard from '../../../components/molecules/SectionCard/SectionCard';
+import SettingsRow from '../../../components/molecules/SettingsRow/SettingsRow';
+import { useHome } from '../../../data/home';
+import { useStore } from '../../../state/session';
+import { useRefetchOnFocus } from '../../../utils/useRefetchOnFocus';
 
-const Manage = () => <Screen title="Manage" />;
+const Manage = ({ navigation }) => {
+  const store = useStore();
+  const home = useHome();
+  const { approvalCount, deletionRequestCount } = home.data ?? {};
+  const open = (screen) => () => navigation.navigate(screen);
+  useRefetchOnFocus(home);
+
+  return (
+    <Screen narrow title="Manage" subtitle={store.name}>
+      <SectionCard flush title="Money">
+        <SettingsRow
+          icon="checkmark-done-outline"
+          title="Approvals"
+          subtitle="Cashouts without proof"
+          right={approvalCount > 0 && <Pill tone="waiting" label={`${approvalCount} pending`} />}
+          onPress={open('Approvals')}
+        />
+        <SettingsRow
+          icon="qr-code-outline"
+          title="Vouchers"
+          subtitle="Issue, print and void"
+          onPress={open('Vouchers')}
+        />
+        <SettingsRow
+          icon="calendar-outline"
+          title="Past days"
+          subtitle="Profit, locks and exports"
+          onPress={open('Days')}
+        />
+      </SectionCard>
+      <SectionCard flush title="Store">
+        <SettingsRow
+          icon="hardware-chip-outline"
+          title="Machines"
+          subtitle="Add, rename and deactivate"
+          onPress={open('Machines')}
+        />
+        <SettingsRow
+          icon="people-outline"
+          title="Staff"
+          subtitle="Invitations, roles and deletion requests"
+          right={
+            deletionRequestCount > 0 && (
+              <Pill tone="waiting" label={countOf(deletionRequestCount, 'request')} />
+            )
+          }
+          onPress={open('Staff')}
+        />
+        <SettingsRow
+          icon="storefront-outline"
+          title="Stores"
+          subtitle="Add a store or switch to another"
+          onPress={open('Stores')}
+        />
+      </SectionCard>
+    </Screen>
+  );
+};
 
 export default Manage;

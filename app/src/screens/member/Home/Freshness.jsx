@@ -1,0 +1,33 @@
+import Notice from '../../../components/molecules/Notice/Notice';
+import StaleNotice from '../../../components/molecules/StaleNotice/StaleNotice';
+import { useSessionStore } from '../../../state/session';
+
+/** Says why Home may not be what the user expects: another store, old figures or none. */
+const Freshness = ({ query }) => {
+  const lostStoreName = useSessionStore((state) => state.lostStoreName);
+  return (
+    <>
+      {lostStoreName && (
+        <Notice
+          tone="waiting"
+          icon="swap-horizontal"
+          title={`You no longer have access to ${lostStoreName}`}
+          message="This is another of your stores. Check its name before you pay anyone."
+          action={{ label: 'Got it', onPress: () => useSessionStore.setState({ lostStoreName: null }) }}
+        />
+      )}
+      {query.data && <StaleNotice query={query} />}
+      {!query.data && query.isError && (
+        <Notice
+          tone="waiting"
+          icon="cloud-offline-outline"
+          title={query.error.message}
+          message="Today’s figures could not be loaded."
+          action={{ label: 'Try again', onPress: () => query.refetch() }}
+        />
+      )}
+    </>
+  );
+};
+
+export default Freshness;

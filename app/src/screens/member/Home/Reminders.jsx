@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { countOf } from '@store-staff/core/text';
+import ListCard from '../../../components/molecules/ListCard/ListCard';
+import { useIsManager } from '../../../state/session';
+
+/** What waits for a manager. */
+const Reminders = ({ home }) => {
+  const navigation = useNavigation();
+  if (!useIsManager()) return null;
+  return (
+    <>
+      {home.approvalCount > 0 && (
+        <ListCard
+          tone="waiting"
+          title={`${countOf(home.approvalCount, 'cashout')} to decide`}
+          subtitle="Paid without proof, and not in Payout yet"
+          onPress={() => navigation.navigate('Approvals')}
+        />
+      )}
+      {home.deletionRequestCount > 0 && (
+        <ListCard
+          tone="waiting"
+          title={countOf(home.deletionRequestCount, 'deletion request')}
+          subtitle="Carry it out now, or it happens by itself"
+          onPress={() => navigation.navigate('Staff')}
+        />
+      )}
+      {home.shift.machineCount === 0 && (
+        <ListCard
+          title="Add this store’s machines"
+          subtitle="Shift reports ask for each one’s IN and OUT"
+          onPress={() => navigation.navigate('Machines')}
+        />
+      )}
+    </>
+  );
+};
+
+export default Reminders;

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatDate } from '@store-staff/core/dates';
+import { formatMoney } from '@store-staff/core/money';
+import { View } from 'react-native';
+import Button from '../../../components/atoms/Button/Button';
+import Icon from '../../../components/atoms/Icon/Icon';
+import Row from '../../../components/atoms/Row/Row';
+import Text from '../../../components/atoms/Text/Text';
+import Touchable from '../../../components/atoms/Touchable/Touchable';
+import HeroCard from '../../../components/molecules/HeroCard/HeroCard';
+import { useUser } from '../../../state/session';
+import { styles } from './styles';
+
+const moneyOrDash = (cents) => (cents === undefined ? '—' : formatMoney(cents));
+
+const Part = ({ label, cents, onPress }) => (
+  <Touchable onPress={onPress} style={styles.part}>
+    <Text tone="inverse">
+      {label}{' '}
+      <Text tone="inverse" weight="bold" numeric>
+        {moneyOrDash(cents)}
+      </Text>
+    </Text>
+  </Touchable>
+);
+
+const Totals = ({ home, isStale }) => {
+  const navigation = useNavigation();
+  const user = useUser();
+  const openLedger = (filter) => navigation.navigate('Ledger', { date: home?.businessDate, ...filter });
+
+  return (
+    <HeroCard>
+      <Touchable onPress={() => openLedger()}>
+        <Row between>
+          <Text variant="strong" tone="inverse" style={styles.shrink}>
+            {/* Cached figures may be from before midnight, and the phone's clock cannot tell. */}
+            {home && isStale ? `Cashouts paid on ${formatDate(home.businessDate)}` : 'Cashouts paid today'}
+          </Text>
+          <Icon name="chevron-forward" tone="inverse" size={18} />
+        </Row>
+        <Text variant="display" tone="inverse">
+          {moneyOrDash(home?.paidTodayCents)}
+        </Text>
+      </Touchable>
+      <View style={styles.parts}>
+        <Part label="Mine" cents={home?.myPaidCents} onPress={() => openLedger({ staffId: user.id })} />
+        <Part
+          label="Pending"
+          cents={home?.pendingCents}
+          onPress={() => openLedger({ status: 'pending_approval' })}
+        />
+      </View>
+      <Row wrap>
+        <Button
+          variant="light"
+          icon="scan-outline"
+          label="Scan voucher"
+          onPress={() => navigation.navigate('Scanner')}
+          style={styles.action}
+        />
+        <Button
+          variant="light"
+          icon="cash-outline"
+          label="Pay cash"
+          onPress={() => navigation.navigate('Cashout')}
+          style={styles.action}
+        />
+      </Row>
+    </HeroCard>
+  );
+};
+
+export default Totals;
