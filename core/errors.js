@@ -3,6 +3,7 @@ import { messages } from './messages.js';
 /** Every error code, with its HTTP status and default message. */
 export const errorCatalog = {
   invalid: [400, 'Check what you entered'],
+  https_required: [400, 'This server answers only over HTTPS'],
   unauthorized: [401, 'Your session has ended. Sign in again'],
   forbidden: [403, 'You do not have access to this'],
   not_found: [404, 'Not found'],

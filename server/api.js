@@ -1,17 +1,30 @@
 import { AppError } from '#core/errors';
 import { auditRoutes } from './features/audit/routes.js';
+import { readSnapshot } from './db/transactions.js';
 import { accountRoutes } from './features/accounts/routes.js';
 import { invitationRoutes, inviteeRoutes } from './features/invitations/routes.js';
+import { photoRoutes, profileRoutes } from './features/profile/routes.js';
 import { sessionRoutes } from './features/sessions/routes.js';
+import { staffRoutes } from './features/staff/routes.js';
+import { newStoreRoutes } from './features/stores/routes.js';
 import { enforceAccess } from './http/access.js';
 import { acceptInput } from './http/input.js';
 import { forAnyone } from './http/routeOptions.js';
+import { secureApi } from './http/security.js';
 
-const serverRoutes = [accountRoutes, sessionRoutes, inviteeRoutes];
-const storeRoutes = [invitationRoutes, auditRoutes];
+const serverRoutes = [
+  accountRoutes,
+  sessionRoutes,
+  inviteeRoutes,
+  profileRoutes,
+  photoRoutes,
+  newStoreRoutes,
+];
+const storeRoutes = [staffRoutes, invitationRoutes, auditRoutes];
 
 /** Everything under `/api/v1`. */
 export const apiRoutes = async (api) => {
+  secureApi(api);
   enforceAccess(api);
   acceptInput(api);
   api.setNotFoundHandler(() => {
@@ -19,8 +32,8 @@ export const apiRoutes = async (api) => {
   });
 
   api.get('/health', forAnyone('Check that the server and its database are up'), async () => {
-    await api.context.db.selectFrom('stores').select('id').limit(1).execute();
-    return { status: 'ok' };
+    await readSnapshot(api.context, ({ db }) => db.selectFrom('stores').select('id').limit(1).execute());
+    return { status: 'ok', ...(api.context.demo && { demo: true }) };
   });
 
   for (const routes of serverRoutes) api.register(routes);

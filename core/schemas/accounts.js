@@ -4,6 +4,7 @@ import {
   body,
   email,
   flag,
+  id,
   name,
   newPassword,
   optionalText,
@@ -55,7 +56,8 @@ export const profileSchema = body({
   address: optionalText(MAX_ADDRESS_LENGTH),
 });
 
-export const storeSchema = body({ name, timezone });
+/** An `id` of the caller's choosing makes adding a store safe to repeat. */
+export const storeSchema = body({ id: id.optional(), name, timezone });
 
 export const inviteSchema = body({ email, role });
 

@@ -1,4 +1,4 @@
-import { closeSync, openSync } from 'node:fs';
+import { existsSync, realpathSync, statSync, writeFileSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
 import { statementNames } from './prepared.js';
@@ -7,7 +7,7 @@ export const SQLITE_FILE_NAME = 'store-staff.sqlite';
 
 const openFile = (file) => {
   // SQLite gives its journal files the mode of the main one.
-  if (file !== ':memory:') closeSync(openSync(file, 'a', 0o600));
+  if (file !== ':memory:' && !existsSync(file)) writeFileSync(file, '', { flag: 'a', mode: 0o600 });
   const database = new Database(file);
   database.pragma('journal_mode = WAL');
   // The library's default in WAL mode can lose a paid cashout in a power cut. macOS needs the second too.
@@ -17,6 +17,20 @@ const openFile = (file) => {
   // Erased personal details must not linger in free pages.
   database.pragma('secure_delete = ON');
   return database;
+};
+
+// SQLite goes on committing to a file that was deleted under it, and all of that is gone at the next start.
+const watchForLoss = (database) => {
+  if (database.memory) return () => {};
+  // The first read creates the journal.
+  database.pragma('schema_version');
+  const files = [database.name, `${realpathSync(database.name)}-wal`];
+  const identify = () => files.map((file) => statSync(file, { throwIfNoEntry: false })?.ino).join();
+  const opened = identify();
+  return () => {
+    if (identify() !== opened)
+      throw new Database.SqliteError('The database file was deleted or replaced', 'SQLITE_IOERR_GONE');
+  };
 };
 
 const keepingPlans = (database) => {
@@ -34,6 +48,7 @@ const keepingPlans = (database) => {
 export const sqliteDialect = (file) => {
   const database = openFile(file);
   const config = { database: keepingPlans(database) };
+  const refuseIfLost = watchForLoss(database);
 
   class Driver extends SqliteDriver {
     // A writer takes the lock as it begins, which is SQLite's form of locking the store's row.
@@ -42,6 +57,7 @@ export const sqliteDialect = (file) => {
     }
 
     async commitTransaction() {
+      refuseIfLost();
       database.exec('commit');
     }
 

@@ -2,6 +2,7 @@ import { AppError } from '#core/errors';
 import { id } from '#core/schemas/fields';
 import { atPresent } from '#server/db/transactions.js';
 import { authenticate } from '#server/features/sessions/service.js';
+import { requireManagedStores } from '#server/features/stores/service.js';
 
 const bearerToken = ({ authorization = '' }) => /^Bearer +(\S+)$/i.exec(authorization)?.[1];
 
@@ -13,17 +14,19 @@ const scopeOf = async ({ db, clock }, request) => {
   const storeId = (inStore && id.safeParse(request.params.storeId).data) || '';
   const caller = await authenticate({ db, clock }, bearerToken(request.headers), storeId);
   const { userId, userName, role, storeName, timezone } = caller;
-  if (access === 'manager' && role !== 'manager') throw new AppError('forbidden');
-  if (!inStore) return { db, clock, userId, userName, sessionId: caller.sessionId };
-  if (!role) throw new AppError('forbidden');
+  if (!inStore) {
+    const scope = { db, clock, userId, userName, sessionId: caller.sessionId };
+    if (access === 'manager') await requireManagedStores(scope);
+    return scope;
+  }
+  if (!role || (access === 'manager' && role !== 'manager')) throw new AppError('forbidden');
   return atPresent({ db, clock, userId, userName, role, storeId, storeName, timezone });
 };
 
 /** Sets `request.scope`, or refuses the caller before the body is read. */
 export const enforceAccess = (api) => {
   api.decorateRequest('scope', null);
-  api.addHook('onRequest', async (request, reply) => {
-    reply.header('cache-control', 'no-store');
+  api.addHook('onRequest', async (request) => {
     if (!request.is404) request.scope = await scopeOf(api.context, request);
   });
 };

@@ -1,14 +1,11 @@
 import { AppError, invalidFields } from '#core/errors';
-
-// SQLite's full, unreadable or busy file; PostgreSQL's classes 08, 53, 57 and 58; a refused or dropped socket.
-const STORAGE_FAILURE =
-  /^(SQLITE_(FULL|IOERR|CANTOPEN|READONLY|BUSY|CORRUPT|NOTADB)|(08|53|57|58)\w{3}$|ECONN|EPIPE)/;
+import { isStorageFailure } from '../db/failures.js';
 
 const toAppError = (error) => {
   if (error instanceof AppError) return error;
   if (error.statusCode === 413) return new AppError('too_large');
   if (error.statusCode < 500) return invalidFields({ body: error.message });
-  return new AppError(STORAGE_FAILURE.test(error.code) ? 'storage_unavailable' : 'internal');
+  return new AppError(isStorageFailure(error) ? 'storage_unavailable' : 'internal');
 };
 
 export const answerError = (error, request, reply) => {

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { extname, join } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import { AppError } from '#core/errors';
+import { securePages } from './security.js';
 
 // Expo puts a hash of the contents in the name of each bundle and asset.
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
@@ -17,7 +18,8 @@ const isAppScreen = ({ method, url }) => {
 export const hasWebApp = (webRoot) => Boolean(webRoot) && existsSync(join(webRoot, 'index.html'));
 
 /** Serves the built web app, if there is one. A deep link gets its page; a missing file does not. */
-export const serveWebApp = (app, webRoot) => {
+export const serveWebApp = async (app, { webRoot, sentryDsn }) => {
+  await securePages(app, sentryDsn);
   const isBuilt = hasWebApp(webRoot);
   if (isBuilt) {
     app.register(fastifyStatic, {

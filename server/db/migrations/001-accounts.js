@@ -54,6 +54,7 @@ export default ({ table, text, int, bytes, rowNumber }) => [
      unique ("sessionId", generation)`,
   ),
   'create index token_pairs_by_user on token_pairs ("userId")',
+  'create index token_pairs_by_expiry on token_pairs ("expiresAt")',
 
   table('setup_codes', `"codeHash" ${text} primary key`),
 

@@ -40,3 +40,37 @@ export const selectSetupCode = ({ db }, codeHash) =>
   db.selectFrom('setup_codes').selectAll().where('codeHash', '=', codeHash).executeTakeFirst();
 
 export const deleteSetupCodes = ({ db }) => db.deleteFrom('setup_codes').execute();
+
+/** The stores in which this user is the only active manager. */
+export const selectStoresLedOnlyBy = ({ db }, userId) =>
+  db
+    .selectFrom('memberships as own')
+    .innerJoin('stores', 'stores.id', 'own.storeId')
+    .select(['stores.id', 'stores.name'])
+    .where(({ and }) => and({ 'own.userId': userId, 'own.role': 'manager', 'own.active': 1 }))
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('memberships as other')
+            .select('other.seq')
+            .whereRef('other.storeId', '=', 'own.storeId')
+            .where('other.userId', '<>', userId)
+            .where(({ and }) => and({ 'other.role': 'manager', 'other.active': 1 })),
+        ),
+      ),
+    )
+    .orderBy('own.seq')
+    .execute();
+
+export const insertReset = ({ db }, reset) => db.insertInto('password_resets').values(reset).execute();
+
+export const selectReset = ({ db, clock }, codeHash) =>
+  db
+    .selectFrom('password_resets')
+    .select('userId')
+    .where('codeHash', '=', codeHash)
+    .where('expiresAt', '>', clock().toISOString())
+    .executeTakeFirst();
+
+export const deleteResetsOf = ({ db }, userId) =>
+  db.deleteFrom('password_resets').where('userId', '=', userId).execute();

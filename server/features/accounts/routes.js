@@ -1,7 +1,12 @@
-import { setupSchema } from '#core/schemas/accounts';
+import {
+  changePasswordSchema,
+  forgotPasswordSchema,
+  resetPasswordSchema,
+  setupSchema,
+} from '#core/schemas/accounts';
 import { forAnyone, forUsers } from '#server/http/routeOptions.js';
+import { changePassword, requestPasswordReset, resetPassword } from './recovery.js';
 import { setUp } from './setup.js';
-import { readUser } from './user.js';
 
 export const accountRoutes = async (api) => {
   api.post(
@@ -10,5 +15,30 @@ export const accountRoutes = async (api) => {
     async ({ scope, body }, reply) => reply.code(201).send(await setUp(scope, body)),
   );
 
-  api.get('/me', forUsers('Read your profile and stores'), ({ scope }) => readUser(scope));
+  api.post(
+    '/auth/forgot-password',
+    forAnyone('Ask for a password-reset mail', { body: forgotPasswordSchema }),
+    async ({ scope, body }, reply) => {
+      await requestPasswordReset(scope, api.context, body);
+      return reply.code(202).send({ message: 'If this e-mail has an account, a code is on its way' });
+    },
+  );
+
+  api.post(
+    '/auth/reset-password',
+    forAnyone('Choose a new password with a reset code', { body: resetPasswordSchema }),
+    async ({ scope, body }, reply) => {
+      await resetPassword(scope, body);
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
+    '/me/password',
+    forUsers('Change your password, which ends your other sessions', { body: changePasswordSchema }),
+    async ({ scope, body }, reply) => {
+      await changePassword(scope, body);
+      return reply.code(204).send();
+    },
+  );
 };

@@ -1,7 +1,7 @@
 import { DAY_MS } from '#core/dates';
 import { ERASURE_AFTER_DAYS } from '#core/limits';
 import { businessDateAt } from '#core/storeTime';
-import { selectStoresOf, selectUser } from './queries.js';
+import { selectStoresLedOnlyBy, selectStoresOf, selectUser } from './queries.js';
 
 export const photoUrlOf = (photoId) => photoId && `/api/v1/photos/${photoId}`;
 
@@ -33,5 +33,6 @@ export const readUser = async (scope, userId = scope.userId) => {
     role: first?.role ?? null,
     active: true,
     stores,
+    lastManagerOf: await selectStoresLedOnlyBy(scope, userId),
   };
 };

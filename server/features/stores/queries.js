@@ -11,3 +11,5 @@ export const insertMembership = ({ db, storeId, now }, userId, role) =>
     .onConflict((conflict) => conflict.columns(['storeId', 'userId']).doNothing())
     .returning('seq')
     .executeTakeFirst();
+
+export const selectStores = ({ db }) => db.selectFrom('stores').selectAll().orderBy('createdAt').execute();

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { invalidFields } from '#core/errors';
-import { insertMembership, insertStore } from './queries.js';
+import { AppError, invalidFields } from '#core/errors';
+import { writeAccounts } from '#server/db/transactions.js';
+import { selectStoresOf } from '../accounts/queries.js';
+import { insertMembership, insertStore, selectStore } from './queries.js';
 
 const checkedTimezone = (typed) => {
   try {
@@ -19,3 +21,20 @@ export const createStore = async (scope, { id = randomUUID(), name, timezone }) 
   await insertMembership({ ...scope, storeId: id }, scope.userId, 'manager');
   return store;
 };
+
+/** The stores that the scope's user manages. Refuses a user who manages none. */
+export const requireManagedStores = async (scope) => {
+  const stores = await selectStoresOf(scope, scope.userId);
+  const managed = stores.filter(({ role, active }) => active && role === 'manager');
+  if (managed.length === 0) throw new AppError('forbidden');
+  return managed;
+};
+
+export const addStore = (caller, details) =>
+  writeAccounts(caller, async (scope) => {
+    const managed = await requireManagedStores(scope);
+    const existing = details.id && (await selectStore(scope, details.id));
+    if (!existing) return createStore(scope, details);
+    if (!managed.some(({ id }) => id === existing.id)) throw new AppError('request_conflict');
+    return { ...existing, replayed: true };
+  });

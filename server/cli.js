@@ -1,0 +1,54 @@
+#!/usr/bin/env node
+import { readFileSync } from 'node:fs';
+import { InvalidArgumentError, Option, program } from 'commander';
+import { explainFailure } from './commands/failure.js';
+
+const { version, description } = JSON.parse(readFileSync(new URL('../package.json', import.meta.url)));
+
+// Everything this program writes holds customer details or secrets.
+process.umask(0o077);
+
+const port = (text) => {
+  if (!/^\d+$/.test(text) || Number(text) > 65_535)
+    throw new InvalidArgumentError('Use a number up to 65535.');
+  return Number(text);
+};
+
+const origin = (text) => {
+  const url = URL.parse(text);
+  if (!/^https?:$/.test(url?.protocol) || url.pathname !== '/')
+    throw new InvalidArgumentError('Write it like https://staff.example.com, with no path.');
+  return url.origin;
+};
+
+const setting = (flags, help, variable) => new Option(flags, help).env(variable);
+
+const publicUrl = () =>
+  setting('--public-url <url>', 'the address that staff use, for links', 'PUBLIC_URL').argParser(origin);
+
+// Each command's code loads only when it runs, which keeps `--help` and the small commands quick.
+const command = (usage, help, load) =>
+  program
+    .command(usage)
+    .description(help)
+    .addOption(setting('--data <dir>', 'the data folder (default: ./data)', 'DATA_DIR'))
+    .action(async (...input) => (await load())(...input.slice(0, -1)));
+
+program.name('store-staff').description(description).version(version);
+
+command('serve', 'serve the API and the web app', async () => (await import('./commands/serve.js')).serve)
+  .addOption(new Option('--host <address>', 'the address to listen on').default('127.0.0.1'))
+  .addOption(setting('--port <number>', 'the port to listen on', 'PORT').argParser(port).default(8080))
+  .addOption(setting('--tls-cert <file>', 'serve HTTPS with this PEM certificate chain', 'TLS_CERT'))
+  .addOption(setting('--tls-key <file>', "the certificate's PEM key", 'TLS_KEY'))
+  .addOption(
+    setting('--trust-proxy <addresses>', 'IPs or ranges of the HTTPS proxy, with commas', 'TRUST_PROXY'),
+  )
+  .addOption(publicUrl())
+  .option('--web <dir>', 'a build of the web app to serve instead of the packaged one')
+  .option('--demo', 'open a demo store, in a folder of its own (default: ./demo-data)');
+
+await program.parseAsync().catch((error) => {
+  console.error(`store-staff: ${explainFailure(error)}`);
+  process.exitCode = 1;
+});

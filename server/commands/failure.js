@@ -1,0 +1,12 @@
+import { isStorageFailure } from '../db/failures.js';
+
+const PROGRAM_FAULTS = [TypeError, ReferenceError, RangeError, SyntaxError];
+
+/** One sentence for whoever ran the command, or the stack where the fault is this program's. */
+export const explainFailure = (error) => {
+  if (error.code === 'EADDRINUSE') return `Port ${error.port} is in use. Choose another with --port.`;
+  if (['ENOSPC', 'SQLITE_FULL'].includes(error.code))
+    return 'The disk is full. Free some space and try again.';
+  if (isStorageFailure(error)) return `The database cannot be used: ${error.message || error.code}`;
+  return PROGRAM_FAULTS.some((kind) => error instanceof kind) ? error.stack : error.message;
+};

@@ -1,0 +1,88 @@
+import { once } from 'node:events';
+import { networkInterfaces } from 'node:os';
+import { buildApp } from '../app.js';
+import { openDatabase } from '../db/open.js';
+import { linkTo } from '../features/accounts/codes.js';
+import { issueSetupCode } from '../features/accounts/setup.js';
+import { isLoopback } from '../http/security.js';
+import { hasWebApp } from '../http/webApp.js';
+import { prepareDemo } from './demo.js';
+import { locate, refuseDemo, rememberAddress } from './location.js';
+import { readSettings } from './settings.js';
+
+const SHUTDOWN_GRACE_MS = 20_000;
+const IDLE_SWEEP_MS = 50;
+const EVERY_INTERFACE = ['0.0.0.0', '::'];
+
+/** Where the server can be reached, this machine's own address first. */
+const addressesOf = (app, { host }, { https }) => {
+  const networkHosts = () =>
+    Object.values(networkInterfaces())
+      .flat()
+      .filter(({ family, internal }) => family === 'IPv4' && !internal)
+      .map(({ address }) => address);
+  const hosts = EVERY_INTERFACE.includes(host) ? ['127.0.0.1', ...networkHosts()] : [host];
+  const { port } = app.server.address();
+  return hosts.map(
+    (name) => `${https ? 'https' : 'http'}://${name.includes(':') ? `[${name}]` : name}:${port}`,
+  );
+};
+
+const describeSignIns = (signIns) => [
+  'This is the demo store. Sign in as:',
+  ...signIns.map(({ role, email, password }) => `  ${role.padEnd(8)} ${email}  password: ${password}`),
+];
+
+const stopSignal = () => Promise.race(['SIGINT', 'SIGTERM'].map((signal) => once(process, signal)));
+
+const finishRequests = async (app) => {
+  // A kept-alive connection would otherwise hold the server open for a minute after its last reply.
+  const sweep = setInterval(() => app.server.closeIdleConnections(), IDLE_SWEEP_MS);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+  await app.close().finally(() => {
+    clearInterval(sweep);
+    clearTimeout(deadline);
+  });
+};
+
+const listenUntilStopped = async (app, { options, settings, location, signIns }) => {
+  const setupCode = await issueSetupCode(app.context);
+  const stopped = stopSignal();
+  await app.listen({ host: options.host, port: options.port });
+
+  const [address, ...networkAddresses] = addressesOf(app, options, settings);
+  // Behind a proxy or on a network, only the owner knows the name that staff use.
+  if (isLoopback(options.host) && !settings.trustProxy) app.context.publicUrl ??= address;
+  const linkBase = settings.publicUrl ?? address;
+  const lines = [
+    `Store Staff is running at ${address}`,
+    ...networkAddresses.map((url) => `On your network: ${url}`),
+    ...(hasWebApp(settings.webRoot) ? [] : ['The web app is not built, so only the API is served.']),
+    ...(signIns ? describeSignIns(signIns) : []),
+    ...(setupCode ? [`Set up your first store: ${linkTo(linkBase, 'setup', setupCode)}`] : []),
+  ];
+  console.log(lines.join('\n'));
+  await rememberAddress(location, linkBase).catch((error) => app.log.warn(error.message));
+  await stopped;
+};
+
+export const serve = async (options) => {
+  const settings = readSettings(options, process.env);
+  const location = locate(options);
+  if (!options.demo) refuseDemo(location, 'Add --demo to open it, or choose another folder.');
+  const signIns = options.demo && (await prepareDemo(location));
+
+  // A log on a full disk, or piped to a reader that has gone, must not take the server down.
+  for (const stream of [process.stdout, process.stderr]) stream.on('error', () => {});
+  const logger = { level: 'warn', stream: process.stderr };
+
+  const db = await openDatabase(location);
+  try {
+    const app = await buildApp({ ...settings, db, dataDir: location.dataDir, logger });
+    await listenUntilStopped(app, { options, settings, location, signIns }).finally(() =>
+      finishRequests(app),
+    );
+  } finally {
+    await db.destroy();
+  }
+};

@@ -1,0 +1,54 @@
+import { DAY_MS } from '#core/dates';
+import { ERASURE_AFTER_DAYS } from '#core/limits';
+import { dropOldRowVersions } from '#server/db/scrub.js';
+import { enterStore, writeAccounts } from '#server/db/transactions.js';
+import { removeMailTo } from '#server/mail/outbox.js';
+import { fromNow } from '#server/time.js';
+import { deleteResetsOf, selectStoresOf, updateUser } from '../accounts/queries.js';
+import { recordEvent } from '../audit/queries.js';
+import { deleteInvitations } from '../invitations/queries.js';
+import { deletePhotoOf } from '../profile/queries.js';
+import { deleteSessionsOf } from '../sessions/queries.js';
+import { forgetAttemptsOn } from '../throttle/service.js';
+import { countErased, deactivateEverywhere, selectRequestedBy } from './queries.js';
+
+/** Within `writeAccounts`. Records hold only the user's id, so from here on they show the stand-in name. */
+export const eraseUser = async (scope, { id, email }) => {
+  await updateUser(scope, id, {
+    displayName: `Former staff ${(await countErased(scope)) + 1}`,
+    email: null,
+    passwordHash: null,
+    phone: null,
+    address: null,
+    deletionRequestedAt: null,
+    erasedAt: scope.now,
+  });
+  await deletePhotoOf(scope, id);
+  await deleteSessionsOf(scope, id);
+  await deleteResetsOf(scope, id);
+  await deleteInvitations(scope, { email });
+  await deleteInvitations(scope, { issuedBy: id });
+  await forgetAttemptsOn(scope, email);
+  await deactivateEverywhere(scope, id);
+  for (const store of await selectStoresOf(scope, id)) {
+    // One store's trail does not name another store's manager.
+    const userId = store.id === scope.storeId ? scope.userId : null;
+    await recordEvent(await enterStore({ ...scope, userId }, store), 'staff_erased', { staffId: id });
+  }
+};
+
+/** After the erasure has committed. Automatic backups are left to age out. */
+export const removeCopies = async ({ db, dataDir }, { email }) => {
+  if (dataDir) await removeMailTo(dataDir, email);
+  await dropOldRowVersions(db);
+};
+
+/** Carries out every request that is due, however long ago it fell due. */
+export const eraseDueUsers = async (context) => {
+  const erased = await writeAccounts(context, async (scope) => {
+    const due = await selectRequestedBy(scope, fromNow(scope, -ERASURE_AFTER_DAYS * DAY_MS));
+    for (const user of due) await eraseUser(scope, user);
+    return due;
+  });
+  for (const user of erased) await removeCopies(context, user);
+};

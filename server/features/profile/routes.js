@@ -1,0 +1,54 @@
+import { MAX_PHOTO_BYTES } from '#core/limits';
+import { profileSchema } from '#core/schemas/accounts';
+import { forUsers } from '#server/http/routeOptions.js';
+import { readUser } from '../accounts/user.js';
+import {
+  readPhoto,
+  removePhoto,
+  requestDeletion,
+  savePhoto,
+  updateProfile,
+  withdrawDeletion,
+} from './service.js';
+
+export const profileRoutes = async (api) => {
+  api.get('/me', forUsers('Read your profile and stores'), ({ scope }) => readUser(scope));
+
+  api.patch('/me', forUsers('Change your phone or address', { body: profileSchema }), ({ scope, body }) =>
+    updateProfile(scope, body),
+  );
+
+  api.post('/me/deletion-request', forUsers('Ask for your data to be deleted'), ({ scope }) =>
+    requestDeletion(scope),
+  );
+
+  api.delete('/me/deletion-request', forUsers('Withdraw your deletion request'), ({ scope }) =>
+    withdrawDeletion(scope),
+  );
+};
+
+export const photoRoutes = async (api) => {
+  // The bytes decide what an upload is, whatever its content type claims.
+  api.removeAllContentTypeParsers();
+  api.addContentTypeParser('*', { parseAs: 'buffer' }, async (_request, bytes) => bytes);
+
+  api.put(
+    '/me/photo',
+    { ...forUsers('Set your photo: the body is a JPEG, PNG or WebP image'), bodyLimit: MAX_PHOTO_BYTES },
+    ({ scope, body }) => savePhoto(scope, body),
+  );
+
+  api.delete('/me/photo', forUsers('Remove your photo'), async ({ scope }, reply) => {
+    await removePhoto(scope);
+    return reply.code(204).send();
+  });
+
+  api.get(
+    '/photos/:id',
+    forUsers("Read your own or a colleague's photo"),
+    async ({ scope, params }, reply) => {
+      const { contentType, bytes } = await readPhoto(scope, params.id);
+      return reply.type(contentType).send(bytes);
+    },
+  );
+};
