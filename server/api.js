@@ -1,12 +1,20 @@
 import { AppError } from '#core/errors';
-import { auditRoutes } from './features/audit/routes.js';
-import { readSnapshot } from './db/transactions.js';
 import { accountRoutes } from './features/accounts/routes.js';
+import { auditRoutes } from './features/audit/routes.js';
+import { cashoutRoutes } from './features/cashouts/routes.js';
+import { customerRoutes } from './features/customers/routes.js';
+import { dayRoutes } from './features/days/routes.js';
+import { exportRoutes } from './features/exports/routes.js';
+import { homeRoutes } from './features/home/routes.js';
 import { invitationRoutes, inviteeRoutes } from './features/invitations/routes.js';
+import { machineRoutes } from './features/machines/routes.js';
 import { photoRoutes, profileRoutes } from './features/profile/routes.js';
 import { sessionRoutes } from './features/sessions/routes.js';
+import { shiftRoutes } from './features/shifts/routes.js';
 import { staffRoutes } from './features/staff/routes.js';
 import { newStoreRoutes } from './features/stores/routes.js';
+import { voucherRoutes } from './features/vouchers/routes.js';
+import { readSnapshot } from './db/transactions.js';
 import { enforceAccess } from './http/access.js';
 import { acceptInput } from './http/input.js';
 import { forAnyone } from './http/routeOptions.js';
@@ -20,7 +28,19 @@ const serverRoutes = [
   photoRoutes,
   newStoreRoutes,
 ];
-const storeRoutes = [staffRoutes, invitationRoutes, auditRoutes];
+const storeRoutes = [
+  homeRoutes,
+  customerRoutes,
+  cashoutRoutes,
+  voucherRoutes,
+  machineRoutes,
+  shiftRoutes,
+  dayRoutes,
+  exportRoutes,
+  staffRoutes,
+  invitationRoutes,
+  auditRoutes,
+];
 
 /** Everything under `/api/v1`. */
 export const apiRoutes = async (api) => {

@@ -11,5 +11,3 @@ export const customerSearchSchema = z.object({
   q: visibleText('Send one search text').max(200, 'Search for at most 200 characters').default(''),
   cursor,
 });
-
-export const samePhoneSchema = z.object({ phone: phoneDigits });

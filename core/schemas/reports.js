@@ -70,3 +70,9 @@ export const dateRangeSchema = z
 export const pageSchema = z.object({ cursor });
 
 export const auditFilterSchema = pageSchema.extend({ businessDate: businessDate.optional() });
+
+const trendLength = 'Choose 1 to 90 days';
+export const trendSchema = z.object({
+  days: z.coerce.number(trendLength).int(trendLength).min(1, trendLength).max(90, trendLength).default(7),
+  to: businessDate.optional(),
+});

@@ -16,7 +16,7 @@ export const toPage = (rows, present, keyColumn) => {
   const last = rows.length > PAGE_SIZE && rows[PAGE_SIZE - 1];
   return {
     items: rows.slice(0, PAGE_SIZE).map(present),
-    nextCursor: last ? Buffer.from(`${last.seq}:${last[keyColumn] ?? ''}`).toString('base64url') : null,
+    nextCursor: last ? Buffer.from(`${last.seq ?? 0}:${last[keyColumn] ?? ''}`).toString('base64url') : null,
   };
 };
 

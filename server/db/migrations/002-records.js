@@ -116,6 +116,7 @@ export default ({ table, text, int, rowNumber }) => {
          + "totalInCents" - "totalOutCents" - "payoutCents"),
        unique ("storeId", "businessDate", "staffId")`,
     ),
+    `create index open_drafts on shift_reports ("storeId", "staffId", "businessDate") where status = 'draft'`,
 
     table(
       'machine_readings',

@@ -1,0 +1,37 @@
+import { summarizeCashouts } from '#core/cashoutTotals';
+import { MINUTE_MS } from '#core/dates';
+import { REPEAT_WARNING_MINUTES } from '#core/limits';
+import { businessDateAt } from '#core/storeTime';
+import { readCursor, toPage, wholeList } from '#server/db/paging.js';
+import { orNotFound } from '#server/http/errors.js';
+import { findLock } from '../days/locks.js';
+import { presentCashout } from './present.js';
+import { findCashout, selectCashouts } from './queries.js';
+import { selectDayGroups } from './totals.js';
+
+export const listCashouts = async (scope, { cursor, ...filter }) =>
+  toPage(
+    await selectCashouts(scope, filter, readCursor(cursor)),
+    (row) => presentCashout(scope, row),
+    'businessDate',
+  );
+
+export const getCashout = async (scope, id) => {
+  const cashout = presentCashout(scope, orNotFound(await findCashout(scope, id)));
+  return { ...cashout, dayLocked: Boolean(await findLock(scope, cashout.businessDate)) };
+};
+
+/** A customer's cashouts of today, and of yesterday while the repeat warning still reaches across midnight. */
+export const listRecentCashouts = async (scope, customerId) => {
+  const nowMs = Date.parse(scope.now);
+  const fromDate = businessDateAt(nowMs - REPEAT_WARNING_MINUTES * MINUTE_MS, scope.timezone);
+  const rows = await selectCashouts(scope, { customerId, fromDate });
+  const withAge = (row) => ({ ...presentCashout(scope, row), ageMs: nowMs - Date.parse(row.createdAt) });
+  return { ...wholeList(rows.map(withAge)), today: scope.today };
+};
+
+export const getDayTotals = async (scope, businessDate) => {
+  const groups = await selectDayGroups(scope, businessDate);
+  const locked = Boolean(await findLock(scope, businessDate));
+  return { businessDate, today: scope.today, locked, groups, ...summarizeCashouts(groups) };
+};

@@ -1,0 +1,140 @@
+import { sql } from 'kysely';
+import { PAGE_PROBE } from '#server/db/paging.js';
+import { prepared, preparedRow } from '#server/db/prepared.js';
+
+const nameOf = (table, nameColumn, idColumn) => (eb) =>
+  eb.selectFrom(table).select(nameColumn).whereRef(`${table}.id`, '=', `cashouts.${idColumn}`);
+
+const withNames = (db) =>
+  db
+    .selectFrom('cashouts')
+    .selectAll()
+    .select((eb) => [
+      nameOf('customers', 'name', 'customerId')(eb).as('customerName'),
+      nameOf('users', 'displayName', 'staffId')(eb).as('staffName'),
+      nameOf('users', 'displayName', 'decidedBy')(eb).as('decidedByName'),
+    ]);
+
+// The `|| ''` keeps the planner off the store's index where another condition is far narrower.
+const inStoreUnindexed = ($) => sql`"storeId" || '' = ${$.storeId}`;
+
+const findBy = (column) => {
+  const query = preparedRow((db, $) => withNames(db).where(column, '=', $.value).where(inStoreUnindexed($)));
+  return ({ db, storeId }, value) => query(db, { storeId, value });
+};
+
+export const findCashout = findBy('id');
+export const findCashoutOfRequest = findBy('clientRequestId');
+
+const conditions = {
+  customerId: ($) => sql`"customerId" = ${$.customerId}`,
+  businessDate: ($) => sql`"businessDate" = ${$.businessDate}`,
+  fromDate: ($) => sql`"businessDate" >= ${$.fromDate}`,
+  staffId: ($) => sql`"staffId" = ${$.staffId}`,
+  type: ($) => sql`type = ${$.type}`,
+  status: ($) => sql`status = ${$.status}`,
+  // Written out, so that the planner can use the index of pending cashouts.
+  pending: () => sql`status = 'pending_approval'`,
+  receiptId: ($) => sql`id > ${$.receiptId} and id < ${$.receiptId} || '.'`,
+  afterSeq: ($) => sql`("businessDate", seq) < (${$.afterDate}, ${$.afterSeq})`,
+};
+
+const buildList = (names) =>
+  prepared((db, $) => {
+    const narrow = names.includes('customerId') || names.includes('receiptId');
+    return withNames(db)
+      .where(narrow ? inStoreUnindexed($) : sql`"storeId" = ${$.storeId}`)
+      .where((eb) => eb.and(names.map((name) => conditions[name]($))))
+      .orderBy('businessDate', 'desc')
+      .orderBy('seq', 'desc')
+      .limit(sql.lit(PAGE_PROBE));
+  });
+
+const listFor = new Map();
+
+/** A page, newest first. */
+export const selectCashouts = ({ db, storeId }, filter, after) => {
+  const pending = filter.status === 'pending_approval';
+  const values = { ...filter, storeId, pending, afterDate: after?.key, afterSeq: after?.seq };
+  const names = Object.keys(conditions).filter((name) => values[name]);
+  const key = names.join();
+  if (!listFor.has(key)) listFor.set(key, buildList(names));
+  return listFor.get(key)(db, values);
+};
+
+/** What a manager should see before locking: pending, reversed and self-approved cashouts. */
+export const selectNotableCashouts = ({ db, storeId }, date) =>
+  withNames(db)
+    .where('storeId', '=', storeId)
+    .where('businessDate', '=', date)
+    .where(
+      sql`(status = 'pending_approval' or decision = 'reversed' or (decision = 'approved' and "decidedBy" = "staffId"))`,
+    )
+    .orderBy('seq')
+    .execute();
+
+/** A batch for export, oldest first. */
+export const selectCashoutsAfter = ({ db, storeId }, { businessDate, seq }, lastDate, limit) =>
+  withNames(db)
+    .where('storeId', '=', storeId)
+    .where(sql`("businessDate", seq) > (${businessDate}, ${seq})`)
+    .where('businessDate', '<=', lastDate)
+    .orderBy('businessDate')
+    .orderBy('seq')
+    .limit(limit)
+    .execute();
+
+const latest = prepared((db, $) =>
+  db
+    .selectFrom('cashouts')
+    .select(['customerId', 'amountCents', 'type', 'status'])
+    .where('storeId', '=', $.storeId)
+    .orderBy('businessDate', 'desc')
+    .orderBy('seq', 'desc')
+    .limit($.limit),
+);
+export const selectLatestCashouts = ({ db, storeId }, limit) => latest(db, { storeId, limit });
+
+const claim = preparedRow((db, $) =>
+  db
+    .insertInto('cashout_requests')
+    .values({ id: $.id, storeId: $.storeId, staffId: $.userId, retiredAt: $.retiredAt })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returning('id'),
+);
+
+/** Takes a clientRequestId, for a cashout or to retire it. False when it was taken before. */
+export const claimRequest = async ({ db, storeId, userId }, id, retiredAt = null) =>
+  Boolean(await claim(db, { id, storeId, userId, retiredAt }));
+
+export const findRequest = ({ db }, id) =>
+  db.selectFrom('cashout_requests').selectAll().where('id', '=', id).executeTakeFirst();
+
+const NEW_CASHOUT_COLUMNS = [
+  'id',
+  'storeId',
+  'customerId',
+  'staffId',
+  'type',
+  'amountCents',
+  'voucherId',
+  'note',
+  'reason',
+  'status',
+  'businessDate',
+  'createdAt',
+  'clientRequestId',
+];
+const insert = prepared((db, $) =>
+  db
+    .insertInto('cashouts')
+    .values(Object.fromEntries(NEW_CASHOUT_COLUMNS.map((column) => [column, $[column]]))),
+);
+export const insertCashout = ({ db }, cashout) => insert(db, cashout);
+
+export const recordDecision = ({ db, userId, now }, id, outcome) =>
+  db
+    .updateTable('cashouts')
+    .set({ ...outcome, decidedBy: userId, decidedAt: now })
+    .where('id', '=', id)
+    .execute();

@@ -1,0 +1,135 @@
+// The money path: each function is one transaction, and so one commit.
+import { randomUUID } from 'node:crypto';
+import { AppError, parseOrThrow } from '#core/errors';
+import { cashoutRequestSchema, newCashoutSchema } from '#core/schemas/cashouts';
+import { writeInStore } from '#server/db/transactions.js';
+import { orNotFound } from '#server/http/errors.js';
+import { recordEvent } from '../audit/queries.js';
+import { findCustomer, markPaidToday } from '../customers/queries.js';
+import { refuseIfLocked } from '../days/locks.js';
+import { refreshPayout } from '../shifts/payout.js';
+import { markRedeemed } from '../vouchers/queries.js';
+import { countingWrongCodes, findRedeemable } from '../vouchers/service.js';
+import { presentCashout } from './present.js';
+import {
+  claimRequest,
+  findCashout,
+  findCashoutOfRequest,
+  findRequest,
+  insertCashout,
+  recordDecision,
+} from './queries.js';
+
+const UNDECIDED = {
+  decision: null,
+  decidedBy: null,
+  decidedByName: null,
+  decidedAt: null,
+  decisionReason: null,
+};
+
+/** What became of an id that is already taken: its cashout, or null when it was retired. */
+const outcomeOf = async (tx, clientRequestId) => {
+  const { storeId, staffId, retiredAt } = await findRequest(tx, clientRequestId);
+  if (storeId !== tx.storeId || staffId !== tx.userId) throw new AppError('request_conflict');
+  return retiredAt ? null : presentCashout(tx, await findCashoutOfRequest(tx, clientRequestId));
+};
+
+const replay = async (tx, clientRequestId) => {
+  const cashout = await outcomeOf(tx, clientRequestId);
+  if (!cashout) throw new AppError('request_retired');
+  return { ...cashout, replayed: true };
+};
+
+const payOut = async (tx, form) => {
+  await refuseIfLocked(tx, tx.today);
+  const customer = orNotFound(await findCustomer(tx, form.customerId));
+  const voucher = form.type === 'voucher' ? await findRedeemable(tx, form.voucherCode) : null;
+
+  const cashout = {
+    id: randomUUID(),
+    storeId: tx.storeId,
+    customerId: customer.id,
+    staffId: tx.userId,
+    type: form.type,
+    amountCents: (voucher ?? form).amountCents,
+    voucherId: voucher?.id ?? null,
+    note: form.note ?? null,
+    reason: form.reason ?? null,
+    status: form.type === 'without_proof' ? 'pending_approval' : 'completed',
+    businessDate: tx.today,
+    createdAt: tx.now,
+    clientRequestId: form.clientRequestId,
+  };
+  await insertCashout(tx, cashout);
+  if (voucher) await markRedeemed(tx, voucher.id, cashout.id);
+  if ((customer.lastCashoutDate ?? '') < tx.today) await markPaidToday(tx, customer.id);
+  await refreshPayout(tx, cashout);
+  return presentCashout(tx, {
+    ...cashout,
+    ...UNDECIDED,
+    customerName: customer.name,
+    staffName: tx.userName,
+  });
+};
+
+/** Takes the body unchecked, because a replay is answered whatever the rest of it says. */
+export const createCashout = async (scope, body) => {
+  const { clientRequestId } = parseOrThrow(cashoutRequestSchema, body);
+  const transaction = writeInStore(scope, async (tx) =>
+    (await claimRequest(tx, clientRequestId))
+      ? payOut(tx, parseOrThrow(newCashoutSchema, body))
+      : replay(tx, clientRequestId),
+  );
+  return countingWrongCodes(scope, transaction);
+};
+
+/** Gives the attempt's cashout, or retires its id so that a request still on its way can never land. */
+export const settleCashout = (scope, clientRequestId) =>
+  writeInStore(scope, async (tx) => ({
+    cashout: (await claimRequest(tx, clientRequestId, tx.now)) ? null : await outcomeOf(tx, clientRequestId),
+  }));
+
+const decisions = {
+  approved: { from: 'pending_approval', to: 'completed' },
+  rejected: { from: 'pending_approval', to: 'rejected' },
+  reversed: { from: 'completed', to: 'rejected' },
+};
+
+const refusalToDecide = (tx, cashout) => {
+  if (cashout.status === 'pending_approval') return new AppError('not_completed');
+  const { status, decision, decidedBy, decidedByName, decidedAt, decidedAtLabel } = presentCashout(
+    tx,
+    cashout,
+  );
+  const message = decision
+    ? `Already ${decision} by ${decidedByName} at ${decidedAtLabel}`
+    : 'This cashout needs no approval';
+  return new AppError('already_decided', {
+    message,
+    cashoutStatus: status,
+    decision,
+    decidedBy,
+    decidedByName,
+    decidedAt,
+  });
+};
+
+export const decideCashout = (scope, id, decision, reason = null) =>
+  writeInStore(scope, async (tx) => {
+    const cashout = orNotFound(await findCashout(tx, id));
+    const { businessDate, staffId, amountCents } = cashout;
+    await refuseIfLocked(tx, businessDate);
+    if (cashout.status !== decisions[decision].from) throw refusalToDecide(tx, cashout);
+
+    await recordDecision(tx, id, { status: decisions[decision].to, decision, decisionReason: reason });
+    await refreshPayout(tx, cashout);
+    await recordEvent(tx, `cashout_${decision}`, {
+      businessDate,
+      subjectId: id,
+      staffId,
+      reason,
+      amountCents,
+    });
+    return presentCashout(tx, await findCashout(tx, id));
+  });

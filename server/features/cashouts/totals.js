@@ -1,0 +1,65 @@
+// Cashouts added up by the database into groups, which the core's `summarizeCashouts` turns into totals.
+import { sql } from 'kysely';
+import { prepared, preparedRow } from '#server/db/prepared.js';
+
+const groupedBy = (db, columns) =>
+  db
+    .selectFrom('cashouts')
+    .select([...columns, 'type', 'status'])
+    .select(({ fn }) => [fn.countAll().as('count'), fn.sum('amountCents').as('amountCents')])
+    .groupBy([...columns, 'type', 'status']);
+
+const ofCustomer = prepared((db, $) => groupedBy(db, []).where('customerId', '=', $.customerId));
+export const selectCustomerGroups = ({ db }, customerId) => ofCustomer(db, { customerId });
+
+const ofDay = prepared((db, $) =>
+  groupedBy(db, ['staffId'])
+    .select((eb) =>
+      eb
+        .selectFrom('users')
+        .select('displayName')
+        .whereRef('users.id', '=', 'cashouts.staffId')
+        .as('staffName'),
+    )
+    .where('storeId', '=', $.storeId)
+    .where('businessDate', '=', $.date)
+    .orderBy('staffId')
+    .orderBy('type')
+    .orderBy('status'),
+);
+export const selectDayGroups = ({ db, storeId }, date) => ofDay(db, { storeId, date });
+
+const completedBy = preparedRow((db, $) =>
+  db
+    .selectFrom('cashouts')
+    .select(sql`coalesce(sum("amountCents"), 0)`.as('cents'))
+    .where('storeId', '=', $.storeId)
+    .where('businessDate', '=', $.date)
+    .where('staffId', '=', $.staffId)
+    .where('status', '=', 'completed')
+    .where('createdAt', '<=', $.until),
+);
+const END_OF_TIME = '9999';
+
+export const sumCompleted = async ({ db, storeId }, staffId, date, until = END_OF_TIME) =>
+  (await completedBy(db, { storeId, staffId, date, until })).cents;
+
+const pending = preparedRow((db, $) =>
+  db
+    .selectFrom('cashouts')
+    .select(({ fn }) => fn.countAll().as('count'))
+    .where('storeId', '=', $.storeId)
+    .where(sql`status = 'pending_approval'`),
+);
+/** Of every date, since yesterday's may still wait for a decision. */
+export const countPending = async (scope) => (await pending(scope.db, scope)).count;
+
+const anyOn = preparedRow((db, $) =>
+  db
+    .selectFrom('cashouts')
+    .select('seq')
+    .where('storeId', '=', $.storeId)
+    .where('businessDate', '=', $.date)
+    .limit(sql.lit(1)),
+);
+export const hasCashouts = async ({ db, storeId }, date) => Boolean(await anyOn(db, { storeId, date }));

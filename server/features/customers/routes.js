@@ -1,0 +1,36 @@
+import { customerChangeSchema, customerSearchSchema, newCustomerSchema } from '#core/schemas/customers';
+import { createdOrReplayed, forMembers } from '#server/http/routeOptions.js';
+import { addCustomer, changeCustomer, getCustomer, removeCustomer, searchCustomers } from './service.js';
+
+export const customerRoutes = async (store) => {
+  store.get(
+    '/customers',
+    forMembers('Search customers by name or phone', { querystring: customerSearchSchema }),
+    ({ scope, query }) => searchCustomers(scope, query),
+  );
+
+  store.post(
+    '/customers',
+    forMembers('Add a customer', { body: newCustomerSchema }),
+    async ({ scope, body }, reply) => createdOrReplayed(reply, await addCustomer(scope, body)),
+  );
+
+  store.get('/customers/:id', forMembers('Read a customer with their totals'), ({ scope, params }) =>
+    getCustomer(scope, params.id),
+  );
+
+  store.patch(
+    '/customers/:id',
+    forMembers('Edit a customer', { body: customerChangeSchema }),
+    ({ scope, params, body }) => changeCustomer(scope, params.id, body),
+  );
+
+  store.delete(
+    '/customers/:id',
+    forMembers('Delete a customer who has no cashouts'),
+    async ({ scope, params }, reply) => {
+      await removeCustomer(scope, params.id);
+      return reply.code(204).send();
+    },
+  );
+};

@@ -1,0 +1,75 @@
+import { addDays, datesFromTo } from '#core/dates';
+import { parseOrThrow } from '#core/errors';
+import { body, businessDate } from '#core/schemas/fields';
+import { PAGE_PROBE, readCursor, toPage } from '#server/db/paging.js';
+import { readSnapshot } from '#server/db/transactions.js';
+import { hasCashouts } from '../cashouts/totals.js';
+import { selectMachines } from '../machines/queries.js';
+import { selectShifts } from '../shifts/queries.js';
+import { refuseFutureDate } from './locks.js';
+import { machineBreakdown } from './machines.js';
+import { findFirstDate, selectStoreReports } from './queries.js';
+import { emptyStoreReport, withTotals } from './storeTotals.js';
+
+const summarizeDay = async (scope, date, saved, shifts) => {
+  const report = saved ?? withTotals(emptyStoreReport(scope, date), shifts);
+  const hasActivity = Boolean(saved) || shifts.length > 0 || (await hasCashouts(scope, date));
+  const {
+    bankStartCents,
+    laborCents,
+    bonusCents,
+    foodSupplyCents,
+    totalInCents,
+    totalOutCents,
+    profitCents,
+  } = report;
+  return {
+    businessDate: date,
+    status: hasActivity ? report.status : 'none',
+    bankStartCents,
+    laborCents,
+    bonusCents,
+    foodSupplyCents,
+    totalInCents,
+    totalOutCents,
+    profitCents,
+    finalCents: bankStartCents === null ? null : report.finalCents,
+    submittedShifts: shifts.filter(({ submittedAt }) => submittedAt).length,
+  };
+};
+
+/** One summary for each date, oldest first. `status` is `none` on a date with no cashout or report. */
+export const summarizeDays = async (scope, from, to) => {
+  const reports = await selectStoreReports(scope, from, to);
+  const shifts = await selectShifts(scope, from, to);
+  const summaries = [];
+  for (const date of datesFromTo(from, to)) {
+    const isOfDate = (record) => record.businessDate === date;
+    summaries.push(await summarizeDay(scope, date, reports.find(isOfDate), shifts.filter(isOfDate)));
+  }
+  return summaries;
+};
+
+const datedCursor = body({ cursor: businessDate });
+
+export const listDays = (scope, { cursor }) =>
+  readSnapshot(scope, async (snapshot) => {
+    const after = readCursor(cursor);
+    const to = after ? addDays(parseOrThrow(datedCursor, { cursor: after.key }).cursor, -1) : scope.today;
+    const from = [await findFirstDate(snapshot), addDays(to, 1 - PAGE_PROBE)].sort().at(-1);
+    const newestFirst = (await summarizeDays(snapshot, from, to)).reverse();
+    return { ...toPage(newestFirst, (day) => day, 'businessDate'), today: scope.today };
+  });
+
+export const getTrends = (scope, { days, to = scope.today }) =>
+  readSnapshot(scope, async (snapshot) => {
+    refuseFutureDate(scope, to);
+    const from = addDays(to, 1 - days);
+    const machines = await machineBreakdown(snapshot, await selectMachines(snapshot), from, to);
+    return {
+      from,
+      to,
+      days: await summarizeDays(snapshot, from, to),
+      machines: machines.sort((a, b) => b.netCents - a.netCents),
+    };
+  });

@@ -1,0 +1,43 @@
+// Which dates still take writes.
+import { formatDate } from '#core/dates';
+import { AppError, invalidFields } from '#core/errors';
+import { prepared } from '#server/db/prepared.js';
+
+const inRange = prepared((db, $) =>
+  db
+    .selectFrom('day_locks')
+    .innerJoin('users', 'users.id', 'lockedBy')
+    .select(['businessDate', 'lockedBy', 'displayName as lockedByName', 'lockedAt', 'reason'])
+    .where('storeId', '=', $.storeId)
+    .where('businessDate', '>=', $.from)
+    .where('businessDate', '<=', $.to),
+);
+export const selectLocks = ({ db, storeId }, from, to) => inRange(db, { storeId, from, to });
+
+export const findLock = async (scope, date) => (await selectLocks(scope, date, date))[0];
+
+export const refuseIfLocked = async (scope, businessDate) => {
+  if (!(await findLock(scope, businessDate))) return;
+  throw new AppError('day_locked', { message: `${formatDate(businessDate)} is locked`, businessDate });
+};
+
+export const refuseFutureDate = ({ today }, date) => {
+  if (date > today)
+    throw invalidFields({ date: `That date is in the future. In the store it is ${formatDate(today)}` });
+};
+
+export const insertLock = async ({ db, storeId, userId, now }, businessDate, reason) => {
+  // The reports first: once the lock's row exists, the database refuses any change to them.
+  for (const table of ['shift_reports', 'store_reports']) {
+    await db
+      .updateTable(table)
+      .set({ status: 'locked' })
+      .where('storeId', '=', storeId)
+      .where('businessDate', '=', businessDate)
+      .execute();
+  }
+  await db
+    .insertInto('day_locks')
+    .values({ storeId, businessDate, lockedBy: userId, lockedAt: now, reason })
+    .execute();
+};

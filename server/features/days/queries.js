@@ -1,0 +1,57 @@
+import { sql } from 'kysely';
+import { READING_FIELDS } from '#core/formulas';
+import { prepared, preparedRow } from '#server/db/prepared.js';
+
+const ofDates = (query, $) =>
+  query
+    .where('storeId', '=', $.storeId)
+    .where('businessDate', '>=', $.from)
+    .where('businessDate', '<=', $.to);
+
+const reports = prepared((db, $) => ofDates(db.selectFrom('store_reports').selectAll(), $));
+export const selectStoreReports = ({ db, storeId }, from, to) => reports(db, { storeId, from, to });
+
+export const findStoreReport = async (scope, date) => (await selectStoreReports(scope, date, date))[0];
+
+export const saveStoreReport = ({ db }, report) =>
+  db
+    .insertInto('store_reports')
+    .values(report)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(report))
+    .execute();
+
+export const findUserName = async ({ db }, id) =>
+  (await db.selectFrom('users').select('displayName').where('id', '=', id).executeTakeFirst()).displayName;
+
+const submittedReadings = (db, $) =>
+  ofDates(db.selectFrom('shift_reports as shift'), $)
+    .innerJoin('machine_readings as reading', 'reading.shiftReportId', 'shift.id')
+    .where('submittedAt', 'is not', null);
+
+const readings = prepared((db, $) =>
+  submittedReadings(db, $).select(['shiftReportId', 'machineId', ...READING_FIELDS]),
+);
+export const selectSubmittedReadings = ({ db, storeId }, from, to) => readings(db, { storeId, from, to });
+
+const sums = prepared((db, $) =>
+  submittedReadings(db, $)
+    .select(({ fn }) => ['machineId', ...READING_FIELDS.map((field) => fn.sum(field).as(field))])
+    .groupBy('machineId'),
+);
+/** For each machine, its submitted readings added into one. */
+export const sumReadingsByMachine = ({ db, storeId }, from, to) => sums(db, { storeId, from, to });
+
+const firstDates = preparedRow((db, $) =>
+  db.selectNoFrom(
+    ['cashouts', 'shift_reports', 'store_reports'].map((table) =>
+      db
+        .selectFrom(table)
+        .select(sql`min("businessDate")`.as('date'))
+        .where('storeId', '=', $.storeId)
+        .as(table),
+    ),
+  ),
+);
+/** The earliest date with a record, or today in a store that has none. */
+export const findFirstDate = async (scope) =>
+  [scope.today, ...Object.values(await firstDates(scope.db, scope)).filter(Boolean)].sort()[0];

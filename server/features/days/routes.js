@@ -1,0 +1,57 @@
+import {
+  lockSchema,
+  pageSchema,
+  reopenSchema,
+  storeDraftSchema,
+  storeSubmitSchema,
+  trendSchema,
+} from '#core/schemas/reports';
+import { forManagers } from '#server/http/routeOptions.js';
+import { getTrends, listDays } from './history.js';
+import { lockDay, reopenReports, saveStoreDraft, submitStoreReport } from './service.js';
+import { getStoreReport } from './view.js';
+
+const onDate =
+  (action) =>
+  ({ scope, params, body }) =>
+    action(scope, params.date, body);
+
+export const dayRoutes = async (store) => {
+  store.get(
+    '/days',
+    forManagers('List days, newest first', { querystring: pageSchema }),
+    ({ scope, query }) => listDays(scope, query),
+  );
+
+  store.get(
+    '/trends',
+    forManagers('Read Profit by day and machines ranked by net', { querystring: trendSchema }),
+    ({ scope, query }) => getTrends(scope, query),
+  );
+
+  store.get(
+    '/days/:date/store-report',
+    forManagers('Read the store report with its parts'),
+    onDate(getStoreReport),
+  );
+
+  store.put(
+    '/days/:date/store-report',
+    forManagers('Save figures into the store report’s draft', { body: storeDraftSchema }),
+    onDate(saveStoreDraft),
+  );
+
+  store.post(
+    '/days/:date/store-report/submit',
+    forManagers('Submit the store report', { body: storeSubmitSchema }),
+    onDate(submitStoreReport),
+  );
+
+  store.post(
+    '/days/:date/reopen',
+    forManagers('Return reports to draft', { body: reopenSchema }),
+    onDate(reopenReports),
+  );
+
+  store.post('/days/:date/lock', forManagers('Lock the day for good', { body: lockSchema }), onDate(lockDay));
+};

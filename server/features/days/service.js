@@ -1,0 +1,113 @@
+import { randomUUID } from 'node:crypto';
+import { AppError } from '#core/errors';
+import { STORE_FIELDS } from '#core/formulas';
+import { writeInStore } from '#server/db/transactions.js';
+import { orNotFound } from '#server/http/errors.js';
+import { recordEvent } from '../audit/queries.js';
+import { returnShiftToDraft, selectShifts } from '../shifts/queries.js';
+import { insertLock, refuseFutureDate, refuseIfLocked } from './locks.js';
+import { findStoreReport, saveStoreReport } from './queries.js';
+import { emptyStoreReport, refreshStoreTotals, withTotals } from './storeTotals.js';
+import { describeDay, revisionIn } from './view.js';
+
+/** Runs `change(tx, report)` on a date that still takes writes, and answers with the day as it then stands. */
+const changeDay = (scope, date, change) =>
+  writeInStore(scope, async (tx) => {
+    refuseFutureDate(tx, date);
+    await refuseIfLocked(tx, date);
+    await change(tx, (await findStoreReport(tx, date)) ?? emptyStoreReport(tx, date));
+    return describeDay(tx, date);
+  });
+
+const nextRevision = async (tx, report, changes) =>
+  withTotals(
+    { ...report, ...changes, id: report.id ?? randomUUID(), revision: report.revision + 1 },
+    await selectShifts(tx, report.businessDate),
+  );
+
+export const saveStoreDraft = (scope, date, { version, ...figures }) =>
+  changeDay(scope, date, async (tx, report) => {
+    if (report.submittedAt) throw new AppError('already_submitted');
+    // Only another edit of these four figures is a clash. A cashout paid meanwhile is not.
+    if (version && revisionIn(version) !== String(report.revision)) throw new AppError('stale_version');
+    await saveStoreReport(tx, await nextRevision(tx, report, figures));
+  });
+
+export const submitStoreReport = (scope, date, figures) =>
+  changeDay(scope, date, async (tx, report) => {
+    if (report.submittedAt) {
+      if (STORE_FIELDS.every((field) => report[field] === figures[field])) return;
+      throw new AppError('already_submitted');
+    }
+    const next = await nextRevision(tx, report, figures);
+    const { id, profitCents, finalCents } = next;
+    await saveStoreReport(tx, {
+      ...next,
+      status: 'submitted',
+      submittedAt: tx.now,
+      submittedBy: tx.userId,
+      totalInAtSubmitCents: next.totalInCents,
+      totalOutAtSubmitCents: next.totalOutCents,
+    });
+    await recordEvent(tx, 'store_report_submitted', {
+      businessDate: date,
+      subjectId: id,
+      profitCents,
+      finalCents,
+    });
+  });
+
+const reopenShift = async (tx, shift) => {
+  const { id, staffId, staffName, businessDate } = shift;
+  if (!shift.submittedAt) return;
+  if (!shift.authorActive) {
+    const message = `${staffName} is no longer active, so nobody could submit this report again`;
+    throw new AppError('author_inactive', { message, staffId });
+  }
+  await returnShiftToDraft(tx, shift);
+  await recordEvent(tx, 'shift_reopened', { businessDate, subjectId: id, staffId });
+};
+
+const UNSUBMITTED = {
+  status: 'draft',
+  submittedAt: null,
+  submittedBy: null,
+  totalInAtSubmitCents: null,
+  totalOutAtSubmitCents: null,
+};
+
+export const reopenReports = (scope, date, { staffIds, storeReport }) =>
+  changeDay(scope, date, async (tx, report) => {
+    const shifts = await selectShifts(tx, date);
+    for (const id of new Set(staffIds))
+      await reopenShift(tx, orNotFound(shifts.find(({ staffId }) => staffId === id)));
+
+    if (storeReport && report.submittedAt) {
+      await saveStoreReport(tx, await nextRevision(tx, report, UNSUBMITTED));
+      await recordEvent(tx, 'store_report_reopened', { businessDate: date, subjectId: report.id });
+    } else {
+      await refreshStoreTotals(tx, date);
+    }
+  });
+
+export const lockDay = (scope, date, { version, reason = null }) =>
+  changeDay(scope, date, async (tx, { id, submittedAt, profitCents, finalCents }) => {
+    if (!submittedAt) throw new AppError('not_submitted');
+    const day = await describeDay(tx, date);
+    const cashoutIds = day.pendingCashouts.map((cashout) => cashout.id);
+    if (cashoutIds.length > 0) throw new AppError('pending_cashouts', { cashoutIds });
+    if (version !== day.version) throw new AppError('stale_version');
+    const staffIds = day.shifts
+      .filter(({ needsLockReason }) => needsLockReason)
+      .map(({ staffId }) => staffId);
+    if (staffIds.length > 0 && !reason) throw new AppError('shifts_missing', { staffIds });
+
+    await insertLock(tx, date, reason);
+    await recordEvent(tx, 'day_locked', {
+      businessDate: date,
+      subjectId: id,
+      reason,
+      profitCents,
+      finalCents,
+    });
+  });

@@ -1,0 +1,8 @@
+import { forMembers } from '#server/http/routeOptions.js';
+import { getHome } from './service.js';
+
+export const homeRoutes = async (store) => {
+  store.get('/home', forMembers('Read today’s date, totals and what is unfinished'), ({ scope }) =>
+    getHome(scope),
+  );
+};

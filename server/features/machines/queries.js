@@ -1,0 +1,15 @@
+import { byLabel } from '#core/text';
+import { prepared } from '#server/db/prepared.js';
+
+const ofStore = prepared((db, $) => db.selectFrom('machines').selectAll().where('storeId', '=', $.storeId));
+
+const toRow = (machine) => ({ ...machine, active: Number(machine.active) });
+
+export const selectMachines = async (scope) =>
+  (await ofStore(scope.db, scope)).map((row) => ({ ...row, active: row.active === 1 })).sort(byLabel);
+
+export const insertMachines = ({ db }, machines) =>
+  db.insertInto('machines').values(machines.map(toRow)).execute();
+
+export const updateMachine = ({ db }, { id, label, active }) =>
+  db.updateTable('machines').set(toRow({ label, active })).where('id', '=', id).execute();

@@ -1,0 +1,38 @@
+import { machineChangeSchema, newMachineBatchSchema, newMachineSchema } from '#core/schemas/machines';
+import { wholeList } from '#server/db/paging.js';
+import { forManagers, forMembers } from '#server/http/routeOptions.js';
+import { selectMachines } from './queries.js';
+import { addMachines, changeMachine } from './service.js';
+
+export const machineRoutes = async (store) => {
+  store.get('/machines', forMembers('List all machines in natural order'), async ({ scope }) =>
+    wholeList(await selectMachines(scope)),
+  );
+
+  store.post(
+    '/machines',
+    forManagers('Add a machine', { body: newMachineSchema }),
+    async ({ scope, body }, reply) => {
+      const [machine] = await addMachines(scope, [body]);
+      return reply.code(201).send(machine);
+    },
+  );
+
+  store.post(
+    '/machines/batch',
+    forManagers('Add several machines, all or none', { body: newMachineBatchSchema }),
+    async ({ scope, body }, reply) => {
+      const machines = await addMachines(
+        scope,
+        body.labels.map((label) => ({ label })),
+      );
+      return reply.code(201).send(wholeList(machines));
+    },
+  );
+
+  store.patch(
+    '/machines/:id',
+    forManagers('Rename, deactivate or reactivate a machine', { body: machineChangeSchema }),
+    ({ scope, params, body }) => changeMachine(scope, params.id, body),
+  );
+};

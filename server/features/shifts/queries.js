@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { READING_FIELDS } from '#core/formulas';
+import { prepared, preparedRow } from '#server/db/prepared.js';
+
+const ofPerson = preparedRow((db, $) =>
+  db
+    .selectFrom('shift_reports')
+    .selectAll()
+    .where('storeId', '=', $.storeId)
+    .where('businessDate', '=', $.date)
+    .where('staffId', '=', $.staffId),
+);
+export const findShift = ({ db, storeId }, staffId, date) => ofPerson(db, { storeId, staffId, date });
+
+const inRange = prepared((db, $) =>
+  db
+    .selectFrom('shift_reports as shift')
+    .innerJoin('users', 'users.id', 'shift.staffId')
+    .leftJoin('memberships as member', (join) =>
+      join.onRef('member.userId', '=', 'shift.staffId').onRef('member.storeId', '=', 'shift.storeId'),
+    )
+    .selectAll('shift')
+    .select(['users.displayName as staffName', 'member.active as authorActive'])
+    .where('shift.storeId', '=', $.storeId)
+    .where('shift.businessDate', '>=', $.from)
+    .where('shift.businessDate', '<=', $.to)
+    .orderBy('shift.businessDate')
+    .orderBy('shift.staffId'),
+);
+export const selectShifts = ({ db, storeId }, from, to = from) => inRange(db, { storeId, from, to });
+
+const openDrafts = prepared((db, $) =>
+  db
+    .selectFrom('shift_reports')
+    .select('businessDate')
+    .where('storeId', '=', $.storeId)
+    .where('staffId', '=', $.userId)
+    .where(sql`status = 'draft'`)
+    .orderBy('businessDate', 'desc'),
+);
+export const selectOwnDraftDates = async (scope) =>
+  (await openDrafts(scope.db, scope)).map(({ businessDate }) => businessDate);
+
+export const findAuthor = ({ db, storeId }, staffId) =>
+  db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select('displayName')
+    .where('storeId', '=', storeId)
+    .where('userId', '=', staffId)
+    .executeTakeFirst();
+
+export const saveShift = ({ db }, shift) =>
+  db
+    .insertInto('shift_reports')
+    .values(shift)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(shift))
+    .execute();
+
+const setTotals = prepared((db, $) =>
+  db
+    .updateTable('shift_reports')
+    .set({ payoutCents: $.payoutCents, finalCents: $.finalCents })
+    .where('id', '=', $.id),
+);
+export const updateShiftTotals = ({ db }, id, totals) => setTotals(db, { id, ...totals });
+
+export const returnShiftToDraft = ({ db }, { id, revision }) =>
+  db
+    .updateTable('shift_reports')
+    .set({
+      status: 'draft',
+      submittedAt: null,
+      payoutAtSubmitCents: null,
+      finalAtSubmitCents: null,
+      revision: revision + 1,
+    })
+    .where('id', '=', id)
+    .execute();
+
+const ofShift = prepared((db, $) =>
+  db.selectFrom('machine_readings').selectAll().where('shiftReportId', '=', $.id),
+);
+export const selectReadings = async ({ db }, shift) => (shift.id ? ofShift(db, shift) : []);
+
+export const upsertReadings = async ({ db }, shiftReportId, readings) => {
+  if (readings.length === 0) return;
+  const replacement = (eb) =>
+    Object.fromEntries(READING_FIELDS.map((field) => [field, eb.ref(`excluded.${field}`)]));
+  await db
+    .insertInto('machine_readings')
+    .values(readings.map((reading) => ({ id: randomUUID(), shiftReportId, ...reading })))
+    .onConflict((conflict) => conflict.columns(['shiftReportId', 'machineId']).doUpdateSet(replacement))
+    .execute();
+};
+
+export const deleteReadings = async ({ db }, shiftReportId, machineIds) => {
+  if (machineIds.length === 0) return;
+  await db
+    .deleteFrom('machine_readings')
+    .where('shiftReportId', '=', shiftReportId)
+    .where('machineId', 'in', machineIds)
+    .execute();
+};

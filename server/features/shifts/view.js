@@ -1,0 +1,102 @@
+import { summarizeCashouts } from '#core/cashoutTotals';
+import { addDays, shiftDates } from '#core/dates';
+import { invalidFields } from '#core/errors';
+import { shiftTotals } from '#core/formulas';
+import { SHIFT_LOOKBACK_DAYS } from '#core/limits';
+import { formatStoreMoment } from '#core/storeTime';
+import { wholeList } from '#server/db/paging.js';
+import { readSnapshot } from '#server/db/transactions.js';
+import { orNotFound } from '#server/http/errors.js';
+import { selectDayGroups, sumCompleted } from '../cashouts/totals.js';
+import { findLock, refuseFutureDate, selectLocks } from '../days/locks.js';
+import { selectMachines } from '../machines/queries.js';
+import { findAuthor, findShift, selectOwnDraftDates, selectReadings, selectShifts } from './queries.js';
+import { inMachineOrder } from './readings.js';
+
+export const emptyShift = ({ storeId }, staffId, businessDate) => ({
+  id: null,
+  storeId,
+  staffId,
+  businessDate,
+  startCents: null,
+  bonusCents: null,
+  extraCents: null,
+  note: null,
+  totalInCents: 0,
+  totalOutCents: 0,
+  payoutAtSubmitCents: null,
+  finalAtSubmitCents: null,
+  status: 'draft',
+  submittedAt: null,
+  revision: 0,
+});
+
+/** The caller's report, or an empty one where the date still allows starting it or is locked. */
+export const ownShift = async (scope, date) => {
+  const saved = await findShift(scope, scope.userId, date);
+  if (saved) return saved;
+  refuseFutureDate(scope, date);
+  if (!shiftDates(scope.today).includes(date) && !(await findLock(scope, date))) {
+    throw invalidFields({ date: `A shift report is for today or the ${SHIFT_LOOKBACK_DAYS} days before` });
+  }
+  return emptyShift(scope, scope.userId, date);
+};
+
+export const hasChangedSinceSubmit = (shift) =>
+  shift.submittedAt !== null && shift.payoutCents !== shift.payoutAtSubmitCents;
+
+export const describeShift = async (scope, { revision, ...shift }, staffName = scope.userName) => {
+  const { staffId, businessDate, submittedAt } = shift;
+  const machines = await selectMachines(scope);
+  const cashouts = summarizeCashouts(await selectDayGroups(scope, businessDate), { staffId });
+  const locked = Boolean(await findLock(scope, businessDate));
+  return {
+    // A saved report's own stored totals come after these, and win.
+    ...shiftTotals({ ...shift, cashoutsCents: cashouts.completedCents }),
+    ...shift,
+    status: locked ? 'locked' : shift.status,
+    version: String(revision),
+    staffName,
+    submittedAtLabel: formatStoreMoment(submittedAt, scope),
+    changedSinceSubmit: hasChangedSinceSubmit(shift),
+    readings: inMachineOrder(machines, await selectReadings(scope, shift)),
+    machines: machines.map(({ id, label, active }) => ({ id, label, active })),
+    cashouts,
+    paidAfterMidnightCents: await sumCompleted(
+      scope,
+      staffId,
+      addDays(businessDate, 1),
+      submittedAt ?? scope.now,
+    ),
+    today: scope.today,
+  };
+};
+
+export const getOwnShift = (scope, date) =>
+  readSnapshot(scope, async (snapshot) => describeShift(snapshot, await ownShift(snapshot, date)));
+
+export const getShiftOf = (scope, staffId, date) =>
+  readSnapshot(scope, async (snapshot) => {
+    refuseFutureDate(scope, date);
+    const { displayName } = orNotFound(await findAuthor(snapshot, staffId));
+    const shift = (await findShift(snapshot, staffId, date)) ?? emptyShift(scope, staffId, date);
+    return describeShift(snapshot, shift, displayName);
+  });
+
+/** The dates the caller may open: the last eight, then older ones that still hold a draft. */
+export const listShiftDates = async (scope) => {
+  const dates = shiftDates(scope.today);
+  const range = [dates.at(-1), scope.today];
+  const own = (await selectShifts(scope, ...range)).filter(({ staffId }) => staffId === scope.userId);
+  const known = [
+    ...(await selectLocks(scope, ...range)).map((lock) => ({ ...lock, status: 'locked' })),
+    ...own,
+  ];
+  const statusOn = (date) => known.find(({ businessDate }) => businessDate === date)?.status ?? 'none';
+  const olderDrafts = (await selectOwnDraftDates(scope)).filter((date) => date < dates.at(-1));
+  const items = [
+    ...dates.map((businessDate) => ({ businessDate, status: statusOn(businessDate) })),
+    ...olderDrafts.map((businessDate) => ({ businessDate, status: 'draft' })),
+  ];
+  return { ...wholeList(items), today: scope.today };
+};

@@ -1,0 +1,47 @@
+import {
+  newVoucherBatchSchema,
+  newVoucherSchema,
+  voucherFilterSchema,
+  voucherLookupSchema,
+} from '#core/schemas/vouchers';
+import { createdOrReplayed, forManagers, forMembers } from '#server/http/routeOptions.js';
+import { getVoucher, issueVouchers, listVouchers, lookUpVoucher, voidVoucher } from './service.js';
+
+export const voucherRoutes = async (store) => {
+  // A POST, so that the code stays out of URLs and proxy logs.
+  store.post(
+    '/vouchers/lookup',
+    forMembers('Look a voucher up by its code', { body: voucherLookupSchema }),
+    ({ scope, body }) => lookUpVoucher(scope, body.code),
+  );
+
+  store.get(
+    '/vouchers',
+    forManagers('List vouchers with the total outstanding', { querystring: voucherFilterSchema }),
+    ({ scope, query }) => listVouchers(scope, query),
+  );
+
+  store.post(
+    '/vouchers',
+    forManagers('Issue a voucher', { body: newVoucherSchema }),
+    async ({ scope, body }, reply) => {
+      const { items, replayed } = await issueVouchers(scope, body);
+      return createdOrReplayed(reply, { ...items[0], replayed });
+    },
+  );
+
+  store.post(
+    '/vouchers/batch',
+    forManagers('Issue a batch of vouchers', { body: newVoucherBatchSchema }),
+    async ({ scope, body }, reply) =>
+      createdOrReplayed(reply, { ...(await issueVouchers(scope, body)), nextCursor: null }),
+  );
+
+  store.get('/vouchers/:id', forManagers('Read a voucher'), ({ scope, params }) =>
+    getVoucher(scope, params.id),
+  );
+
+  store.post('/vouchers/:id/void', forManagers('Void an issued voucher'), ({ scope, params }) =>
+    voidVoucher(scope, params.id),
+  );
+};

@@ -1,0 +1,101 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { codeFromBytes, parseVoucherCode, VOUCHER_CODE_LENGTH } from '#core/codes';
+import { MINUTE_MS } from '#core/dates';
+import { AppError } from '#core/errors';
+import { FAILED_LOOKUPS_PER_MINUTE } from '#core/limits';
+import { messages } from '#core/messages';
+import { businessDateAt, formatStoreMoment } from '#core/storeTime';
+import { readCursor, toPage } from '#server/db/paging.js';
+import { readSnapshot, writeInStore } from '#server/db/transactions.js';
+import { orNotFound } from '#server/http/errors.js';
+import { recordEvent } from '../audit/queries.js';
+import { recordFailure, refuseIfThrottled } from '../throttle/service.js';
+import {
+  findVoucher,
+  findVoucherByCode,
+  insertVouchers,
+  markVoid,
+  selectBatch,
+  selectVouchers,
+  sumOutstanding,
+} from './queries.js';
+
+const presentVoucher = (scope, { seq, batchIndex, ...voucher }) => ({
+  ...voucher,
+  issuedDate: businessDateAt(voucher.createdAt, scope.timezone),
+  redeemedAtLabel: formatStoreMoment(voucher.redeemedAt, scope),
+});
+
+const refuseIfRedeemed = (scope, voucher) => {
+  if (voucher.status !== 'redeemed') return;
+  const { redeemedAt, amountCents, redeemedCashoutId, cashoutStatus, paidByName, customerName } = voucher;
+  const message = messages.alreadyRedeemed(formatStoreMoment(redeemedAt, scope));
+  const details = { redeemedAt, amountCents, redeemedCashoutId, cashoutStatus, paidByName, customerName };
+  throw new AppError('already_redeemed', { message, ...details });
+};
+
+const lookupKey = ({ userId }) => `voucher:${userId}`;
+
+/** The issued voucher that a typed or scanned code names. Call it within `countingWrongCodes`. */
+export const findRedeemable = async (scope, typedCode) => {
+  await refuseIfThrottled(scope, lookupKey(scope), { limit: FAILED_LOOKUPS_PER_MINUTE });
+  const code = parseVoucherCode(typedCode);
+  const voucher = code && (await findVoucherByCode(scope, code));
+  if (!voucher || voucher.status === 'void') throw new AppError('voucher_invalid');
+  refuseIfRedeemed(scope, voucher);
+  return voucher;
+};
+
+/** Counts a wrong code after `work` has ended, since a count made in its transaction would roll back with it. */
+export const countingWrongCodes = (scope, work) =>
+  work.catch(async (error) => {
+    if (error.code === 'voucher_invalid')
+      await recordFailure(scope, lookupKey(scope), { windowMs: MINUTE_MS });
+    throw error;
+  });
+
+export const lookUpVoucher = async (scope, typedCode) =>
+  presentVoucher(scope, await countingWrongCodes(scope, findRedeemable(scope, typedCode)));
+
+export const getVoucher = async (scope, id) =>
+  presentVoucher(scope, orNotFound(await findVoucher(scope, id)));
+
+export const listVouchers = (scope, { status, cursor }) =>
+  readSnapshot(scope, async (snapshot) => {
+    const rows = await selectVouchers(snapshot, { status, after: readCursor(cursor) });
+    return { ...toPage(rows, (row) => presentVoucher(scope, row)), ...(await sumOutstanding(snapshot)) };
+  });
+
+export const issueVouchers = (scope, { clientRequestId, amountCents, count = 1 }) =>
+  writeInStore(scope, async (tx) => {
+    const present = (rows) => rows.map((row) => presentVoucher(tx, row));
+    const earlier = await selectBatch(tx, clientRequestId);
+    if (earlier.some(({ storeId, issuedBy }) => storeId !== tx.storeId || issuedBy !== tx.userId)) {
+      throw new AppError('request_conflict');
+    }
+    if (earlier.length > 0) return { items: present(earlier), replayed: true };
+
+    const shared = { storeId: tx.storeId, issuedBy: tx.userId, createdAt: tx.now, status: 'issued' };
+    const vouchers = Array.from({ length: count }, (_, batchIndex) => ({
+      ...shared,
+      id: randomUUID(),
+      code: codeFromBytes(randomBytes(VOUCHER_CODE_LENGTH)),
+      amountCents,
+      clientRequestId,
+      batchIndex,
+    }));
+    await insertVouchers(tx, vouchers);
+    await recordEvent(tx, 'vouchers_issued', { subjectId: vouchers[0].id, amountCents, count });
+    return { items: present(await selectBatch(tx, clientRequestId)) };
+  });
+
+export const voidVoucher = (scope, id) =>
+  writeInStore(scope, async (tx) => {
+    const voucher = orNotFound(await findVoucher(tx, id));
+    refuseIfRedeemed(tx, voucher);
+    if (voucher.status === 'issued') {
+      await markVoid(tx, id);
+      await recordEvent(tx, 'voucher_voided', { subjectId: id, amountCents: voucher.amountCents });
+    }
+    return getVoucher(tx, id);
+  });
