@@ -4,7 +4,7 @@ import { noteServerAnswered, noteServerSilent } from './connection';
 import { isSafeServer, PLAIN_HTTP_REFUSED } from './serverAddress';
 
 const STATUSES_WITHOUT_BODY = [202, 204];
-const sendRequest = axios.getAdapter(['xhr', 'http']);
+const sendRequest = axios.getAdapter(axios.defaults.adapter);
 
 export const apiUrl = (serverUrl) => `${serverUrl}/api/v1`;
 

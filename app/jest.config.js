@@ -1,0 +1,24 @@
+const PUBLISHED_UNCOMPILED = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@sentry',
+  '@shopify/flash-list',
+];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ['<rootDir>/src/**/*.test.{js,jsx}', '<rootDir>/*.test.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/nativeModules.js'],
+  setupFilesAfterEnv: ['<rootDir>/testing/eachTest.js'],
+  transformIgnorePatterns: [`/node_modules/(?!${PUBLISHED_UNCOMPILED.join('|')})`],
+  // Jest has no XMLHttpRequest, so requests leave through axios's Node build.
+  moduleNameMapper: { '^axios$': require.resolve('axios') },
+});
+
+// The first render in a file compiles React Native, which is slow on a busy machine.
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 60_000 };

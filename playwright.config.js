@@ -1,0 +1,26 @@
+import os from 'node:os';
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './scripts/chromium.js';
+
+export default defineConfig({
+  testDir: 'e2e',
+  testMatch: '**/*.spec.js',
+  globalSetup: './e2e/fixtures/buildWebApp.js',
+  fullyParallel: true,
+  workers: Math.min(os.availableParallelism(), 4),
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  // Generous, since a passing test never waits them out and a busy machine is not a failure.
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: 'en-US',
+    // Far from the test store's New York, so that a date taken from the phone shows up as wrong.
+    timezoneId: 'Asia/Tokyo',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: await findChromium() },
+  },
+});
