@@ -26,17 +26,19 @@ const setting = (flags, help, variable) => new Option(flags, help).env(variable)
 const publicUrl = () =>
   setting('--public-url <url>', 'the address that staff use, for links', 'PUBLIC_URL').argParser(origin);
 
+const store = () => new Option('--store <name or id>', 'which store, where there are several');
+
 // Each command's code loads only when it runs, which keeps `--help` and the small commands quick.
-const command = (usage, help, load) =>
+const command = (usage, help, file, name) =>
   program
     .command(usage)
     .description(help)
     .addOption(setting('--data <dir>', 'the data folder (default: ./data)', 'DATA_DIR'))
-    .action(async (...input) => (await load())(...input.slice(0, -1)));
+    .action(async (...input) => (await import(`./commands/${file}.js`))[name](...input.slice(0, -1)));
 
 program.name('store-staff').description(description).version(version);
 
-command('serve', 'serve the API and the web app', async () => (await import('./commands/serve.js')).serve)
+command('serve', 'serve the API and the web app', 'serve', 'serve')
   .addOption(new Option('--host <address>', 'the address to listen on').default('127.0.0.1'))
   .addOption(setting('--port <number>', 'the port to listen on', 'PORT').argParser(port).default(8080))
   .addOption(setting('--tls-cert <file>', 'serve HTTPS with this PEM certificate chain', 'TLS_CERT'))
@@ -47,6 +49,29 @@ command('serve', 'serve the API and the web app', async () => (await import('./c
   .addOption(publicUrl())
   .option('--web <dir>', 'a build of the web app to serve instead of the packaged one')
   .option('--demo', 'open a demo store, in a folder of its own (default: ./demo-data)');
+
+command('backup <file>', 'write a consistent copy, even while the server runs', 'data', 'backup').option(
+  '--force',
+  'replace the file if it exists',
+);
+
+command('restore <file>', 'load a backup, ending all sessions and invitations', 'data', 'restore')
+  .option('--force', 'replace the data that is there')
+  .option('--nothing-paid-since', 'keep issued vouchers valid: none was paid after the backup');
+
+command('check', 'recompute every total and voucher link, and name any mismatch', 'data', 'check');
+
+command('reset-password <email>', 'print a password-reset link', 'people', 'resetPassword').addOption(
+  publicUrl(),
+);
+
+command('invite <email>', 'print an invitation for a new manager', 'people', 'invite')
+  .addOption(store())
+  .addOption(publicUrl());
+
+command('promote <email>', "make one of a store's staff its active manager", 'people', 'promote').addOption(
+  store(),
+);
 
 await program.parseAsync().catch((error) => {
   console.error(`store-staff: ${explainFailure(error)}`);

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
 export const makePrivateFolder = (folder) => mkdir(folder, { recursive: true, mode: 0o700 });
@@ -9,16 +9,41 @@ export const writePrivateFile = async (file, contents) => {
   await writeFile(file, contents, { mode: 0o600 });
 };
 
+/** Runs `work(folder)` in a private folder on the same disk as `file`, and removes the folder afterwards. */
+export const inScratchFolder = async (file, work) => {
+  const folder = await mkdtemp(`${file}.partial-`);
+  try {
+    return await work(folder);
+  } finally {
+    await rm(folder, { recursive: true, force: true });
+  }
+};
+
+const flush = async (path, flags) => {
+  const handle = await open(path, flags);
+  await handle.sync().finally(() => handle.close());
+};
+
+/** After a power cut, `to` is either as it was or the whole new file. */
+export const moveDurably = async (from, to) => {
+  await flush(from, 'r+');
+  await rename(from, to);
+  // Windows cannot flush a folder.
+  if (process.platform !== 'win32') await flush(dirname(to), 'r');
+};
+
 // A file's age is in its name, since copying a folder resets modification times.
 const STAMP = /^(\d{4}-\d\d-\d\dT\d\d)(\d\d)(\d\d\.\d{3}Z)-/;
 
 /** `2027-03-04T180000.000Z-rest`. */
 export const datedName = (instant, rest) => `${instant.toISOString().replaceAll(':', '')}-${rest}`;
 
-/** The folder's files that `datedName` named, as `{ name, path, madeAt }`. */
+/** The folder's files that `datedName` named, oldest first, as `{ name, path, madeAt }`. */
 export const listDatedFiles = async (folder) =>
   (existsSync(folder) ? await readdir(folder) : [])
     .filter((name) => STAMP.test(name))
+    .sort()
     .map((name) => ({ name, path: join(folder, name), madeAt: STAMP.exec(name).slice(1).join(':') }));
 
-export const removeFiles = (files) => Promise.all(files.map(({ path }) => rm(path, { force: true })));
+export const removeFiles = (files) =>
+  Promise.all(files.map(({ path }) => rm(path, { recursive: true, force: true })));

@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import { openDatabase } from '../db/open.js';
-import { SQLITE_FILE_NAME } from '../db/sqlite.js';
+import { usingDatabase } from '../db/open.js';
+import { sqliteFileIn } from '../db/sqlite.js';
 import { writePrivateFile } from '../files.js';
 
 const DEFAULT_ADDRESS = 'http://127.0.0.1:8080';
@@ -17,23 +17,23 @@ export const locate = ({ data, demo = false }) => {
     throw new Error(
       'Write DATABASE_URL like postgres://USER:PASSWORD@HOST/DATABASE, or unset it for SQLite.',
     );
-  return { dataDir, isDemo, databaseUrl, sqliteFile: join(dataDir, SQLITE_FILE_NAME) };
+  return { dataDir, isDemo, databaseUrl, sqliteFile: sqliteFileIn(dataDir) };
 };
 
 export const refuseDemo = ({ dataDir, isDemo }, advice) => {
   if (isDemo) throw new Error(`${dataDir} holds the demo store, which never mixes with real data. ${advice}`);
 };
 
-/** Runs `work(context)` on a database that exists: a mistyped folder must not pass as an empty store. */
-export const withDatabase = async (location, work) => {
-  if (!location.databaseUrl && !existsSync(location.sqliteFile))
-    throw new Error(`There is no database in ${location.dataDir}. Name the data folder with --data.`);
-  const db = await openDatabase(location);
-  try {
-    return await work({ db, clock: () => new Date(), dataDir: location.dataDir });
-  } finally {
-    await db.destroy();
-  }
+/** A mistyped folder must not pass as an empty store. */
+export const refuseWithoutDatabase = ({ dataDir, databaseUrl, sqliteFile }) => {
+  if (!databaseUrl && !existsSync(sqliteFile))
+    throw new Error(`There is no database in ${dataDir}. Name the data folder with --data.`);
+};
+
+/** Runs `work(context)` on a database that exists. */
+export const withDatabase = (location, work) => {
+  refuseWithoutDatabase(location);
+  return usingDatabase(location, (db) => work({ db, clock: () => new Date(), dataDir: location.dataDir }));
 };
 
 const addressFileOf = ({ dataDir }) => join(dataDir, 'address');

@@ -1,9 +1,11 @@
-import { once } from 'node:events';
+import { statSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import { buildApp } from '../app.js';
-import { openDatabase } from '../db/open.js';
+import { usingDatabase } from '../db/open.js';
 import { linkTo } from '../features/accounts/codes.js';
 import { issueSetupCode } from '../features/accounts/setup.js';
+import { listBackups } from '../features/backups/backup.js';
+import { startHousekeeping } from '../features/housekeeping/service.js';
 import { isLoopback } from '../http/security.js';
 import { hasWebApp } from '../http/webApp.js';
 import { prepareDemo } from './demo.js';
@@ -33,7 +35,22 @@ const describeSignIns = (signIns) => [
   ...signIns.map(({ role, email, password }) => `  ${role.padEnd(8)} ${email}  password: ${password}`),
 ];
 
-const stopSignal = () => Promise.race(['SIGINT', 'SIGTERM'].map((signal) => once(process, signal)));
+/** Starting afresh would look as if all were well, and the backups would then age out. */
+const refuseIfDatabaseLost = async ({ dataDir, databaseUrl, sqliteFile }) => {
+  if (databaseUrl || statSync(sqliteFile, { throwIfNoEntry: false })?.size > 0) return;
+  const latest = (await listBackups(dataDir)).at(-1);
+  if (!latest) return;
+  throw new Error(
+    `The database ${sqliteFile} is missing or empty, but its backups are here. Put it back, or run:\n` +
+      `  store-staff restore "${latest.path}" --data "${dataDir}"`,
+  );
+};
+
+// The handlers stay, since one Ctrl-C under npm arrives twice and the second would cut requests short.
+const stopSignal = () =>
+  new Promise((resolve) => {
+    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, resolve);
+  });
 
 const finishRequests = async (app) => {
   // A kept-alive connection would otherwise hold the server open for a minute after its last reply.
@@ -70,19 +87,21 @@ export const serve = async (options) => {
   const settings = readSettings(options, process.env);
   const location = locate(options);
   if (!options.demo) refuseDemo(location, 'Add --demo to open it, or choose another folder.');
+  await refuseIfDatabaseLost(location);
   const signIns = options.demo && (await prepareDemo(location));
 
   // A log on a full disk, or piped to a reader that has gone, must not take the server down.
   for (const stream of [process.stdout, process.stderr]) stream.on('error', () => {});
   const logger = { level: 'warn', stream: process.stderr };
 
-  const db = await openDatabase(location);
-  try {
+  await usingDatabase(location, async (db) => {
     const app = await buildApp({ ...settings, db, dataDir: location.dataDir, logger });
-    await listenUntilStopped(app, { options, settings, location, signIns }).finally(() =>
-      finishRequests(app),
-    );
-  } finally {
-    await db.destroy();
-  }
+    const stopHousekeeping = await startHousekeeping(app.context, app.log);
+    try {
+      await listenUntilStopped(app, { options, settings, location, signIns });
+    } finally {
+      await finishRequests(app);
+      await stopHousekeeping();
+    }
+  });
 };

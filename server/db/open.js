@@ -1,13 +1,12 @@
 import { mkdirSync } from 'node:fs';
-import { join } from 'node:path';
 import { Kysely } from 'kysely';
 import { migrate } from './migrate.js';
-import { SQLITE_FILE_NAME, sqliteDialect } from './sqlite.js';
+import { sqliteDialect, sqliteFileIn } from './sqlite.js';
 
 const chooseDialect = async ({ dataDir, databaseUrl }) => {
   if (dataDir) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   if (databaseUrl) return (await import('./postgres.js')).postgresDialect(databaseUrl);
-  return sqliteDialect(dataDir ? join(dataDir, SQLITE_FILE_NAME) : ':memory:');
+  return sqliteDialect(dataDir ? sqliteFileIn(dataDir) : ':memory:');
 };
 
 /** PostgreSQL at `databaseUrl`, else SQLite in `dataDir`, else SQLite in memory. Migrated and ready. */
@@ -19,5 +18,15 @@ export const openDatabase = async (location = {}) => {
   } catch (error) {
     await db.destroy();
     throw error;
+  }
+};
+
+/** Opens the database for the length of `work(db)`. */
+export const usingDatabase = async (location, work) => {
+  const db = await openDatabase(location);
+  try {
+    return await work(db);
+  } finally {
+    await db.destroy();
   }
 };

@@ -1,9 +1,10 @@
 import { existsSync, realpathSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
 import { statementNames } from './prepared.js';
 
-export const SQLITE_FILE_NAME = 'store-staff.sqlite';
+export const sqliteFileIn = (dataDir) => join(dataDir, 'store-staff.sqlite');
 
 const openFile = (file) => {
   // SQLite gives its journal files the mode of the main one.

@@ -1,0 +1,65 @@
+import { existsSync } from 'node:fs';
+import { dirname, resolve } from 'node:path';
+import { COPY_RETENTION_DAYS } from '#core/limits';
+import { formatMoney } from '#core/money';
+import { businessDateAt } from '#core/storeTime';
+import { countOf } from '#core/text';
+import { writeBackup } from '../features/backups/backup.js';
+import { restoreBackup } from '../features/backups/restore.js';
+import { checkRecords } from '../features/check/service.js';
+import { makePrivateFolder } from '../files.js';
+import { locate, refuseDemo, refuseWithoutDatabase, withDatabase } from './location.js';
+
+const reportMismatches = (mismatches) => {
+  if (mismatches.length === 0) return console.log('Every total and voucher link matches its records.');
+  console.log([...mismatches, `Found ${countOf(mismatches.length, 'mismatch', 'mismatches')}.`].join('\n'));
+  process.exitCode = 1;
+};
+
+export const check = async (options) =>
+  reportMismatches(await withDatabase(locate(options), ({ db }) => checkRecords(db)));
+
+export const backup = async (name, options) => {
+  const location = locate(options);
+  const file = resolve(name);
+  refuseDemo(location, 'It needs no backup.');
+  refuseWithoutDatabase(location);
+  if (file.startsWith(location.sqliteFile) && dirname(file) === location.dataDir)
+    throw new Error('That name belongs to the database itself. Choose another.');
+  if (existsSync(file) && !options.force)
+    throw new Error(`${file} exists. Choose another name, or add --force.`);
+
+  await makePrivateFolder(dirname(file));
+  await writeBackup(location, file);
+  console.log(`Backed up to ${file}`);
+};
+
+const describeVoided = (vouchers) => [
+  `Voided ${countOf(vouchers.length, 'voucher')} that may have been paid since the backup. Reissue any that was not:`,
+  ...vouchers.map(
+    ({ code, amountCents, createdAt, store }) =>
+      `  ${code}  ${formatMoney(amountCents)}  issued ${businessDateAt(createdAt, store.timezone)}  ${store.name}`,
+  ),
+];
+
+export const restore = async (name, options) => {
+  const location = locate(options);
+  const file = resolve(name);
+  refuseDemo(location, 'Restore into another folder.');
+  if (file === location.sqliteFile && !location.databaseUrl)
+    throw new Error('That is the database itself. Name a backup of it.');
+
+  const { voided, mismatches, replacedFile } = await restoreBackup(location, file, {
+    ...options,
+    clock: () => new Date(),
+  });
+  const lines = [
+    `Restored ${file}`,
+    ...(replacedFile ? [`What it replaced is kept for ${COPY_RETENTION_DAYS} days as ${replacedFile}`] : []),
+    'Everyone is signed out and open invitations have ended. Passwords, roles and deactivations are as they',
+    'were in the backup, so review the staff list.',
+    ...(voided.length > 0 ? describeVoided(voided) : []),
+  ];
+  console.log(lines.join('\n'));
+  reportMismatches(mismatches);
+};

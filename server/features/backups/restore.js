@@ -1,0 +1,141 @@
+import { existsSync } from 'node:fs';
+import { rename, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import Database from 'better-sqlite3';
+import { MIGRATION_NAMES } from '#server/db/migrate.js';
+import { usingDatabase } from '#server/db/open.js';
+import { sqliteFileIn } from '#server/db/sqlite.js';
+import { enterStore, writeAccounts } from '#server/db/transactions.js';
+import { datedName, inScratchFolder, makePrivateFolder, moveDurably } from '#server/files.js';
+import { selectUser, updateUser } from '../accounts/queries.js';
+import { recordEvent } from '../audit/queries.js';
+import { checkRecords } from '../check/service.js';
+import { selectDeletionStates } from '../erasure/queries.js';
+import { eraseUser } from '../erasure/service.js';
+import { selectStores } from '../stores/queries.js';
+import { backupsOf, snapshotSqlite, writeBackup } from './backup.js';
+import { deleteCredentials, voidIssuedVouchers } from './queries.js';
+import { copyToPostgres } from './tables.js';
+
+const VOID_REASON = 'Restored from a backup, so it may have been paid since';
+
+const usingSqliteFile = (file, options, work) => {
+  const database = new Database(file, { fileMustExist: true, ...options });
+  try {
+    return work(database);
+  } finally {
+    database.close();
+  }
+};
+
+const refuseUnlessBackup = (file) => {
+  if (!existsSync(file)) throw new Error(`There is no file ${file}.`);
+  try {
+    usingSqliteFile(file, { readonly: true }, (database) => {
+      const isOurs = database
+        .prepare('select 1 from kysely_migration where name = ?')
+        .get(MIGRATION_NAMES[0]);
+      const health = database.pragma('integrity_check', { simple: true });
+      if (!isOurs || health !== 'ok') throw new Error(isOurs ? health : 'another program wrote it');
+    });
+  } catch (cause) {
+    throw new Error(`${file} is damaged or is not a store-staff backup (${cause.message}).`, { cause });
+  }
+};
+
+// Any other connection to a SQLite file in WAL mode keeps an exclusive lock from being had.
+const refuseIfServed = (sqliteFile) => {
+  try {
+    usingSqliteFile(sqliteFile, { timeout: 0 }, (database) =>
+      database.exec('pragma locking_mode = exclusive; begin exclusive; commit'),
+    );
+  } catch (cause) {
+    if (cause.code === 'SQLITE_BUSY')
+      throw new Error('A server is using this data folder. Stop it first.', { cause });
+  }
+};
+
+/** What a restore would replace. A SQLite file that cannot be read still counts as data. */
+const inspectTarget = async (target) => {
+  const read = async () => {
+    const people = await usingDatabase(target, (db) => selectDeletionStates({ db }));
+    return { hasData: people.length > 0, people };
+  };
+  if (target.databaseUrl) return read();
+  if (!existsSync(sqliteFileIn(target.dataDir))) return { hasData: false, people: [] };
+  refuseIfServed(sqliteFileIn(target.dataDir));
+  return read().catch(() => ({ hasData: true, people: [] }));
+};
+
+/** A restore must not undo an erasure, or lose a request for one or its withdrawal. */
+const carryOverDeletions = async (scope, people) => {
+  for (const { id, erasedAt, deletionRequestedAt } of people) {
+    const user = await selectUser(scope, id);
+    if (!user || user.erasedAt) continue;
+    await (erasedAt ? eraseUser(scope, user) : updateUser(scope, id, { deletionRequestedAt }));
+  }
+};
+
+const voidVouchers = async (scope) => {
+  const voided = [];
+  for (const store of await selectStores(scope)) {
+    const inStore = await enterStore(scope, store);
+    for (const { id, ...voucher } of await voidIssuedVouchers(inStore)) {
+      const { amountCents } = voucher;
+      await recordEvent(inStore, 'voucher_voided', { subjectId: id, reason: VOID_REASON, amountCents });
+      voided.push({ ...voucher, store });
+    }
+  }
+  return voided;
+};
+
+const keepReplaced = async (target, file) => {
+  await makePrivateFolder(backupsOf(target.dataDir));
+  if (target.databaseUrl) return writeBackup(target, file);
+  // Moved as it is, since it may be too damaged to copy.
+  const sqliteFile = sqliteFileIn(target.dataDir);
+  if (existsSync(`${sqliteFile}-wal`)) await rename(`${sqliteFile}-wal`, `${file}-wal`);
+  await rename(sqliteFile, file);
+};
+
+const install = async (staged, target) => {
+  if (target.databaseUrl)
+    return usingDatabase(staged, (sqlite) => usingDatabase(target, (db) => copyToPostgres(sqlite, db)));
+  const sqliteFile = sqliteFileIn(target.dataDir);
+  // SQLite would replay the old database's journal into the new one.
+  for (const journal of ['-wal', '-shm']) await rm(`${sqliteFile}${journal}`, { force: true });
+  await moveDurably(sqliteFileIn(staged.dataDir), sqliteFile);
+};
+
+/**
+ * Makes `target` hold the backup. All changes are made to a copy first, so a restore that fails leaves the
+ * target as it was. Gives `{ voided, mismatches, replacedFile }`.
+ */
+export const restoreBackup = async (target, file, { force, nothingPaidSince, clock }) => {
+  refuseUnlessBackup(file);
+  const { hasData, people } = await inspectTarget(target);
+  if (hasData && !force)
+    throw new Error(
+      'This database already holds data. Restore into an empty one, or add --force to replace it.',
+    );
+
+  await makePrivateFolder(target.dataDir);
+  return inScratchFolder(sqliteFileIn(target.dataDir), async (scratchDir) => {
+    const staged = { dataDir: scratchDir };
+    await snapshotSqlite(file, sqliteFileIn(scratchDir));
+    const outcome = await usingDatabase(staged, async (db) => ({
+      voided: await writeAccounts({ db, clock }, async (scope) => {
+        await deleteCredentials(scope);
+        await carryOverDeletions(scope, people);
+        return nothingPaidSince ? [] : voidVouchers(scope);
+      }),
+      mismatches: await checkRecords(db),
+    }));
+
+    if (!target.databaseUrl) refuseIfServed(sqliteFileIn(target.dataDir));
+    const replacedFile = hasData && join(backupsOf(target.dataDir), datedName(clock(), 'replaced.sqlite'));
+    if (replacedFile) await keepReplaced(target, replacedFile);
+    await install(staged, target);
+    return { ...outcome, replacedFile };
+  });
+};
