@@ -10,9 +10,12 @@ export const printHtml = async (markup) => {
   });
 };
 
-/** Shares the document as a PDF named `fileName`, such as 'receipt-9F3A-61C2.pdf'. */
-export const sharePdf = async (markup, fileName) => {
-  const { uri } = await Print.printToFileAsync({ html: String(markup) });
+/**
+ * Shares the document as a PDF named `fileName`, such as 'receipt-9F3A-61C2.pdf'. Its pages are US Letter
+ * unless `pageSizePt` gives their `width` and `height`.
+ */
+export const sharePdf = async (markup, fileName, pageSizePt) => {
+  const { uri } = await Print.printToFileAsync({ html: String(markup), ...pageSizePt });
   const named = new File(Paths.cache, fileName);
   await new File(uri).move(named, { overwrite: true });
   await Sharing.shareAsync(named.uri, {

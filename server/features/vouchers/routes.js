@@ -5,7 +5,7 @@ import {
   voucherLookupSchema,
 } from '#core/schemas/vouchers';
 import { createdOrReplayed, forManagers, forMembers } from '#server/http/routeOptions.js';
-import { getVoucher, issueVouchers, listVouchers, lookUpVoucher, voidVoucher } from './service.js';
+import { getBatch, getVoucher, issueVouchers, listVouchers, lookUpVoucher, voidVoucher } from './service.js';
 
 export const voucherRoutes = async (store) => {
   // A POST, so that the code stays out of URLs and proxy logs.
@@ -35,6 +35,12 @@ export const voucherRoutes = async (store) => {
     forManagers('Issue a batch of vouchers', { body: newVoucherBatchSchema }),
     async ({ scope, body }, reply) =>
       createdOrReplayed(reply, { ...(await issueVouchers(scope, body)), nextCursor: null }),
+  );
+
+  store.get(
+    '/vouchers/batch/:id',
+    forManagers('Read the vouchers that one request issued'),
+    ({ scope, params }) => getBatch(scope, params.id),
   );
 
   store.get('/vouchers/:id', forManagers('Read a voucher'), ({ scope, params }) =>

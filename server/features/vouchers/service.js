@@ -60,6 +60,13 @@ export const lookUpVoucher = async (scope, typedCode) =>
 export const getVoucher = async (scope, id) =>
   presentVoucher(scope, orNotFound(await findVoucher(scope, id)));
 
+/** A batch goes by the `clientRequestId` that issued it, and comes whole: it is printed as one. */
+export const getBatch = async (scope, clientRequestId) => {
+  const rows = await selectBatch(scope, clientRequestId);
+  if (rows[0]?.storeId !== scope.storeId) throw new AppError('not_found');
+  return { items: rows.map((row) => presentVoucher(scope, row)), nextCursor: null };
+};
+
 export const listVouchers = (scope, { status, cursor }) =>
   readSnapshot(scope, async (snapshot) => {
     const rows = await selectVouchers(snapshot, { status, after: readCursor(cursor) });

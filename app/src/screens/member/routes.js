@@ -23,6 +23,8 @@ export const routes = [
   // Vouchers
   { name: 'Scanner', path: 'scan', load: () => require('./Scanner') },
   { name: 'Vouchers', path: 'manage/vouchers', load: () => require('./Vouchers'), managerOnly: true },
+  { name: 'VoucherDetail', path: 'manage/vouchers/:voucherId', load: () => require('./VoucherDetail'), managerOnly: true },
+  { name: 'VoucherBatch', path: 'manage/voucher-batches/:batchId', load: () => require('./VoucherBatch'), managerOnly: true },
 
   // Closing the day
   { name: 'StoreReport', path: 'store-report', load: () => require('./StoreReport'), managerOnly: true },

@@ -1,0 +1,98 @@
+// A code is as good as cash, so no query here is kept on the phone and no code goes into a key or a URL.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { scopedStorageKey } from '../state/session';
+import { randomUUID } from '../utils/ids';
+import { queryClient } from './queryClient';
+import { usePagedList, useStoreApi } from './storeScope';
+
+export const lookUpVoucher = (api, code) => api.post('/vouchers/lookup', { code });
+
+const withOutstanding = ({ pages }) => ({
+  items: pages.flatMap((page) => page.items),
+  outstandingCents: pages[0].outstandingCents,
+  outstandingCount: pages[0].outstandingCount,
+});
+
+export const useVoucherList = (status) =>
+  usePagedList('/vouchers', { status }, { select: withOutstanding, keepPrevious: true });
+
+export const useVoucher = (voucherId) => {
+  const api = useStoreApi();
+  return useQuery({
+    queryKey: api.key('vouchers', 'one', voucherId),
+    queryFn: ({ signal }) => api.get(`/vouchers/${encodeURIComponent(voucherId)}`, { signal }),
+  });
+};
+
+/** The vouchers that were issued together. `batchId` is their `clientRequestId`. */
+export const useVoucherBatch = (batchId) => {
+  const api = useStoreApi();
+  return useQuery({
+    queryKey: api.key('vouchers', 'batch', batchId),
+    queryFn: async ({ signal }) =>
+      (await api.get(`/vouchers/batch/${encodeURIComponent(batchId)}`, { signal })).items,
+  });
+};
+
+const openIssueKey = (api) => scopedStorageKey(api.scope, 'voucher-issue');
+const readOpenIssue = async (api) => JSON.parse(await AsyncStorage.getItem(openIssueKey(api)));
+
+/** `{ amountCents, count }` of a request to issue that the server never answered, or null. */
+export const useOpenIssue = () => {
+  const api = useStoreApi();
+  return useQuery({ queryKey: api.key('vouchers', 'open-issue'), queryFn: () => readOpenIssue(api) }).data;
+};
+
+// The id is kept until it is answered, even through a changed amount or a restart. So a lost reply can never
+// leave live vouchers that nobody has seen: the next request brings them back, marked `replayed`.
+const issueVouchers = async (api, form) => {
+  const clientRequestId = (await readOpenIssue(api))?.clientRequestId ?? randomUUID();
+  const request = { ...form, clientRequestId };
+  await AsyncStorage.setItem(openIssueKey(api), JSON.stringify(request));
+  const batch = await api.post('/vouchers/batch', request).catch(async (error) => {
+    if (error.code === 'request_conflict') await AsyncStorage.removeItem(openIssueKey(api));
+    throw error;
+  });
+  await AsyncStorage.removeItem(openIssueKey(api));
+  return batch;
+};
+
+const useVoucherChange = (change, onSuccess) => {
+  const api = useStoreApi();
+  return useMutation({
+    mutationFn: (variables) => change(api, variables),
+    onSuccess: (result) => onSuccess?.(api, result),
+    onSettled: () => {
+      api.invalidate('vouchers');
+    },
+  });
+};
+
+const rememberVoucher = (api, voucher) =>
+  queryClient.setQueryData(api.key('vouchers', 'one', voucher.id), voucher);
+
+export const useIssueVouchers = () =>
+  useVoucherChange(issueVouchers, (api, { items }) => {
+    rememberVoucher(api, items[0]);
+    queryClient.setQueryData(api.key('vouchers', 'batch', items[0].clientRequestId), items);
+  });
+
+const voidVoucher = (api, voucherId) => api.post(`/vouchers/${voucherId}/void`);
+
+export const useVoidVoucher = () => useVoucherChange(voidVoucher, rememberVoucher);
+
+/** Resolves to how many were voided. One that staff have redeemed meanwhile does not stop the others. */
+export const useVoidVouchers = () =>
+  useVoucherChange(async (api, voucherIds) => {
+    let voidedCount = 0;
+    for (const voucherId of voucherIds) {
+      try {
+        await voidVoucher(api, voucherId);
+        voidedCount += 1;
+      } catch (error) {
+        if (error.code !== 'already_redeemed') throw error;
+      }
+    }
+    return voidedCount;
+  });

@@ -1,0 +1,116 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { formatCode, formatReceiptId } from '@store-staff/core/codes';
+import { formatDate } from '@store-staff/core/dates';
+import { formatMoney } from '@store-staff/core/money';
+import { countOf } from '@store-staff/core/text';
+import { useState } from 'react';
+import Button from '../../../components/atoms/Button/Button';
+import Card from '../../../components/atoms/Card/Card';
+import Dialog from '../../../components/molecules/Dialog/Dialog';
+import Line from '../../../components/molecules/Line/Line';
+import Notice from '../../../components/molecules/Notice/Notice';
+import QueryState from '../../../components/molecules/QueryState/QueryState';
+import Screen from '../../../components/molecules/Screen/Screen';
+import { useVoidVoucher, useVoucher, useVoucherBatch } from '../../../data/vouchers';
+import { useStore } from '../../../state/session';
+import { useRefetchOnFocus } from '../../../utils/useRefetchOnFocus';
+import { voidFailure } from '../Vouchers/wording';
+import Face from './Face';
+import HandOut from './HandOut';
+import ReplayNotice from './ReplayNotice';
+
+const Facts = ({ voucher }) => {
+  const navigation = useNavigation();
+  const batchId = voucher.clientRequestId;
+  const batchSize = useVoucherBatch(batchId).data?.length;
+  return (
+    <Card>
+      <Line label="Issued on" value={formatDate(voucher.issuedDate, 'withYear')} />
+      {voucher.status === 'redeemed' && (
+        <>
+          <Line label="Redeemed at" value={voucher.redeemedAtLabel} />
+          <Line label="Paid to" value={voucher.customerName} />
+          <Line label="Paid by" value={voucher.paidByName} />
+          <Line
+            label="Receipt"
+            value={formatReceiptId(voucher.redeemedCashoutId)}
+            onPress={() => navigation.navigate('Receipt', { cashoutId: voucher.redeemedCashoutId })}
+          />
+        </>
+      )}
+      {batchSize > 1 && (
+        <Line
+          label="Batch"
+          value={countOf(batchSize, 'voucher')}
+          onPress={() => navigation.navigate('VoucherBatch', { batchId }, { pop: true })}
+        />
+      )}
+    </Card>
+  );
+};
+
+const VoidDialog = ({ voucher, onClose }) => {
+  const voiding = useVoidVoucher();
+  const confirm = {
+    variant: 'danger',
+    label: 'Void',
+    busy: voiding.isPending,
+    busyLabel: 'Voiding…',
+    onPress: () => voiding.mutate(voucher.id, { onSuccess: onClose }),
+  };
+  return (
+    <Dialog
+      title={`Void this ${formatMoney(voucher.amountCents)} voucher?`}
+      message={`Nobody will be able to redeem ${formatCode(voucher.code)}. This cannot be undone.`}
+      error={voidFailure(voiding.error)}
+      confirm={voiding.error?.code === 'already_redeemed' ? undefined : confirm}
+      onClose={onClose}
+    />
+  );
+};
+
+const VoucherDetail = () => {
+  const store = useStore();
+  const query = useVoucher(useRoute().params.voucherId);
+  const [isVoiding, setVoiding] = useState(false);
+  const isIssued = query.data?.status === 'issued';
+  useRefetchOnFocus(query);
+
+  return (
+    <Screen
+      narrow
+      title="Voucher"
+      subtitle={store.name}
+      onRefresh={query.refetch}
+      footer={isIssued && <HandOut vouchers={[query.data]} />}
+    >
+      <QueryState query={query}>
+        {(voucher) => (
+          <>
+            <ReplayNotice />
+            <Face voucher={voucher} />
+            {voucher.cashoutStatus === 'rejected' && (
+              <Notice
+                tone="waiting"
+                title="Its cashout was reversed"
+                message="The voucher stays redeemed. Issue a new one if the customer is still owed."
+              />
+            )}
+            <Facts voucher={voucher} />
+            {isIssued && (
+              <Button
+                variant="dangerLink"
+                icon="ban-outline"
+                label="Void voucher"
+                onPress={() => setVoiding(true)}
+              />
+            )}
+            {isVoiding && <VoidDialog voucher={voucher} onClose={() => setVoiding(false)} />}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+};
+
+export default VoucherDetail;

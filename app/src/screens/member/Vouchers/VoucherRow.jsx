@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatCode } from '@store-staff/core/codes';
+import { formatDate } from '@store-staff/core/dates';
+import { formatMoney } from '@store-staff/core/money';
+import { View } from 'react-native';
+import Text from '../../../components/atoms/Text/Text';
+import ListCard from '../../../components/molecules/ListCard/ListCard';
+import VoucherStatus, { voucherTones } from '../shared/VoucherStatus';
+import { styles } from './styles';
+
+const VoucherRow = ({ voucher }) => {
+  const navigation = useNavigation();
+  return (
+    <ListCard
+      title={formatCode(voucher.code)}
+      subtitle={
+        voucher.status === 'redeemed'
+          ? `${voucher.customerName} · ${voucher.redeemedAtLabel}`
+          : formatDate(voucher.issuedDate, 'withYear')
+      }
+      tone={voucherTones[voucher.status]}
+      right={
+        <View style={styles.worth}>
+          <Text variant="heading" numeric>
+            {formatMoney(voucher.amountCents)}
+          </Text>
+          <VoucherStatus status={voucher.status} />
+        </View>
+      }
+      onPress={() => navigation.navigate('VoucherDetail', { voucherId: voucher.id })}
+    />
+  );
+};
+
+export default VoucherRow;

@@ -1,0 +1,7 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../../../theme';
+
+export const styles = StyleSheet.create({
+  outstanding: { gap: space.xxs },
+  worth: { alignItems: 'flex-end', gap: space.xs },
+});

@@ -1,0 +1,16 @@
+import { prepareZXingModule, purgeZXingModule } from 'barcode-detector';
+import { Asset } from 'expo-asset';
+import { CameraView } from 'expo-camera';
+import decoderWasm from 'zxing-wasm/reader/zxing_reader.wasm';
+
+const OWN_DECODER = { locateFile: () => Asset.fromModule(decoderWasm).uri };
+
+export const isCameraPresent = () => CameraView.isAvailableAsync();
+
+/** Left to itself, expo-camera fetches its decoder from a CDN, and without it scans nothing in silence. */
+export const prepareDecoder = () =>
+  prepareZXingModule({ overrides: OWN_DECODER, fireImmediately: true }).catch((error) => {
+    // A failed download would otherwise be remembered until the page is reloaded.
+    purgeZXingModule();
+    throw error;
+  });
