@@ -7,6 +7,7 @@ import { useIsManager, useSessionStore, useStore } from '../../state/session';
 import AccessDenied from './AccessDenied';
 import NoStore from './NoStore';
 import { routes } from './routes';
+import AttemptWatcher from './shared/PayFlow/AttemptWatcher';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -91,9 +92,12 @@ const Tabs = () => {
   }, [accessDenied, navigation]);
 
   return (
-    <Tab.Navigator screenOptions={NO_HEADER} tabBar={renderTabBar}>
-      {screensOf(Tab, tabs)}
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator screenOptions={NO_HEADER} tabBar={renderTabBar}>
+        {screensOf(Tab, tabs)}
+      </Tab.Navigator>
+      <AttemptWatcher />
+    </>
   );
 };
 

@@ -1,0 +1,59 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useAttempt, useCashier } from '../../../../state/cashoutAttempt';
+
+/**
+ * Confirm, Save and whatever follows. The screen draws `<PayDialog flow />` anywhere and `<PayNotice flow />`
+ * above its Confirm button. The receipt opens by itself.
+ *
+ * - `confirm(request, { customer, amountCents })` opens the summary. `request` is the body without its id,
+ *   and the rest is for display; `amountCents` is needed only for a voucher.
+ * - `onSaved(cashout)`: a cashout is on record, from any screen or found by a settle. A form that is about
+ *   the same customer or voucher must clear itself.
+ * - `onRefused(error)`: the server said no. Return true if the screen shows that itself.
+ */
+export const usePayFlow = ({ onSaved, onRefused } = {}) => {
+  const cashier = useCashier();
+  const { isSaving } = useAttempt();
+  const [review, setReview] = useState(null);
+  const [refusal, setRefusal] = useState(null);
+
+  const handleSaved = useEffectEvent((cashout) => {
+    setReview(null);
+    setRefusal(null);
+    onSaved?.(cashout);
+  });
+  useEffect(
+    () =>
+      cashier.store.subscribe(({ status, cashout }, before) => {
+        // A receipt from before this launch has nothing to do with what is being typed now.
+        const isOldNews = status === 'seen' && before.status === 'idle';
+        if (cashout && cashout.id !== before.cashout?.id && !isOldNews) handleSaved(cashout);
+      }),
+    [cashier],
+  );
+
+  const confirm = (request, { customer: { id, name, phone, lastCashoutDate }, amountCents }) => {
+    Keyboard.dismiss();
+    setRefusal(null);
+    const customer = { id, name, phone, lastCashoutDate };
+    setReview({ request, shown: { customer, amountCents: request.amountCents ?? amountCents } });
+  };
+
+  const save = async () => {
+    if (cashier.getState().isSaving) return;
+    const { outcome, error } = await cashier.save(review.request, review.shown);
+    setReview(null);
+    if (outcome === 'refused' && !onRefused?.(error)) setRefusal(error);
+  };
+
+  return {
+    review,
+    refusal,
+    isSaving,
+    confirm,
+    save,
+    back: () => setReview(null),
+    clearRefusal: () => setRefusal(null),
+  };
+};

@@ -1,0 +1,42 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createStore, useStore } from 'zustand';
+import { attemptCalls, noteCashoutSaved } from '../data/cashouts';
+import { storeApi } from '../data/storeScope';
+import { hasNetwork } from '../utils/connection';
+import { randomUUID } from '../utils/ids';
+import { withTabLock } from '../utils/tabLock';
+import { createCashier } from './cashier';
+import { scopedStorageKey, useScope } from './session';
+
+// They outlive sign-out, so that a request still on its way keeps its place in the queue.
+const cashiers = new Map();
+
+const startCashier = (scope, key) => {
+  const api = storeApi(scope);
+  const cashier = createCashier({
+    storage: AsyncStorage,
+    key,
+    api: attemptCalls(api),
+    newId: randomUUID,
+    exclusive: (task) => withTabLock(key, task),
+    hasNetwork,
+    onChange: (state) => store.setState(state),
+  });
+  const store = createStore(cashier.getState);
+  store.subscribe(({ status, cashout, attempt }, before) => {
+    const isNews = (status === 'paid' || status === 'found') && cashout !== before.cashout;
+    if (isNews) noteCashoutSaved(api, cashout, attempt.shown.customer);
+  });
+  return { ...cashier, store };
+};
+
+/** The signed-in user's cashier for the open store: `save`, `settle`, `acknowledge` and a zustand `store`. */
+export const useCashier = () => {
+  const scope = useScope();
+  const key = scopedStorageKey(scope, 'cashout-attempt');
+  if (!cashiers.has(key)) cashiers.set(key, startCashier(scope, key));
+  return cashiers.get(key);
+};
+
+/** What is known of the latest attempt, as `cashier.js` describes it. */
+export const useAttempt = () => useStore(useCashier().store);
