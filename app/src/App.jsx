@@ -11,6 +11,7 @@ import { useCurrentUser } from './data/account';
 import { startQueryCache } from './data/queryCache';
 import { queryClient } from './data/queryClient';
 import Navigator from './screens/Navigator';
+import { startDraftSync } from './state/drafts';
 import { useSessionStore } from './state/session';
 import { fontAssets } from './theme';
 import { watchConnection } from './utils/connection';
@@ -34,6 +35,11 @@ const CurrentUserSync = () => {
   return null;
 };
 
+const DraftSync = () => {
+  useEffect(() => startDraftSync(), []);
+  return null;
+};
+
 const App = () => {
   // Without its fonts the app is plainer but whole.
   const [fontsLoaded, fontError] = useFonts(fontAssets);
@@ -46,6 +52,7 @@ const App = () => {
         <QueryClientProvider client={queryClient}>
           <StatusBar style="light" />
           <CurrentUserSync />
+          <DraftSync />
           <Navigator />
           <Toasts />
         </QueryClientProvider>

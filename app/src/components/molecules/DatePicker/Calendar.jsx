@@ -1,0 +1,22 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { colors } from '../../../theme';
+import { useLayout } from '../../../utils/scaling';
+import { atLocalNoon, localDateOf } from './localNoon';
+import { styles } from './styles';
+
+const Calendar = ({ value, min, max, onChange }) => (
+  <DateTimePicker
+    testID="calendar"
+    mode="date"
+    display={useLayout().isNarrow ? 'spinner' : 'inline'}
+    themeVariant="light"
+    accentColor={colors.action}
+    value={atLocalNoon(value)}
+    minimumDate={atLocalNoon(min)}
+    maximumDate={atLocalNoon(max)}
+    onValueChange={(_event, moment) => onChange(localDateOf(moment))}
+    style={styles.calendar}
+  />
+);
+
+export default Calendar;

@@ -1,0 +1,95 @@
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { createStore } from 'zustand';
+
+// Room for a card's title above its fields, and for its totals and the next card's edge below them.
+const CLEAR_ABOVE_DP = 72;
+const CLEAR_BELOW_DP = 64;
+
+const createFieldChain = () => {
+  const store = createStore(() => ({ order: [], current: null, isTyping: false, awaited: null }));
+  const inputs = new Map();
+  const viewport = { top: 0, height: 0 };
+  let scrollView = null;
+
+  const reveal = (name) => {
+    const content = scrollView?.getInnerViewRef();
+    if (!content) return;
+    inputs.get(name)?.measureLayout(content, (_left, top, _width, height) => {
+      const isClear =
+        top - CLEAR_ABOVE_DP >= viewport.top &&
+        top + height + CLEAR_BELOW_DP <= viewport.top + viewport.height;
+      const above = Math.min(CLEAR_ABOVE_DP, (viewport.height - height) / 2);
+      if (!isClear) scrollView?.scrollTo({ y: Math.max(0, top - above), animated: false });
+    });
+  };
+
+  // A long form is drawn in parts, so a field may be asked for before it is there.
+  const focus = (name) => {
+    store.setState({ current: name, awaited: inputs.has(name) ? null : name });
+    inputs.get(name)?.focus();
+    reveal(name);
+  };
+
+  const stopTyping = () => {
+    inputs.get(store.getState().current)?.blur();
+    store.setState({ isTyping: false, awaited: null });
+  };
+
+  const step = (by) => {
+    const { order, current } = store.getState();
+    const name = order[order.indexOf(current) + by];
+    if (name) focus(name);
+    else if (by > 0) stopTyping();
+  };
+
+  return {
+    store,
+    focus,
+    reveal,
+    stopTyping,
+    next: () => step(1),
+    previous: () => step(-1),
+
+    /** Joins an input to the chain, and returns how to part them. */
+    register: (name, input) => {
+      inputs.set(name, input);
+      if (store.getState().awaited === name) focus(name);
+      return () => inputs.delete(name);
+    },
+
+    noteFocus: (name) => {
+      store.setState({ current: name, isTyping: true, awaited: null });
+      reveal(name);
+    },
+
+    /** Spread on the Screen, so that the chain can keep its field in view. */
+    screenProps: {
+      scrollRef: (view) => {
+        scrollView = view;
+      },
+      scrollProps: {
+        scrollEventThrottle: 16,
+        onScroll: ({ nativeEvent }) => {
+          viewport.top = nativeEvent.contentOffset.y;
+        },
+        onLayout: ({ nativeEvent }) => {
+          viewport.height = nativeEvent.layout.height;
+          if (store.getState().isTyping) reveal(store.getState().current);
+        },
+      },
+    },
+  };
+};
+
+/** Moves the focus through the fields named in `order` (keep that array stable) with the keyboard open. */
+export const useFieldChain = (order) => {
+  const [chain] = useState(createFieldChain);
+  useEffect(() => chain.store.setState({ order }), [chain, order]);
+  useEffect(() => {
+    // Android's Back closes the keyboard and leaves the field focused.
+    const subscription = Keyboard.addListener('keyboardDidHide', chain.stopTyping);
+    return () => subscription.remove();
+  }, [chain]);
+  return chain;
+};

@@ -1,0 +1,136 @@
+// A draft as plain data, and every change it can go through. Nothing here waits, stores or sends.
+//
+// Each field holds its `text` and the `value` that it means: null when blank, undefined when unreadable.
+// Until the server has acknowledged that value the field also has `unsynced`:
+//   from    the server's value that the typing started from
+//   theirs  the server's value now. Where it has moved away from `from`, both sides changed the field
+//   sent    values sent against the current revision, any of which may have landed or may still land
+import { errorCatalog } from '@store-staff/core/errors';
+import { readText, writeText } from './kinds.js';
+
+export const EMPTY_DRAFT = { version: null, status: 'draft', fields: {}, refusal: null };
+
+const BLANK = { text: '', value: null };
+const REFUSAL_CODES = { submitted: 'already_submitted', locked: 'day_locked' };
+
+const fieldHolding = (name, value) => ({ text: writeText(name, value), value });
+const withFields = (draft, fields) => ({ ...draft, fields: { ...draft.fields, ...fields } });
+const unsyncedFields = (draft) => Object.entries(draft.fields).filter(([, field]) => field.unsynced);
+const isConflict = ({ unsynced }) => unsynced.theirs !== unsynced.from;
+
+// A field that was typed back to the server's value is not safe while an earlier value may still land.
+const settled = ({ unsynced, ...field }) => {
+  if (field.value !== unsynced.theirs) return { ...field, unsynced };
+  return unsynced.sent.length > 0 ? { ...field, unsynced: { ...unsynced, from: unsynced.theirs } } : field;
+};
+
+// A version starts with the report's revision, which rises with every save, submit and reopen.
+const revisionOf = ({ version }) => (version === null ? -1 : parseInt(version, 10));
+
+export const isClosed = (draft) => draft.status !== 'draft';
+
+export const isOlderThan = (report, draft) =>
+  revisionOf(report) < revisionOf(draft) || (draft.status === 'locked' && report.status !== 'locked');
+
+export const edit = (draft, name, text) => {
+  if (isClosed(draft)) return draft;
+  const before = draft.fields[name] ?? BLANK;
+  const unsynced = before.unsynced ?? { from: before.value, theirs: before.value, sent: [] };
+  return withFields(draft, { [name]: settled({ text, value: readText(name, text).value, unsynced }) });
+};
+
+const mergeField = (name, field, theirs, isNewRevision) => {
+  if (!field.unsynced) return field.value === theirs ? field : fieldHolding(name, theirs);
+  const { from, sent } = field.unsynced;
+  return settled({
+    ...field,
+    // Finding a value that this phone sent means that only the reply was lost.
+    unsynced: { from: sent.includes(theirs) ? theirs : from, theirs, sent: isNewRevision ? [] : sent },
+  });
+};
+
+/** Merges the server's report into the draft, field by field. `values` are the report's, by field name. */
+export const merge = (draft, { version, status }, values) => {
+  const isNewRevision = revisionOf({ version }) !== revisionOf(draft) || status !== 'draft';
+  const names = new Set([...Object.keys(draft.fields), ...Object.keys(values)]);
+  const fields = [...names]
+    .map((name) => [name, mergeField(name, draft.fields[name] ?? BLANK, values[name] ?? null, isNewRevision)])
+    .filter(([, field]) => field !== BLANK);
+  return { ...draft, version, status, fields: Object.fromEntries(fields) };
+};
+
+/** What the next save carries. Unreadable text and conflicts stay behind. */
+export const valuesToSend = (draft) =>
+  Object.fromEntries(
+    unsyncedFields(draft)
+      .filter(([, field]) => field.value !== undefined && !isConflict(field))
+      .map(([name, { value }]) => [name, value]),
+  );
+
+export const needsSync = (draft) =>
+  !isClosed(draft) && !draft.refusal && Object.keys(valuesToSend(draft)).length > 0;
+
+export const markSent = (draft, values) =>
+  withFields(
+    draft,
+    Object.fromEntries(
+      Object.entries(values).map(([name, value]) => {
+        const { unsynced, ...field } = draft.fields[name];
+        return [name, { ...field, unsynced: { ...unsynced, sent: [...new Set([...unsynced.sent, value])] } }];
+      }),
+    ),
+  );
+
+/** The fields whose text is on this phone only, each as `{ name, text, value, theirs }`. */
+export const unsyncedOf = (draft) =>
+  unsyncedFields(draft).map(([name, { text, value, unsynced }]) => ({
+    name,
+    text,
+    value,
+    theirs: unsynced.theirs,
+  }));
+
+export const conflictsOf = (draft) =>
+  isClosed(draft) ? [] : unsyncedOf(draft).filter(({ name }) => isConflict(draft.fields[name]));
+
+/** Settles a conflict for `mine` or `theirs`. */
+export const resolve = (draft, name, choice) => {
+  const field = draft.fields[name];
+  if (!field?.unsynced) return draft;
+  const { theirs } = field.unsynced;
+  const kept = choice === 'mine' ? field : fieldHolding(name, theirs);
+  return withFields(draft, { [name]: settled({ ...kept, unsynced: { ...field.unsynced, from: theirs } }) });
+};
+
+export const discardUnsynced = (draft) => ({
+  ...unsyncedOf(draft).reduce((rest, { name }) => resolve(rest, name, 'theirs'), draft),
+  refusal: null,
+});
+
+export const isSynced = (draft) => !Object.values(draft.fields).some((field) => field.unsynced);
+
+/** Why the server will not take what is on this phone, as `{ code, message }`, or null. */
+export const refusalOf = (draft) => {
+  if ((!isClosed(draft) && !draft.refusal) || isSynced(draft)) return null;
+  const code = REFUSAL_CODES[draft.status];
+  return code ? { code, message: errorCatalog[code][1] } : draft.refusal;
+};
+
+/** `empty`, `synced`, `waiting`, `unreadable`, `conflict` or `refused`. */
+export const syncStateOf = (draft) => {
+  const unsynced = Object.values(draft.fields).filter((field) => field.unsynced);
+  if (unsynced.length === 0) return revisionOf(draft) > 0 ? 'synced' : 'empty';
+  if (isClosed(draft) || draft.refusal) return 'refused';
+  if (unsynced.some(isConflict)) return 'conflict';
+  return unsynced.some(({ value }) => value === undefined) ? 'unreadable' : 'waiting';
+};
+
+/** The `{ text, value }` that the form shows. A closed report shows the server's, whatever was refused. */
+export const shownField = (draft, name) => {
+  const field = draft.fields[name] ?? BLANK;
+  return isClosed(draft) && field.unsynced ? fieldHolding(name, field.unsynced.theirs) : field;
+};
+
+/** Every value of the form by field name: null when blank, undefined when unreadable. */
+export const valuesOf = (draft) =>
+  Object.fromEntries(Object.keys(draft.fields).map((name) => [name, shownField(draft, name).value]));
