@@ -5,7 +5,7 @@ const PUBLISHED_UNCOMPILED = [
   'standard-navigation',
   'expo',
   '@expo',
-  '@sentry',
+  '@sentry/react-native',
   '@shopify/flash-list',
 ];
 

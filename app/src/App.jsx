@@ -10,14 +10,17 @@ import Toasts from './components/molecules/Toasts/Toasts';
 import { useCurrentUser } from './data/account';
 import { startQueryCache } from './data/queryCache';
 import { queryClient } from './data/queryClient';
+import CrashBoundary from './screens/CrashBoundary';
 import Navigator from './screens/Navigator';
 import { startDraftSync } from './state/drafts';
 import { useSessionStore } from './state/session';
 import { fontAssets } from './theme';
 import { watchConnection } from './utils/connection';
+import { startCrashReports } from './utils/crashReports';
 
 const styles = StyleSheet.create({ root: { flex: 1 } });
 
+startCrashReports();
 SplashScreen.preventAutoHideAsync();
 watchConnection();
 const restored = useSessionStore.getState().restore().then(startQueryCache);
@@ -53,7 +56,9 @@ const App = () => {
           <StatusBar style="light" />
           <CurrentUserSync />
           <DraftSync />
-          <Navigator />
+          <CrashBoundary>
+            <Navigator />
+          </CrashBoundary>
           <Toasts />
         </QueryClientProvider>
       </SafeAreaProvider>

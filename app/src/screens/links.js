@@ -4,6 +4,12 @@ import * as Linking from 'expo-linking';
 let isLaunch = true;
 let pathAwaitingSignIn = null;
 
+/** Makes the next container start at its beginning, whatever link the app was opened with. */
+export const forgetLinks = () => {
+  isLaunch = false;
+  pathAwaitingSignIn = null;
+};
+
 /**
  * The linking props of one NavigationContainer. Each user and store gets a new container, which would read
  * the launch link or the browser's address again: only the first may, and later ones start at their beginning.

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 
-const DEVELOPMENT_PORT = 3000;
+const DEVELOPMENT_PORT = 8080;
 
 /** The server's address where the build knows it, or null where the user must be asked. */
 export const presetServerAddress = () => {
