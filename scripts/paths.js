@@ -1,5 +1,6 @@
 import path from 'node:path';
+import { fileURLToPath } from 'node:url';
 
-export const rootDir = path.resolve(import.meta.dirname, '..');
+export const rootDir = fileURLToPath(new URL('..', import.meta.url));
 export const appDir = path.join(rootDir, 'app');
 export const webDir = path.join(appDir, 'dist');

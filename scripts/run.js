@@ -32,3 +32,9 @@ export const runTool = (packageName, args, options) => {
   const script = typeof bin === 'string' ? bin : Object.values(bin)[0];
   return run(process.execPath, [path.join(path.dirname(manifestPath), script), ...args], options);
 };
+
+/** The program that failed has said why, so a stack trace would only bury that. */
+export const exitWith = (error) => {
+  console.error(error.message);
+  process.exit(1);
+};

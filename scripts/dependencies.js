@@ -1,0 +1,39 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { rootDir } from './paths.js';
+import { run } from './run.js';
+
+const readJson = (...parts) => JSON.parse(fs.readFileSync(path.join(...parts), 'utf8'));
+
+const refuseOldNode = () => {
+  const needed = readJson(rootDir, 'package.json').engines.node.replace('>=', '');
+  if (process.versions.node.localeCompare(needed, 'en', { numeric: true }) < 0)
+    throw new Error(`This needs Node ${needed} or later, and this is ${process.versions.node}.`);
+};
+
+/** The npm command that would bring `dir` in line with its lock file, or null when nothing is missing. */
+export const neededInstall = (dir) => {
+  // npm writes this record last, so an interrupted install has none.
+  const record = path.join(dir, 'node_modules', '.package-lock.json');
+  if (!fs.existsSync(record)) return ['ci'];
+  const installed = readJson(record).packages;
+  const isMissing = ([folder, { version, optional }]) =>
+    folder.includes('node_modules/') &&
+    !optional &&
+    (installed[folder]?.version !== version || !fs.existsSync(path.join(dir, folder)));
+  // Unlike `npm ci`, this keeps the compiled SQLite.
+  return Object.entries(readJson(dir, 'package-lock.json').packages).some(isMissing)
+    ? ['install', '--no-save']
+    : null;
+};
+
+export const installMissing = async () => {
+  refuseOldNode();
+  const command = neededInstall(rootDir);
+  if (!command) return;
+  console.log('Installing packages. Where SQLite has to be compiled, this takes about two minutes.');
+  const args = [...command, '--include=dev', '--no-audit', '--no-fund'];
+  // npm names its own script here, which also runs where `npm` is a .cmd file.
+  const npmScript = process.env.npm_execpath;
+  await (npmScript ? run(process.execPath, [npmScript, ...args]) : run('npm', args));
+};

@@ -1,0 +1,10 @@
+import { installMissing } from './dependencies.js';
+import { exitWith } from './run.js';
+import { buildWeb } from './webBuild.js';
+
+await installMissing().catch(exitWith);
+await buildWeb({ precompress: true }).catch(exitWith);
+
+// The server runs in this process, so that Ctrl-C and a supervisor's signals reach it directly.
+process.argv.splice(2, 0, 'serve');
+await import('../server/cli.js');

@@ -1,0 +1,46 @@
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { findChromium } from './chromium.js';
+import { appDir, rootDir } from './paths.js';
+import { checkPhoneBundles } from './phoneBundles.js';
+import { run, runTool } from './run.js';
+
+const NO_CHROMIUM = `No Chromium or Chrome was found for the browser tests. Do one of these:
+  Debian:    sudo apt-get install chromium
+  Anywhere:  npx playwright install chromium
+  Or name the browser's executable in CHROMIUM_PATH.`;
+
+// The app's tests are Jest's. Node 20 takes no globs, and later versions take no folders.
+const nodeTestFiles = (dir) =>
+  fs.readdirSync(dir, { withFileTypes: true }).flatMap((entry) => {
+    const entryPath = path.join(dir, entry.name);
+    if (entryPath === appDir || /^(node_modules$|\.)/.test(entry.name)) return [];
+    if (entry.isDirectory()) return nodeTestFiles(entryPath);
+    return entry.name.endsWith('.test.js') ? [path.relative(rootDir, entryPath)] : [];
+  });
+
+const runNodeTests = (args) => {
+  const flags = args.filter((arg) => arg.startsWith('-'));
+  const words = args.filter((arg) => !arg.startsWith('-'));
+  const files = nodeTestFiles(rootDir).filter(
+    (file) => !words.length || words.some((word) => file.includes(word)),
+  );
+  if (!files.length) throw new Error(`No test file matches ${words.join(' ')}`);
+  const concurrency = `--test-concurrency=${os.availableParallelism()}`;
+  return run(process.execPath, ['--test', '--test-reporter=spec', concurrency, ...flags, ...files]);
+};
+
+const runBrowserTests = async (args) => {
+  if (!(await findChromium())) throw new Error(NO_CHROMIUM);
+  return runTool('@playwright/test', ['test', ...args]);
+};
+
+/** The steps of `npm test`. Each takes further arguments for its tool, and resolves to output it held back. */
+export const steps = {
+  lint: (args) => runTool('eslint', ['--max-warnings', '0', ...args], { quiet: true }),
+  bundles: checkPhoneBundles,
+  server: runNodeTests,
+  app: (args) => runTool('jest', args, { cwd: appDir }),
+  browser: runBrowserTests,
+};
