@@ -23,8 +23,10 @@ export const resetPassword = async (typed, options) => {
 };
 
 const withoutManager = async (scope, stores) => {
-  const counts = await Promise.all(stores.map(({ id }) => countActiveManagers({ ...scope, storeId: id })));
-  return stores.filter((_, index) => counts[index] === 0);
+  const found = [];
+  for (const store of stores)
+    if ((await countActiveManagers({ ...scope, storeId: store.id })) === 0) found.push(store);
+  return found;
 };
 
 /** The store named, else the only one, else the only one that has no manager. */

@@ -5,6 +5,10 @@ import { join } from 'node:path';
 
 export const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 
+/** Options for a test of what only one of the databases does. */
+export const sqliteOnly = { skip: Boolean(TEST_DATABASE_URL) && 'SQLite only' };
+export const postgresOnly = { skip: !TEST_DATABASE_URL && 'PostgreSQL only' };
+
 const administer = async (statement) => {
   const { default: pg } = await import('pg');
   const client = new pg.Client(TEST_DATABASE_URL);

@@ -1,19 +1,17 @@
-import { sql } from 'kysely';
-
-// A manager's decisions and locks are all in the audit trail, where everyone's joining is too.
-const hasRecords = ({ or, exists, selectFrom }) => {
+/** `since` is a date before which the person can have paid nobody, which spares reading every cashout. */
+export const hasRecords = async ({ db, storeId }, userId, since = '') => {
   const madeBy = (table, column) =>
-    selectFrom(table)
-      .select(`${table}.storeId`)
-      .whereRef(`${table}.storeId`, '=', 'member.storeId')
-      .whereRef(`${table}.${column}`, '=', 'member.userId');
-  return or([
-    exists(madeBy('shift_reports', 'staffId')),
-    exists(madeBy('audit_events', 'actorId').where('action', '<>', 'staff_joined')),
-    exists(madeBy('vouchers', 'issuedBy')),
-    exists(madeBy('customers', 'createdBy')),
-    exists(madeBy('cashouts', 'staffId')),
-  ]);
+    db.selectFrom(table).select('storeId').where('storeId', '=', storeId).where(column, '=', userId);
+  const searches = [
+    madeBy('shift_reports', 'staffId'),
+    madeBy('cashouts', 'staffId').where('businessDate', '>=', since),
+    // A manager's decisions, submits and locks are all in the audit trail, as is everyone's joining.
+    madeBy('audit_events', 'actorId').where('action', '<>', 'staff_joined'),
+    madeBy('vouchers', 'issuedBy'),
+    madeBy('customers', 'createdBy'),
+  ];
+  for (const search of searches) if (await search.limit(1).executeTakeFirst()) return true;
+  return false;
 };
 
 const members = ({ db, storeId }) =>
@@ -26,7 +24,7 @@ const members = ({ db, storeId }) =>
       'member.role',
       'member.active',
       'photos.id as photoId',
-      sql`case when ${hasRecords(query)} then 1 else 0 end`.as('hasRecords'),
+      'member.createdAt as joinedAt',
       query
         .selectFrom('memberships')
         .select(({ fn }) => fn.max('active').as('active'))

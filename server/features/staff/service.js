@@ -1,3 +1,4 @@
+import { addDays } from '#core/dates';
 import { AppError } from '#core/errors';
 import { wholeList } from '#server/db/paging.js';
 import { readSnapshot } from '#server/db/transactions.js';
@@ -12,6 +13,7 @@ import { writeAsManager } from './asManager.js';
 import {
   countActiveManagers,
   deleteMembership,
+  hasRecords,
   selectMember,
   selectMembers,
   updateMembership,
@@ -25,7 +27,8 @@ const mayBeErased = (member) =>
 
 const presenter = async (scope) => {
   const managerCount = await countActiveManagers(scope);
-  return (member) => {
+  return async (member) => {
+    const dayBeforeJoining = addDays(member.joinedAt.slice(0, 10), -1);
     const isLastManager = manages(member) && managerCount === 1;
     return {
       ...presentPerson(member, scope.timezone),
@@ -35,7 +38,7 @@ const presenter = async (scope) => {
       erasedAt: member.erasedAt,
       isLastManager,
       canChange: !member.erasedAt && !isLastManager,
-      canRemove: !member.hasRecords && !isLastManager,
+      canRemove: !isLastManager && !(await hasRecords(scope, member.id, dayBeforeJoining)),
       canErase: mayBeErased(member) && !isLastManager,
     };
   };
@@ -45,9 +48,13 @@ const activeFirstThenByName = (a, b) =>
   b.active - a.active || a.displayName.localeCompare(b.displayName, 'en', { numeric: true });
 
 export const listStaff = (manager) =>
-  readSnapshot(manager, async (scope) =>
-    wholeList((await selectMembers(scope)).sort(activeFirstThenByName).map(await presenter(scope))),
-  );
+  readSnapshot(manager, async (scope) => {
+    const present = await presenter(scope);
+    const items = [];
+    for (const member of (await selectMembers(scope)).sort(activeFirstThenByName))
+      items.push(await present(member));
+    return wholeList(items);
+  });
 
 const findMember = async (scope, staffId) => orNotFound(await selectMember(scope, staffId));
 
@@ -82,7 +89,7 @@ export const removeStaff = (manager, staffId) =>
   writeAsManager(manager, async (scope) => {
     const member = await findMember(scope, staffId);
     if (manages(member)) await standDown(scope, member);
-    if (member.hasRecords) throw new AppError('has_records');
+    if (await hasRecords(scope, staffId)) throw new AppError('has_records');
 
     await endSessionsIfDeactivated(scope, staffId);
     await deleteMembership(scope, staffId);

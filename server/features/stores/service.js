@@ -4,14 +4,20 @@ import { writeAccounts } from '#server/db/transactions.js';
 import { selectStoresOf } from '../accounts/queries.js';
 import { insertMembership, insertStore, selectStore } from './queries.js';
 
-const checkedTimezone = (typed) => {
+const knownTimezone = (timeZone) => {
   try {
-    const known = new Intl.DateTimeFormat('en', { timeZone: typed }).resolvedOptions().timeZone;
-    // Intl also swaps some names for their old spelling (Kolkata for Calcutta), so take only its letter case.
-    return known.toLowerCase() === typed.toLowerCase() ? known : typed;
+    return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
   } catch {
-    throw invalidFields({ timezone: 'Choose a timezone like America/New_York' });
+    return null;
   }
+};
+
+const checkedTimezone = (typed) => {
+  // Intl also takes abbreviations, and not as people mean them: BST is Bangladesh, and EST has no summer time.
+  const known = /\/|^(UTC|GMT)$/i.test(typed) && knownTimezone(typed);
+  if (!known) throw invalidFields({ timezone: 'Choose a timezone like America/New_York' });
+  // It swaps some names for their old spelling (Kolkata for Calcutta), so take only its letter case.
+  return known.toLowerCase() === typed.toLowerCase() ? known : typed;
 };
 
 /** Within `writeAccounts`. The scope's user becomes the store's manager. */
