@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { summarizeCashouts } from '#core/cashoutTotals';
 import { addDays } from '#core/dates';
 import { storeTotals } from '#core/formulas';
-import { formatStoreMoment, minutesUntilNextDate } from '#core/storeTime';
+import { formatStoreMoment, formatStoreTime, minutesUntilNextDate } from '#core/storeTime';
 import { readSnapshot } from '#server/db/transactions.js';
 import { presentCashout } from '../cashouts/present.js';
 import { selectNotableCashouts } from '../cashouts/queries.js';
@@ -69,6 +69,7 @@ export const describeDay = async (scope, date) => {
     selfApprovals: notable.filter(({ selfApproved }) => selfApproved),
     duplicateReadings: await findDuplicateReadings(scope, machines, date),
     today: scope.today,
+    localTime: formatStoreTime(scope.now, scope.timezone),
     minutesLeftToday: date === scope.today ? minutesUntilNextDate(new Date(scope.now), scope.timezone) : null,
   };
 };

@@ -28,6 +28,10 @@ export const routes = [
 
   // Closing the day
   { name: 'StoreReport', path: 'store-report', load: () => require('./StoreReport'), managerOnly: true },
+  { name: 'DayBreakdown', path: 'store-report/breakdown', load: () => require('./DayBreakdown'), managerOnly: true },
+  { name: 'LockDay', path: 'store-report/lock', load: () => require('./LockDay'), managerOnly: true },
+  { name: 'AuditTrail', path: 'audit', load: () => require('./AuditTrail'), managerOnly: true },
+  { name: 'Exports', path: 'days/export', load: () => require('./Exports'), managerOnly: true },
   { name: 'Days', path: 'days', load: () => require('./Days'), managerOnly: true },
 
   // Stores and accounts

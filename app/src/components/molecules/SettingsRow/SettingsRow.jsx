@@ -6,11 +6,11 @@ import Touchable from '../../atoms/Touchable/Touchable';
 import { styles } from './styles';
 
 /** A row of a `flush` card. Each draws the line above itself, and the card clips the first one. */
-const SettingsRow = ({ icon, title, subtitle, right, danger, onPress, ...props }) => {
+const SettingsRow = ({ icon, iconTone = 'info', title, subtitle, right, danger, onPress, ...props }) => {
   const Frame = onPress ? Touchable : View;
   return (
     <Frame onPress={onPress} style={styles.row} {...props}>
-      {icon ? <IconBadge name={icon} tone={danger ? 'bad' : 'info'} /> : null}
+      {icon ? <IconBadge name={icon} tone={danger ? 'bad' : iconTone} /> : null}
       <View style={styles.words}>
         <Text variant="strong" tone={danger ? 'bad' : 'text'}>
           {title}

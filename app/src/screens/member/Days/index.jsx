@@ -1,5 +1,96 @@
+import { countOf } from '@store-staff/core/text';
+import { useState } from 'react';
+import IconButton from '../../../components/atoms/IconButton/IconButton';
+import FilterChips from '../../../components/molecules/FilterChips/FilterChips';
+import Notice from '../../../components/molecules/Notice/Notice';
+import PagedList from '../../../components/molecules/PagedList/PagedList';
+import QueryState from '../../../components/molecules/QueryState/QueryState';
 import Screen from '../../../components/molecules/Screen/Screen';
+import SectionLabel from '../../../components/molecules/SectionLabel/SectionLabel';
+import { useDays, useTrends } from '../../../data/days';
+import { useStore } from '../../../state/session';
+import { usePullToRefresh } from '../../../utils/usePullToRefresh';
+import { useRefetchOnFocus } from '../../../utils/useRefetchOnFocus';
+import { dayTitle } from '../shared/day/labels';
+import { isUnlocked } from '../shared/day/trend';
+import DayCard from './DayCard';
+import ProfitCard from './ProfitCard';
+import Ranking from './Ranking';
 
-const Days = () => <Screen title="Past days" />;
+const SPANS = [7, 30].map((days) => ({ value: days, label: `Last ${days} days` }));
+
+const keyByDate = (day) => day.businessDate;
+
+const Days = ({ navigation }) => {
+  const store = useStore();
+  const [span, setSpan] = useState(SPANS[0].value);
+  const days = useDays();
+  const trends = useTrends(span);
+  const pull = usePullToRefresh(() => Promise.all([days.refetch(), trends.refetch()]));
+  useRefetchOnFocus(days);
+  useRefetchOnFocus(trends);
+
+  const [{ businessDate: today } = {}, ...pastDays] = days.data ?? [];
+  const overdue = pastDays.filter(isUnlocked).map(keyByDate);
+
+  const header = days.data && (
+    <>
+      {overdue.length > 0 && (
+        <Notice
+          tone="waiting"
+          icon="lock-open-outline"
+          title={`${countOf(overdue.length, 'past day is', 'past days are')} not locked`}
+          action={{
+            label: `Open ${dayTitle(overdue.at(-1), today)}`,
+            onPress: () => navigation.navigate('StoreReport', { date: overdue.at(-1) }),
+          }}
+        />
+      )}
+      <FilterChips label="Period" options={SPANS} value={span} onChange={setSpan} />
+      {/* The list says once that it is offline, for both. */}
+      <QueryState query={days.isError && trends.data ? { data: trends.data } : trends}>
+        {(trend) => (
+          <>
+            <ProfitCard trend={trend} />
+            <Ranking machines={trend.machines} />
+          </>
+        )}
+      </QueryState>
+      <SectionLabel title="Day by day" />
+    </>
+  );
+
+  return (
+    <Screen
+      scroll={false}
+      title="Past days"
+      subtitle={store.name}
+      right={
+        <>
+          <IconButton
+            tone="inverse"
+            icon="footsteps-outline"
+            label="Audit trail"
+            onPress={() => navigation.navigate('AuditTrail')}
+          />
+          <IconButton
+            tone="inverse"
+            icon="download-outline"
+            label="Export CSV"
+            onPress={() => navigation.navigate('Exports')}
+          />
+        </>
+      }
+    >
+      <PagedList
+        query={days}
+        header={header}
+        keyExtractor={keyByDate}
+        renderItem={({ item }) => <DayCard day={item} today={today} />}
+        {...pull}
+      />
+    </Screen>
+  );
+};
 
 export default Days;

@@ -1,0 +1,64 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { queryClient } from './queryClient';
+import { usePagedList, useStoreApi } from './storeScope';
+
+const storeReportKey = (api, date) => api.key('days', date, 'store-report');
+
+/** The date's store report with all its parts. Kept on the phone, so that its draft opens offline. */
+export const useStoreReport = (date, options) => {
+  const api = useStoreApi();
+  return useQuery({
+    queryKey: storeReportKey(api, date),
+    queryFn: ({ signal }) => api.get(`/days/${date}/store-report`, { signal }),
+    meta: { persist: true },
+    ...options,
+  });
+};
+
+/** One summary for each date, today first. */
+export const useDays = () => usePagedList('/days');
+
+/** Profit by date and the machines ranked by net, over the `days` dates that end on `to` (else today). */
+export const useTrends = (days, to) => {
+  const api = useStoreApi();
+  return useQuery({
+    queryKey: api.key('trends', { days, to }),
+    queryFn: ({ signal }) => api.get('/trends', { params: { days, to }, signal }),
+  });
+};
+
+const useDayAction = (date, action) => {
+  const api = useStoreApi();
+  const queryKey = storeReportKey(api, date);
+  return useMutation({
+    mutationFn: (body) => api.post(`/days/${date}/${action}`, body),
+    onSuccess: async (report) => {
+      // A read that left before the write would otherwise land on top of its answer.
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData(queryKey, report);
+    },
+    // After a failure too, since the reply alone may have been lost. Only a conflict waits for the new reading,
+    // which is what explains it.
+    onSettled: async (_report, error) => {
+      const refreshed = api.invalidate();
+      if (error?.status === 409) await refreshed;
+    },
+  });
+};
+
+/** Takes `{ staffIds }`, `{ storeReport: true }` or both. */
+export const useReopen = (date) => useDayAction(date, 'reopen');
+
+/** Takes `{ version, reason }`. */
+export const useLockDay = (date) => useDayAction(date, 'lock');
+
+/** Submits the store report's draft, which puts the server's answer in the cache itself. */
+export const useSubmitStoreReport = (draft) => {
+  const api = useStoreApi();
+  return useMutation({
+    mutationFn: () => draft.submit(),
+    onSettled: () => {
+      api.invalidate();
+    },
+  });
+};

@@ -1,0 +1,26 @@
+import { useMutation } from '@tanstack/react-query';
+import { shareFile } from '../utils/sharing';
+import { useStoreApi } from './storeScope';
+
+// Years of cashouts are many megabytes, and nobody waits in a queue for them.
+const EXPORT_TIMEOUT_MS = 5 * 60 * 1000;
+
+/** Takes `{ sheet, from, to }`, where `sheet` is days, shifts or cashouts. */
+export const useShareCsv = () => {
+  const api = useStoreApi();
+  return useMutation({
+    mutationFn: async ({ sheet, from, to }) => {
+      // Read as text, the file would lose the byte order mark that tells Excel it is UTF-8.
+      const bytes = await api.get(`/exports/${sheet}.csv`, {
+        params: { from, to },
+        responseType: 'arraybuffer',
+        timeout: EXPORT_TIMEOUT_MS,
+      });
+      await shareFile({
+        fileName: `${sheet}-${from}-to-${to}.csv`,
+        content: new Uint8Array(bytes),
+        mimeType: 'text/csv',
+      });
+    },
+  });
+};

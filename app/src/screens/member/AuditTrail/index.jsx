@@ -1,0 +1,42 @@
+import { formatDate } from '@store-staff/core/dates';
+import Card from '../../../components/atoms/Card/Card';
+import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
+import PagedList from '../../../components/molecules/PagedList/PagedList';
+import Screen from '../../../components/molecules/Screen/Screen';
+import { useAuditTrail } from '../../../data/audit';
+import { useRefetchOnFocus } from '../../../utils/useRefetchOnFocus';
+import EventRow from '../shared/day/EventRow';
+
+const AuditTrail = ({ route }) => {
+  const date = route.params?.date;
+  const query = useAuditTrail(date);
+  useRefetchOnFocus(query);
+
+  return (
+    <Screen
+      narrow
+      scroll={false}
+      title="Audit trail"
+      subtitle={query.data && date ? formatDate(date) : undefined}
+    >
+      <PagedList
+        singleColumn
+        query={query}
+        renderItem={({ item }) => (
+          <Card flush>
+            <EventRow event={item} withDate={!date} />
+          </Card>
+        )}
+        empty={
+          <EmptyState
+            icon="footsteps-outline"
+            title="Nothing recorded yet"
+            message="Submits, approvals, reversals, reopens and locks appear here, with who made them and when."
+          />
+        }
+      />
+    </Screen>
+  );
+};
+
+export default AuditTrail;

@@ -1,0 +1,25 @@
+import { countOf } from '@store-staff/core/text';
+import SectionCard from '../../../components/molecules/SectionCard/SectionCard';
+import { machineLabel } from '../shared/day/labels';
+import NetRow from '../shared/day/NetRow';
+import NothingCounted from './NothingCounted';
+
+const ByMachine = ({ report: { machines, totalInCents, totalOutCents } }) =>
+  machines.length === 0 ? (
+    <NothingCounted />
+  ) : (
+    <SectionCard flush title={countOf(machines.length, 'machine')} right="Net">
+      {/* The total comes first here: under a hundred machines it would be a long way down. */}
+      <NetRow total label="All machines" inCents={totalInCents} outCents={totalOutCents} />
+      {machines.map((machine) => (
+        <NetRow
+          key={machine.machineId}
+          label={machineLabel(machine)}
+          inCents={machine.inCents}
+          outCents={machine.outCents}
+        />
+      ))}
+    </SectionCard>
+  );
+
+export default ByMachine;

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import SectionCard from '../../../components/molecules/SectionCard/SectionCard';
+import { isCounted } from '../shared/day/labels';
+import NetRow from '../shared/day/NetRow';
+import ShiftRow from '../shared/day/ShiftRow';
+import NothingCounted from './NothingCounted';
+
+const ByShift = ({ report }) => {
+  const navigation = useNavigation();
+  const counted = report.shifts.filter(isCounted);
+  const uncounted = report.shifts.filter((shift) => !isCounted(shift));
+
+  return (
+    <>
+      {counted.length === 0 ? (
+        <NothingCounted />
+      ) : (
+        <SectionCard flush title="Submitted shifts" right="Net">
+          {counted.map(({ staffId, staffName, totalInCents, totalOutCents }) => (
+            <NetRow
+              key={staffId}
+              label={staffName}
+              inCents={totalInCents}
+              outCents={totalOutCents}
+              onPress={() => navigation.navigate('StaffShift', { date: report.businessDate, staffId })}
+            />
+          ))}
+          <NetRow total label="All shifts" inCents={report.totalInCents} outCents={report.totalOutCents} />
+        </SectionCard>
+      )}
+      {uncounted.length > 0 && (
+        <SectionCard flush title="Not counted">
+          {uncounted.map((shift) => (
+            <ShiftRow key={shift.staffId} shift={shift} />
+          ))}
+        </SectionCard>
+      )}
+    </>
+  );
+};
+
+export default ByShift;

@@ -1,0 +1,40 @@
+import FilterChips from '../../../components/molecules/FilterChips/FilterChips';
+import QueryState from '../../../components/molecules/QueryState/QueryState';
+import Screen from '../../../components/molecules/Screen/Screen';
+import { dayTitle } from '../shared/day/labels';
+import { useOpenDay } from '../shared/day/useOpenDay';
+import ByMachine from './ByMachine';
+import ByShift from './ByShift';
+import Cashouts from './Cashouts';
+
+const PARTS = [
+  { value: 'shifts', label: 'By shift', Part: ByShift },
+  { value: 'machines', label: 'By machine', Part: ByMachine },
+  { value: 'cashouts', label: 'Cashouts', Part: Cashouts },
+];
+
+const DayBreakdown = ({ navigation, route }) => {
+  const query = useOpenDay(route.params?.date);
+  const { value, Part } = PARTS.find((part) => part.value === route.params?.part) ?? PARTS[0];
+
+  return (
+    <Screen
+      narrow
+      title="Breakdown"
+      subtitle={query.data && dayTitle(query.data.businessDate, query.data.today)}
+      top={
+        <FilterChips
+          label="Part of the day"
+          options={PARTS}
+          value={value}
+          onChange={(part) => navigation.setParams({ part })}
+        />
+      }
+      onRefresh={query.refetch}
+    >
+      <QueryState query={query}>{(report) => <Part report={report} />}</QueryState>
+    </Screen>
+  );
+};
+
+export default DayBreakdown;

@@ -1,0 +1,85 @@
+import { formatDate } from '@store-staff/core/dates';
+import { formatMoney } from '@store-staff/core/money';
+import { countOf } from '@store-staff/core/text';
+import { View } from 'react-native';
+import Divider from '../../../components/atoms/Divider/Divider';
+import Row from '../../../components/atoms/Row/Row';
+import Text from '../../../components/atoms/Text/Text';
+import Line from '../../../components/molecules/Line/Line';
+import ProfitBars from '../../../components/molecules/ProfitBars/ProfitBars';
+import SectionCard from '../../../components/molecules/SectionCard/SectionCard';
+import { describeTrend, hasActivity, summarizeTrend } from '../shared/day/trend';
+import { styles } from './styles';
+
+const CHART_HEIGHT = 104;
+const MOST_WEEKDAY_TICKS = 7;
+
+const Tick = (props) => <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.2} {...props} />;
+
+const Axis = ({ days }) =>
+  days.length <= MOST_WEEKDAY_TICKS ? (
+    <View aria-hidden style={styles.ticks}>
+      {days.map(({ businessDate }) => (
+        <Tick key={businessDate} align="center" style={styles.tick}>
+          {formatDate(businessDate).slice(0, 3)}
+        </Tick>
+      ))}
+    </View>
+  ) : (
+    <Row between aria-hidden>
+      {[days[0], days[Math.floor(days.length / 2)], days.at(-1)].map(({ businessDate }) => (
+        <Tick key={businessDate}>{formatDate(businessDate, 'short')}</Tick>
+      ))}
+    </Row>
+  );
+
+const Extreme = ({ label, day }) => (
+  <Line
+    label={`${label}, ${formatDate(day.businessDate)}`}
+    cents={day.profitCents}
+    tone={day.profitCents < 0 ? 'bad' : undefined}
+  />
+);
+
+const ProfitCard = ({ trend: { from, to, days } }) => {
+  const { totalCents, best, worst, activeCount, unlockedCount } = summarizeTrend(days);
+  const bars = days.map((day) => ({
+    key: day.businessDate,
+    cents: hasActivity(day) ? day.profitCents : null,
+    solid: day.status === 'locked',
+  }));
+
+  return (
+    <SectionCard title="Profit" right={`${formatDate(from, 'short')} – ${formatDate(to, 'short')}`}>
+      {activeCount === 0 ? (
+        <Text tone="muted">No cashouts or reports on these days.</Text>
+      ) : (
+        <>
+          <View>
+            <Text variant="display" tone={totalCents < 0 ? 'bad' : 'title'}>
+              {formatMoney(totalCents)}
+            </Text>
+            {unlockedCount > 0 && (
+              <Text variant="caption" tone="muted">
+                Includes {countOf(unlockedCount, 'day')} not locked yet, drawn hollow
+              </Text>
+            )}
+          </View>
+          <View style={styles.chart}>
+            <ProfitBars bars={bars} label={describeTrend(days)} height={CHART_HEIGHT} />
+            <Axis days={days} />
+          </View>
+          {activeCount > 1 && (
+            <>
+              <Divider />
+              <Extreme label="Best" day={best} />
+              <Extreme label="Worst" day={worst} />
+            </>
+          )}
+        </>
+      )}
+    </SectionCard>
+  );
+};
+
+export default ProfitCard;

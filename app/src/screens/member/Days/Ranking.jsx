@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import Button from '../../../components/atoms/Button/Button';
+import SectionCard from '../../../components/molecules/SectionCard/SectionCard';
+import { machineLabel } from '../shared/day/labels';
+import NetRow from '../shared/day/NetRow';
+
+const Ranking = ({ machines }) => {
+  const [isWhole, setWhole] = useState(false);
+  if (machines.length === 0) return null;
+  const ranked = machines.map((machine, index) => ({ ...machine, place: index + 1 }));
+  // The best two and the worst are the ones that a manager acts on.
+  const shown = isWhole ? ranked : ranked.filter(({ place }) => place <= 2 || place === ranked.length);
+
+  return (
+    <SectionCard flush title="Machines ranked" right="Net">
+      {shown.map((machine) => (
+        <NetRow
+          key={machine.machineId}
+          label={`${machine.place}. ${machineLabel(machine)}`}
+          inCents={machine.inCents}
+          outCents={machine.outCents}
+        />
+      ))}
+      {ranked.length > 3 && (
+        <Button
+          variant="link"
+          label={isWhole ? 'Show fewer' : `Show all ${ranked.length} machines`}
+          onPress={() => setWhole(!isWhole)}
+        />
+      )}
+    </SectionCard>
+  );
+};
+
+export default Ranking;

@@ -1,0 +1,91 @@
+import { countOf } from '@store-staff/core/text';
+import { View } from 'react-native';
+import FormField from '../../../components/molecules/FormField/FormField';
+import SectionCard from '../../../components/molecules/SectionCard/SectionCard';
+import SettingsRow from '../../../components/molecules/SettingsRow/SettingsRow';
+import { shiftsLeftOut } from '../shared/day/findings';
+import { isCounted } from '../shared/day/labels';
+import ShiftRow from '../shared/day/ShiftRow';
+import DecisionCard from '../shared/DecisionCard/DecisionCard';
+import { styles } from './styles';
+
+const DONE = { icon: 'checkmark-circle', iconTone: 'good' };
+const TO_DO = { icon: 'alert-circle-outline', iconTone: 'waiting' };
+
+const ReportStep = ({ report: { submittedAt, submittedByName, submittedAtLabel }, onOpenReport }) =>
+  submittedAt ? (
+    <SettingsRow
+      {...DONE}
+      title="Store report submitted"
+      subtitle={`${submittedByName}, ${submittedAtLabel}`}
+    />
+  ) : (
+    <SettingsRow
+      {...TO_DO}
+      title="Store report not submitted"
+      subtitle="Enter its figures and submit it"
+      onPress={onOpenReport}
+    />
+  );
+
+const CashoutsStep = ({ report: { pendingCashouts } }) =>
+  pendingCashouts.length === 0 ? (
+    <SettingsRow {...DONE} title="No pending cashouts" />
+  ) : (
+    <>
+      <SettingsRow
+        {...TO_DO}
+        title={`${countOf(pendingCashouts.length, 'cashout')} to decide`}
+        subtitle="Paid without proof, and not in Payout yet"
+      />
+      <View style={[styles.stepBody, styles.well]}>
+        {pendingCashouts.map((cashout) => (
+          <DecisionCard key={cashout.id} cashout={cashout} />
+        ))}
+      </View>
+    </>
+  );
+
+const ShiftsStep = ({ report, control }) => {
+  const leftOut = shiftsLeftOut(report);
+  const countIn = report.shifts.filter(isCounted).length;
+  if (leftOut.length === 0) {
+    return (
+      <SettingsRow
+        {...DONE}
+        title="No shift report missing"
+        subtitle={`${countOf(countIn, 'report')} submitted`}
+      />
+    );
+  }
+  return (
+    <>
+      <SettingsRow
+        {...TO_DO}
+        title={`${countOf(leftOut.length, 'shift report')} not submitted`}
+        subtitle="Wait, or give a reason. Once the day is locked, those machine figures can never count."
+      />
+      {leftOut.map((shift) => (
+        <ShiftRow key={shift.staffId} shift={shift} />
+      ))}
+      <View style={styles.stepBody}>
+        <FormField
+          control={control}
+          name="reason"
+          label="Reason for locking anyway"
+          hint="It goes in the audit trail"
+        />
+      </View>
+    </>
+  );
+};
+
+const Checklist = ({ report, control, onOpenReport }) => (
+  <SectionCard flush title="Checklist">
+    <ReportStep report={report} onOpenReport={onOpenReport} />
+    <CashoutsStep report={report} />
+    <ShiftsStep report={report} control={control} />
+  </SectionCard>
+);
+
+export default Checklist;

@@ -1,0 +1,65 @@
+import { formatDate } from '@store-staff/core/dates';
+import { useState } from 'react';
+import { View } from 'react-native';
+import CheckRow from '../../../components/molecules/CheckRow/CheckRow';
+import Dialog from '../../../components/molecules/Dialog/Dialog';
+import Line from '../../../components/molecules/Line/Line';
+import Notice from '../../../components/molecules/Notice/Notice';
+import { shiftsLeftOut } from '../shared/day/findings';
+import { styles } from './styles';
+import { formatTimeLeft } from './timeLeft';
+
+/** `report` is the reading that the lock will be sent for, so it must not follow later refetches. */
+const LockDialog = ({ report, isBusy, error, onConfirm, onClose }) => {
+  const [isDoneForToday, setDoneForToday] = useState(false);
+  const [wasTried, setTried] = useState(false);
+  const isToday = report.minutesLeftToday !== null;
+  const needsTick = isToday && !isDoneForToday;
+  const leftOut = shiftsLeftOut(report).map(({ staffName }) => staffName);
+
+  return (
+    <Dialog
+      title={`Lock ${isToday ? 'today, ' : ''}${formatDate(report.businessDate)}?`}
+      message="Nothing on this day can be changed afterwards, by anyone."
+      error={error ?? (wasTried && needsTick ? 'Tick the box to lock today' : undefined)}
+      onClose={onClose}
+      confirm={{
+        variant: 'danger',
+        label: 'Lock for good',
+        busy: isBusy,
+        busyLabel: 'Locking…',
+        onPress: () => (needsTick ? setTried(true) : onConfirm()),
+      }}
+    >
+      {isToday && (
+        <Notice
+          tone="waiting"
+          title={`No cashout can be paid for the next ${formatTimeLeft(report.minutesLeftToday)}`}
+        >
+          <CheckRow
+            label="The store is done paying today"
+            checked={isDoneForToday}
+            onChange={setDoneForToday}
+          />
+        </Notice>
+      )}
+      <View style={styles.figures}>
+        <Line label="Machines IN" cents={report.totalInCents} />
+        <Line label="Machines OUT" cents={report.totalOutCents} />
+        <Line label="Cashouts" cents={report.cashouts.completedCents} />
+        <Line total label="Profit" cents={report.profitCents} />
+        <Line total label="Final" cents={report.finalCents} />
+      </View>
+      {leftOut.length > 0 && (
+        <Notice
+          tone="waiting"
+          icon="warning-outline"
+          title="Left out for good"
+          message={leftOut.join(', ')}
+        />
+      )}
+    </Dialog>
+  );
+};
+
+export default LockDialog;

@@ -1,0 +1,163 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import IconButton from '../../../components/atoms/IconButton/IconButton';
+import Text from '../../../components/atoms/Text/Text';
+import DatePicker from '../../../components/molecules/DatePicker/DatePicker';
+import Notice from '../../../components/molecules/Notice/Notice';
+import QueryState from '../../../components/molecules/QueryState/QueryState';
+import Screen from '../../../components/molecules/Screen/Screen';
+import StaleNotice, { isOffline } from '../../../components/molecules/StaleNotice/StaleNotice';
+import { STORE_REPORT, useDraft, useDraftValues } from '../../../state/drafts';
+import { findingsOf } from '../shared/day/findings';
+import FindingsCard from '../shared/day/FindingsCard';
+import { dayTitle, moneyOrDash } from '../shared/day/labels';
+import { useOpenDay } from '../shared/day/useOpenDay';
+import DraftNotices from '../shared/drafts/DraftNotices';
+import NextBar from '../shared/drafts/NextBar';
+import SyncBadge from '../shared/drafts/SyncBadge';
+import { useFieldChain } from '../shared/drafts/useFieldChain';
+import Actions from './Actions';
+import Columns from './Columns';
+import { FIELD_ORDER, shownTotals } from './figures';
+import Hero from './Hero';
+import PrintDialog from './PrintDialog';
+import ReopenDialog from './ReopenDialog';
+import ShiftsCard from './ShiftsCard';
+import Standing from './Standing';
+import Summary from './Summary';
+import TrailCard from './TrailCard';
+import { useSubmit } from './useSubmit';
+
+/** A retry clears a query's error while it has no data, and must not take the form from under the thumb. */
+const useOpenedOffline = (query) => {
+  const [wasOffline, setOffline] = useState(false);
+  if (query.isError && isOffline(query) !== wasOffline) setOffline(isOffline(query));
+  return wasOffline && !query.data;
+};
+
+const Day = ({ date }) => {
+  const navigation = useNavigation();
+  const query = useOpenDay(date);
+  const report = query.data;
+  const isBlind = useOpenedOffline(query);
+  const draft = useDraft(STORE_REPORT, date, report);
+  const chain = useFieldChain(FIELD_ORDER);
+  const typed = useDraftValues(draft, FIELD_ORDER);
+  const totals = shownTotals(report, typed);
+  const submission = useSubmit({ draft, chain, report, typed, totals });
+  const [dialog, setDialog] = useState(null);
+
+  const closeDialog = () => setDialog(null);
+  const hasForm = Boolean(report) || isBlind;
+  const isCurrent = report && !query.isError;
+  const title = `${dayTitle(date, report?.today)}${isCurrent && date === report.today ? ' · today' : ''}`;
+
+  const footer = (
+    <>
+      {submission.failure && <Notice tone="bad" title={submission.failure} />}
+      {submission.surprise && (
+        <Notice tone="waiting" title="Submitted with newer shift figures" message={submission.surprise} />
+      )}
+      <NextBar
+        draft={draft}
+        chain={chain}
+        middle={
+          <Text variant="strong" align="center" numeric>{`Profit ${moneyOrDash(totals.profitCents)}`}</Text>
+        }
+      >
+        <Actions
+          date={date}
+          status={report?.status}
+          submission={submission}
+          onReopen={() => {
+            submission.reset();
+            setDialog('reopen');
+          }}
+          onPrint={() => setDialog('print')}
+        />
+      </NextBar>
+    </>
+  );
+
+  return (
+    <Screen
+      title="Store Report"
+      subtitle={title}
+      subtitleLabel={`${title}. Change date`}
+      onSubtitlePress={() => setDialog('date')}
+      right={
+        report && (
+          <IconButton
+            tone="inverse"
+            icon="share-outline"
+            label="Print, share or export"
+            onPress={() => setDialog('print')}
+          />
+        )
+      }
+      footer={hasForm && footer}
+      onRefresh={query.refetch}
+      {...chain.screenProps}
+    >
+      {report && <StaleNotice query={query} />}
+      {isBlind && (
+        <Notice
+          tone="waiting"
+          icon="cloud-offline-outline"
+          title="Offline"
+          message="What you type is kept on this phone. The shifts and totals follow when the connection is back."
+        />
+      )}
+      <DraftNotices draft={draft} />
+      {hasForm ? (
+        <Columns
+          first={
+            <>
+              <Hero report={report} date={date} totals={totals} badge={<SyncBadge draft={draft} />} />
+              {report && <Standing report={report} />}
+              {report && <ShiftsCard shifts={report.shifts} />}
+            </>
+          }
+          second={
+            <>
+              <Summary
+                date={date}
+                report={report}
+                totals={totals}
+                draft={draft}
+                chain={chain}
+                bankStartProblem={submission.bankStartProblem}
+              />
+              {report?.lock && <FindingsCard findings={findingsOf(report)} />}
+              {report?.lock && <TrailCard date={date} />}
+            </>
+          }
+        />
+      ) : (
+        <QueryState query={query} />
+      )}
+
+      <DatePicker
+        visible={dialog === 'date'}
+        value={date}
+        max={isCurrent ? report.today : undefined}
+        onPick={(picked) => navigation.setParams({ date: picked })}
+        onClose={closeDialog}
+      />
+      {dialog === 'reopen' && <ReopenDialog date={date} onClose={closeDialog} />}
+      {dialog === 'print' && (
+        <PrintDialog
+          report={report}
+          hasUnsentFigures={FIELD_ORDER.some((name) => typed[name] !== report[name])}
+          onExport={() => {
+            closeDialog();
+            navigation.navigate('Exports', { from: date, to: date });
+          }}
+          onClose={closeDialog}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default Day;

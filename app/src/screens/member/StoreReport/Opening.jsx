@@ -1,0 +1,41 @@
+import { formatDate } from '@store-staff/core/dates';
+import { useEffect, useState } from 'react';
+import Button from '../../../components/atoms/Button/Button';
+import DatePicker from '../../../components/molecules/DatePicker/DatePicker';
+import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
+import QueryState from '../../../components/molecules/QueryState/QueryState';
+import Screen from '../../../components/molecules/Screen/Screen';
+import { useHome } from '../../../data/home';
+
+/** Asks the server which day is due. Without an answer the last known one is only proposed. */
+const Opening = ({ onOpen }) => {
+  const home = useHome({ refetchOnMount: 'always' });
+  const [isPicking, setPicking] = useState(false);
+  const dueDate = home.data?.storeReportDate;
+  const isConfirmed = home.isFetchedAfterMount && home.isSuccess && Boolean(dueDate);
+
+  useEffect(() => {
+    if (isConfirmed) onOpen(dueDate);
+  }, [isConfirmed, dueDate, onOpen]);
+
+  return (
+    <Screen title="Store Report">
+      {dueDate && home.isError ? (
+        <EmptyState
+          tone="waiting"
+          icon="cloud-offline-outline"
+          title="Which day are you closing?"
+          message="The server cannot be reached to say what day it is in the store. Check the date before you type."
+          action={{ label: `Open ${formatDate(dueDate)}`, onPress: () => onOpen(dueDate) }}
+        >
+          <Button variant="outline" label="Another date" onPress={() => setPicking(true)} />
+        </EmptyState>
+      ) : (
+        <QueryState query={{ ...home, data: undefined }} />
+      )}
+      <DatePicker visible={isPicking} value={dueDate} onPick={onOpen} onClose={() => setPicking(false)} />
+    </Screen>
+  );
+};
+
+export default Opening;

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { addDays, formatDate } from '@store-staff/core/dates';
+import { figureLabels } from '@store-staff/core/messages';
+import { formatMoney } from '@store-staff/core/money';
+import Divider from '../../../components/atoms/Divider/Divider';
+import Line from '../../../components/molecules/Line/Line';
+import SectionCard from '../../../components/molecules/SectionCard/SectionCard';
+import DraftMoneyField from '../shared/drafts/DraftMoneyField';
+import { BANK_START, EXPENSE_FIELDS } from './figures';
+
+const KnownLine = ({ cents, ...props }) => <Line cents={cents} value="—" {...props} />;
+
+const describeCashoutsApart = ({ pendingCents, rejectedCents }) =>
+  [
+    pendingCents > 0 && `${formatMoney(pendingCents)} pending`,
+    rejectedCents > 0 && `${formatMoney(rejectedCents)} rejected`,
+  ]
+    .filter(Boolean)
+    .join(' and ');
+
+/** The day's sum from top to bottom. `report` is missing while offline with nothing loaded. */
+const Summary = ({ date, report, totals, draft, chain, bankStartProblem }) => {
+  const navigation = useNavigation();
+  const opening = (part) => report && (() => navigation.navigate('DayBreakdown', { date, part }));
+  const previousFinal = Number.isInteger(report?.previousFinalCents)
+    ? `Final on ${formatDate(addDays(date, -1), 'short')} was ${formatMoney(report.previousFinalCents)}, before cashouts`
+    : undefined;
+  const apart = report && describeCashoutsApart(report.cashouts);
+
+  const figure = (name, sign, props) =>
+    report?.submittedAt ? (
+      <Line key={name} label={figureLabels[name]} cents={report[name]} sign={sign} hint={props?.hint} />
+    ) : (
+      <DraftMoneyField
+        key={name}
+        variant="inline"
+        draft={draft}
+        chain={chain}
+        name={name}
+        label={`${sign === '-' ? '−' : '+'} ${figureLabels[name]}`}
+        accessibleLabel={figureLabels[name]}
+        {...props}
+      />
+    );
+
+  return (
+    <SectionCard title="Summary" testID="summary">
+      <KnownLine label="Machines IN" cents={report?.totalInCents} onPress={opening('shifts')} />
+      <KnownLine label="Machines OUT" cents={report?.totalOutCents} sign="-" onPress={opening('shifts')} />
+      {EXPENSE_FIELDS.map((name) => figure(name, '-', { placeholder: '0.00' }))}
+      <KnownLine total label="Profit" cents={totals.profitCents} />
+      {figure(BANK_START, '+', { hint: previousFinal, whenBlank: bankStartProblem })}
+      <KnownLine total label="Final" cents={totals.finalCents} />
+      <Divider />
+      <KnownLine
+        label="Cashouts, not part of Profit"
+        hint={apart ? `Besides ${apart}` : undefined}
+        cents={report?.cashouts.completedCents}
+        onPress={opening('cashouts')}
+      />
+    </SectionCard>
+  );
+};
+
+export default Summary;

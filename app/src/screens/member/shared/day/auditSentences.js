@@ -1,0 +1,66 @@
+import { roleLabels } from '@store-staff/core/messages';
+import { formatMoney } from '@store-staff/core/money';
+import { countOf } from '@store-staff/core/text';
+
+const whose = ({ actorId, staffId, staffName }) => (actorId === staffId ? 'their own' : `${staffName}’s`);
+
+const decided = (verb) => (event) =>
+  `${verb} ${whose(event)} cashout of ${formatMoney(event.details.amountCents)}`;
+
+const dayFigures = ({ profitCents, finalCents }) =>
+  `Profit ${formatMoney(profitCents)}, Final ${formatMoney(finalCents)}`;
+
+const role = (name) => roleLabels[name].toLowerCase();
+
+/** For each action that the server records: its icon, its tone, and what follows the actor's name. */
+export const ACTIONS = {
+  cashout_approved: ['checkmark-circle-outline', 'good', decided('approved')],
+  cashout_rejected: ['close-circle-outline', 'bad', decided('rejected')],
+  cashout_reversed: ['arrow-undo-outline', 'bad', decided('reversed')],
+  vouchers_issued: [
+    'qr-code-outline',
+    'info',
+    ({ details }) => `issued ${countOf(details.count, 'voucher')} of ${formatMoney(details.amountCents)}`,
+  ],
+  voucher_voided: [
+    'ban-outline',
+    'waiting',
+    ({ details }) => `voided a voucher of ${formatMoney(details.amountCents)}`,
+  ],
+  shift_submitted: [
+    'document-text-outline',
+    'info',
+    ({ details }) =>
+      `submitted their shift report: Payout ${formatMoney(details.payoutCents)}, Final ${formatMoney(details.finalCents)}`,
+  ],
+  shift_reopened: ['refresh-outline', 'waiting', (event) => `reopened ${whose(event)} shift report`],
+  store_report_submitted: [
+    'stats-chart-outline',
+    'info',
+    ({ details }) => `submitted the store report: ${dayFigures(details)}`,
+  ],
+  store_report_reopened: ['refresh-outline', 'waiting', () => 'reopened the store report'],
+  day_locked: ['lock-closed', 'good', ({ details }) => `locked the day: ${dayFigures(details)}`],
+  role_changed: [
+    'swap-horizontal-outline',
+    'info',
+    (event) => `changed ${whose(event)} role from ${role(event.details.from)} to ${role(event.details.to)}`,
+  ],
+  staff_joined: ['person-add-outline', 'info', ({ details }) => `joined the store as ${role(details.role)}`],
+  staff_deactivated: ['person-remove-outline', 'waiting', (event) => `deactivated ${whose(event)} account`],
+  staff_reactivated: ['person-add-outline', 'info', (event) => `reactivated ${whose(event)} account`],
+  staff_removed: [
+    'person-remove-outline',
+    'waiting',
+    ({ staffName }) => `removed ${staffName} from the store`,
+  ],
+  staff_erased: ['trash-outline', 'waiting', (event) => `erased ${whose(event)} personal data`],
+};
+
+// A server can be newer than the app on a phone, and no line of the trail may go missing for that.
+const UNKNOWN = ['ellipse-outline', 'neutral', ({ action }) => `recorded “${action.replaceAll('_', ' ')}”`];
+
+export const describeEvent = (event) => {
+  const [icon, tone, words] = ACTIONS[event.action] ?? UNKNOWN;
+  return { icon, tone, sentence: `${event.actorName ?? 'The server'} ${words(event)}` };
+};
