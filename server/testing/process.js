@@ -51,6 +51,7 @@ export const startServerProcess = async (location, { args = [], ...options } = {
     stop: () => end('SIGTERM'),
     kill: () => end('SIGKILL'),
     output: () => run.output,
+    pid: () => run.child.pid,
     call: (method, path, request) => callApi(server.url, method, path, request),
 
     /** Uses the printed set-up link, and gives the first store's manager. */

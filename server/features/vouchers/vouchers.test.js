@@ -45,8 +45,8 @@ test('another store’s code, a void code and any other text are not valid', asy
   const { manager, sam, dana } = await openStore();
   const foreign = await (await openStore()).manager.issueVoucher(5000);
   const voided = await manager.issueVoucher(5000);
-  for (const _ of ['first', 'repeat'])
-    assert.equal((await manager.post(`/vouchers/${voided.id}/void`)).status, 'void');
+  const voiding = async () => (await manager.post(`/vouchers/${voided.id}/void`)).status;
+  assert.deepEqual([await voiding(), await voiding()], ['void', 'void']);
 
   for (const code of [foreign.code, voided.code, 'ZZZZZZZZZZZZ', 'https://example.com/menu', '', '\0']) {
     for (const request of [lookUp(sam, code), sam.attempt.post('/cashouts', redemption(dana, code))]) {
