@@ -59,7 +59,7 @@ export default defineConfig([
   },
   { files: ['app/src/**/*.{js,jsx}'], rules: { 'no-console': 'error' } },
 
-  restrictImports(['core/**/*.js'], [refuse('^(?!zod$|\\./)', 'The core is pure: it imports only zod.')]),
+  restrictImports(['core/**/*.js'], [refuse('^(?!zod$|\\.\\.?/)', 'The core is pure: it imports only zod.')]),
   restrictImports(
     ['server/**/*.js'],
     [refuse('/app/src/', 'The server shares code with the app only through core/.')],
