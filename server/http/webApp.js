@@ -27,7 +27,8 @@ export const serveWebApp = async (app, { webRoot, sentryDsn }) => {
       preCompressed: true,
       cacheControl: false,
       dotfiles: 'ignore',
-      setHeaders: (response, file) => response.setHeader('cache-control', cacheControlFor(file)),
+      setHeaders: (response, file) =>
+        response.setHeader('cache-control', cacheControlFor(file)).setHeader('vary', 'accept-encoding'),
     });
   }
   app.setNotFoundHandler((request, reply) => {

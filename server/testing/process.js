@@ -6,6 +6,7 @@ import { bodyOrThrow, callApi, createMember, emailFor, TEST_PASSWORD } from './c
 const CLI = fileURLToPath(new URL('../cli.js', import.meta.url));
 
 // Only PATH is handed down, so that a developer's own DATABASE_URL or SMTP_URL never reaches a test.
+// `wrapper` is a command to run it under, such as a shell that sets a limit.
 const launch = ({ dataDir, databaseUrl }, args, { env, wrapper = [] }) => {
   const [program, ...rest] = [...wrapper, process.execPath, CLI, ...args, '--data', dataDir];
   const child = spawn(program, rest, { env: { PATH: process.env.PATH, DATABASE_URL: databaseUrl, ...env } });

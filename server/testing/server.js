@@ -10,8 +10,8 @@ export const TEST_NOW = '2027-03-04T18:00:00.000Z';
 export const TEST_TODAY = '2027-03-04';
 
 /** The real server on a loopback port, with its own database and a clock that the test moves. */
-export const startTestServer = async ({ now = TEST_NOW, ...appOptions } = {}) => {
-  const location = await createTestLocation();
+export const startTestServer = async ({ now = TEST_NOW, location, ...appOptions } = {}) => {
+  location ??= await createTestLocation();
   const server = { ...location, clock: createTestClock(now) };
   let port = 0;
 

@@ -21,11 +21,13 @@ import { fromNow } from '#server/time.js';
 import { anyUserExists } from '../accounts/queries.js';
 import { copyToSqlite } from './tables.js';
 
+const DAILY_NAME = 'daily.sqlite';
+
 export const backupsOf = (dataDir) => join(dataDir, 'backups');
 
-/** The automatic backups, oldest first. */
+/** The daily backups, oldest first. */
 export const listBackups = async (dataDir) =>
-  (await listDatedFiles(backupsOf(dataDir))).filter(({ name }) => name.endsWith('.sqlite'));
+  (await listDatedFiles(backupsOf(dataDir))).filter(({ name }) => name.endsWith(DAILY_NAME));
 
 /** A copy of one moment of a SQLite file, made in a thread so that a server goes on paying out meanwhile. */
 export const snapshotSqlite = async (source, target) => {
@@ -69,5 +71,5 @@ export const backUpDaily = async (context) => {
   await dropOldRowVersions(db);
   await makePrivateFolder(backupsOf(dataDir));
   await refuseWithoutRoom(dataDir);
-  await writeBackup({ dataDir }, join(backupsOf(dataDir), datedName(clock(), 'daily.sqlite')));
+  await writeBackup({ dataDir }, join(backupsOf(dataDir), datedName(clock(), DAILY_NAME)));
 };

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
+import { copyFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { MIGRATION_NAMES } from '#server/db/migrate.js';
@@ -92,10 +92,10 @@ const voidVouchers = async (scope) => {
 const keepReplaced = async (target, file) => {
   await makePrivateFolder(backupsOf(target.dataDir));
   if (target.databaseUrl) return writeBackup(target, file);
-  // Moved as it is, since it may be too damaged to copy.
+  // Byte for byte, since it may be too damaged to read.
   const sqliteFile = sqliteFileIn(target.dataDir);
-  if (existsSync(`${sqliteFile}-wal`)) await rename(`${sqliteFile}-wal`, `${file}-wal`);
-  await rename(sqliteFile, file);
+  if (existsSync(`${sqliteFile}-wal`)) await copyFile(`${sqliteFile}-wal`, `${file}-wal`);
+  await copyFile(sqliteFile, file);
 };
 
 const install = async (staged, target) => {

@@ -1,0 +1,174 @@
+import assert from 'node:assert/strict';
+import { spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { Agent, request } from 'node:http';
+import { get } from 'node:https';
+import { connect } from 'node:net';
+import { join } from 'node:path';
+import { json } from 'node:stream/consumers';
+import { test } from 'node:test';
+import { usingDatabase } from '../db/open.js';
+import { sqliteFileIn } from '../db/sqlite.js';
+import { filesUnder, mailTo, postAuth, signIn } from '../testing/accounts.js';
+import { cashoutBody } from '../testing/client.js';
+import { sqliteOnly } from '../testing/database.js';
+import { assertRefused, commandBench } from '../testing/commands.js';
+import { codeIn } from '../testing/process.js';
+import { readSettings } from './settings.js';
+
+test('from an empty folder: set-up, a restart, private files, and a log that holds no details', async (t) => {
+  const bench = await commandBench(t);
+  const server = await bench.serve();
+  assert.match(server.output(), /http:\/\/127\.0\.0\.1:\d+\/setup\?code=\w{16}$/m);
+  assert.deepEqual((await server.call('GET', '/health')).body, { status: 'ok' });
+  await assertRefused(bench.run('serve', '--port', new URL(server.url).port), /Port \d+ is in use/);
+
+  const manager = await server.openStore();
+  await manager.pay(await manager.addCustomer('Dana Ruiz'), 2000);
+  await postAuth(server, 'forgot-password', { email: manager.email });
+  assert.ok(mailTo(bench.location, manager)[0].includes(`${server.url}/reset-password?code=`));
+  for (const name of readdirSync(bench.location.dataDir, { recursive: true }))
+    assert.equal(statSync(join(bench.location.dataDir, name)).mode & 0o077, 0, name);
+
+  assert.equal((await server.stop()).exitCode, 0);
+  await server.start();
+  assert.equal(codeIn(server.output()), undefined);
+  assert.equal((await manager.get('/home')).paidTodayCents, 2000);
+
+  await usingDatabase(bench.location, (db) => db.schema.alterTable('customers').renameTo('gone').execute());
+  assert.equal((await manager.attempt.get('/customers?q=Ruiz')).status, 500);
+  const { output } = await server.stop();
+  assert.match(output, /"route":"\/api\/v1\/stores\/:storeId\/customers"/);
+  assert.doesNotMatch(output, new RegExp(`ruiz|${manager.session.accessToken}|${manager.email}`, 'i'));
+});
+
+const untilRefused = async (url) => {
+  const { hostname, port } = new URL(url);
+  for (;;) {
+    const socket = connect(port, hostname);
+    if (!(await once(socket, 'connect').catch(() => null))) return;
+    socket.destroy();
+  }
+};
+
+test('shutdown finishes a cashout that is on its way', async (t) => {
+  const server = await (await commandBench(t)).serve();
+  const manager = await server.openStore();
+  const body = JSON.stringify(cashoutBody(await manager.addCustomer(), 2000));
+  const slow = request(`${server.url}/api/v1/stores/${manager.storeId}/cashouts`, {
+    method: 'POST',
+    agent: new Agent({ keepAlive: true }),
+    headers: {
+      authorization: `Bearer ${manager.session.accessToken}`,
+      'content-type': 'application/json',
+      expect: '100-continue',
+    },
+  });
+  await once(slow, 'continue');
+
+  const stopped = server.stop();
+  await untilRefused(server.url);
+  server.stop();
+  const [response] = await once(slow.end(body), 'response');
+  assert.deepEqual([response.statusCode, (await json(response)).amountCents], [201, 2000]);
+  assert.equal((await stopped).exitCode, 0);
+});
+
+test('a request that fell due while the server was off is carried out before it answers', async (t) => {
+  const bench = await commandBench(t);
+  const manager = await bench.inProcess(
+    async (server) => {
+      const person = await server.openStore();
+      await person.call('POST', '/me/deletion-request');
+      return person;
+    },
+    { now: '2020-01-01T12:00:00.000Z' },
+  );
+  assert.equal((await signIn(await bench.serve(), manager)).status, 401);
+});
+
+test('it serves HTTPS from a certificate and key', async (t) => {
+  const bench = await commandBench(t);
+  const [cert, key] = ['cert.pem', 'key.pem'].map((name) => join(bench.location.dataDir, name));
+  const recipe = 'req -x509 -newkey rsa:2048 -nodes -subj /CN=test -addext subjectAltName=IP:127.0.0.1';
+  if (spawnSync('openssl', [...recipe.split(' '), '-out', cert, '-keyout', key]).error)
+    return t.skip('openssl is not installed');
+
+  const server = await bench.serve('--tls-cert', cert, '--tls-key', key);
+  assert.match(server.output(), /https:\/\/127\.0\.0\.1:\d+\/setup\?code=/);
+  const [response] = await once(get(`${server.url}/api/v1/health`, { ca: readFileSync(cert) }), 'response');
+  assert.deepEqual(await json(response), { status: 'ok' });
+  await assert.rejects(fetch(server.url.replace('https', 'http')));
+});
+
+test('settings that are unsafe or incomplete are refused by name', () => {
+  const read = (options, env = {}) => readSettings({ host: '127.0.0.1', ...options }, env);
+  for (const host of ['0.0.0.0', '::', '192.0.2.1', '127.0.0.1.example.com'])
+    assert.throws(() => read({ host }), /Plain HTTP on .* would send passwords/);
+  assert.throws(() => read({ tlsCert: 'cert.pem' }), /both --tls-cert and --tls-key/);
+  assert.throws(
+    () => read({ tlsCert: import.meta.filename, tlsKey: import.meta.filename }),
+    /cannot be used/,
+  );
+  assert.throws(() => read({ publicUrl: 'http://staff.example.com' }), /must start with https/);
+  assert.throws(() => read({}, { SMTP_URL: 'mail.example.com' }), /Write SMTP_URL like/);
+  assert.throws(() => read({}, { SMTP_URL: 'smtp://mail.example.com' }), /set MAIL_FROM/);
+
+  assert.equal(read({ host: '0.0.0.0', trustProxy: '192.0.2.1' }).trustProxy, '192.0.2.1');
+  assert.equal(
+    read({ host: '0.0.0.0', demo: true }, { SMTP_URL: 'smtp://mail.example.com' }).smtpUrl,
+    undefined,
+  );
+});
+
+test('a database from a newer release is refused', async (t) => {
+  const bench = await commandBench(t);
+  await usingDatabase(bench.location, (db) =>
+    db.insertInto('kysely_migration').values({ name: '999-future', timestamp: '2999-01-01' }).execute(),
+  );
+  await assertRefused(bench.run('serve', '--port', '0'), /newer release of store-staff/);
+});
+
+test('a lost database is not started afresh, and the daily backup brings it back', sqliteOnly, async (t) => {
+  const bench = await commandBench(t);
+  const server = await bench.serve();
+  const manager = await server.openStore();
+  await manager.pay(await manager.addCustomer(), 2000);
+  await server.stop();
+  await server.start();
+  await server.stop();
+  const [daily] = filesUnder(join(bench.location.dataDir, 'backups'));
+
+  rmSync(sqliteFileIn(bench.location.dataDir));
+  await assertRefused(bench.run('serve', '--port', '0'), /is missing or empty[^]*restore ".*daily.sqlite"/);
+  assert.equal((await bench.run('restore', daily)).exitCode, 0);
+  await server.start();
+  assert.equal((await manager.get('/cashouts')).items[0].amountCents, 2000);
+});
+
+test('the demo store has a folder of its own and never mixes with real data', async (t) => {
+  const [demo, real] = [await commandBench(t), await commandBench(t)];
+  writeFileSync(join(real.location.dataDir, 'anything'), '');
+  const [server] = await Promise.all([
+    demo.serve('--demo'),
+    assertRefused(real.run('serve', '--demo', '--port', '0'), /is not a demo folder/),
+  ]);
+  const printed = () => /manager +(\S+) +password: (\S+)/.exec(server.output()).slice(1);
+  const [email, password] = printed();
+  assert.equal((await signIn(server, { email }, password)).body.user.stores[0].name, 'Maple Street (demo)');
+  assert.deepEqual((await server.call('GET', '/health')).body, { status: 'ok', demo: true });
+
+  await server.stop();
+  await Promise.all([
+    server.start(),
+    assertRefused(demo.run('serve', '--port', '0'), /holds the demo store/),
+    assertRefused(demo.run('backup', join(real.location.dataDir, 'copy')), /holds the demo store/),
+  ]);
+  assert.deepEqual(printed(), [email, password]);
+  if (demo.location.databaseUrl)
+    assert.deepEqual(
+      await usingDatabase(demo.location, (db) => db.selectFrom('stores').selectAll().execute()),
+      [],
+    );
+});

@@ -1,0 +1,136 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { copyFileSync, renameSync, rmSync } from 'node:fs';
+import { connect, createServer } from 'node:net';
+import { test } from 'node:test';
+import { sql } from 'kysely';
+import { checkRecords } from '../features/check/service.js';
+import { outcomeOf } from '../testing/accounts.js';
+import { cashoutBody } from '../testing/client.js';
+import { commandBench } from '../testing/commands.js';
+import { createTestLocation, postgresOnly, sqliteOnly } from '../testing/database.js';
+import { startServerProcess } from '../testing/process.js';
+import { startTestServer } from '../testing/server.js';
+import { usingDatabase } from './open.js';
+import { sqliteFileIn } from './sqlite.js';
+
+const UNAVAILABLE = [503, 'storage_unavailable'];
+
+const openStore = async (server) => {
+  const manager = await server.openStore();
+  const customer = await manager.addCustomer();
+  const pay = () => manager.attempt.post('/cashouts', cashoutBody(customer, 100, { note: 'n'.repeat(200) }));
+  return { manager, pay, paidCents: async () => (await manager.get('/home')).paidTodayCents };
+};
+
+const losses = {
+  'its file is deleted': (dataDir) => rmSync(sqliteFileIn(dataDir)),
+  'its journal is deleted': (dataDir) => rmSync(`${sqliteFileIn(dataDir)}-wal`),
+  'its folder is deleted': (dataDir) => rmSync(dataDir, { recursive: true }),
+  'its file is replaced': (dataDir) => {
+    copyFileSync(sqliteFileIn(dataDir), `${dataDir}/copy`);
+    renameSync(`${dataDir}/copy`, sqliteFileIn(dataDir));
+  },
+};
+
+for (const [loss, lose] of Object.entries(losses)) {
+  test(`a running server gives no receipt after ${loss}`, sqliteOnly, async (t) => {
+    const server = await startTestServer();
+    t.after(server.close);
+    const { pay } = await openStore(server);
+    assert.equal((await pay()).status, 201);
+    lose(server.dataDir);
+    assert.deepEqual(outcomeOf(await pay()), UNAVAILABLE);
+    assert.deepEqual(outcomeOf(await server.call('GET', '/health')), UNAVAILABLE);
+  });
+}
+
+test('a full disk refuses a cashout whole, and paying resumes once there is room', sqliteOnly, async (t) => {
+  const server = await startTestServer();
+  t.after(server.close);
+  const { pay, paidCents } = await openStore(server);
+  // SQLite takes this as "no more than it has now", and then fails as it does on a full disk.
+  await sql`pragma max_page_count = 1`.execute(server.db);
+
+  let receipts = 0;
+  let reply;
+  while ((reply = await pay()).status === 201) receipts += 1;
+  assert.deepEqual(outcomeOf(reply), UNAVAILABLE);
+  assert.equal(await paidCents(), receipts * 100);
+
+  await sql`pragma max_page_count = 100000`.execute(server.db);
+  assert.equal((await pay()).status, 201);
+  assert.deepEqual(await checkRecords(server.db), []);
+});
+
+test(
+  'every receipt given before the disk refused a write is there after a restart',
+  sqliteOnly,
+  async (t) => {
+    const bench = await commandBench(t);
+    const wrapper = ['sh', '-c', 'ulimit -f 3000 && exec "$@"', 'sh'];
+    const cramped = await startServerProcess(bench.location, { wrapper });
+    t.after(cramped.kill);
+    const { pay } = await openStore(cramped);
+
+    const receiptIds = [];
+    let reply;
+    while ((reply = await pay()).status === 201) receiptIds.push(reply.body.id);
+    assert.deepEqual(outcomeOf(reply), UNAVAILABLE);
+    await cramped.kill();
+
+    const saved = await usingDatabase(bench.location, (db) =>
+      db.selectFrom('cashouts').select('id').orderBy('seq').execute(),
+    );
+    assert.deepEqual(
+      saved.map(({ id }) => id),
+      receiptIds,
+    );
+  },
+);
+
+/** A relay in front of PostgreSQL that the test can cut. */
+const startRelay = async (databaseUrl) => {
+  const { hostname, port } = new URL(databaseUrl);
+  const sockets = new Set();
+  let isCut = false;
+  const relay = createServer((near) => {
+    if (isCut) return near.destroy();
+    const far = connect(port || 5432, hostname);
+    for (const socket of [near, far]) sockets.add(socket.on('error', () => {}));
+    near.pipe(far).pipe(near);
+  });
+  await once(relay.listen(0, '127.0.0.1').unref(), 'listening');
+  return {
+    url: Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${relay.address().port}` }).href,
+    cut: () => {
+      isCut = true;
+      for (const socket of sockets) socket.destroy();
+    },
+    mend: () => (isCut = false),
+  };
+};
+
+test('a server that loses PostgreSQL says so, and carries on when it is back', postgresOnly, async (t) => {
+  const location = await createTestLocation();
+  const relay = await startRelay(location.databaseUrl);
+  const server = await startServerProcess({ ...location, databaseUrl: relay.url });
+  t.after(() => server.kill().then(location.remove));
+  const { manager, pay } = await openStore(server);
+
+  const burst = Array.from({ length: 20 }, pay);
+  await Promise.race(burst);
+  relay.cut();
+  const replies = await Promise.all(burst);
+  for (const reply of [
+    ...replies.filter(({ status }) => status !== 201),
+    await pay(),
+    await server.call('GET', '/health'),
+  ])
+    assert.deepEqual(outcomeOf(reply), UNAVAILABLE);
+
+  relay.mend();
+  assert.equal((await pay()).status, 201);
+  const saved = (await manager.get('/cashouts')).items.map(({ id }) => id);
+  for (const { status, body } of replies) if (status === 201) assert.ok(saved.includes(body.id));
+});
