@@ -14,3 +14,31 @@ export const newMachineBatchSchema = body({
     .min(1, 'Add at least one machine')
     .max(MAX_MACHINES, `A store has at most ${MAX_MACHINES} machines`),
 });
+
+const RUN_NUMBER = /^\d{1,6}$/;
+
+/** The form that adds one machine, or a run like Machine 1 to Machine 12. Yields `{ labels }`. */
+export const machineRunSchema = body({
+  label: machineLabel,
+  isRun: flag,
+  first: z.string().trim(),
+  last: z.string().trim(),
+}).transform(({ label, isRun, first, last }, context) => {
+  if (!isRun) return { labels: [label] };
+  const refuse = (field, message) => {
+    context.addIssue({ code: 'custom', path: [field], message });
+    return z.NEVER;
+  };
+  if (!RUN_NUMBER.test(first)) return refuse('first', 'Enter a whole number');
+  if (!RUN_NUMBER.test(last)) return refuse('last', 'Enter a whole number');
+  const count = Number(last) - Number(first) + 1;
+  if (count < 1) return refuse('last', `Use ${first} or more`);
+  if (count > MAX_MACHINES) return refuse('last', `A store has at most ${MAX_MACHINES} machines`);
+
+  // A first number of 01 asks for 02, 03 and so on.
+  const labelOf = (offset) => `${label} ${String(Number(first) + offset).padStart(first.length, '0')}`;
+  if (labelOf(count - 1).length > MAX_MACHINE_LABEL_LENGTH) {
+    return refuse('label', `Use at most ${MAX_MACHINE_LABEL_LENGTH} characters, the number included`);
+  }
+  return { labels: Array.from({ length: count }, (_, offset) => labelOf(offset)) };
+});

@@ -39,5 +39,9 @@ export const routes = [
   { name: 'Machines', path: 'manage/machines', load: () => require('./Machines'), managerOnly: true },
   { name: 'Staff', path: 'manage/staff', load: () => require('./Staff'), managerOnly: true },
   { name: 'Stores', path: 'manage/stores', load: () => require('./Stores'), managerOnly: true },
+  { name: 'StaffMember', path: 'manage/staff/:staffId', load: () => require('./StaffMember'), managerOnly: true },
+  { name: 'NewStore', path: 'manage/stores/new', load: () => require('./NewStore'), managerOnly: true },
+  { name: 'ProfilePhoto', path: 'profile/photo', load: () => require('./ProfilePhoto'), withoutStore: true },
+  { name: 'JoinStore', path: 'invite', load: () => require('./JoinStore'), withoutStore: true },
   { name: 'AccessDenied', path: 'access-denied', load: () => require('./AccessDenied') },
 ];

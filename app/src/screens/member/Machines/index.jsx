@@ -1,5 +1,64 @@
+import { countOf } from '@store-staff/core/text';
+import { useState } from 'react';
+import Button from '../../../components/atoms/Button/Button';
+import Pill from '../../../components/atoms/Pill/Pill';
+import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
+import ListCard from '../../../components/molecules/ListCard/ListCard';
+import PagedList from '../../../components/molecules/PagedList/PagedList';
 import Screen from '../../../components/molecules/Screen/Screen';
+import SectionLabel from '../../../components/molecules/SectionLabel/SectionLabel';
+import { useMachines } from '../../../data/machines';
+import { useStore } from '../../../state/session';
+import AddDialog from './AddDialog';
+import EditDialog from './EditDialog';
 
-const Machines = () => <Screen title="Machines" />;
+const Machines = () => {
+  const query = useMachines();
+  const [isAdding, setAdding] = useState(false);
+  const [edited, setEdited] = useState(null);
+  const machines = query.data ?? [];
+  const active = machines.filter((machine) => machine.active);
+  const inactive = machines.filter((machine) => !machine.active);
+
+  return (
+    <Screen
+      title="Machines"
+      subtitle={useStore().name}
+      scroll={false}
+      footer={<Button icon="add" label="Add machines" onPress={() => setAdding(true)} />}
+    >
+      <PagedList
+        query={query}
+        items={[...active, ...inactive]}
+        header={
+          machines.length > 0 && (
+            <SectionLabel
+              title={countOf(active.length, 'active machine')}
+              right={inactive.length > 0 && `${inactive.length} inactive`}
+            />
+          )
+        }
+        empty={
+          <EmptyState
+            icon="hardware-chip-outline"
+            title="No machines yet"
+            message="Add each machine that staff read at the end of a shift. A numbered run adds many at once."
+          />
+        }
+        renderItem={({ item }) => (
+          <ListCard
+            icon="hardware-chip-outline"
+            title={item.label}
+            tone={item.active ? 'info' : 'neutral'}
+            right={!item.active && <Pill label="Inactive" icon="pause-circle-outline" />}
+            onPress={() => setEdited(item)}
+          />
+        )}
+      />
+      {isAdding && <AddDialog onClose={() => setAdding(false)} />}
+      {edited && <EditDialog machine={edited} onClose={() => setEdited(null)} />}
+    </Screen>
+  );
+};
 
 export default Machines;

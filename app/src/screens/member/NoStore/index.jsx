@@ -1,5 +1,36 @@
+import { messages } from '@store-staff/core/messages';
+import Button from '../../../components/atoms/Button/Button';
+import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
 import Screen from '../../../components/molecules/Screen/Screen';
+import { useCurrentUser, useSignOut } from '../../../data/account';
+import { useUser } from '../../../state/session';
 
-const NoStore = () => <Screen title="Ask your manager to add you" />;
+const NoStore = ({ navigation }) => {
+  const user = useUser();
+  const { refetch } = useCurrentUser();
+  const signOut = useSignOut();
+  return (
+    <Screen title="Store Staff" subtitle={user.displayName} onRefresh={refetch}>
+      <EmptyState
+        icon="storefront-outline"
+        title={messages.askManager}
+        message={`Your account is not linked to a store. A manager can invite ${user.email}.`}
+        action={{ label: 'Enter an invitation code', onPress: () => navigation.navigate('JoinStore') }}
+      >
+        <Button
+          variant="outline"
+          label="Sign out"
+          busy={signOut.isPending}
+          onPress={() => signOut.mutate()}
+        />
+        <Button
+          variant="link"
+          label="Profile and data deletion"
+          onPress={() => navigation.navigate('Profile')}
+        />
+      </EmptyState>
+    </Screen>
+  );
+};
 
 export default NoStore;

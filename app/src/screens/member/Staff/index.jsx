@@ -1,5 +1,87 @@
+import { formatDate } from '@store-staff/core/dates';
+import { roleLabels } from '@store-staff/core/messages';
+import { useState } from 'react';
+import Button from '../../../components/atoms/Button/Button';
+import ListCard from '../../../components/molecules/ListCard/ListCard';
+import QueryState from '../../../components/molecules/QueryState/QueryState';
 import Screen from '../../../components/molecules/Screen/Screen';
+import SectionLabel from '../../../components/molecules/SectionLabel/SectionLabel';
+import { usePhotoUri } from '../../../data/profile';
+import { useInvitations, useStaff } from '../../../data/staff';
+import { useStore, useUser } from '../../../state/session';
+import Invitations from './Invitations';
+import InviteDialog from './InviteDialog';
 
-const Staff = () => <Screen title="Staff" />;
+const PersonCard = ({ person, tone, onPress }) => {
+  const isMe = useUser().id === person.id;
+  const about = person.deletionDueDate
+    ? `Erased by itself on ${formatDate(person.deletionDueDate, 'short')}`
+    : person.email;
+  return (
+    <ListCard
+      avatarName={person.displayName}
+      photoUri={usePhotoUri(person.photoUrl)}
+      title={isMe ? `${person.displayName} (you)` : person.displayName}
+      subtitle={[roleLabels[person.role], about].filter(Boolean).join(' · ')}
+      tone={tone}
+      onPress={onPress}
+    />
+  );
+};
+
+const Staff = ({ navigation }) => {
+  const staff = useStaff();
+  const invitations = useInvitations();
+  const [isInviting, setInviting] = useState(false);
+
+  const group = (title, tone, people) =>
+    people.length > 0 && (
+      <>
+        <SectionLabel title={title} right={String(people.length)} />
+        {people.map((person) => (
+          <PersonCard
+            key={person.id}
+            person={person}
+            tone={tone}
+            onPress={() => navigation.navigate('StaffMember', { staffId: person.id })}
+          />
+        ))}
+      </>
+    );
+
+  return (
+    <Screen
+      narrow
+      title="Staff"
+      subtitle={useStore().name}
+      onRefresh={() => Promise.all([staff.refetch(), invitations.refetch()])}
+      footer={<Button icon="person-add-outline" label="Invite by e-mail" onPress={() => setInviting(true)} />}
+    >
+      <QueryState query={staff}>
+        {(people) => {
+          const leaving = people.filter((person) => person.deletionRequestedAt);
+          const others = people.filter((person) => !person.deletionRequestedAt);
+          return (
+            <>
+              {group('Deletion requests', 'waiting', leaving)}
+              {group(
+                'Active',
+                'info',
+                others.filter((person) => person.active),
+              )}
+              <Invitations query={invitations} />
+              {group(
+                'Inactive',
+                'neutral',
+                others.filter((person) => !person.active),
+              )}
+            </>
+          );
+        }}
+      </QueryState>
+      {isInviting && <InviteDialog onClose={() => setInviting(false)} />}
+    </Screen>
+  );
+};
 
 export default Staff;

@@ -1,5 +1,37 @@
+import { roleLabels } from '@store-staff/core/messages';
+import Button from '../../../components/atoms/Button/Button';
+import Pill from '../../../components/atoms/Pill/Pill';
+import Text from '../../../components/atoms/Text/Text';
+import ListCard from '../../../components/molecules/ListCard/ListCard';
 import Screen from '../../../components/molecules/Screen/Screen';
+import { useSessionStore, useStore, useUser } from '../../../state/session';
 
-const Stores = () => <Screen title="Stores" />;
+const Stores = ({ navigation }) => {
+  const { stores } = useUser();
+  const current = useStore();
+  const selectStore = useSessionStore((state) => state.selectStore);
+  return (
+    <Screen
+      narrow
+      title="Stores"
+      subtitle={current.name}
+      footer={<Button icon="add" label="Add a store" onPress={() => navigation.navigate('NewStore')} />}
+    >
+      {stores.map(({ id, name, role, timezone }) => (
+        <ListCard
+          key={id}
+          icon="storefront-outline"
+          title={name}
+          subtitle={`${roleLabels[role]} · ${timezone.replaceAll('_', ' ')}`}
+          right={id === current.id && <Pill tone="good" label="Current" />}
+          onPress={id === current.id ? undefined : () => selectStore(id)}
+        />
+      ))}
+      <Text variant="caption" tone="muted" align="center">
+        Each store has its own customers, machines, staff and reports. Switching changes only this phone.
+      </Text>
+    </Screen>
+  );
+};
 
 export default Stores;

@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../../../theme';
+
+export const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  words: { flex: 1 },
+  pills: { minHeight: 36, rowGap: 0, columnGap: space.sm },
+});

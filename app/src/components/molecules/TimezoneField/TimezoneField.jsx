@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import FieldMessage from '../../atoms/FieldMessage/FieldMessage';
+import Icon from '../../atoms/Icon/Icon';
+import Text from '../../atoms/Text/Text';
+import Touchable from '../../atoms/Touchable/Touchable';
+import CheckRow from '../CheckRow/CheckRow';
+import Dialog from '../Dialog/Dialog';
+import SearchField from '../SearchField/SearchField';
+import { styles } from './styles';
+import { describeTimezone, findTimezones } from './timezones';
+
+const MAX_SHOWN = 7;
+
+const Picker = ({ value, onChoose, onClose }) => {
+  const [typed, setTyped] = useState('');
+  const found = findTimezones(typed);
+  return (
+    <Dialog title="Choose a timezone" closeLabel="Cancel" onClose={onClose}>
+      <SearchField label="Search by city" value={typed} onChangeText={setTyped} />
+      <View style={styles.results}>
+        <View role="radiogroup" aria-label="Timezones">
+          {found.slice(0, MAX_SHOWN).map((timezone) => (
+            <CheckRow
+              key={timezone}
+              role="radio"
+              label={describeTimezone(timezone)}
+              checked={timezone === value}
+              onChange={() => onChoose(timezone)}
+            />
+          ))}
+        </View>
+        {found.length === 0 && (
+          <Text tone="muted">No match. Try the nearest large city that keeps the same time.</Text>
+        )}
+        {found.length > MAX_SHOWN && (
+          <Text variant="caption" tone="muted">{`Type to search ${found.length - MAX_SHOWN} more`}</Text>
+        )}
+      </View>
+    </Dialog>
+  );
+};
+
+/** Takes a text field's props, so that `<FormField as={TimezoneField} />` binds it. */
+const TimezoneField = ({ ref, label = 'Timezone', value, onChangeText, error }) => {
+  const [isOpen, setOpen] = useState(false);
+  const shown = value ? describeTimezone(value) : 'Choose…';
+  const choose = (timezone) => {
+    onChangeText(timezone);
+    setOpen(false);
+  };
+  return (
+    <View style={styles.field}>
+      <Text variant="strong" tone="muted" aria-hidden>
+        {label}
+      </Text>
+      <Touchable ref={ref} aria-label={`${label}: ${shown}`} onPress={() => setOpen(true)} style={styles.box}>
+        <Text variant="heading" weight="regular" style={styles.value}>
+          {shown}
+        </Text>
+        <Icon name="chevron-down" tone="muted" />
+      </Touchable>
+      <FieldMessage error={error} hint="The store’s day ends at midnight here. It cannot be changed later." />
+      {isOpen && <Picker value={value} onChoose={choose} onClose={() => setOpen(false)} />}
+    </View>
+  );
+};
+
+export default TimezoneField;

@@ -1,0 +1,30 @@
+import { invalidFields } from '@store-staff/core/errors';
+import { useMutation } from '@tanstack/react-query';
+import { useSessionStore } from '../state/session';
+import http from '../utils/http';
+
+const session = () => useSessionStore.getState();
+
+/** Adds the store and opens it. Its `id` comes from the caller, so that a retry cannot add a second. */
+export const useAddStore = () =>
+  useMutation({
+    mutationFn: async (store) => {
+      await http.post('/stores', store);
+      await session().setUser((await http.get('/me')).data);
+      await session().selectStore(store.id);
+    },
+  });
+
+/** Accepts an invitation with the signed-in account, and opens its store. */
+export const useJoinStore = () =>
+  useMutation({
+    gcTime: 0,
+    mutationFn: async ({ code, password }) => {
+      const { data: invitation } = await http.post('/auth/lookup-invite', { code }, { anonymous: true });
+      if (invitation.email !== session().user.email) {
+        throw invalidFields({ code: `This invitation is for ${invitation.email}. Sign out to accept it` });
+      }
+      const { data } = await http.post('/auth/accept-invite', { code, password }, { anonymous: true });
+      await session().begin(data, invitation.storeId);
+    },
+  });

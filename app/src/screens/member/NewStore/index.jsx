@@ -1,0 +1,43 @@
+import { storeSchema } from '@store-staff/core/schemas/accounts';
+import { useState } from 'react';
+import Button from '../../../components/atoms/Button/Button';
+import Card from '../../../components/atoms/Card/Card';
+import FormField from '../../../components/molecules/FormField/FormField';
+import Notice from '../../../components/molecules/Notice/Notice';
+import Screen from '../../../components/molecules/Screen/Screen';
+import TimezoneField from '../../../components/molecules/TimezoneField/TimezoneField';
+import { useAddStore } from '../../../data/stores';
+import { useStore } from '../../../state/session';
+import { randomUUID } from '../../../utils/ids';
+import { useServerForm } from '../../../utils/useServerForm';
+
+const NewStore = () => {
+  const [id] = useState(() => randomUUID());
+  const add = useAddStore();
+  const { control, submit, isSubmitting, problem } = useServerForm({
+    schema: storeSchema,
+    defaultValues: { name: '', timezone: useStore().timezone },
+    send: (store) => add.mutateAsync({ ...store, id }),
+  });
+
+  return (
+    <Screen
+      narrow
+      title="New store"
+      footer={
+        <>
+          {problem && <Notice tone="bad" title={problem} />}
+          <Button label="Add store" busy={isSubmitting} busyLabel="Adding…" onPress={submit} />
+        </>
+      }
+    >
+      <Card>
+        <FormField control={control} name="name" label="Store name" autoCapitalize="words" />
+        <FormField control={control} name="timezone" label="Timezone" as={TimezoneField} />
+      </Card>
+      <Notice message="You become its manager, and the app switches to it." />
+    </Screen>
+  );
+};
+
+export default NewStore;

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { roleLabels } from '@store-staff/core/messages';
+import { useState } from 'react';
+import { View } from 'react-native';
+import CheckRow from '../../../components/molecules/CheckRow/CheckRow';
+import Dialog from '../../../components/molecules/Dialog/Dialog';
+import SectionCard from '../../../components/molecules/SectionCard/SectionCard';
+import SettingsRow from '../../../components/molecules/SettingsRow/SettingsRow';
+import { useSignOut } from '../../../data/account';
+import { useSessionStore, useStore, useUser } from '../../../state/session';
+import PasswordDialog from './PasswordDialog';
+
+const Account = () => {
+  const navigation = useNavigation();
+  const { stores } = useUser();
+  const current = useStore();
+  const selectStore = useSessionStore((state) => state.selectStore);
+  const signOut = useSignOut();
+  const [dialog, setDialog] = useState(null);
+  const close = () => setDialog(null);
+
+  return (
+    <SectionCard flush title="Account">
+      {stores.length > 1 && (
+        <SettingsRow
+          icon="swap-horizontal"
+          title="Switch store"
+          subtitle={current.name}
+          onPress={() => setDialog('store')}
+        />
+      )}
+      <SettingsRow
+        icon="mail-open-outline"
+        title="Enter an invitation code"
+        onPress={() => navigation.navigate('JoinStore')}
+      />
+      <SettingsRow icon="lock-closed-outline" title="Change password" onPress={() => setDialog('password')} />
+      <SettingsRow icon="log-out-outline" title="Sign out" onPress={() => setDialog('signOut')} />
+
+      <Dialog visible={dialog === 'store'} title="Switch store" onClose={close}>
+        <View role="radiogroup" aria-label="Store">
+          {stores.map(({ id, name, role }) => (
+            <CheckRow
+              key={id}
+              role="radio"
+              label={name}
+              hint={roleLabels[role]}
+              checked={id === current.id}
+              onChange={() => (id === current.id ? close() : selectStore(id))}
+            />
+          ))}
+        </View>
+      </Dialog>
+      {dialog === 'password' && <PasswordDialog onClose={close} />}
+      <Dialog
+        visible={dialog === 'signOut'}
+        title="Sign out?"
+        message="Your report drafts stay on this phone, and nobody else who signs in sees them."
+        onClose={close}
+        confirm={{ label: 'Sign out', busy: signOut.isPending, onPress: () => signOut.mutate() }}
+      />
+    </SectionCard>
+  );
+};
+
+export default Account;

@@ -1,0 +1,78 @@
+import { CameraView, useCameraPermissions } from 'expo-camera';
+import { useEffect, useRef, useState } from 'react';
+import { AppState, View } from 'react-native';
+import Button from '../../../components/atoms/Button/Button';
+import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
+import PermissionExplainer from '../../../components/molecules/PermissionExplainer/PermissionExplainer';
+import { styles } from './styles';
+
+/** The front camera behind its permission. `otherWay` is offered wherever the camera cannot be used. */
+const Viewfinder = ({ onPicture, otherWay }) => {
+  const camera = useRef(null);
+  const [permission, requestPermission, readPermission] = useCameraPermissions();
+  const [state, setState] = useState('starting');
+
+  // Coming back from the phone's settings.
+  useEffect(() => {
+    const listener = AppState.addEventListener('change', (now) => now === 'active' && readPermission());
+    return () => listener.remove();
+  }, [readPermission]);
+
+  const takePicture = () => {
+    setState('taking');
+    camera.current.takePictureAsync().then(
+      ({ uri }) => onPicture(uri),
+      () => setState('failed'),
+    );
+  };
+
+  if (!permission) return null;
+  if (!permission.granted) {
+    const isDenied = permission.status === 'denied';
+    return (
+      <PermissionExplainer
+        title={isDenied ? 'Camera access is off' : 'Use the camera?'}
+        message="The camera is needed to take your profile photo, which only people at your stores see."
+        denied={isDenied}
+        onAllow={requestPermission}
+      >
+        {otherWay}
+      </PermissionExplainer>
+    );
+  }
+  if (state === 'failed') {
+    return (
+      <EmptyState
+        icon="camera-outline"
+        tone="waiting"
+        title="The camera is not available"
+        message="Another app may be using it."
+      >
+        {otherWay}
+      </EmptyState>
+    );
+  }
+  return (
+    <View style={styles.stage}>
+      <View style={styles.lens}>
+        <CameraView
+          ref={camera}
+          facing="front"
+          style={styles.camera}
+          onCameraReady={() => setState((now) => (now === 'starting' ? 'ready' : now))}
+          onMountError={() => setState('failed')}
+        />
+      </View>
+      <Button
+        label="Take the photo"
+        icon="camera"
+        disabled={state === 'starting'}
+        busy={state === 'taking'}
+        onPress={takePicture}
+      />
+      {otherWay}
+    </View>
+  );
+};
+
+export default Viewfinder;
