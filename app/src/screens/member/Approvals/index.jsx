@@ -1,5 +1,38 @@
+import { useIsFocused } from '@react-navigation/native';
+import Text from '../../../components/atoms/Text/Text';
+import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
+import PagedList from '../../../components/molecules/PagedList/PagedList';
 import Screen from '../../../components/molecules/Screen/Screen';
+import { useCashouts } from '../../../data/cashouts';
+import { useStore } from '../../../state/session';
+import DecisionCard from '../shared/DecisionCard/DecisionCard';
 
-const Approvals = () => <Screen title="Approvals" />;
+const Approvals = () => {
+  const store = useStore();
+  const pending = useCashouts({ status: 'pending_approval' }, { enabled: useIsFocused() });
+  return (
+    <Screen title="Pending cashouts" subtitle={store.name} scroll={false}>
+      <PagedList
+        query={pending}
+        header={
+          pending.data?.length > 0 && (
+            <Text tone="muted">
+              Approving adds a cashout to the Payout of whoever recorded it. Nobody pays again.
+            </Text>
+          )
+        }
+        renderItem={({ item }) => <DecisionCard cashout={item} />}
+        empty={
+          <EmptyState
+            icon="checkmark-done-outline"
+            tone="good"
+            title="Nothing to decide"
+            message="Cashouts without proof wait here for a manager."
+          />
+        }
+      />
+    </Screen>
+  );
+};
 
 export default Approvals;

@@ -1,5 +1,84 @@
+import { cashoutTypeLabels } from '@store-staff/core/messages';
+import { useRef } from 'react';
+import { useController } from 'react-hook-form';
+import Button from '../../../components/atoms/Button/Button';
+import ChoiceGroup from '../../../components/molecules/ChoiceGroup/ChoiceGroup';
 import Screen from '../../../components/molecules/Screen/Screen';
+import SectionCard from '../../../components/molecules/SectionCard/SectionCard';
+import { useStore } from '../../../state/session';
+import { TYPE_ICONS } from '../shared/cashoutLooks';
+import CustomerPicker from '../shared/CustomerPicker/CustomerPicker';
+import PayDialog from '../shared/PayFlow/PayDialog';
+import PayNotice from '../shared/PayFlow/PayNotice';
+import { usePayFlow } from '../shared/PayFlow/usePayFlow';
+import AmountCard from './AmountCard';
+import CustomerToday from './CustomerToday';
+import { BLANK_FORM } from './formSchema';
+import { useCashoutForm } from './useCashoutForm';
 
-const Cashout = () => <Screen title="Cashout" />;
+const TYPES = Object.entries(cashoutTypeLabels).map(([value, label]) => ({
+  value,
+  label,
+  icon: TYPE_ICONS[value],
+}));
+
+const Cashout = ({ navigation, route }) => {
+  const store = useStore();
+  const scrollRef = useRef(null);
+  const { control, handleSubmit, getValues, reset } = useCashoutForm(route.params?.customerId);
+  const { field: customer, fieldState: customerState } = useController({ control, name: 'customer' });
+  const { field: type } = useController({ control, name: 'type' });
+  const scrollToTop = () => scrollRef.current?.scrollTo({ y: 0, animated: false });
+
+  const flow = usePayFlow({
+    onSaved: (cashout, { wasJustSaved }) => {
+      const chosen = getValues('customer');
+      // A settle can find an old cashout while the next customer's is being typed.
+      if (!wasJustSaved && chosen && chosen.id !== cashout.customerId) return;
+      reset(BLANK_FORM);
+      scrollToTop();
+    },
+  });
+
+  const confirm = () =>
+    handleSubmit(
+      (form) => flow.confirm(form.request, { customer: form.customer }),
+      (errors) => errors.customer && scrollToTop(),
+    )();
+
+  const chooseType = (value) =>
+    value === 'voucher'
+      ? navigation.navigate('Scanner', { customerId: customer.value?.id })
+      : type.onChange(value);
+
+  return (
+    <Screen
+      narrow
+      title="Cashout"
+      subtitle={store.name}
+      scrollRef={scrollRef}
+      footer={
+        <>
+          <PayNotice flow={flow} />
+          <Button label="Confirm" onPress={confirm} />
+        </>
+      }
+    >
+      <SectionCard title="Customer">
+        <CustomerPicker
+          value={customer.value}
+          onChange={customer.onChange}
+          error={customerState.error?.message}
+        />
+      </SectionCard>
+      <SectionCard title="Type">
+        <ChoiceGroup label="Type" options={TYPES} value={type.value} onChange={chooseType} />
+      </SectionCard>
+      <AmountCard control={control} needsReason={type.value === 'without_proof'} onSubmit={confirm} />
+      {customer.value && <CustomerToday customer={customer.value} />}
+      <PayDialog flow={flow} />
+    </Screen>
+  );
+};
 
 export default Cashout;

@@ -1,5 +1,100 @@
+import { countOf } from '@store-staff/core/text';
+import { useState } from 'react';
+import Button from '../../../components/atoms/Button/Button';
+import IconButton from '../../../components/atoms/IconButton/IconButton';
+import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
+import PagedList from '../../../components/molecules/PagedList/PagedList';
+import QueryState from '../../../components/molecules/QueryState/QueryState';
 import Screen from '../../../components/molecules/Screen/Screen';
+import SectionLabel from '../../../components/molecules/SectionLabel/SectionLabel';
+import { useCashouts } from '../../../data/cashouts';
+import { useCustomer } from '../../../data/customers';
+import { useRefetchOnFocus } from '../../../utils/useRefetchOnFocus';
+import { usePullToRefresh } from '../../../utils/usePullToRefresh';
+import CashoutRow from '../shared/CashoutRow/CashoutRow';
+import CustomerDialog from '../shared/CustomerDialog/CustomerDialog';
+import DeleteDialog from './DeleteDialog';
+import Summary from './Summary';
 
-const CustomerDetail = () => <Screen title="Customer" />;
+const CustomerDetail = ({ navigation, route }) => {
+  const { customerId } = route.params;
+  const query = useCustomer(customerId);
+  const history = useCashouts({ customerId });
+  const pull = usePullToRefresh(() => Promise.all([query.refetch(), history.refetch()]));
+  const [openDialog, setOpenDialog] = useState(null);
+  useRefetchOnFocus(query);
+  useRefetchOnFocus(history);
+
+  const customer = query.data;
+  const isGone = [400, 404].includes(query.error?.status);
+  if (isGone || !customer) {
+    return (
+      <Screen title="Customer">
+        {isGone ? (
+          <EmptyState icon="person-outline" title="No such customer" message="They may have been deleted." />
+        ) : (
+          <QueryState query={query} />
+        )}
+      </Screen>
+    );
+  }
+
+  const { count } = customer.totals;
+  const close = () => setOpenDialog(null);
+  return (
+    <Screen
+      narrow
+      title="Customer"
+      scroll={false}
+      right={
+        <>
+          <IconButton
+            tone="inverse"
+            icon="pencil"
+            label="Edit customer"
+            onPress={() => setOpenDialog('edit')}
+          />
+          <IconButton
+            tone="inverse"
+            icon="trash-outline"
+            label="Delete customer"
+            onPress={() => setOpenDialog('delete')}
+          />
+        </>
+      }
+      footer={
+        <Button
+          icon="cash-outline"
+          label="New cashout"
+          onPress={() => navigation.navigate('Cashout', { customerId })}
+        />
+      }
+    >
+      <PagedList
+        singleColumn
+        query={history}
+        header={
+          <>
+            <Summary customer={customer} />
+            {count > 0 && <SectionLabel title="History" right={countOf(count, 'cashout')} />}
+          </>
+        }
+        renderItem={({ item }) => <CashoutRow cashout={item} ofCustomer />}
+        empty={
+          <EmptyState
+            icon="receipt-outline"
+            title="No cashouts yet"
+            message="They will be listed here, newest first."
+          />
+        }
+        {...pull}
+      />
+      {openDialog === 'edit' && <CustomerDialog customer={customer} onDone={close} onClose={close} />}
+      {openDialog === 'delete' && (
+        <DeleteDialog customer={customer} onDeleted={navigation.goBack} onClose={close} />
+      )}
+    </Screen>
+  );
+};
 
 export default CustomerDetail;

@@ -1,5 +1,79 @@
+import { useIsFocused } from '@react-navigation/native';
+import { messages } from '@store-staff/core/messages';
+import { collapseSpaces } from '@store-staff/core/text';
+import { useState } from 'react';
+import Button from '../../../components/atoms/Button/Button';
+import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
+import ListCard from '../../../components/molecules/ListCard/ListCard';
+import PagedList from '../../../components/molecules/PagedList/PagedList';
 import Screen from '../../../components/molecules/Screen/Screen';
+import SearchField from '../../../components/molecules/SearchField/SearchField';
+import { useCustomerSearch } from '../../../data/customers';
+import { useStore } from '../../../state/session';
+import CustomerDialog from '../shared/CustomerDialog/CustomerDialog';
+import { useCustomerLine } from '../shared/useCustomerLine';
 
-const Customers = () => <Screen title="Customers" />;
+const Customers = ({ navigation }) => {
+  const store = useStore();
+  const [text, setText] = useState('');
+  const [isAdding, setAdding] = useState(false);
+  const search = useCustomerSearch(text, { enabled: useIsFocused() });
+  const lineOf = useCustomerLine();
+  const typed = collapseSpaces(text);
+  const add = () => setAdding(true);
+
+  // In a long list the new customer would be out of sight.
+  const showAdded = (customer) => {
+    setAdding(false);
+    setText(customer.name);
+  };
+
+  return (
+    <Screen
+      title="Customers"
+      subtitle={store.name}
+      scroll={false}
+      top={<SearchField label="Name or phone" value={text} onChangeText={setText} maxLength={200} />}
+      footer={<Button icon="person-add-outline" label="Add customer" onPress={add} />}
+    >
+      <PagedList
+        key={typed}
+        query={search}
+        renderItem={({ item }) => (
+          <ListCard
+            testID="customer-row"
+            avatarName={item.name}
+            title={item.name}
+            subtitle={lineOf(item)}
+            onPress={() => navigation.navigate('CustomerDetail', { customerId: item.id })}
+          />
+        )}
+        empty={
+          typed ? (
+            <EmptyState
+              icon="search-outline"
+              title="No customer matches"
+              message="Check the spelling, or try part of the phone number."
+              action={{ variant: 'soft', label: `Add “${typed}”`, onPress: add }}
+            />
+          ) : (
+            <EmptyState
+              icon="people-outline"
+              title={messages.noCustomers}
+              message="A name and a phone number are all it takes."
+            />
+          )
+        }
+      />
+      {isAdding && (
+        <CustomerDialog
+          typed={search.data?.length > 0 ? '' : typed}
+          onDone={showAdded}
+          onClose={() => setAdding(false)}
+        />
+      )}
+    </Screen>
+  );
+};
 
 export default Customers;

@@ -5,6 +5,7 @@ import Screen from '../../../components/molecules/Screen/Screen';
 import { useHome } from '../../../data/home';
 import { useStore } from '../../../state/session';
 import { useRefetchOnFocus } from '../../../utils/useRefetchOnFocus';
+import PayNotice from '../shared/PayFlow/PayNotice';
 import Freshness from './Freshness';
 import Reminders from './Reminders';
 import ShiftCard from './ShiftCard';
@@ -26,6 +27,7 @@ const Home = () => {
       onRefresh={query.refetch}
     >
       <Freshness query={query} />
+      <PayNotice />
       {home?.locked && (
         <Notice
           tone="waiting"

@@ -1,13 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatDate } from '@store-staff/core/dates';
-import { cashoutTypeLabels } from '@store-staff/core/messages';
-import { formatMoney } from '@store-staff/core/money';
-import Pill from '../../../../components/atoms/Pill/Pill';
 import Row from '../../../../components/atoms/Row/Row';
 import Text from '../../../../components/atoms/Text/Text';
 import ListCard from '../../../../components/molecules/ListCard/ListCard';
-import { describeDecision, statusPill, TYPE_ICONS } from '../cashoutLooks';
-import { styles } from './styles';
+import { describeDecision, statusPill } from '../cashoutLooks';
+import { Amount, Marks } from './parts';
 
 /**
  * A cashout in a list; a tap opens its receipt as a copy. `withDate` is for a list of many dates, and
@@ -27,28 +24,12 @@ const CashoutRow = ({ cashout, withDate, ofCustomer }) => {
       tone={status === 'completed' ? 'info' : pill.tone}
       title={ofCustomer ? moment : cashout.customerName}
       subtitle={ofCustomer ? `Paid by ${staffName}` : `${withDate ? moment : localTime} · ${staffName}`}
-      right={
-        <Text
-          variant="heading"
-          numeric
-          tone={status === 'rejected' ? 'muted' : 'text'}
-          style={status === 'rejected' && styles.struck}
-        >
-          {formatMoney(cashout.amountCents)}
-        </Text>
-      }
+      right={<Amount cashout={cashout} variant="heading" />}
       onPress={() => navigation.navigate('Receipt', { cashoutId: cashout.id })}
     >
       {isMarked && (
         <Row wrap>
-          {type !== 'normal' && (
-            <Pill
-              tone={type === 'bonus' ? 'info' : 'neutral'}
-              icon={TYPE_ICONS[type]}
-              label={cashoutTypeLabels[type]}
-            />
-          )}
-          {status !== 'completed' && <Pill {...pill} />}
+          <Marks cashout={cashout} />
         </Row>
       )}
       {decision ? (

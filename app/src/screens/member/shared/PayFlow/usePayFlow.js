@@ -8,8 +8,8 @@ import { useAttempt, useCashier } from '../../../../state/cashoutAttempt';
  *
  * - `confirm(request, { customer, amountCents })` opens the summary. `request` is the body without its id,
  *   and the rest is for display; `amountCents` is needed only for a voucher.
- * - `onSaved(cashout)`: a cashout is on record, from any screen or found by a settle. A form that is about
- *   the same customer or voucher must clear itself.
+ * - `onSaved(cashout, { wasJustSaved })`: a cashout is on record, by a Save on any screen or found by a
+ *   settle. A form that is about the same customer or voucher must clear itself.
  * - `onRefused(error)`: the server said no. Return true if the screen shows that itself.
  */
 export const usePayFlow = ({ onSaved, onRefused } = {}) => {
@@ -18,17 +18,17 @@ export const usePayFlow = ({ onSaved, onRefused } = {}) => {
   const [review, setReview] = useState(null);
   const [refusal, setRefusal] = useState(null);
 
-  const handleSaved = useEffectEvent((cashout) => {
+  const handleSaved = useEffectEvent((cashout, status) => {
     setReview(null);
     setRefusal(null);
-    onSaved?.(cashout);
+    onSaved?.(cashout, { wasJustSaved: status === 'paid' });
   });
   useEffect(
     () =>
       cashier.store.subscribe(({ status, cashout }, before) => {
         // A receipt from before this launch has nothing to do with what is being typed now.
         const isOldNews = status === 'seen' && before.status === 'idle';
-        if (cashout && cashout.id !== before.cashout?.id && !isOldNews) handleSaved(cashout);
+        if (cashout && cashout.id !== before.cashout?.id && !isOldNews) handleSaved(cashout, status);
       }),
     [cashier],
   );

@@ -1,0 +1,22 @@
+import { useIsFocused } from '@react-navigation/native';
+import Card from '../../../components/atoms/Card/Card';
+import SectionLabel from '../../../components/molecules/SectionLabel/SectionLabel';
+import { useRecentCashouts } from '../../../data/cashouts';
+import CashoutLine from '../shared/CashoutRow/CashoutLine';
+
+/** What this customer has had today, from any phone. Asking now also readies the summary's repeat warning. */
+const CustomerToday = ({ customer }) => {
+  const { data } = useRecentCashouts(customer.id, { enabled: useIsFocused() });
+  const cashouts = data?.items.filter((cashout) => cashout.businessDate === data.today) ?? [];
+  if (cashouts.length === 0) return null;
+  return (
+    <Card testID="customer-today">
+      <SectionLabel title={`${customer.name.split(' ')[0]} today`} />
+      {cashouts.map((cashout) => (
+        <CashoutLine key={cashout.id} cashout={cashout} />
+      ))}
+    </Card>
+  );
+};
+
+export default CustomerToday;

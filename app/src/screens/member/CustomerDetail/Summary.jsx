@@ -1,0 +1,42 @@
+import { formatPhone } from '@store-staff/core/text';
+import { View } from 'react-native';
+import Avatar from '../../../components/atoms/Avatar/Avatar';
+import Card from '../../../components/atoms/Card/Card';
+import Row from '../../../components/atoms/Row/Row';
+import Text from '../../../components/atoms/Text/Text';
+import Line from '../../../components/molecules/Line/Line';
+import SectionCard from '../../../components/molecules/SectionCard/SectionCard';
+import { TypeLines, UnpaidLines } from '../shared/CashoutRow/TotalLines';
+import { styles } from './styles';
+
+const Summary = ({ customer: { name, phone, sharesPhoneWith, totals } }) => (
+  <>
+    <Card>
+      <Row style={styles.person}>
+        <Avatar name={name} />
+        <View style={styles.words}>
+          <Text role="heading" aria-level={2} variant="title" tone="title">
+            {name}
+          </Text>
+          <Text selectable tone="muted">
+            {formatPhone(phone)}
+          </Text>
+          {sharesPhoneWith.length > 0 && (
+            <Text variant="caption" tone="waiting">
+              Same number as {sharesPhoneWith.map((other) => other.name).join(', ')}
+            </Text>
+          )}
+        </View>
+      </Row>
+    </Card>
+    {totals.count > 0 && (
+      <SectionCard title="Cashouts so far" testID="customer-totals">
+        <TypeLines totals={totals} />
+        <Line total label="Paid" cents={totals.completedCents} />
+        <UnpaidLines totals={totals} />
+      </SectionCard>
+    )}
+  </>
+);
+
+export default Summary;

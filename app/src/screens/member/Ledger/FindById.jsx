@@ -1,0 +1,56 @@
+import { parseReceiptId } from '@store-staff/core/codes';
+import { useState } from 'react';
+import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
+import PagedList from '../../../components/molecules/PagedList/PagedList';
+import Screen from '../../../components/molecules/Screen/Screen';
+import SearchField from '../../../components/molecules/SearchField/SearchField';
+import { useCashouts } from '../../../data/cashouts';
+import CashoutRow from '../shared/CashoutRow/CashoutRow';
+
+const FindById = ({ onClose }) => {
+  const [text, setText] = useState('');
+  const receiptId = parseReceiptId(text);
+  const matches = useCashouts({ receiptId }, { enabled: receiptId !== null });
+
+  return (
+    <Screen
+      narrow
+      title="Find a cashout"
+      subtitle="From any date"
+      onBack={onClose}
+      scroll={false}
+      top={
+        <SearchField
+          label="Cashout ID"
+          autoFocus
+          autoCapitalize="characters"
+          value={text}
+          onChangeText={setText}
+        />
+      }
+    >
+      {receiptId ? (
+        <PagedList
+          singleColumn
+          query={matches}
+          renderItem={({ item }) => <CashoutRow cashout={item} withDate />}
+          empty={
+            <EmptyState
+              icon="search-outline"
+              title="No cashout has this ID"
+              message="Check it against the receipt."
+            />
+          }
+        />
+      ) : (
+        <EmptyState
+          icon="receipt-outline"
+          title="Type the ID on the receipt"
+          message="It has 8 digits and letters A to F, like 9F3A-61C2."
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default FindById;

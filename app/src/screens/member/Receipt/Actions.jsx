@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import Button from '../../../components/atoms/Button/Button';
+import Row from '../../../components/atoms/Row/Row';
+import { useIsManager, useStore } from '../../../state/session';
+import { printHtml } from '../../../utils/printing';
+import { shareText } from '../../../utils/sharing';
+import { showToast } from '../../../utils/toast';
+import DecisionDialog from '../shared/DecisionCard/DecisionDialog';
+import { ticketHtml, ticketText } from './ticket';
+
+const Actions = ({ cashout, isCopy }) => {
+  const storeName = useStore().name;
+  const canReverse = useIsManager() && cashout.status === 'completed' && !cashout.dayLocked;
+  const [isReversing, setReversing] = useState(false);
+  const ticket = { cashout, storeName, isCopy };
+
+  const share = () =>
+    shareText(ticketText(ticket)).then(
+      (how) => how === 'copied' && showToast('Receipt copied'),
+      () => showToast('The receipt could not be shared', 'error'),
+    );
+  const print = () =>
+    printHtml(ticketHtml(ticket)).catch(() => showToast('The receipt could not be printed', 'error'));
+
+  return (
+    <>
+      <Row equal>
+        <Button variant="soft" icon="share-outline" label="Share" onPress={share} />
+        <Button variant="soft" icon="print-outline" label="Print" onPress={print} />
+      </Row>
+      {canReverse && (
+        <Button
+          variant="dangerLink"
+          icon="arrow-undo-outline"
+          label="Reverse cashout"
+          onPress={() => setReversing(true)}
+        />
+      )}
+      {isReversing && (
+        <DecisionDialog cashout={cashout} action="reverse" onClose={() => setReversing(false)} />
+      )}
+    </>
+  );
+};
+
+export default Actions;

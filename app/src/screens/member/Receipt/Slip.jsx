@@ -1,0 +1,83 @@
+import { messages } from '@store-staff/core/messages';
+import { formatMoney } from '@store-staff/core/money';
+import { View } from 'react-native';
+import Card from '../../../components/atoms/Card/Card';
+import Icon from '../../../components/atoms/Icon/Icon';
+import Pill from '../../../components/atoms/Pill/Pill';
+import Text from '../../../components/atoms/Text/Text';
+import Line from '../../../components/molecules/Line/Line';
+import { describeDecision, statusPill } from '../shared/cashoutLooks';
+import { detailsOf } from './details';
+import { seals, styles } from './styles';
+
+const headOf = (cashout, kind) => {
+  const { status, customerName } = cashout;
+  if (kind === 'copy') return { seal: 'copy', icon: 'copy-outline', title: messages.receiptCopy };
+  if (status === 'rejected') {
+    return { seal: 'bad', icon: 'close', title: `${statusPill(cashout).label} — do not pay` };
+  }
+  if (kind === 'found') {
+    const advice = `Don’t enter it again. Hand ${customerName} the cash only if nobody has yet.`;
+    return { seal: 'waiting', icon: 'cloud-done-outline', title: 'Saved after all', advice };
+  }
+  const isPending = status === 'pending_approval';
+  return {
+    seal: isPending ? 'waiting' : 'good',
+    icon: isPending ? 'time-outline' : 'checkmark',
+    title: `Pay ${customerName}`,
+  };
+};
+
+/** `kind` is `pay`, `found` or `copy`. */
+const Slip = ({ cashout, kind }) => {
+  const { seal, icon, title, advice } = headOf(cashout, kind);
+  const isRejected = cashout.status === 'rejected';
+  const remark =
+    cashout.status === 'pending_approval'
+      ? 'Not in Payout until a manager approves it.'
+      : describeDecision(cashout);
+
+  return (
+    <Card flush testID="receipt">
+      <View style={[styles.head, kind === 'found' && styles.shortHead]}>
+        <View style={[styles.seal, seals[seal]]}>
+          <Icon name={icon} tone={seal === 'copy' ? 'muted' : 'inverse'} size={seal === 'copy' ? 28 : 36} />
+        </View>
+        <Text
+          role="heading"
+          aria-level={2}
+          aria-live="polite"
+          variant="title"
+          tone={seal === 'bad' ? 'bad' : 'title'}
+          align="center"
+        >
+          {title}
+        </Text>
+        <Text variant="display" tone={isRejected ? 'muted' : 'text'} style={isRejected && styles.struck}>
+          {formatMoney(cashout.amountCents)}
+        </Text>
+        <Pill {...statusPill(cashout)} style={styles.pill} />
+        {advice ? (
+          <Text variant="strong" tone="waiting" align="center">
+            {advice}
+          </Text>
+        ) : null}
+        {remark ? (
+          <Text tone="muted" align="center">
+            {remark}
+          </Text>
+        ) : null}
+      </View>
+      <View style={styles.perforation}>
+        <View style={styles.dashes} />
+      </View>
+      <View style={styles.details}>
+        {detailsOf(cashout).map(([label, text]) => (
+          <Line key={label} label={label} value={text} />
+        ))}
+      </View>
+    </Card>
+  );
+};
+
+export default Slip;
