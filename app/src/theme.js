@@ -29,6 +29,7 @@ export const colors = {
   bad: '#B10303',
   night: '#1D2030',
   viewfinder: '#88ED93',
+  viewfinderBad: '#FF8A80',
   scrim: 'rgba(0, 0, 0, 0.55)',
   glass: 'rgba(255, 255, 255, 0.16)',
   shade: 'rgba(0, 0, 0, 0.16)',

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import Card from '../../../components/atoms/Card/Card';
 import Text from '../../../components/atoms/Text/Text';
-import VoucherStatus from '../shared/VoucherStatus';
+import VoucherStatus from '../shared/VoucherStatus/VoucherStatus';
 import { styles } from './styles';
 import { QR_CORRECTION } from './template';
 

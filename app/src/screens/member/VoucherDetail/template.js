@@ -9,7 +9,7 @@ export const QR_CORRECTION = 'Q';
 const QUIET_MODULES = 4;
 const SHEET_COLUMNS = 3;
 
-const TICKET_MM = { width: 58, height: 100 };
+const TICKET_MM = { width: 58, height: 105 };
 const toPoints = (mm) => Math.round((mm / 25.4) * 72);
 export const TICKET_SIZE_PT = { width: toPoints(TICKET_MM.width), height: toPoints(TICKET_MM.height) };
 

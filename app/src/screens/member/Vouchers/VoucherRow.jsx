@@ -5,7 +5,7 @@ import { formatMoney } from '@store-staff/core/money';
 import { View } from 'react-native';
 import Text from '../../../components/atoms/Text/Text';
 import ListCard from '../../../components/molecules/ListCard/ListCard';
-import VoucherStatus, { voucherTones } from '../shared/VoucherStatus';
+import VoucherStatus, { voucherTones } from '../shared/VoucherStatus/VoucherStatus';
 import { styles } from './styles';
 
 const VoucherRow = ({ voucher }) => {

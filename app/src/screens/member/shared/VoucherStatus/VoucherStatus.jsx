@@ -1,5 +1,5 @@
 import { voucherStatusLabels } from '@store-staff/core/messages';
-import Pill from '../../../components/atoms/Pill/Pill';
+import Pill from '../../../../components/atoms/Pill/Pill';
 
 export const voucherTones = { issued: 'good', redeemed: 'info', void: 'neutral' };
 

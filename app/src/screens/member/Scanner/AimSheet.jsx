@@ -1,0 +1,22 @@
+import { View } from 'react-native';
+import Button from '../../../components/atoms/Button/Button';
+import Text from '../../../components/atoms/Text/Text';
+import PayNotice from '../shared/PayFlow/PayNotice';
+import Sheet from './Sheet';
+import { styles } from './styles';
+
+const AimSheet = ({ customer, onType }) => (
+  <Sheet footer={<Button variant="outline" icon="keypad-outline" label="Type the code" onPress={onType} />}>
+    <View style={styles.words}>
+      <Text variant="heading" tone="title" align="center">
+        Point at the voucher’s QR code
+      </Text>
+      <Text tone="muted" align="center">
+        {customer ? `For ${customer.name}` : 'You choose the customer next.'}
+      </Text>
+    </View>
+    <PayNotice />
+  </Sheet>
+);
+
+export default AimSheet;

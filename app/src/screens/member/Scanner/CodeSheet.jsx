@@ -1,0 +1,56 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { voucherCodeForm } from '@store-staff/core/schemas/vouchers';
+import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import Button from '../../../components/atoms/Button/Button';
+import Row from '../../../components/atoms/Row/Row';
+import FormField from '../../../components/molecules/FormField/FormField';
+import PayNotice from '../shared/PayFlow/PayNotice';
+import Sheet from './Sheet';
+
+/** Without `onCancel` it is the only way in, and leaves the keyboard down so that the reason can be read. */
+const CodeSheet = ({ start = '', onEnter, onCancel }) => {
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(voucherCodeForm),
+    defaultValues: { code: start },
+  });
+  const submit = handleSubmit(({ code }) => {
+    Keyboard.dismiss();
+    onEnter(code);
+  });
+
+  return (
+    <Sheet
+      footer={
+        <>
+          <Row equal>
+            {onCancel && <Button variant="outline" label="Cancel" onPress={onCancel} />}
+            <Button
+              variant={onCancel || formState.isDirty ? 'primary' : 'outline'}
+              label="Look up"
+              onPress={submit}
+            />
+          </Row>
+          <PayNotice />
+        </>
+      }
+    >
+      <FormField
+        control={control}
+        name="code"
+        label="Voucher code"
+        placeholder="XXXX XXXX XXXX"
+        autoFocus={Boolean(onCancel)}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        enterKeyHint="search"
+        submitBehavior="submit"
+        onSubmitEditing={submit}
+      />
+    </Sheet>
+  );
+};
+
+export default CodeSheet;
