@@ -57,7 +57,7 @@ export default defineConfig([
     // Playwright reads a fixture's dependencies from its first parameter, which may be `{}`.
     rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
-  { files: ['app/src/**/*.{js,jsx}'], rules: { 'no-console': 'error' } },
+  { files: ['app/src/**/*.{js,jsx}'], ignores: APP_TESTS, rules: { 'no-console': 'error' } },
 
   restrictImports(['core/**/*.js'], [refuse('^(?!zod$|\\.\\.?/)', 'The core is pure: it imports only zod.')]),
   restrictImports(

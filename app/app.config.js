@@ -14,6 +14,8 @@ module.exports = {
     bundleIdentifier: 'com.storestaff.app',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    // Local networking is for development builds; the app itself refuses it in a release.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
   },
   android: {
     package: 'com.storestaff.app',

@@ -12,7 +12,7 @@ const PUBLISHED_UNCOMPILED = [
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
-  testMatch: ['<rootDir>/src/**/*.test.{js,jsx}', '<rootDir>/*.test.js'],
+  testMatch: ['<rootDir>/src/**/*.test.{js,jsx}'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/nativeModules.js'],
   setupFilesAfterEnv: ['<rootDir>/testing/eachTest.js'],
   transformIgnorePatterns: [`/node_modules/(?!${PUBLISHED_UNCOMPILED.join('|')})`],

@@ -13,12 +13,25 @@ const postAsGuest = async (path, body) => (await http.post(path, body, { anonymo
 // A finished mutation would otherwise keep the password in memory for minutes.
 const useGuestAction = (mutationFn) => useMutation({ mutationFn, gcTime: 0 });
 
-const useSessionStart = (path) =>
-  useGuestAction(async (body) => session().begin(await postAsGuest(path, body)));
+const useSessionStart = (path, storeId) =>
+  useGuestAction(async (body) => session().begin(await postAsGuest(path, body), storeId));
 
 export const useSetUp = () => useSessionStart('/auth/setup');
 export const useSignIn = () => useSessionStart('/auth/sign-in');
-export const useAcceptInvite = () => useSessionStart('/auth/accept-invite');
+export const useAcceptInvite = (storeId) => useSessionStart('/auth/accept-invite', storeId);
+
+export const lookUpInvitation = async (code) => ({
+  ...(await postAsGuest('/auth/lookup-invite', { code })),
+  code,
+});
+
+export const useInvitation = (code) =>
+  useQuery({
+    queryKey: ['invitation', code],
+    queryFn: () => lookUpInvitation(code),
+    enabled: Boolean(code),
+    gcTime: 0,
+  });
 
 export const useForgotPassword = () => useGuestAction((body) => postAsGuest('/auth/forgot-password', body));
 export const useResetPassword = () => useGuestAction((body) => postAsGuest('/auth/reset-password', body));

@@ -2,6 +2,7 @@ import { invalidFields } from '@store-staff/core/errors';
 import { useMutation } from '@tanstack/react-query';
 import { useSessionStore } from '../state/session';
 import http from '../utils/http';
+import { lookUpInvitation } from './account';
 
 const session = () => useSessionStore.getState();
 
@@ -20,7 +21,7 @@ export const useJoinStore = () =>
   useMutation({
     gcTime: 0,
     mutationFn: async ({ code, password }) => {
-      const { data: invitation } = await http.post('/auth/lookup-invite', { code }, { anonymous: true });
+      const invitation = await lookUpInvitation(code);
       if (invitation.email !== session().user.email) {
         throw invalidFields({ code: `This invitation is for ${invitation.email}. Sign out to accept it` });
       }

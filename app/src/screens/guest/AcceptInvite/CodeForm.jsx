@@ -1,0 +1,30 @@
+import { inviteCodeSchema } from '@store-staff/core/schemas/accounts';
+import FormField from '../../../components/molecules/FormField/FormField';
+import Notice from '../../../components/molecules/Notice/Notice';
+import { lookUpInvitation } from '../../../data/account';
+import { codeField } from '../shared/fields';
+import GuestForm from '../shared/GuestForm/GuestForm';
+import { useGuestForm } from '../shared/useGuestForm';
+
+const CodeForm = ({ title, linkProblem, onFound }) => {
+  const form = useGuestForm({
+    schema: inviteCodeSchema,
+    defaultValues: { code: '' },
+    send: ({ code }) => lookUpInvitation(code).then(onFound),
+  });
+
+  return (
+    <GuestForm
+      title={title}
+      form={form}
+      action="Continue"
+      busyLabel="Checking…"
+      above={linkProblem ? <Notice tone="bad" message={linkProblem} /> : null}
+      intro="Enter the code that your manager gave you, or the one in your invitation e-mail."
+    >
+      <FormField {...form.field('code')} {...codeField} label="Invitation code" autoFocus />
+    </GuestForm>
+  );
+};
+
+export default CodeForm;

@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import QueryState from '../../../components/molecules/QueryState/QueryState';
+import Screen from '../../../components/molecules/Screen/Screen';
+import { useInvitation } from '../../../data/account';
+import CodeForm from './CodeForm';
+import JoinForm from './JoinForm';
+
+const TITLE = 'Accept invitation';
+
+const AcceptInvite = ({ route }) => {
+  const linkCode = route.params?.code;
+  const linked = useInvitation(linkCode);
+  const [typed, setTyped] = useState(null);
+  const invitation = typed ?? linked.data;
+
+  if (invitation) return <JoinForm title={TITLE} invitation={invitation} />;
+  if (!linkCode || linked.error?.code === 'invalid')
+    return <CodeForm title={TITLE} linkProblem={linked.error?.message} onFound={setTyped} />;
+  return (
+    <Screen title={TITLE} narrow>
+      <QueryState query={linked} />
+    </Screen>
+  );
+};
+
+export default AcceptInvite;

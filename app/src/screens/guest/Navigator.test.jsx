@@ -1,0 +1,31 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { Providers } from '../../../testing/render';
+import { startScriptedServer } from '../../../testing/scriptedServer';
+import { useSessionStore } from '../../state/session';
+import Navigator from '../Navigator';
+
+jest.mock('expo-linking', () => ({ createURL: () => 'storestaff://' }));
+
+const PATIENT = { timeout: 30_000 };
+const INVITATION = { storeName: 'Maple Street', email: 'sam@example.com', role: 'staff', hasAccount: false };
+
+const connectTo = (address) => {
+  fireEvent.changeText(screen.getByLabelText('Server address'), address);
+  fireEvent.press(screen.getByRole('button', { name: 'Connect' }));
+};
+
+test('a new phone asks for its server once, then follows the invitation link that opened it', async () => {
+  const website = await startScriptedServer(() => [200, '<html></html>', 'text/html']);
+  const server = await startScriptedServer(({ path }) => [200, path === '/health' ? {} : INVITATION]);
+  Linking.getInitialURL.mockResolvedValue('storestaff://invite?code=ABCD');
+  await useSessionStore.getState().restore();
+  render(<Navigator />, { wrapper: Providers });
+
+  await screen.findByLabelText('Server address', {}, PATIENT);
+  connectTo(website.url);
+  await screen.findByText(/No Store Staff server answers there/, {}, PATIENT);
+  connectTo(`${server.url}/invite?code=ABCD`);
+  await screen.findByText('Your role: Staff', {}, PATIENT);
+  expect(server.requests.at(-1)).toMatchObject({ path: '/auth/lookup-invite', text: '{"code":"ABCD"}' });
+});

@@ -1,0 +1,56 @@
+import { RESET_CODE_MINUTES } from '@store-staff/core/limits';
+import { resetPasswordSchema } from '@store-staff/core/schemas/accounts';
+import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
+import FormField from '../../../components/molecules/FormField/FormField';
+import Screen from '../../../components/molecules/Screen/Screen';
+import { signOut, useResetPassword } from '../../../data/account';
+import { useUser } from '../../../state/session';
+import { codeField, newPasswordField } from '../shared/fields';
+import GuestForm from '../shared/GuestForm/GuestForm';
+import { useGuestForm } from '../shared/useGuestForm';
+
+const TITLE = 'Reset password';
+
+const ResetPassword = ({ navigation, route }) => {
+  const isSignedIn = useUser() !== null;
+  const reset = useResetPassword();
+  const linkCode = route.params?.code;
+  const form = useGuestForm({
+    schema: resetPasswordSchema,
+    defaultValues: { code: linkCode ?? '', password: '' },
+    send: reset.mutateAsync,
+  });
+
+  if (reset.isSuccess) {
+    return (
+      <Screen title={TITLE} narrow onBack={null}>
+        <EmptyState
+          role="status"
+          tone="good"
+          icon="checkmark-circle"
+          title="Password changed"
+          message="You are signed out on every phone. Sign in with the new password."
+          action={{ label: 'Go to sign in', onPress: () => (isSignedIn ? signOut() : navigation.popToTop()) }}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <GuestForm
+      title={TITLE}
+      form={form}
+      action="Change password"
+      busyLabel="Changing…"
+      intro={
+        !linkCode &&
+        `If your e-mail has an account, a code is on its way and works for ${RESET_CODE_MINUTES} minutes. If none comes, whoever runs the server can give you one.`
+      }
+    >
+      <FormField {...form.field('code', 'password')} {...codeField} label="Reset code" />
+      <FormField {...form.field('password')} {...newPasswordField} label="New password" />
+    </GuestForm>
+  );
+};
+
+export default ResetPassword;

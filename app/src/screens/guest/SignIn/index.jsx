@@ -1,0 +1,68 @@
+import { signInSchema } from '@store-staff/core/schemas/accounts';
+import { Image } from 'expo-image';
+import { View } from 'react-native';
+import logo from '../../../assets/splash-icon.png';
+import Text from '../../../components/atoms/Text/Text';
+import FormField from '../../../components/molecules/FormField/FormField';
+import HeroCard from '../../../components/molecules/HeroCard/HeroCard';
+import Notice from '../../../components/molecules/Notice/Notice';
+import { useSignIn } from '../../../data/account';
+import { useSessionStore } from '../../../state/session';
+import { presetServerAddress } from '../../../utils/presetServer';
+import { emailField, passwordField } from '../shared/fields';
+import GuestForm from '../shared/GuestForm/GuestForm';
+import { useGuestForm } from '../shared/useGuestForm';
+import { styles } from './styles';
+
+const Welcome = () => {
+  const signOutReason = useSessionStore((state) => state.signOutReason);
+  return (
+    <>
+      <HeroCard style={styles.hero}>
+        <Image source={logo} accessibilityLabel="Store Staff logo" style={styles.logo} />
+        <View style={styles.words}>
+          <Text variant="total" tone="inverse">
+            Store Staff
+          </Text>
+          <Text tone="inverse">Cashouts and end-of-day reports</Text>
+        </View>
+      </HeroCard>
+      {signOutReason ? (
+        <Notice tone="waiting" title={signOutReason} message="Your report drafts are kept on this phone." />
+      ) : null}
+    </>
+  );
+};
+
+const SignIn = ({ navigation }) => {
+  const serverUrl = useSessionStore((state) => state.serverUrl);
+  const form = useGuestForm({
+    schema: signInSchema,
+    defaultValues: { email: '', password: '' },
+    send: useSignIn().mutateAsync,
+  });
+
+  return (
+    <GuestForm
+      title="Sign in"
+      subtitle={new URL(serverUrl).host}
+      form={form}
+      action="Sign in"
+      busyLabel="Signing in…"
+      above={<Welcome />}
+      links={[
+        { label: 'Forgot password?', onPress: () => navigation.navigate('ForgotPassword') },
+        { label: 'I have an invitation', onPress: () => navigation.navigate('AcceptInvite') },
+        !presetServerAddress() && {
+          label: 'Change server',
+          onPress: () => navigation.navigate('ServerAddress'),
+        },
+      ]}
+    >
+      <FormField {...form.field('email', 'password')} {...emailField} />
+      <FormField {...form.field('password')} {...passwordField} />
+    </GuestForm>
+  );
+};
+
+export default SignIn;
