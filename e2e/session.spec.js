@@ -102,7 +102,7 @@ test('the app starts without its server, and catches up by itself', async ({ pho
   await staff.pay(await staff.addCustomer('Lee Chen', '555 201 9000'), 1000);
   phone.network.cut();
   await phone.restart();
-  await expect(phone.text(/No connection/).first()).toBeVisible();
+  await expect(phone.text('Offline')).toBeVisible();
   await expect(phone.text(PAID).first()).toBeVisible();
   await phone.network.restore();
   await expect(phone.text('$1,250.00').first()).toBeVisible();

@@ -16,21 +16,20 @@ import { styles } from './styles';
 
 const Welcome = () => {
   const signOutReason = useSessionStore((state) => state.signOutReason);
+  if (signOutReason)
+    return (
+      <Notice tone="waiting" title={signOutReason} message="Your report drafts are kept on this phone." />
+    );
   return (
-    <>
-      <HeroCard style={styles.hero}>
-        <Image source={logo} accessibilityLabel="Store Staff logo" style={styles.logo} />
-        <View style={styles.words}>
-          <Text variant="total" tone="inverse">
-            Store Staff
-          </Text>
-          <Text tone="inverse">Cashouts and end-of-day reports</Text>
-        </View>
-      </HeroCard>
-      {signOutReason ? (
-        <Notice tone="waiting" title={signOutReason} message="Your report drafts are kept on this phone." />
-      ) : null}
-    </>
+    <HeroCard style={styles.hero}>
+      <Image source={logo} accessibilityLabel="Store Staff logo" style={styles.logo} />
+      <View style={styles.words}>
+        <Text variant="total" tone="inverse">
+          Store Staff
+        </Text>
+        <Text tone="inverse">Cashouts and end-of-day reports</Text>
+      </View>
+    </HeroCard>
   );
 };
 
