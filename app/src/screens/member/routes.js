@@ -32,6 +32,7 @@ export const routes = [
   { name: 'LockDay', path: 'store-report/lock', load: () => require('./LockDay'), managerOnly: true },
   { name: 'AuditTrail', path: 'audit', load: () => require('./AuditTrail'), managerOnly: true },
   { name: 'Exports', path: 'days/export', load: () => require('./Exports'), managerOnly: true },
+  { name: 'StaffShift', path: 'days/:date/shifts/:staffId', load: () => require('./StaffShift'), managerOnly: true },
   { name: 'Days', path: 'days', load: () => require('./Days'), managerOnly: true },
 
   // Stores and accounts

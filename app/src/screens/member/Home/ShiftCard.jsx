@@ -1,33 +1,58 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatRelativeDate } from '@store-staff/core/dates';
-import { reportStatusLabels } from '@store-staff/core/messages';
 import { countOf } from '@store-staff/core/text';
+import { useEffect } from 'react';
 import Pill from '../../../components/atoms/Pill/Pill';
 import ListCard from '../../../components/molecules/ListCard/ListCard';
+import { useLastKnownMachines, useShiftReport } from '../../../data/shifts';
+import { SHIFT_REPORT, useDraft, useDraftState } from '../../../state/drafts';
+import { isSynced, refusalOf } from '../../../state/drafts/logic/draft';
+import { progressOf } from '../../../state/drafts/logic/shiftForm';
+import { lookNameOf, SYNC_LOOKS } from '../shared/drafts/syncLooks';
+import { STATUS_LOOKS } from '../shared/shift/statusLooks';
 
-const STATUS_PILLS = {
-  none: { label: 'Not started', tone: 'neutral' },
-  draft: { label: reportStatusLabels.draft, tone: 'info', icon: 'create-outline' },
-  submitted: { label: reportStatusLabels.submitted, tone: 'good' },
-  locked: { label: reportStatusLabels.locked, tone: 'neutral', icon: 'lock-closed' },
+const DRAFT_LOOKS = ['synced', 'syncing', 'waiting', 'unreadable'];
+
+const pillOf = (lookName) => {
+  const look = SYNC_LOOKS[lookName];
+  return DRAFT_LOOKS.includes(lookName) ? { ...look, label: `Draft · ${look.label.toLowerCase()}` } : look;
 };
 
-const ShiftCard = ({ shift, today }) => {
+const titleOf = (date, today, isRefused) => {
+  if (date === today) return 'My shift report';
+  return `${isRefused ? 'Your report' : 'Finish your report'} for ${formatRelativeDate(date, today)}`;
+};
+
+/** `shift` is Home's summary of the date, which a draft that is only on this phone does not have. */
+const ShiftCard = ({ date, today, shift }) => {
   const navigation = useNavigation();
-  const { businessDate, status, machinesRead, machineCount } = shift;
-  const isToday = businessDate === today;
+  // Loading the report here is also what lets it open later without a connection.
+  const { data: report, refetch } = useShiftReport(date);
+  useEffect(() => {
+    refetch({ cancelRefetch: false });
+  }, [shift, refetch]);
+
+  const lastKnownMachines = useLastKnownMachines();
+  const machines = report?.machines ?? lastKnownMachines;
+  const local = useDraftState(useDraft(SHIFT_REPORT, date, report), (state) => ({
+    isKnown: state.draft.version !== null || !isSynced(state.draft),
+    lookName: refusalOf(state.draft) ? 'refused' : lookNameOf(state),
+    ...progressOf(state.draft, machines ?? []),
+  }));
+  const isRefused = local.lookName === 'refused';
+  const { machinesRead, machineCount } = (local.isKnown && machines ? local : shift) ?? local;
+  const progress =
+    machineCount > 0 ? `${machinesRead} of ${countOf(machineCount, 'machine')} read` : 'No machines yet';
+  const tone = date === today ? 'info' : 'waiting';
+
   return (
     <ListCard
-      title={
-        isToday ? 'My shift report' : `Finish your report for ${formatRelativeDate(businessDate, today)}`
-      }
-      subtitle={
-        machineCount > 0 ? `${machinesRead} of ${countOf(machineCount, 'machine')} read` : 'No machines yet'
-      }
-      tone={isToday ? 'info' : 'waiting'}
-      right={<Pill {...STATUS_PILLS[status]} />}
+      title={titleOf(date, today, isRefused)}
+      subtitle={isRefused ? 'What you typed is on this phone only' : progress}
+      tone={isRefused ? 'bad' : tone}
+      right={<Pill {...(local.isKnown || !shift ? pillOf(local.lookName) : STATUS_LOOKS[shift.status])} />}
       chevron={false}
-      onPress={() => navigation.navigate('ShiftReport', { date: businessDate })}
+      onPress={() => navigation.navigate('ShiftReport', { date })}
     />
   );
 };

@@ -8,7 +8,7 @@ import { useRefetchOnFocus } from '../../../utils/useRefetchOnFocus';
 import PayNotice from '../shared/PayFlow/PayNotice';
 import Freshness from './Freshness';
 import Reminders from './Reminders';
-import ShiftCard from './ShiftCard';
+import ReportCards from './ReportCards';
 import Tiles from './Tiles';
 import Totals from './Totals';
 
@@ -37,8 +37,7 @@ const Home = () => {
         />
       )}
       <Totals home={home} isStale={query.isError} />
-      {home?.unfinishedShift && <ShiftCard shift={home.unfinishedShift} today={home.businessDate} />}
-      {home && <ShiftCard shift={home.shift} today={home.businessDate} />}
+      {home && <ReportCards home={home} />}
       {home && <Reminders home={home} />}
       <Tiles home={home} />
     </Screen>

@@ -7,7 +7,7 @@ import ConflictDialog from './ConflictDialog';
 import RefusedNotice from './RefusedNotice';
 import { lookNameOf } from './syncLooks';
 
-const Conflicts = ({ draft, machines, count }) => {
+const Conflicts = ({ draft, machines, count, holdsDialog }) => {
   const [isOpen, setOpen] = useState(true);
   return (
     <>
@@ -17,13 +17,18 @@ const Conflicts = ({ draft, machines, count }) => {
         title={`${countOf(count, 'field')} changed on two phones`}
         action={{ label: 'Choose what to keep', onPress: () => setOpen(true) }}
       />
-      {isOpen && <ConflictDialog draft={draft} machines={machines} onClose={() => setOpen(false)} />}
+      {isOpen && !holdsDialog && (
+        <ConflictDialog draft={draft} machines={machines} onClose={() => setOpen(false)} />
+      )}
     </>
   );
 };
 
-/** For the top of a form: a failed save on the phone, a conflict with its dialog, or a refusal. */
-const DraftNotices = ({ draft, machines, refusedActions }) => {
+/**
+ * For the top of a form: a failed save on the phone, a conflict with its dialog, or a refusal.
+ * `holdsDialog` keeps that dialog back while the form shows one of its own.
+ */
+const DraftNotices = ({ draft, machines, refusedActions, holdsDialog }) => {
   const { isUnsaved, conflictCount, isRefused } = useDraftState(draft, (state) => ({
     isUnsaved: state.saveFailed && lookNameOf(state) === 'unsaved',
     conflictCount: conflictsOf(state.draft).length,
@@ -38,7 +43,9 @@ const DraftNotices = ({ draft, machines, refusedActions }) => {
           message="Its storage may be full. Keep the app open until the draft says Synced."
         />
       )}
-      {conflictCount > 0 && <Conflicts draft={draft} machines={machines} count={conflictCount} />}
+      {conflictCount > 0 && (
+        <Conflicts draft={draft} machines={machines} count={conflictCount} holdsDialog={holdsDialog} />
+      )}
       {isRefused && (
         <RefusedNotice draft={draft} machines={machines}>
           {refusedActions}

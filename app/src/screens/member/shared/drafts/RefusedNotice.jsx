@@ -13,7 +13,7 @@ import { fieldLabel, valueLabel } from './wording';
 
 const SHOWN_AT_FIRST = 8;
 
-/** What the server would not take, in full, until its author lets it go. `children` are further actions. */
+/** What the server would not take, in full, until its author lets it go. `children` are other ways to retry. */
 const RefusedNotice = ({ draft, machines, children }) => {
   const state = useDraftState(draft, (whole) => whole);
   const [showsAll, setShowsAll] = useState(false);
@@ -40,7 +40,7 @@ const RefusedNotice = ({ draft, machines, children }) => {
         {!showsAll && entries.length > SHOWN_AT_FIRST && (
           <Button variant="link" label={`Show all ${entries.length}`} onPress={() => setShowsAll(true)} />
         )}
-        {children}
+        {!isClosed(state.draft) && children}
         {!isClosed(state.draft) && (
           // A second refusal brings this notice back, and no connection leaves the draft waiting.
           <Button variant="link" label="Try again" onPress={() => draft.saveNow().catch(() => {})} />

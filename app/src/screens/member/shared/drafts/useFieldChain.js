@@ -36,9 +36,9 @@ const createFieldChain = () => {
     store.setState({ isTyping: false, awaited: null });
   };
 
-  const step = (by) => {
-    const { order, current } = store.getState();
-    const name = order[order.indexOf(current) + by];
+  const step = (from, by) => {
+    const { order } = store.getState();
+    const name = order[order.indexOf(from) + by];
     if (name) focus(name);
     else if (by > 0) stopTyping();
   };
@@ -46,10 +46,11 @@ const createFieldChain = () => {
   return {
     store,
     focus,
-    reveal,
     stopTyping,
-    next: () => step(1),
-    previous: () => step(-1),
+    focusAfter: (name) => step(name, 1),
+    next: () => step(store.getState().current, 1),
+    previous: () => step(store.getState().current, -1),
+    scrollToTop: () => scrollView?.scrollTo({ y: 0, animated: false }),
 
     /** Joins an input to the chain, and returns how to part them. */
     register: (name, input) => {

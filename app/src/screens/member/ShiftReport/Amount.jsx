@@ -1,0 +1,14 @@
+import { formatMoney } from '@store-staff/core/money';
+import Text from '../../../components/atoms/Text/Text';
+
+/** A computed figure after its label. `cents` is null where there is no true figure to show. */
+const Amount = ({ label, cents, variant = 'caption', amountVariant = variant, tone, ...props }) => (
+  <Text variant={amountVariant} weight="bold" tone={tone} numeric {...props}>
+    <Text variant={variant} weight="regular" tone="muted">
+      {`${label} `}
+    </Text>
+    {cents === null ? '—' : formatMoney(cents)}
+  </Text>
+);
+
+export default Amount;

@@ -1,0 +1,106 @@
+import { useIsFocused } from '@react-navigation/native';
+import { formatDate, formatRelativeDate, MINUTE_MS } from '@store-staff/core/dates';
+import { useState } from 'react';
+import Button from '../../../components/atoms/Button/Button';
+import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
+import Screen from '../../../components/molecules/Screen/Screen';
+import { useLastKnownMachines, useShiftReport } from '../../../data/shifts';
+import { SHIFT_REPORT, useDraft, useDraftState } from '../../../state/drafts';
+import { refusalOf, syncStateOf } from '../../../state/drafts/logic/draft';
+import { useRefetchOnFocus } from '../../../utils/useRefetchOnFocus';
+import DraftNotices from '../shared/drafts/DraftNotices';
+import SyncBadge from '../shared/drafts/SyncBadge';
+import ConfirmDate from './ConfirmDate';
+import Form from './Form';
+import ReportDatePicker from './ReportDatePicker';
+import { useServerAnswer } from './useServerAnswer';
+import Waiting from './Waiting';
+
+const subtitleOf = (date, today) => {
+  const relative = today && formatRelativeDate(date, today);
+  return ['today', 'yesterday'].includes(relative) ? `${formatDate(date)} · ${relative}` : formatDate(date);
+};
+
+/** One date's report: its form, or whatever has to be settled before the form can show. */
+const DatedReport = ({ date, isDateChosen, onChooseDate }) => {
+  // Cashouts, new machines and a lock all come while the form lies open.
+  const query = useShiftReport(date, { refetchInterval: useIsFocused() && MINUTE_MS });
+  useRefetchOnFocus(query);
+  const answer = useServerAnswer(query);
+  const lastKnownMachines = useLastKnownMachines();
+  const draft = useDraft(SHIFT_REPORT, date, query.data);
+  const { isStarted, isRefused } = useDraftState(draft, (state) => ({
+    isStarted: syncStateOf(state.draft) !== 'empty',
+    isRefused: refusalOf(state.draft) !== null,
+  }));
+  const [picking, setPicking] = useState(null);
+
+  const isDateRefused = query.error?.code === 'invalid';
+  const today = answer === 'answered' && !query.isError ? query.data.today : undefined;
+  const machines = query.data?.machines ?? lastKnownMachines;
+
+  const moveFigures = async (otherDate) => {
+    if (otherDate !== date) await draft.moveTo(otherDate);
+    onChooseDate(otherDate);
+  };
+
+  const header = {
+    title: 'Shift Report',
+    subtitle: subtitleOf(date, today),
+    subtitleLabel: `${formatDate(date, 'long')}. Change the date`,
+    onSubtitlePress: () => setPicking('open'),
+    right: <SyncBadge draft={draft} />,
+  };
+
+  const move = <Button variant="link" label="Move to another date" onPress={() => setPicking('move')} />;
+
+  const obstacle = () => {
+    if (isDateRefused && isRefused) {
+      return <DraftNotices draft={draft} machines={machines} refusedActions={move} />;
+    }
+    if (isDateRefused) {
+      return (
+        <EmptyState
+          icon="calendar-outline"
+          title="No report for this date"
+          message={query.error.message}
+          action={{ label: 'Choose a date', onPress: () => setPicking('open') }}
+        />
+      );
+    }
+    if (answer === 'answered') return null;
+    if (!machines) return <Waiting query={query} />;
+    if (isStarted) return null;
+    if (answer === 'asking') return <Waiting isAsking />;
+    return isDateChosen ? null : <ConfirmDate date={date} onChooseDate={onChooseDate} />;
+  };
+  const instead = obstacle();
+
+  return (
+    <>
+      {instead ? (
+        <Screen {...header}>{instead}</Screen>
+      ) : (
+        <Form
+          header={header}
+          draft={draft}
+          query={query}
+          storeMachines={machines}
+          refusedActions={move}
+          onChooseDate={onChooseDate}
+        />
+      )}
+      {picking && (
+        <ReportDatePicker
+          date={date}
+          today={today}
+          title={picking === 'move' ? 'Move these figures to' : undefined}
+          onPick={picking === 'move' ? moveFigures : onChooseDate}
+          onClose={() => setPicking(null)}
+        />
+      )}
+    </>
+  );
+};
+
+export default DatedReport;

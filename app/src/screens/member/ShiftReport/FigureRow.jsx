@@ -1,0 +1,57 @@
+import { figureLabels } from '@store-staff/core/messages';
+import { View } from 'react-native';
+import FieldMessage from '../../../components/atoms/FieldMessage/FieldMessage';
+import { useDraftState } from '../../../state/drafts';
+import { shownField } from '../../../state/drafts/logic/draft';
+import { readText, splitField, writeText } from '../../../state/drafts/logic/kinds';
+import { useLayout } from '../../../utils/scaling';
+import DraftMoneyField from '../shared/drafts/DraftMoneyField';
+import { styles } from './styles';
+
+const CHARACTERS_IN_A_SLIM_FIELD = 7;
+
+const labelOf = (name) => figureLabels[splitField(name).figure];
+
+// A figure is measured as it will read once it is tidied, so that leaving it moves nothing.
+const lengthOf = (name, { text, value }) => (value === undefined ? text : writeText(name, value)).length;
+
+const describe = (draft, names) => {
+  const fields = names.map((name) => [name, shownField(draft, name)]);
+  return {
+    hasLongFigure: fields.some(([name, field]) => lengthOf(name, field) > CHARACTERS_IN_A_SLIM_FIELD),
+    problems: fields
+      .filter(([, { value }]) => value === undefined)
+      .map(([name, { text }]) => `${labelOf(name)}: ${readText(name, text).problem}`)
+      .join('\n'),
+  };
+};
+
+/** Figures side by side, or two by two where they would not fit. Those in `required` are marked while blank. */
+const FigureRow = ({ draft, chain, names, owner, required = [] }) => {
+  const { isNarrow } = useLayout();
+  const { hasLongFigure, problems } = useDraftState(draft, (state) => describe(state.draft, names));
+  const isSlim = !hasLongFigure && !(isNarrow && names.length > 3);
+  return (
+    <>
+      <View style={styles.figures}>
+        {names.map((name) => (
+          <DraftMoneyField
+            key={name}
+            draft={draft}
+            chain={chain}
+            name={name}
+            variant="compact"
+            label={labelOf(name)}
+            accessibleLabel={owner && `${owner} ${labelOf(name)}`}
+            outlineOnly
+            whenBlank={required.includes(name)}
+            style={isSlim ? styles.slimFigure : styles.wideFigure}
+          />
+        ))}
+      </View>
+      <FieldMessage error={problems} />
+    </>
+  );
+};
+
+export default FigureRow;

@@ -1,0 +1,33 @@
+import { SHIFT_FIELDS } from '@store-staff/core/formulas';
+import { formatMoney } from '@store-staff/core/money';
+import { shiftSubmitSchema } from '@store-staff/core/schemas/reports';
+import FieldMessage from '../../../components/atoms/FieldMessage/FieldMessage';
+import SectionCard from '../../../components/molecules/SectionCard/SectionCard';
+import { useDraftState } from '../../../state/drafts';
+import { shownField } from '../../../state/drafts/logic/draft';
+import FigureRow from './FigureRow';
+
+const START_REQUIRED = shiftSubmitSchema.shape.startCents.safeParse(null).error.issues[0].message;
+
+const MyFigures = ({ draft, chain, bonusCashoutsCents, showsMissing }) => {
+  const lacksStart =
+    useDraftState(draft, (state) => shownField(state.draft, 'startCents').value === null) && showsMissing;
+  return (
+    <SectionCard title="My figures">
+      <FigureRow
+        draft={draft}
+        chain={chain}
+        names={SHIFT_FIELDS}
+        required={lacksStart ? ['startCents'] : []}
+      />
+      <FieldMessage error={lacksStart && START_REQUIRED} />
+      {bonusCashoutsCents !== undefined && (
+        <FieldMessage
+          hint={`Bonus is added to Payout, which already holds ${formatMoney(bonusCashoutsCents)} in bonus cashouts.`}
+        />
+      )}
+    </SectionCard>
+  );
+};
+
+export default MyFigures;

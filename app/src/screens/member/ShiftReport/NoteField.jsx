@@ -1,0 +1,23 @@
+import { memo } from 'react';
+import Card from '../../../components/atoms/Card/Card';
+import TextField from '../../../components/molecules/TextField/TextField';
+import { useIsReadOnly } from '../../../state/drafts';
+import { NOTE } from '../../../state/drafts/logic/kinds';
+import { useDraftInput } from '../shared/drafts/useDraftInput';
+
+const NoteField = ({ draft, chain }) => {
+  const { problem, inputProps } = useDraftInput(draft, chain, NOTE);
+  return (
+    <Card>
+      <TextField
+        {...inputProps}
+        label="Note for the manager (optional)"
+        multiline
+        error={problem}
+        readOnly={useIsReadOnly(draft)}
+      />
+    </Card>
+  );
+};
+
+export default memo(NoteField);

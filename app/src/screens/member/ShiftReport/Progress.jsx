@@ -1,0 +1,26 @@
+import Button from '../../../components/atoms/Button/Button';
+import Pill from '../../../components/atoms/Pill/Pill';
+import { useDraftState, useIsReadOnly } from '../../../state/drafts';
+import { nextGap, progressOf } from '../../../state/drafts/logic/shiftForm';
+
+/** `31 of 40`. A tap goes to the next figure that is missing. */
+const Progress = ({ draft, chain, machines }) => {
+  const { machinesRead, machineCount } = useDraftState(draft, (state) => progressOf(state.draft, machines));
+  const isReadOnly = useIsReadOnly(draft);
+  const label = `${machinesRead} of ${machineCount}`;
+  if (isReadOnly || machineCount === 0) return null;
+  if (machinesRead === machineCount) return <Pill tone="good" label={label} />;
+
+  const jump = () => chain.focus(nextGap(draft.getState().draft, machines, chain.store.getState().current));
+  return (
+    <Button
+      variant="link"
+      icon="arrow-down-circle-outline"
+      label={label}
+      aria-label={`${label} machines read. Go to the next gap`}
+      onPress={jump}
+    />
+  );
+};
+
+export default Progress;

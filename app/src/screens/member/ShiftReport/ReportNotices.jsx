@@ -1,0 +1,69 @@
+import { formatDate } from '@store-staff/core/dates';
+import Notice from '../../../components/molecules/Notice/Notice';
+import StaleNotice, { isOffline } from '../../../components/molecules/StaleNotice/StaleNotice';
+import AfterMidnight from '../shared/shift/AfterMidnight';
+import SinceSubmit from '../shared/shift/SinceSubmit';
+
+const WhyReadOnly = ({ report }) => {
+  if (report.status === 'submitted') {
+    return (
+      <Notice
+        tone="good"
+        title={`Submitted at ${report.submittedAtLabel}`}
+        message="It is read-only now. To change it, ask a manager to reopen it."
+      />
+    );
+  }
+  if (report.status !== 'locked') return null;
+  return (
+    <Notice
+      tone="neutral"
+      icon="lock-closed"
+      title="This day is locked"
+      message={
+        report.submittedAt
+          ? `Submitted at ${report.submittedAtLabel}. It is read-only for good.`
+          : 'This report was not submitted, so its figures do not count. It is read-only for good.'
+      }
+    />
+  );
+};
+
+const Offline = ({ query }) =>
+  query.isError && isOffline(query) ? (
+    <Notice
+      tone="waiting"
+      icon="cloud-offline-outline"
+      title="No connection"
+      message={`What you type is kept on this phone and syncs by itself. ${
+        query.data ? 'Payout is as last loaded.' : 'Payout and Final show once your cashouts have loaded.'
+      }`}
+    />
+  ) : (
+    <StaleNotice query={query} />
+  );
+
+const ReportNotices = ({ query, onChooseDate }) => {
+  const report = query.data;
+  return (
+    <>
+      <Offline query={query} />
+      {report && (
+        <>
+          <WhyReadOnly report={report} />
+          <SinceSubmit report={report} />
+          {report.businessDate < report.today && (
+            <Notice
+              icon="calendar-outline"
+              title={`This is the report for ${formatDate(report.businessDate, 'long')}`}
+              action={{ label: 'Open today’s report', onPress: () => onChooseDate(report.today) }}
+            />
+          )}
+          <AfterMidnight report={report} />
+        </>
+      )}
+    </>
+  );
+};
+
+export default ReportNotices;

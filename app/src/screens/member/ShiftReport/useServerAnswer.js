@@ -1,0 +1,18 @@
+import { useEffect, useState } from 'react';
+
+// Wi-Fi that swallows requests takes far longer than this to fail, and there is a report to type.
+const PATIENCE_MS = 2500;
+
+/** `answered` once the query has fresh data since mounting, `silent` if that fails or drags, else `asking`. */
+export const useServerAnswer = (query) => {
+  const [hasAnswered, setAnswered] = useState(false);
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  const isFresh = query.isFetchedAfterMount && query.isSuccess;
+  if (isFresh && !hasAnswered) setAnswered(true);
+  if (isFresh || hasAnswered) return 'answered';
+  return isSlow || query.failureCount > 0 ? 'silent' : 'asking';
+};

@@ -1,0 +1,22 @@
+import Dialog from '../../../components/molecules/Dialog/Dialog';
+import { useReopen } from '../../../data/days';
+
+const ReopenDialog = ({ report, onClose }) => {
+  const reopen = useReopen(report.businessDate);
+  return (
+    <Dialog
+      title="Reopen this report?"
+      message={`It returns to draft and leaves the store’s totals until ${report.staffName} submits it again.`}
+      error={reopen.error?.message}
+      confirm={{
+        label: 'Reopen',
+        busy: reopen.isPending,
+        busyLabel: 'Reopening…',
+        onPress: () => reopen.mutate({ staffIds: [report.staffId] }, { onSuccess: onClose }),
+      }}
+      onClose={onClose}
+    />
+  );
+};
+
+export default ReopenDialog;

@@ -1,0 +1,92 @@
+import { formatDate } from '@store-staff/core/dates';
+import { useState } from 'react';
+import Button from '../../../components/atoms/Button/Button';
+import Pill from '../../../components/atoms/Pill/Pill';
+import Text from '../../../components/atoms/Text/Text';
+import Notice from '../../../components/molecules/Notice/Notice';
+import QueryState from '../../../components/molecules/QueryState/QueryState';
+import Screen from '../../../components/molecules/Screen/Screen';
+import SectionCard from '../../../components/molecules/SectionCard/SectionCard';
+import { useStaffShift } from '../../../data/shifts';
+import { useRefetchOnFocus } from '../../../utils/useRefetchOnFocus';
+import AfterMidnight from '../shared/shift/AfterMidnight';
+import FinalTerms from '../shared/shift/FinalTerms';
+import PayoutTerms from '../shared/shift/PayoutTerms';
+import SinceSubmit from '../shared/shift/SinceSubmit';
+import { STATUS_LOOKS } from '../shared/shift/statusLooks';
+import Readings from './Readings';
+import ReopenDialog from './ReopenDialog';
+
+const statusOf = ({ id, status }) => (id === null && status === 'draft' ? 'none' : status);
+
+const Standing = ({ report }) => {
+  if (report.submittedAt) {
+    const message = report.status === 'locked' ? 'The day is locked, so it cannot be reopened.' : undefined;
+    return <Notice tone="good" title={`Submitted at ${report.submittedAtLabel}`} message={message} />;
+  }
+  return (
+    <Notice
+      tone="waiting"
+      title={report.id ? 'Not submitted' : 'No report was started'}
+      message={
+        report.id ? 'A draft does not count in the store report.' : 'Only their cashouts are on record.'
+      }
+    />
+  );
+};
+
+/** A manager's view of anyone's shift report. Only its author edits it. */
+const StaffShift = ({ route }) => {
+  const { date, staffId } = route.params;
+  const query = useStaffShift(date, staffId);
+  const [isReopening, setReopening] = useState(false);
+  const loaded = query.data;
+  useRefetchOnFocus(query);
+
+  return (
+    <Screen
+      narrow
+      title={loaded?.staffName ?? 'Shift report'}
+      subtitle={loaded && `Shift report · ${formatDate(date)}`}
+      right={loaded && <Pill {...STATUS_LOOKS[statusOf(loaded)]} />}
+      onRefresh={query.refetch}
+      footer={
+        loaded?.status === 'submitted' && (
+          <Button
+            variant="outline"
+            icon="arrow-undo-outline"
+            label="Reopen"
+            onPress={() => setReopening(true)}
+          />
+        )
+      }
+    >
+      <QueryState query={query}>
+        {(report) => (
+          <>
+            <Standing report={report} />
+            <SinceSubmit report={report} />
+            <AfterMidnight report={report} />
+            {report.note && (
+              <SectionCard title="Note">
+                <Text>{report.note}</Text>
+              </SectionCard>
+            )}
+            {report.id && (
+              <SectionCard title="Final">
+                <FinalTerms figures={report} />
+              </SectionCard>
+            )}
+            <SectionCard title="Payout">
+              <PayoutTerms report={report} bonusCents={report.bonusCents} payoutCents={report.payoutCents} />
+            </SectionCard>
+            {report.readings.length > 0 && <Readings report={report} />}
+            {isReopening && <ReopenDialog report={report} onClose={() => setReopening(false)} />}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+};
+
+export default StaffShift;

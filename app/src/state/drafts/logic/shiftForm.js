@@ -1,0 +1,96 @@
+// A shift report's draft, read as machines and totals.
+import {
+  isReadingBlank,
+  machinesMissingReadings,
+  READING_FIELDS,
+  readingsTotals,
+  SHIFT_FIELDS,
+  shiftTotals,
+} from '@store-staff/core/formulas';
+import { shownField } from './draft.js';
+import { NOTE, readingField } from './kinds.js';
+
+// Reading a draft takes every machine's field names at each keystroke, so they are made once.
+const namesByMachine = new Map();
+
+/** A machine's four field names, in typing order. */
+export const fieldsOfMachine = (machineId) => {
+  if (!namesByMachine.has(machineId)) {
+    namesByMachine.set(
+      machineId,
+      READING_FIELDS.map((figure) => readingField(machineId, figure)),
+    );
+  }
+  return namesByMachine.get(machineId);
+};
+
+export const fieldOrder = (machines) => [
+  ...SHIFT_FIELDS,
+  ...machines.flatMap(({ id }) => fieldsOfMachine(id)),
+  NOTE,
+];
+
+export const readingOf = (draft, machineId) => {
+  const [in1Cents, in2Cents, out1Cents, out2Cents] = fieldsOfMachine(machineId).map(
+    (name) => shownField(draft, name).value,
+  );
+  return { machineId, in1Cents, in2Cents, out1Cents, out2Cents };
+};
+
+/**
+ * The machines that the form lists. One that was deactivated stays once it has been typed into, and one that
+ * was added after Submit has no place in the report.
+ */
+export const machinesOnForm = (draft, machines) =>
+  machines.filter(({ id, active }) => {
+    if (draft.status === 'submitted') return !isReadingBlank(readingOf(draft, id));
+    return active || fieldsOfMachine(id).some((name) => name in draft.fields);
+  });
+
+const readingsOf = (draft, machines) => machines.map(({ id }) => readingOf(draft, id));
+
+const isUnreadable = (draft, name) => shownField(draft, name).value === undefined;
+
+export const firstUnreadableFigure = (draft, machines) =>
+  SHIFT_FIELDS.find((name) => isUnreadable(draft, name)) ??
+  machines.flatMap(({ id }) => fieldsOfMachine(id)).find((name) => isUnreadable(draft, name));
+
+/** Every term of Payout and Final, with both. */
+export const figuresOf = (draft, machines, cashoutsCents) => {
+  const terms = {
+    ...Object.fromEntries(SHIFT_FIELDS.map((name) => [name, shownField(draft, name).value])),
+    ...readingsTotals(readingsOf(draft, machines)),
+  };
+  return { ...terms, ...shiftTotals({ ...terms, cashoutsCents }) };
+};
+
+export const missingMachines = (draft, machines) =>
+  machinesMissingReadings(machines, readingsOf(draft, machines));
+
+/** How many of the active machines have all four figures. */
+export const progressOf = (draft, machines) => {
+  const active = machines.filter((machine) => machine.active);
+  return { machinesRead: active.length - missingMachines(draft, active).length, machineCount: active.length };
+};
+
+/** Every field that stands in the way of Submit, in typing order. */
+export const fieldsToFix = (draft, machines) => {
+  const required = new Set([
+    'startCents',
+    ...missingMachines(draft, machines).flatMap(({ id }) => fieldsOfMachine(id)),
+  ]);
+  return fieldOrder(machines).filter((name) => {
+    const { value } = shownField(draft, name);
+    return value === undefined || (value === null && required.has(name));
+  });
+};
+
+/** The next machine figure to fill in after the field `current`, starting over at the end. */
+export const nextGap = (draft, machines, current) => {
+  const order = fieldOrder(machines);
+  const gaps = fieldsToFix(draft, machines).filter((name) => !SHIFT_FIELDS.includes(name));
+  const skipped = machines.map(({ id }) => fieldsOfMachine(id)).find((names) => names.includes(current));
+  // Standing in a gap already, the next one is the next machine's.
+  const after = order.indexOf(gaps.includes(current) ? (skipped?.at(-1) ?? current) : current);
+  return gaps.find((name) => order.indexOf(name) > after) ?? gaps[0];
+};
