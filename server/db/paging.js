@@ -14,10 +14,10 @@ export const readCursor = (cursor) => {
 
 export const toPage = (rows, present, keyColumn) => {
   const last = rows.length > PAGE_SIZE && rows[PAGE_SIZE - 1];
-  return {
-    items: rows.slice(0, PAGE_SIZE).map(present),
-    nextCursor: last ? Buffer.from(`${last.seq ?? 0}:${last[keyColumn] ?? ''}`).toString('base64url') : null,
-  };
+  const nextCursor = last
+    ? Buffer.from(`${last.seq ?? 0}:${last[keyColumn] ?? ''}`).toString('base64url')
+    : null;
+  return { items: rows.slice(0, PAGE_SIZE).map(present), nextCursor };
 };
 
 /** A list that is short by nature, in the same shape as a paged one. */

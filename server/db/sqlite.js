@@ -34,13 +34,23 @@ const watchForLoss = (database) => {
   };
 };
 
+// The library's own row objects cost more to make than the query does to run. An object literal is three
+// times quicker, and the names in it come from our SQL, never from input.
+const withQuickRows = (statement) => {
+  if (!statement.reader) return statement;
+  const fields = statement.columns().map(({ name }, index) => `${JSON.stringify(name)}: values[${index}]`);
+  const toRow = new Function('values', `return { ${fields} }`);
+  statement.raw();
+  return { reader: true, all: (parameters) => statement.all(parameters).map(toRow) };
+};
+
 const keepingPlans = (database) => {
   const statements = new Map();
   return {
     close: () => database.close(),
     prepare: (text) => {
       if (!statementNames.has(text)) return database.prepare(text);
-      if (!statements.has(text)) statements.set(text, database.prepare(text));
+      if (!statements.has(text)) statements.set(text, withQuickRows(database.prepare(text)));
       return statements.get(text);
     },
   };

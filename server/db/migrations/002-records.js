@@ -79,6 +79,7 @@ export default ({ table, text, int, rowNumber }) => {
        status ${text} not null check (status in ('completed', 'pending_approval', 'rejected')),
        "businessDate" ${text} not null,
        "createdAt" ${text} not null,
+       "localTime" ${text} not null,
        "clientRequestId" ${text} not null unique references cashout_requests (id),
        decision ${text} check (decision in ('approved', 'rejected', 'reversed')),
        "decidedBy" ${text} references users (id),

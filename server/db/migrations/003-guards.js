@@ -6,7 +6,7 @@ const shiftIsClosed = (row) =>
   `exists (select 1 from shift_reports where id = ${row}."shiftReportId" and status = 'locked')`;
 
 const CASHOUT_FACTS = `id, "storeId", "customerId", "staffId", type, "amountCents", "voucherId",
-  "businessDate", "createdAt", "clientRequestId"`;
+  "businessDate", "createdAt", "localTime", "clientRequestId"`;
 
 export default ({ forbid }) => [
   ...['cashouts', 'shift_reports', 'store_reports'].flatMap((table) => [

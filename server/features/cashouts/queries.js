@@ -73,16 +73,19 @@ export const selectNotableCashouts = ({ db, storeId }, date) =>
     .orderBy('seq')
     .execute();
 
-/** A batch for export, oldest first. */
-export const selectCashoutsAfter = ({ db, storeId }, { businessDate, seq }, lastDate, limit) =>
+const following = prepared((db, $) =>
   withNames(db)
-    .where('storeId', '=', storeId)
-    .where(sql`("businessDate", seq) > (${businessDate}, ${seq})`)
-    .where('businessDate', '<=', lastDate)
+    .where('storeId', '=', $.storeId)
+    .where(sql`("businessDate", seq) > (${$.businessDate}, ${$.seq})`)
+    .where('businessDate', '<=', $.lastDate)
     .orderBy('businessDate')
     .orderBy('seq')
-    .limit(limit)
-    .execute();
+    .limit($.limit),
+);
+
+/** A batch for export, oldest first. */
+export const selectCashoutsAfter = ({ db, storeId }, { businessDate, seq }, lastDate, limit) =>
+  following(db, { storeId, businessDate, seq, lastDate, limit });
 
 const latest = prepared((db, $) =>
   db
@@ -123,6 +126,7 @@ const NEW_CASHOUT_COLUMNS = [
   'status',
   'businessDate',
   'createdAt',
+  'localTime',
   'clientRequestId',
 ];
 const insert = prepared((db, $) =>

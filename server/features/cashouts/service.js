@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { AppError, parseOrThrow } from '#core/errors';
 import { cashoutRequestSchema, newCashoutSchema } from '#core/schemas/cashouts';
+import { formatStoreTime } from '#core/storeTime';
 import { writeInStore } from '#server/db/transactions.js';
 import { orNotFound } from '#server/http/errors.js';
 import { recordEvent } from '../audit/queries.js';
@@ -59,6 +60,7 @@ const payOut = async (tx, form) => {
     status: form.type === 'without_proof' ? 'pending_approval' : 'completed',
     businessDate: tx.today,
     createdAt: tx.now,
+    localTime: formatStoreTime(tx.now, tx.timezone),
     clientRequestId: form.clientRequestId,
   };
   await insertCashout(tx, cashout);

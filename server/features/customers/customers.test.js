@@ -60,6 +60,13 @@ test('a long list pages in name order without gaps, for rare and common terms al
   await assertRefused(sam.attempt.get('/customers?cursor=nonsense'), 400, 'invalid');
 });
 
+test('names that start with the text come first, and paging carries on into the other matches', async () => {
+  const { sam } = await openStore();
+  const numbered = (name) => Array.from({ length: 60 }, (_, index) => `${name} ${10 + index}`);
+  await Promise.all(['Zoe Mars', 'Mara', 'Amar'].flatMap(numbered).map((name) => sam.addCustomer(name)));
+  assert.deepEqual(await namesFor(sam, 'mar'), ['Mara', 'Amar', 'Zoe Mars'].flatMap(numbered));
+});
+
 test('a customer is cleaned up, and bad input names each field', async () => {
   const { sam } = await openStore();
   assertFields(await sam.addCustomer('  Ana \n Soto\0 ', '\u202a+1 (555) 201‑9999\u202c'), {

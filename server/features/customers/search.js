@@ -1,17 +1,20 @@
+// Names that start with the text come first, then every other match. The first kind is what staff are usually
+// typing, and is a slice of the name index, so a common term fills its page without a scan.
 import { sql } from 'kysely';
 import { digitsOf, foldName, hasLetters, withoutCountryCode } from '#core/text';
 import { PAGE_PROBE } from '#server/db/paging.js';
 import { dialectOf, prepared } from '#server/db/prepared.js';
 import { CUSTOMER_COLUMNS } from './queries.js';
 
-const MAX_NATIONAL_FORMS = 8;
+const LAST_CHARACTER = '\u{10ffff}';
 const TRIGRAM_LENGTH = 3;
 // With more matches than this, reading names in order fills a page sooner than sorting the matches does.
 const RARE_MATCHES = 400;
 
 const termsOf = (query) => {
+  const name = foldName(query);
   const digits = hasLetters(query) ? '' : digitsOf(query);
-  return { name: foldName(query), digits, nationalForms: withoutCountryCode(digits) };
+  return { name, digits, nationalForms: withoutCountryCode(digits) };
 };
 
 const page = (db, $) =>
@@ -23,24 +26,30 @@ const page = (db, $) =>
     .orderBy('seq')
     .limit(sql.lit(PAGE_PROBE));
 
-const everyone = prepared((db, $) => page(db, $).where('storeId', '=', $.storeId));
+const startingWith = prepared((db, $) =>
+  page(db, $).where('storeId', '=', $.storeId).where('foldedName', '<', $.prefixEnd),
+);
 
-const byName = ($) => sql`instr("foldedName", ${$.name})`;
-const byNameOrPhone = ($) => {
-  const forms = Array.from({ length: MAX_NATIONAL_FORMS }, (_, index) => $[`form${index}`]);
-  return sql`(${byName($)} or instr(phone, ${$.digits}) or phone in (${sql.join(forms)}))`;
+const notStartingWith = ($) => sql`("foldedName" < ${$.name} or "foldedName" >= ${$.prefixEnd})`;
+
+const sqliteSearchBy = (matches) => {
+  const matching = (db, $) => page(db, $).where(matches($)).where(notStartingWith($));
+  return {
+    inOrder: prepared((db, $) => matching(db, $).where('storeId', '=', $.storeId)),
+    // The plus sign keeps the planner on the few rows named, and off the store's whole index.
+    among: prepared((db, $) =>
+      matching(db, $).where(
+        sql`+"storeId" = ${$.storeId} and seq in (select value from json_each(${$.candidates}))`,
+      ),
+    ),
+  };
 };
 
-const sqliteSearchBy = (matches) => ({
-  inOrder: prepared((db, $) => page(db, $).where('storeId', '=', $.storeId).where(matches($))),
-  // The plus sign keeps the planner on the few rows named, and off the store's whole index.
-  among: prepared((db, $) =>
-    page(db, $)
-      .where(sql`+"storeId" = ${$.storeId} and seq in (select value from json_each(${$.candidates}))`)
-      .where(matches($)),
-  ),
-});
-const sqliteSearches = { name: sqliteSearchBy(byName), nameOrPhone: sqliteSearchBy(byNameOrPhone) };
+const sqliteByName = sqliteSearchBy(($) => sql`instr("foldedName", ${$.name})`);
+const sqliteByNameOrPhone = sqliteSearchBy(
+  ($) => sql`(instr("foldedName", ${$.name}) or instr(phone, ${$.digits})
+    or phone in (select value from json_each(${$.nationalForms})))`,
+);
 
 const trigramMatches = prepared((db, $) =>
   db
@@ -63,35 +72,45 @@ const rareCandidates = async (db, terms) => {
   return count > RARE_MATCHES ? null : candidates;
 };
 
-const searchSqlite = async (db, values, { name, digits, nationalForms }) => {
-  const search = digits ? sqliteSearches.nameOrPhone : sqliteSearches.name;
+const containingOnSqlite = async (db, values) => {
+  const { name, digits, nationalForms } = values;
+  const search = digits ? sqliteByNameOrPhone : sqliteByName;
   const candidates = await rareCandidates(db, digits ? [name, digits, ...nationalForms] : [name]);
-  const forms = Array.from({ length: MAX_NATIONAL_FORMS }, (_, index) => [
-    `form${index}`,
-    nationalForms[index] ?? '',
-  ]);
-  const bound = { ...values, ...Object.fromEntries(forms), name, digits, candidates };
+  const bound = { ...values, candidates, nationalForms: JSON.stringify(nationalForms) };
   return candidates ? search.among(db, bound) : search.inOrder(db, bound);
 };
 
-const containing = (text) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+const anywhere = (text) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 
 // Planned afresh each time: PostgreSQL chooses between its indexes by how common the term is.
-const searchPostgres = (db, values, { name, digits, nationalForms }) =>
+const containingOnPostgres = (db, values) =>
   page(db, values)
     .where('storeId', '=', values.storeId)
+    .where(notStartingWith(values))
     .where((eb) =>
       eb.or([
-        eb('foldedName', 'like', containing(name)),
-        ...(digits ? [eb('phone', 'like', containing(digits))] : []),
-        ...nationalForms.map((form) => eb('phone', '=', form)),
+        eb('foldedName', 'like', anywhere(values.name)),
+        ...(values.digits ? [eb('phone', 'like', anywhere(values.digits))] : []),
+        ...values.nationalForms.map((form) => eb('phone', '=', form)),
       ]),
     )
     .execute();
 
-export const searchCustomerRows = ({ db, storeId }, query, after) => {
-  const values = { storeId, afterName: after?.key ?? '', afterSeq: after?.seq ?? 0 };
+const containing = { sqlite: containingOnSqlite, postgres: containingOnPostgres };
+
+export const searchCustomerRows = async ({ db, storeId }, query, after) => {
   const terms = termsOf(query);
-  if (terms.name === '') return everyone(db, values);
-  return (dialectOf(db) === 'sqlite' ? searchSqlite : searchPostgres)(db, values, terms);
+  const { name, digits } = terms;
+  // A number has no first kind of match, so its slice of the names is empty.
+  const values = { ...terms, storeId, prefixEnd: digits ? name : name + LAST_CHARACTER };
+  const from = (position) => ({ ...values, afterName: position.key, afterSeq: position.seq });
+
+  const isInFirstKind = !digits && (!after || after.key.startsWith(name));
+  const first = isInFirstKind ? await startingWith(db, from(after ?? { key: name, seq: 0 })) : [];
+  if (first.length === PAGE_PROBE || name === '') return first;
+  const rest = await containing[dialectOf(db)](
+    db,
+    from(after && !isInFirstKind ? after : { key: '', seq: 0 }),
+  );
+  return [...first, ...rest];
 };

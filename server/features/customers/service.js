@@ -15,9 +15,11 @@ import {
 } from './queries.js';
 import { searchCustomerRows } from './search.js';
 
+const withoutSortKeys = (row) => Object.assign(row, { seq: undefined, foldedName: undefined });
+
 export const searchCustomers = async (scope, { q, cursor }) => {
   const rows = await searchCustomerRows(scope, q, readCursor(cursor));
-  return toPage(rows, ({ seq, foldedName, ...customer }) => customer, 'foldedName');
+  return toPage(rows, withoutSortKeys, 'foldedName');
 };
 
 const describe = async (scope, id) => {

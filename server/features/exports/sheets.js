@@ -5,7 +5,6 @@ import { datesFromTo } from '#core/dates';
 import { SHIFT_FIELDS, STORE_FIELDS } from '#core/formulas';
 import { cashoutStatusLabels, cashoutTypeLabels, figureLabels, reportStatusLabels } from '#core/messages';
 import { readSnapshot } from '#server/db/transactions.js';
-import { presentCashout } from '../cashouts/present.js';
 import { selectCashoutsAfter } from '../cashouts/queries.js';
 import { selectDayGroups } from '../cashouts/totals.js';
 import { summarizeDays } from '../days/history.js';
@@ -53,7 +52,7 @@ const cashouts = {
     let last = { businessDate: from, seq: 0 };
     while (last) {
       const rows = await selectCashoutsAfter(scope, last, to, CASHOUTS_PER_BATCH);
-      yield rows.map((row) => presentCashout(scope, row));
+      yield rows;
       last = rows.at(-1);
     }
   },
