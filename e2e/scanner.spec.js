@@ -1,0 +1,399 @@
+import { formatCode } from '#core/codes';
+import { FAILED_LOOKUPS_PER_MINUTE } from '#core/limits';
+import { expect, test } from './fixtures/camera.js';
+import { ScannerScreen } from './page-models/ScannerScreen.js';
+import { VouchersScreen } from './page-models/VouchersScreen.js';
+
+const LOOK_UP = 'POST /vouchers/lookup';
+const SAVE = 'POST /cashouts';
+const SETTLE = 'POST /cashouts/settle';
+
+const redeem = (member, customer, { code }) =>
+  member.pay(customer, undefined, { type: 'voucher', voucherCode: code });
+const voucherCashouts = async (member) => (await member.get('/cashouts?type=voucher')).items;
+const statusOf = async (manager, { id }) => (await manager.get(`/vouchers/${id}`)).status;
+
+/** Dana has been paid before, which makes her one of the recent customers. */
+const addRegular = async (member) => {
+  const dana = await member.addCustomer();
+  await member.pay(dana, 1234);
+  return dana;
+};
+
+/** The QR on the manager's screen, as the app draws it. */
+const qrOnScreen = async (managerPhone) => {
+  const { qr } = new VouchersScreen(managerPhone.page);
+  await expect(qr).toBeVisible();
+  return qr.screenshot();
+};
+
+test('acceptance check 2: voucher redemption, in three taps after the scan', async ({
+  phone,
+  page,
+  camera,
+  newPhone,
+  manager,
+  staff,
+}) => {
+  const dana = await addRegular(staff);
+  const office = await newPhone();
+  await office.open(manager, VouchersScreen.path);
+  await new VouchersScreen(office.page).issue('50');
+  await camera.show(await qrOnScreen(office), { degrees: 8 });
+
+  const scanner = new ScannerScreen(page);
+  await phone.open(staff);
+  await phone.button('Scan voucher').click();
+  await expect(scanner.voucher).toContainText('$50.00');
+  await expect(scanner.voucher).toContainText('Issued');
+  await camera.waitForFrames(4);
+
+  await page.evaluate(() => {
+    window.taps = 0;
+    window.addEventListener('pointerdown', () => (window.taps += 1), true);
+  });
+  await scanner.button('Dana Ruiz').click();
+  await scanner.confirmAndSave();
+  await expect(phone.text('Pay Dana Ruiz')).toBeVisible();
+  expect(await page.evaluate(() => window.taps)).toBe(3);
+
+  const [voucher] = (await manager.get('/vouchers')).items;
+  expect(await voucherCashouts(manager)).toMatchObject([
+    {
+      id: voucher.redeemedCashoutId,
+      type: 'voucher',
+      amountCents: 5000,
+      customerId: dana.id,
+      staffId: staff.id,
+    },
+  ]);
+  expect(voucher.status).toBe('redeemed');
+  expect(phone.network.sent(LOOK_UP)).toHaveLength(1);
+  await expect.poll(() => camera.isRunning()).toBe(false);
+});
+
+test('acceptance check 3: voucher reuse', async ({
+  phone,
+  page,
+  camera,
+  newPhone,
+  server,
+  manager,
+  staff,
+}) => {
+  const dana = await addRegular(staff);
+  const voucher = await manager.issueVoucher(5000);
+  const office = await newPhone();
+  await office.open(manager, `${VouchersScreen.path}/${voucher.id}`);
+  const paper = await new VouchersScreen(office.page).print();
+  await camera.show(await paper.getByRole('article').screenshot(), {
+    heightPx: 300,
+    degrees: -25,
+    blurPx: 1,
+  });
+
+  const scanner = new ScannerScreen(page);
+  await phone.open(staff, `${ScannerScreen.path}?customerId=${dana.id}`);
+  await expect(scanner.button('Change customer')).toBeVisible();
+  await scanner.confirmAndSave();
+  await phone.button('Next customer').click();
+  await phone.tab('Home').click();
+  await phone.button('Scan voucher').click();
+
+  await expect(scanner.alert('Already redeemed at 1:00 PM')).toContainText(
+    'Sam Okafor paid $50.00 to Dana Ruiz',
+  );
+  await expect(scanner.button('Confirm')).toBeHidden();
+  expect(phone.network.sent(SAVE)).toHaveLength(1);
+  expect(await voucherCashouts(manager)).toHaveLength(1);
+
+  server.clock.set('2027-03-05T18:00:00.000Z');
+  await scanner.button('Scan next').click();
+  await expect(scanner.alert('Already redeemed at Mar 4, 1:00 PM')).toBeVisible();
+});
+
+test('a second voucher in view never swaps the amount, and a new customer keeps the scan', async ({
+  phone,
+  page,
+  camera,
+  manager,
+  staff,
+}) => {
+  const [first, second] = [await manager.issueVoucher(2000), await manager.issueVoucher(90_000)];
+  const scanner = new ScannerScreen(page);
+  await camera.showQr(first.code);
+  await phone.open(staff, ScannerScreen.path);
+  await scanner.button('Confirm').click();
+  await expect(scanner.alert('Choose the customer')).toBeVisible();
+
+  await camera.showQr(second.code);
+  await expect(scanner.text('A different voucher is in view')).toBeVisible();
+  await scanner.button('Add customer').click();
+  await scanner.fill({ Name: 'Ana Soto', Phone: '555 777 1212' });
+  await scanner.button('Add').click();
+  await expect(scanner.voucher).toContainText(formatCode(first.code));
+  await scanner.button('Confirm').click();
+  await camera.waitForFrames(2);
+  await expect(scanner.dialog).toContainText('$20.00');
+  await scanner.button('Save').click();
+
+  await expect(phone.text('Pay Ana Soto')).toBeVisible();
+  expect(await voucherCashouts(manager)).toMatchObject([{ amountCents: 2000, voucherId: first.id }]);
+  expect(await statusOf(manager, second)).toBe('issued');
+  expect(phone.network.sent(LOOK_UP)).toHaveLength(1);
+});
+
+test('only the server’s refusal, or a QR that is no voucher, is "Voucher not valid"', async ({
+  phone,
+  page,
+  camera,
+  server,
+  manager,
+  staff,
+}) => {
+  const good = await manager.issueVoucher(5000);
+  const voided = await manager.issueVoucher(5000);
+  await manager.post(`/vouchers/${voided.id}/void`);
+  const foreign = await (await server.openStore({ storeName: 'Oak Avenue' })).issueVoucher(5000);
+  const scanner = new ScannerScreen(page);
+  const notValid = scanner.alert('Voucher not valid');
+  const scanNext = async ({ code }) => {
+    await camera.showQr(code);
+    await scanner.button('Scan next').click();
+    await expect(scanner.text(formatCode(code))).toBeVisible();
+  };
+
+  await camera.showQr('WIFI:S:Maple;P:secret;;');
+  await phone.open(staff, ScannerScreen.path);
+  await expect(notValid).toContainText('This QR code is not a voucher');
+  expect(phone.network.sent(LOOK_UP)).toHaveLength(0);
+  for (const voucher of [voided, foreign]) {
+    await scanNext(voucher);
+    await expect(notValid).toBeVisible();
+  }
+
+  await phone.network.goOffline();
+  phone.network.cut(LOOK_UP);
+  await scanNext(good);
+  await expect(scanner.alert('No connection')).toBeVisible();
+  await expect(notValid).toBeHidden();
+  await phone.network.restore();
+
+  for (let guess = 0; guess < FAILED_LOOKUPS_PER_MINUTE; guess += 1) {
+    await staff.attempt.post('/vouchers/lookup', { code: '000000000000' });
+  }
+  await scanner.button('Try again').click();
+  await expect(scanner.alert('Too many attempts. Try again in 1 minute')).toBeVisible();
+  await expect(notValid).toBeHidden();
+
+  server.clock.set('2027-03-04T18:01:01.000Z');
+  await scanner.button('Try again').click();
+  await expect(scanner.voucher).toContainText('$50.00');
+});
+
+test('a voucher that is spent between look-up and Save is not paid', async ({
+  phone,
+  page,
+  camera,
+  manager,
+  staff,
+}) => {
+  const dana = await addRegular(staff);
+  const [taken, voided] = [await manager.issueVoucher(5000), await manager.issueVoucher(7000)];
+  const scanner = new ScannerScreen(page);
+  await camera.showQr(taken.code);
+  await phone.open(staff, `${ScannerScreen.path}?customerId=${dana.id}`);
+  await expect(scanner.voucher).toContainText('$50.00');
+  await redeem(manager, await manager.addCustomer('Ana Soto', '555 777 1212'), taken);
+  await scanner.confirmAndSave();
+  await expect(scanner.alert('Already redeemed at 1:00 PM')).toContainText(
+    'Alex Rivera paid $50.00 to Ana Soto',
+  );
+
+  await camera.showQr(voided.code);
+  await scanner.button('Scan next').click();
+  await expect(scanner.voucher).toContainText('$70.00');
+  await manager.post(`/vouchers/${voided.id}/void`);
+  await scanner.confirmAndSave();
+  await expect(scanner.alert('Voucher not valid')).toBeVisible();
+  expect(await voucherCashouts(manager)).toMatchObject([{ staffId: manager.id }]);
+});
+
+test('rescanning your own voucher after a lost reply gives your receipt', async ({
+  phone,
+  page,
+  camera,
+  manager,
+  staff,
+}) => {
+  await addRegular(staff);
+  const voucher = await manager.issueVoucher(5000);
+  const scanner = new ScannerScreen(page);
+  await camera.showQr(voucher.code);
+  await phone.open(staff, ScannerScreen.path);
+  await scanner.button('Dana Ruiz').click();
+  phone.network.loseReply(SAVE);
+  const settling = phone.network.cut(SETTLE);
+  await scanner.confirmAndSave();
+  await expect(scanner.alert('No connection — cashout not saved')).toContainText('Don’t pay yet');
+
+  // Look-ups get through here, and would answer "Already redeemed".
+  await scanner.button('Scan next').click();
+  await expect(scanner.aiming).toBeVisible();
+  await expect(scanner.voucher).toContainText('Not confirmed');
+  await expect(scanner.text('Dana Ruiz')).toBeVisible();
+
+  await scanner.button('Scan next').click();
+  settling.stop();
+  await expect(phone.text(/saved after all/i)).toBeVisible();
+  expect(phone.network.sent(LOOK_UP)).toHaveLength(1);
+  expect(phone.network.sent(SAVE)).toHaveLength(1);
+  expect(await voucherCashouts(manager)).toHaveLength(1);
+});
+
+test('a redemption that never arrived is kept through a restart, and paid once', async ({
+  phone,
+  page,
+  camera,
+  manager,
+  staff,
+}) => {
+  await addRegular(staff);
+  const voucher = await manager.issueVoucher(5000);
+  const scanner = new ScannerScreen(page);
+  await camera.showQr(voucher.code);
+  await phone.open(staff, ScannerScreen.path);
+  await scanner.button('Dana Ruiz').click();
+  const straggler = phone.network.delay(SAVE);
+  await scanner.confirmAndSave();
+  await straggler.reached;
+
+  await camera.showNothing();
+  await phone.restart();
+  await expect(scanner.text('Checked: nothing was saved')).toBeVisible();
+  await expect(scanner.voucher).toContainText('$50.00');
+  expect((await straggler.deliver()).body.code).toBe('request_retired');
+  expect(await statusOf(manager, voucher)).toBe('issued');
+
+  await scanner.confirmAndSave();
+  await phone.button('Next customer').click();
+  expect(await voucherCashouts(manager)).toMatchObject([{ amountCents: 5000, customerName: 'Dana Ruiz' }]);
+  const traces = async () =>
+    JSON.stringify([await phone.storage(), page.url(), phone.network.sent().map((sent) => sent.url())]);
+  await expect.poll(traces).not.toContain(voucher.code);
+});
+
+test('the camera stops in the background and off the screen, and scans again on return', async ({
+  phone,
+  page,
+  camera,
+  manager,
+  staff,
+}) => {
+  const voucher = await manager.issueVoucher(5000);
+  const scanner = new ScannerScreen(page);
+  const setVisibility = (value) =>
+    page.evaluate((state) => {
+      Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, value);
+  const expectRunning = (isRunning) => expect.poll(() => camera.isRunning()).toBe(isRunning);
+
+  await phone.open(staff);
+  await phone.tab('Cashout').click();
+  await page.getByRole('radio', { name: 'Voucher' }).click();
+  await expectRunning(true);
+  await setVisibility('hidden');
+  await expectRunning(false);
+  await camera.showQr(voucher.code);
+  await setVisibility('visible');
+  await expect(scanner.voucher).toContainText('$50.00');
+  await scanner.button('Back').click();
+  await expectRunning(false);
+});
+
+test('a decoder that could not be loaded says so, and loads on a second try', async ({
+  phone,
+  page,
+  camera,
+  manager,
+  staff,
+}) => {
+  const scanner = new ScannerScreen(page);
+  await camera.showQr((await manager.issueVoucher(5000)).code);
+  await page.route('**/*.wasm', (route) => route.abort());
+  await phone.open(staff, ScannerScreen.path);
+  await expect(scanner.text('The camera did not start')).toBeVisible();
+  await page.unroute('**/*.wasm');
+  await scanner.button('Try again').click();
+  await expect(scanner.voucher).toContainText('$50.00');
+});
+
+test.describe('before the camera is allowed', () => {
+  test.use({ isCameraAllowed: false });
+
+  test('it explains first, takes typed codes when denied, and scans once allowed', async ({
+    phone,
+    page,
+    camera,
+    manager,
+    staff,
+  }) => {
+    const [typed, scanned] = [await manager.issueVoucher(2500), await manager.issueVoucher(5000)];
+    const scanner = new ScannerScreen(page);
+    await phone.open(staff, ScannerScreen.path);
+    await expect(scanner.text('Scan with the camera')).toBeVisible();
+    await scanner.button('Continue').click();
+    await expect(scanner.text('The camera is not allowed')).toBeVisible();
+
+    await scanner.fill({ 'Voucher code': typed.code.slice(1) });
+    await scanner.button('Look up').click();
+    await expect(scanner.alert('a code has 12 characters, and this has 11')).toBeVisible();
+    await scanner.typeCode('oooo-iiii-llll');
+    await expect(scanner.alert('Voucher not valid')).toBeVisible();
+    await expect(scanner.text('0000 1111 1111')).toBeVisible();
+    await scanner.button('Edit code').click();
+    await expect(scanner.field('Voucher code')).toHaveValue('oooo-iiii-llll');
+    await scanner.typeCode(
+      ` ${formatCode(typed.code).toLowerCase().replaceAll('0', 'o').replaceAll('1', 'l')} `,
+    );
+    await expect(scanner.voucher).toContainText('$25.00');
+
+    await scanner.button('Next code').click();
+    await camera.showQr(scanned.code);
+    await camera.allow();
+    await scanner.button('Try again').click();
+    await expect(scanner.voucher).toContainText('$50.00');
+  });
+});
+
+test('without a camera, a code is typed and paid above the keyboard of a small phone', async ({
+  phone,
+  page,
+  manager,
+  staff,
+}) => {
+  await staff.addCustomer();
+  const voucher = await manager.issueVoucher(999_999_999);
+  const scanner = new ScannerScreen(page);
+  await page.addInitScript(() => (navigator.mediaDevices.enumerateDevices = async () => []));
+  await page.setViewportSize({ width: 320, height: 568 });
+  await phone.open(staff, ScannerScreen.path);
+  await expect(scanner.text('No camera found')).toBeVisible();
+
+  // What the keyboard leaves of 568.
+  await page.setViewportSize({ width: 320, height: 300 });
+  await scanner.fill({ 'Voucher code': voucher.code });
+  await expect(scanner.button('Look up')).toBeInViewport({ ratio: 1 });
+  await scanner.field('Voucher code').press('Enter');
+  await scanner.fill({ 'Name or phone': 'ruiz' });
+  const match = page.getByRole('button', { name: /^Dana Ruiz/ });
+  for (const part of [scanner.voucher, scanner.field('Name or phone'), match]) {
+    await expect(part).toBeInViewport({ ratio: 1 });
+  }
+  await match.click();
+  await page.setViewportSize({ width: 320, height: 568 });
+  await scanner.confirmAndSave();
+  await expect(phone.text('Pay Dana Ruiz')).toBeVisible();
+  expect(await voucherCashouts(manager)).toMatchObject([{ amountCents: 999_999_999 }]);
+});
