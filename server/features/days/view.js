@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { summarizeCashouts } from '#core/cashoutTotals';
 import { addDays } from '#core/dates';
 import { storeTotals } from '#core/formulas';
-import { formatStoreMoment, formatStoreTime, minutesUntilNextDate } from '#core/storeTime';
+import { businessDateAt, formatStoreMoment, formatStoreTime, minutesUntilNextDate } from '#core/storeTime';
 import { readSnapshot } from '#server/db/transactions.js';
 import { presentCashout } from '../cashouts/present.js';
 import { selectNotableCashouts } from '../cashouts/queries.js';
@@ -39,7 +39,14 @@ const totalsAtSubmit = ({
 };
 
 const describeLock = (scope, lock) =>
-  lock ? { ...lock, lockedAtLabel: formatStoreMoment(lock.lockedAt, scope) } : null;
+  lock
+    ? {
+        ...lock,
+        lockedAtLabel: formatStoreMoment(lock.lockedAt, scope),
+        localDate: businessDateAt(lock.lockedAt, scope.timezone),
+        localTime: formatStoreTime(lock.lockedAt, scope.timezone),
+      }
+    : null;
 
 export const describeDay = async (scope, date) => {
   refuseFutureDate(scope, date);

@@ -35,7 +35,7 @@ const Axis = ({ days }) =>
 
 const Extreme = ({ label, day }) => (
   <Line
-    label={`${label}, ${formatDate(day.businessDate)}`}
+    label={`${label} · ${formatDate(day.businessDate)}`}
     cents={day.profitCents}
     tone={day.profitCents < 0 ? 'bad' : undefined}
   />
@@ -69,7 +69,7 @@ const ProfitCard = ({ trend: { from, to, days } }) => {
             <ProfitBars bars={bars} label={describeTrend(days)} height={CHART_HEIGHT} />
             <Axis days={days} />
           </View>
-          {activeCount > 1 && (
+          {best !== worst && (
             <>
               <Divider />
               <Extreme label="Best" day={best} />

@@ -1,5 +1,6 @@
 import { countOf } from '@store-staff/core/text';
 import { useState } from 'react';
+import Button from '../../../components/atoms/Button/Button';
 import IconButton from '../../../components/atoms/IconButton/IconButton';
 import FilterChips from '../../../components/molecules/FilterChips/FilterChips';
 import Notice from '../../../components/molecules/Notice/Notice';
@@ -16,6 +17,7 @@ import { isUnlocked } from '../shared/day/trend';
 import DayCard from './DayCard';
 import ProfitCard from './ProfitCard';
 import Ranking from './Ranking';
+import { styles } from './styles';
 
 const SPANS = [7, 30].map((days) => ({ value: days, label: `Last ${days} days` }));
 
@@ -56,7 +58,13 @@ const Days = ({ navigation }) => {
           </>
         )}
       </QueryState>
-      <SectionLabel title="Day by day" />
+      <SectionLabel
+        title="Day by day"
+        style={styles.listLabel}
+        right={
+          <Button variant="link" label="Audit trail" onPress={() => navigation.navigate('AuditTrail')} />
+        }
+      />
     </>
   );
 
@@ -66,20 +74,12 @@ const Days = ({ navigation }) => {
       title="Past days"
       subtitle={store.name}
       right={
-        <>
-          <IconButton
-            tone="inverse"
-            icon="footsteps-outline"
-            label="Audit trail"
-            onPress={() => navigation.navigate('AuditTrail')}
-          />
-          <IconButton
-            tone="inverse"
-            icon="download-outline"
-            label="Export CSV"
-            onPress={() => navigation.navigate('Exports')}
-          />
-        </>
+        <IconButton
+          tone="inverse"
+          icon="download-outline"
+          label="Export CSV"
+          onPress={() => navigation.navigate('Exports')}
+        />
       }
     >
       <PagedList

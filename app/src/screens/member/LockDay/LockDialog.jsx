@@ -1,20 +1,27 @@
 import { formatDate } from '@store-staff/core/dates';
+import { figureLabels } from '@store-staff/core/messages';
 import { useState } from 'react';
 import { View } from 'react-native';
 import CheckRow from '../../../components/molecules/CheckRow/CheckRow';
 import Dialog from '../../../components/molecules/Dialog/Dialog';
 import Line from '../../../components/molecules/Line/Line';
 import Notice from '../../../components/molecules/Notice/Notice';
+import { useHasElapsed } from '../../../utils/useHasElapsed';
 import { shiftsLeftOut } from '../shared/day/findings';
 import { styles } from './styles';
 import { formatTimeLeft } from './timeLeft';
+
+// On a small phone Lock appears under the thumb that opened it, and a double tap must not reach it.
+const DOUBLE_TAP_MS = 500;
 
 /** `report` is the reading that the lock will be sent for, so it must not follow later refetches. */
 const LockDialog = ({ report, isBusy, error, onConfirm, onClose }) => {
   const [isDoneForToday, setDoneForToday] = useState(false);
   const [wasTried, setTried] = useState(false);
+  const isArmed = useHasElapsed(DOUBLE_TAP_MS);
   const isToday = report.minutesLeftToday !== null;
   const needsTick = isToday && !isDoneForToday;
+  const expensesCents = report.totalInCents - report.totalOutCents - report.profitCents;
   const leftOut = shiftsLeftOut(report).map(({ staffName }) => staffName);
 
   return (
@@ -25,7 +32,8 @@ const LockDialog = ({ report, isBusy, error, onConfirm, onClose }) => {
       onClose={onClose}
       confirm={{
         variant: 'danger',
-        label: 'Lock for good',
+        label: 'Lock',
+        disabled: !isArmed,
         busy: isBusy,
         busyLabel: 'Locking…',
         onPress: () => (needsTick ? setTried(true) : onConfirm()),
@@ -43,13 +51,6 @@ const LockDialog = ({ report, isBusy, error, onConfirm, onClose }) => {
           />
         </Notice>
       )}
-      <View style={styles.figures}>
-        <Line label="Machines IN" cents={report.totalInCents} />
-        <Line label="Machines OUT" cents={report.totalOutCents} />
-        <Line label="Cashouts" cents={report.cashouts.completedCents} />
-        <Line total label="Profit" cents={report.profitCents} />
-        <Line total label="Final" cents={report.finalCents} />
-      </View>
       {leftOut.length > 0 && (
         <Notice
           tone="waiting"
@@ -58,6 +59,15 @@ const LockDialog = ({ report, isBusy, error, onConfirm, onClose }) => {
           message={leftOut.join(', ')}
         />
       )}
+      <View style={styles.figures}>
+        <Line label="Machines IN" cents={report.totalInCents} />
+        <Line label="Machines OUT" cents={report.totalOutCents} sign="-" />
+        <Line label="Labor, Bonus, Food + Supply" cents={expensesCents} sign="-" />
+        <Line total label="Profit" cents={report.profitCents} />
+        <Line label={figureLabels.bankStartCents} cents={report.bankStartCents} sign="+" />
+        <Line total label="Final" cents={report.finalCents} />
+        <Line label="Cashouts, not part of Profit" cents={report.cashouts.completedCents} />
+      </View>
     </Dialog>
   );
 };

@@ -13,8 +13,8 @@ export const useLock = (date) => {
   const [asked, setAsked] = useState(null);
   const [outdated, setOutdated] = useState(null);
 
-  const onError = ({ status }) => {
-    if (status !== 409) return;
+  const onError = ({ status, code }) => {
+    if (status !== 409 || code === 'day_locked') return;
     setOutdated(asked.report);
     setAsked(null);
   };

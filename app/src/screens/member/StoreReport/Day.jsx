@@ -49,6 +49,7 @@ const Day = ({ date }) => {
 
   const closeDialog = () => setDialog(null);
   const hasForm = Boolean(report) || isBlind;
+  const hasTyped = FIELD_ORDER.some((name) => typed[name] !== null);
   const isCurrent = report && !query.isError;
   const title = `${dayTitle(date, report?.today)}${isCurrent && date === report.today ? ' · today' : ''}`;
 
@@ -62,7 +63,14 @@ const Day = ({ date }) => {
         draft={draft}
         chain={chain}
         middle={
-          <Text variant="strong" align="center" numeric>{`Profit ${moneyOrDash(totals.profitCents)}`}</Text>
+          <>
+            <Text variant="caption" tone="muted">
+              Profit
+            </Text>
+            <Text variant="strong" numeric numberOfLines={1} adjustsFontSizeToFit>
+              {moneyOrDash(totals.profitCents)}
+            </Text>
+          </>
         }
       >
         <Actions
@@ -113,7 +121,12 @@ const Day = ({ date }) => {
         <Columns
           first={
             <>
-              <Hero report={report} date={date} totals={totals} badge={<SyncBadge draft={draft} />} />
+              <Hero
+                report={report}
+                date={date}
+                totals={totals}
+                badge={(report || hasTyped) && <SyncBadge draft={draft} />}
+              />
               {report && <Standing report={report} />}
               {report && <ShiftsCard shifts={report.shifts} />}
             </>

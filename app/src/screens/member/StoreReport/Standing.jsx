@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { countOf } from '@store-staff/core/text';
 import ListCard from '../../../components/molecules/ListCard/ListCard';
 import Notice from '../../../components/molecules/Notice/Notice';
-import { describeChangeSinceSubmit, findingsOf } from '../shared/day/findings';
+import { describeChangeSinceSubmit, findingsOf, shiftsLeftOut } from '../shared/day/findings';
 import { describeLock } from '../shared/day/labels';
 
 /** What has happened to the day, and what it still waits for. */
@@ -21,9 +21,11 @@ const Standing = ({ report }) => {
     );
   }
 
+  const missingCount = shiftsLeftOut(report).length;
   const findingCount = findingsOf(report).length;
   const waiting = [
     pendingCashouts.length > 0 && `${countOf(pendingCashouts.length, 'cashout')} to decide`,
+    missingCount > 0 && `${countOf(missingCount, 'shift')} not in`,
     findingCount > 0 && `${countOf(findingCount, 'thing')} worth a look`,
   ].filter(Boolean);
   return (

@@ -29,7 +29,7 @@ const Summary = ({ date, report, totals, draft, chain, bankStartProblem }) => {
 
   const figure = (name, sign, props) =>
     report?.submittedAt ? (
-      <Line key={name} label={figureLabels[name]} cents={report[name]} sign={sign} hint={props?.hint} />
+      <Line key={name} label={figureLabels[name]} cents={report[name]} sign={sign} />
     ) : (
       <DraftMoneyField
         key={name}
@@ -37,8 +37,7 @@ const Summary = ({ date, report, totals, draft, chain, bankStartProblem }) => {
         draft={draft}
         chain={chain}
         name={name}
-        label={`${sign === '-' ? '−' : '+'} ${figureLabels[name]}`}
-        accessibleLabel={figureLabels[name]}
+        label={figureLabels[name]}
         {...props}
       />
     );
@@ -49,7 +48,7 @@ const Summary = ({ date, report, totals, draft, chain, bankStartProblem }) => {
       <KnownLine label="Machines OUT" cents={report?.totalOutCents} sign="-" onPress={opening('shifts')} />
       {EXPENSE_FIELDS.map((name) => figure(name, '-', { placeholder: '0.00' }))}
       <KnownLine total label="Profit" cents={totals.profitCents} />
-      {figure(BANK_START, '+', { hint: previousFinal, whenBlank: bankStartProblem })}
+      {figure(BANK_START, '+', { placeholder: 'Required', hint: previousFinal, whenBlank: bankStartProblem })}
       <KnownLine total label="Final" cents={totals.finalCents} />
       <Divider />
       <KnownLine

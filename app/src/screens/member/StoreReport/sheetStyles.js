@@ -103,7 +103,11 @@ export const ticketStyles = html`${shared}<style>
 
 export const pageStyles = html`${shared}<style>
     @page {
-      margin: 14mm;
+      margin: 12mm 0;
+    }
+    /* iOS ignores the page's margins. */
+    body {
+      padding: 4mm 14mm;
     }
     header {
       display: flex;
@@ -117,6 +121,9 @@ export const pageStyles = html`${shared}<style>
     }
     .state {
       text-align: right;
+    }
+    .stamp {
+      margin-bottom: 4pt;
     }
     .pair {
       display: flex;

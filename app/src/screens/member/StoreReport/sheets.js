@@ -25,8 +25,14 @@ const grid = ([first, ...headings], rows) =>
     </tbody>
   </table>`;
 
+// Paper outlives "today", so its times always carry their date.
+const moment = (date, time) => `${formatDate(date, 'withYear')}, ${time}`;
+
 const describeStanding = ({ lock, submittedAt }) => {
-  if (lock) return [describeLock(lock), lock.reason && `Reason: ${lock.reason}`].filter(Boolean);
+  if (lock) {
+    const locked = describeLock({ ...lock, lockedAtLabel: moment(lock.localDate, lock.localTime) });
+    return lock.reason ? [locked, `Reason: ${lock.reason}`] : [locked];
+  }
   return [`${submittedAt ? 'Submitted, not locked' : 'Not submitted'}. These figures can still change.`];
 };
 
@@ -78,11 +84,12 @@ const shiftsTable = ({ shifts }) =>
   html`<h2>Shifts</h2>
     ${grid(['Staff', 'Start', 'Extra', 'IN', 'OUT', 'Payout', 'Final'], shifts.map(shiftRow))}`;
 
-const machinesTable = ({ machines, totalInCents, totalOutCents }) =>
+const machinesTable = ({ businessDate, lock, machines, totalInCents, totalOutCents }) =>
   machines.length > 0 &&
   html`<h2>Machines</h2>
     ${grid(
-      ['Machine', 'IN', 'OUT', 'Net'],
+      // This heading repeats on every further page, which would otherwise not say what it is.
+      [`${formatDate(businessDate, 'withYear')}, ${lock ? 'locked' : 'provisional'}`, 'IN', 'OUT', 'Net'],
       [
         machines.map((machine) =>
           row(machineLabel(machine), [machine.inCents, machine.outCents, machine.netCents]),
@@ -109,7 +116,7 @@ const sheet = (styles, storeName, report, body) =>
       </head>
       <body>
         ${heading(storeName, report)} ${body}
-        <footer>As of ${formatDate(report.today, 'withYear')}, ${report.localTime}, store time</footer>
+        <footer>As of ${moment(report.today, report.localTime)}, store time</footer>
       </body>
     </html>`;
 

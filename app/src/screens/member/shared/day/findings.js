@@ -1,6 +1,5 @@
 import { formatDate } from '@store-staff/core/dates';
-import { formatMoney } from '@store-staff/core/money';
-import { isCounted } from './labels';
+import { isCounted, moneyInText } from './labels';
 
 const shiftLink = (date, staffId) => ['StaffShift', { date, staffId }];
 const receiptLink = ({ id }) => ['Receipt', { cashoutId: id }];
@@ -13,14 +12,14 @@ const duplicates = ({ businessDate, duplicateReadings }) =>
     const { staffId } = reports.findLast((report) => report.businessDate === businessDate);
     return {
       title: `Same reading twice: ${label}`,
-      detail: `IN ${formatMoney(inCents)} and OUT ${formatMoney(outCents)}, from ${authors.join(' and ')}. Each report is counted.`,
+      detail: `IN ${moneyInText(inCents)} and OUT ${moneyInText(outCents)}, from ${authors.join(' and ')}. Each report is counted.`,
       link: shiftLink(businessDate, staffId),
     };
   });
 
 const negativeStoreFinal = ({ submittedAt, finalCents }) =>
   submittedAt && finalCents < 0
-    ? [{ title: 'Negative Final: the store', detail: `Final is ${formatMoney(finalCents)}.` }]
+    ? [{ title: 'Negative Final: the store', detail: `Final is ${moneyInText(finalCents)}.` }]
     : [];
 
 const negativeShiftFinals = ({ businessDate, shifts }) =>
@@ -28,12 +27,12 @@ const negativeShiftFinals = ({ businessDate, shifts }) =>
     .filter((shift) => isCounted(shift) && shift.finalCents < 0)
     .map(({ staffId, staffName, finalCents }) => ({
       title: `Negative Final: ${staffName}`,
-      detail: `Final is ${formatMoney(finalCents)}.`,
+      detail: `Final is ${moneyInText(finalCents)}.`,
       link: shiftLink(businessDate, staffId),
     }));
 
 export const describeMove = (label, beforeCents, afterCents) =>
-  `${label} went from ${formatMoney(beforeCents)} to ${formatMoney(afterCents)}`;
+  `${label} went from ${moneyInText(beforeCents)} to ${moneyInText(afterCents)}`;
 
 /** What a submitted store report said then, beside what it says now. */
 export const describeChangeSinceSubmit = ({ atSubmit, ...report }) =>
@@ -63,14 +62,14 @@ const changedShifts = ({ businessDate, shifts }) =>
 
 const reversals = (report) =>
   report.reversals.map((cashout) => ({
-    title: `Reversed: ${formatMoney(cashout.amountCents)} to ${cashout.customerName}`,
+    title: `Reversed: ${moneyInText(cashout.amountCents)} to ${cashout.customerName}`,
     detail: `Paid by ${cashout.staffName}, reversed by ${cashout.decidedByName}: “${cashout.decisionReason}”`,
     link: receiptLink(cashout),
   }));
 
 const selfApprovals = (report) =>
   report.selfApprovals.map((cashout) => ({
-    title: `Self-approved: ${formatMoney(cashout.amountCents)} to ${cashout.customerName}`,
+    title: `Self-approved: ${moneyInText(cashout.amountCents)} to ${cashout.customerName}`,
     detail: `${cashout.staffName} paid it without proof and approved it: “${cashout.reason}”`,
     link: receiptLink(cashout),
   }));

@@ -8,13 +8,17 @@ export const hasActivity = ({ status }) => status !== 'none';
 export const isUnlocked = (day) => hasActivity(day) && day.status !== 'locked';
 
 export const summarizeTrend = (days) => {
-  const ranked = days.filter(hasActivity).sort((a, b) => b.profitCents - a.profitCents);
+  const active = days.filter(hasActivity);
+  // A day that is still a draft lacks shifts or expenses, and would often pass for the best or the worst.
+  const ranked = active
+    .filter(({ status }) => status !== 'draft')
+    .sort((a, b) => b.profitCents - a.profitCents);
   return {
-    totalCents: sumOf(ranked, 'profitCents'),
+    totalCents: sumOf(active, 'profitCents'),
     best: ranked[0],
     worst: ranked.at(-1),
-    activeCount: ranked.length,
-    unlockedCount: ranked.filter(isUnlocked).length,
+    activeCount: active.length,
+    unlockedCount: active.filter(isUnlocked).length,
   };
 };
 
