@@ -1,10 +1,13 @@
 import { useState } from 'react';
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import { colors } from '../../../theme';
 import { styles } from './styles';
 
+// react-native-web selects on a timer, which a quick first digit beats: the second would then replace it.
+const SELECTS_BY_ITSELF = Platform.OS !== 'web';
+
 /** The bare box that every field is built on. Focus is its own state, so focusing redraws nothing else. */
-const Input = ({ invalid, readOnly, onFocus, onBlur, style, ...props }) => {
+const Input = ({ invalid, readOnly, selectTextOnFocus, onFocus, onBlur, style, ...props }) => {
   const [isFocused, setFocused] = useState(false);
   return (
     <TextInput
@@ -12,7 +15,9 @@ const Input = ({ invalid, readOnly, onFocus, onBlur, style, ...props }) => {
       readOnly={readOnly}
       maxFontSizeMultiplier={2}
       placeholderTextColor={colors.placeholder}
+      selectTextOnFocus={selectTextOnFocus && SELECTS_BY_ITSELF}
       onFocus={(event) => {
+        if (selectTextOnFocus && !SELECTS_BY_ITSELF) event.target.select();
         setFocused(true);
         onFocus?.(event);
       }}

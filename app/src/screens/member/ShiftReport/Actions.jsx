@@ -6,54 +6,45 @@ import { useSaveDraft } from '../../../data/shifts';
 import { useDraftState } from '../../../state/drafts';
 import { isSynced } from '../../../state/drafts/logic/draft';
 import { showToast } from '../../../utils/toast';
+import { lookNameOf } from '../shared/drafts/syncLooks';
 import { styles } from './styles';
 
 const SAVED = { synced: 'Draft saved and synced', empty: 'Nothing to save yet' };
 
-const LEFT_BEHIND = {
-  unreadable: 'What cannot be read stays on this phone until you correct it',
-  conflict: 'Fields that were changed on two phones wait for your choice',
-  waiting: 'The latest figures follow in a moment',
-};
-
 const Actions = ({ draft, onSubmit }) => {
-  const { isAllSynced, saveFailed } = useDraftState(draft, (state) => ({
-    isAllSynced: isSynced(state.draft),
-    saveFailed: state.saveFailed,
-  }));
+  const lookName = useDraftState(draft, (state) => lookNameOf({ ...state, isSyncing: false }));
   const save = useSaveDraft(draft);
-  const { reset } = save;
-  // What an earlier save said is not about figures that are typed after everything has synced.
+  const { reset, isPending, isIdle } = save;
+  const isWaiting = lookName === 'waiting' || lookName === 'unreadable';
+
+  // What a save reported is over once its figures have synced or met a notice of their own.
   useEffect(() => {
-    if (!isAllSynced) reset();
-  }, [isAllSynced, reset]);
+    if (!isWaiting && !isPending && !isIdle) reset();
+  }, [isWaiting, isPending, isIdle, reset]);
 
   const saveNow = () =>
     save.mutate(undefined, {
       onSuccess: (state) => SAVED[state] && showToast(SAVED[state]),
-      onError: (error) =>
-        isSynced(draft.getState().draft) && showToast(`${error.message}. Nothing is waiting to sync`),
+      onError: ({ message }) =>
+        isSynced(draft.getState().draft) && showToast(`${message}. Nothing is waiting to sync`, 'info'),
     });
-  const kept = saveFailed
-    ? 'This phone could not save it either'
-    : 'It is saved on this phone and syncs by itself';
 
   return (
     <>
-      {!isAllSynced && save.error && (
+      {isWaiting && save.error && (
         <Notice
-          tone={saveFailed ? 'bad' : 'waiting'}
+          tone="waiting"
           icon="cloud-offline-outline"
           title={`Not synced: ${save.error.message}`}
-          message={kept}
+          message="It is on this phone and syncs by itself."
           style={styles.slimNotice}
         />
       )}
-      {!isAllSynced && LEFT_BEHIND[save.data] && (
+      {lookName === 'unreadable' && save.data === 'unreadable' && (
         <Notice
           tone="waiting"
           title="Partly synced"
-          message={LEFT_BEHIND[save.data]}
+          message="What cannot be read stays on this phone."
           style={styles.slimNotice}
         />
       )}

@@ -1,15 +1,16 @@
+import { READING_FIELDS, SHIFT_FIELDS } from '@store-staff/core/formulas';
 import { memo, startTransition, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import Notice from '../../../components/molecules/Notice/Notice';
 import SectionLabel from '../../../components/molecules/SectionLabel/SectionLabel';
-import { splitField } from '../../../state/drafts/logic/kinds';
 import { useLayout } from '../../../utils/scaling';
 import MachineCard from './MachineCard';
 import Progress from './Progress';
 import { styles } from './styles';
 
 const FIRST_SCREENFUL = 6;
+const CARDS_AHEAD = 4;
 const CARDS_PER_STEP = 8;
 
 /**
@@ -18,17 +19,18 @@ const CARDS_PER_STEP = 8;
  */
 const useDrawnCount = (machines, chain) => {
   const [count, setCount] = useState(FIRST_SCREENFUL);
-  const awaited = useStore(chain.store, (state) => state.awaited);
-  const awaitedIndex = awaited ? machines.findIndex(({ id }) => id === splitField(awaited).machineId) : -1;
-  // The cards below the awaited one give it room to scroll to the top.
-  if (awaitedIndex >= count) setCount(awaitedIndex + FIRST_SCREENFUL);
+  // Typing can outrun the steps, and Next must always find its field.
+  const needed = useStore(chain.store, ({ furthestIndex }) => {
+    const reached = Math.ceil((furthestIndex + 1 - SHIFT_FIELDS.length) / READING_FIELDS.length);
+    return Math.min(Math.max(count, reached + CARDS_AHEAD), machines.length);
+  });
 
   useEffect(() => {
-    if (count >= machines.length) return undefined;
-    const timer = setTimeout(() => startTransition(() => setCount((drawn) => drawn + CARDS_PER_STEP)));
+    if (needed >= machines.length) return undefined;
+    const timer = setTimeout(() => startTransition(() => setCount(needed + CARDS_PER_STEP)));
     return () => clearTimeout(timer);
-  }, [count, machines.length]);
-  return count;
+  }, [needed, machines.length]);
+  return needed;
 };
 
 const Machines = ({ draft, chain, machines, showsMissing }) => {

@@ -17,7 +17,7 @@ const outsidePayout = ({ pendingCents, rejectedCents }) => {
     pendingCents > 0 && `${formatMoney(pendingCents)} pending`,
     rejectedCents > 0 && `${formatMoney(rejectedCents)} rejected`,
   ].filter(Boolean);
-  return parts.length > 0 ? `Not in it: ${parts.join(', ')}` : null;
+  return parts.length > 0 ? `Without ${parts.join(' and ')}` : null;
 };
 
 const Warning = ({ children }) => (

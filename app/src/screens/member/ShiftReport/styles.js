@@ -10,7 +10,7 @@ export const styles = StyleSheet.create({
   slimFigure: { flex: 1, minWidth: 0 },
   wideFigure: { flexGrow: 1, flexBasis: '40%', maxWidth: '50%' },
 
-  machinesLabel: { minHeight: sizes.touch, marginVertical: -space.sm, rowGap: 0 },
+  machinesLabel: { minHeight: sizes.touch, marginVertical: -space.sm, rowGap: 0, alignContent: 'center' },
   list: { gap: space.md },
   grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: space.md },
   half: { width: '49.2%' },
@@ -41,7 +41,7 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: space.md,
   },
-  payout: { minHeight: sizes.touch, flexGrow: 1, flexShrink: 1, flexBasis: 150, justifyContent: 'center' },
+  payout: { minHeight: sizes.touch, flexGrow: 1, flexShrink: 1, flexBasis: 124, justifyContent: 'center' },
   payoutLine: { flexDirection: 'row', alignItems: 'center', gap: space.xxs },
   final: { maxWidth: '100%', marginLeft: 'auto', paddingVertical: space.xs, alignItems: 'flex-end' },
   warning: { flexDirection: 'row', alignItems: 'center', gap: space.xs },

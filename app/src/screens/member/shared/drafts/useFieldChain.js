@@ -7,7 +7,13 @@ const CLEAR_ABOVE_DP = 72;
 const CLEAR_BELOW_DP = 64;
 
 const createFieldChain = () => {
-  const store = createStore(() => ({ order: [], current: null, isTyping: false, awaited: null }));
+  const store = createStore(() => ({
+    order: [],
+    current: null,
+    isTyping: false,
+    awaited: null,
+    furthestIndex: 0,
+  }));
   const inputs = new Map();
   const viewport = { top: 0, height: 0 };
   let scrollView = null;
@@ -24,9 +30,16 @@ const createFieldChain = () => {
     });
   };
 
+  const moveTo = (name, changes) =>
+    store.setState(({ order, furthestIndex }) => ({
+      current: name,
+      furthestIndex: Math.max(furthestIndex, order.indexOf(name)),
+      ...changes,
+    }));
+
   // A long form is drawn in parts, so a field may be asked for before it is there.
   const focus = (name) => {
-    store.setState({ current: name, awaited: inputs.has(name) ? null : name });
+    moveTo(name, { awaited: inputs.has(name) ? null : name });
     inputs.get(name)?.focus();
     reveal(name);
   };
@@ -60,7 +73,7 @@ const createFieldChain = () => {
     },
 
     noteFocus: (name) => {
-      store.setState({ current: name, isTyping: true, awaited: null });
+      moveTo(name, { isTyping: true, awaited: null });
       reveal(name);
     },
 
