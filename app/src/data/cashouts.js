@@ -4,6 +4,8 @@ import { usePagedList, useStoreApi } from './storeScope';
 
 // A Save may have to wait for a settle, so it gives up sooner than other requests.
 const SETTLE_TIMEOUT_MS = 8000;
+// Approving is one tap. If its card left at once, a double tap would approve the one that moves up.
+const APPROVED_STAYS_MS = 800;
 
 export const attemptCalls = (api) => ({
   create: (body) => api.post('/cashouts', body),
@@ -76,7 +78,8 @@ export const useDecideCashout = (id) => {
     mutationFn: ({ action, reason }) => api.post(`/cashouts/${id}/${action}`, { reason }),
     onSuccess: (cashout) => {
       queryClient.setQueryData(cashoutKey(api, id), cashout);
-      api.invalidate();
+      if (cashout.decision === 'approved') setTimeout(() => api.invalidate(), APPROVED_STAYS_MS);
+      else api.invalidate();
     },
   });
 };

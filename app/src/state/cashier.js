@@ -17,12 +17,13 @@ const DEFINITE_REFUSALS = [400, 404, 409, 413];
  * - `found`: settling found it saved after all, which the user has to acknowledge.
  * - `seen`: it is saved, and its receipt was opened earlier or in another tab.
  */
-export const IDLE = { status: 'idle', attempt: null, cashout: null, error: null, mayHaveLeft: false };
+const IDLE = { status: 'idle', attempt: null, cashout: null, error: null, mayHaveLeft: false };
 
 const failure = (code, message) => Object.assign(new Error(message), { code });
 const foreignReply = () => failure('no_connection', 'No connection');
-const storageFailure = () =>
-  failure('phone_storage', 'This phone could not store the cashout. Free some space, then Save again');
+const failStorage = () => {
+  throw failure('phone_storage', 'This phone could not store the cashout. Free some space, then Save again');
+};
 
 /**
  * One user's cashouts in one store.
@@ -46,6 +47,7 @@ export const createCashier = ({
   let lastTurn = Promise.resolve();
   let settling = null;
   let payUntilMs = 0;
+  let savedCount = 0;
   // Stands in for a removal that is still to come, or that the storage refused.
   const closedIds = new Set();
 
@@ -53,7 +55,10 @@ export const createCashier = ({
     state = { ...state, ...changes };
     onChange(state);
   };
-  const become = (status, details) => update({ ...IDLE, status, ...details });
+  const become = (status, details) => {
+    if (details?.cashout) savedCount += 1;
+    update({ ...IDLE, status, ...details });
+  };
 
   // One step at a time, so that a settle never overtakes the request that it would retire.
   const inTurn = (task) => {
@@ -62,8 +67,8 @@ export const createCashier = ({
     return turn;
   };
 
-  const read = async () => JSON.parse(await storage.getItem(key));
-  const write = (record) => storage.setItem(key, JSON.stringify(record));
+  const read = async () => JSON.parse(await storage.getItem(key).catch(failStorage));
+  const write = (record) => storage.setItem(key, JSON.stringify(record)).catch(failStorage);
 
   // If this write is lost, the attempt is only settled once more.
   const conclude = (status, attempt, cashout = null) => write({ status, attempt, cashout }).catch(() => {});
@@ -111,31 +116,44 @@ export const createCashier = ({
     if (record) {
       become(record.status, { ...record, mayHaveLeft: record.status === 'unknown' });
       if (record.status === 'unknown') await settleOpen(true);
-    } else if (state.status === 'paid' || state.status === 'found') update({ status: 'seen' });
+    } else if (state.status === 'retired') {
+      // The tab that put it away may have paid it anew, so "Save again" would be bad advice here.
+      become('idle');
+    } else if (state.status === 'paid' || state.status === 'found') {
+      update({ status: 'seen' });
+    }
+  };
+
+  const create = async ({ id, request }) => {
+    try {
+      const cashout = await api.create({ ...request, clientRequestId: id });
+      return cashout?.clientRequestId === id ? { cashout } : { error: foreignReply() };
+    } catch (error) {
+      return { error };
+    }
   };
 
   const send = async (request, shown) => {
     const attempt = { id: newId(), request, shown };
     await write({ status: 'unknown', attempt, cashout: null });
     const hadNetwork = hasNetwork();
-    try {
-      const cashout = await api.create({ ...request, clientRequestId: attempt.id });
-      if (cashout?.clientRequestId !== attempt.id) throw foreignReply();
+    const { cashout, error } = await create(attempt);
+
+    if (cashout) {
       // Stored before "Pay" shows, so that no relaunch can ask for the cash a second time.
       await conclude('seen', attempt, cashout);
       payUntilMs = now() + PAY_PROMPT_MS;
       become('paid', { attempt, cashout });
       return { outcome: 'paid', cashout };
-    } catch (error) {
-      if (!DEFINITE_REFUSALS.includes(error.status)) {
-        become('unknown', { attempt, error, mayHaveLeft: hadNetwork || hasNetwork() });
-        return { outcome: 'unknown', error };
-      }
+    }
+    if (DEFINITE_REFUSALS.includes(error.status)) {
       closedIds.add(attempt.id);
       await remove(attempt.id);
       become('idle');
       return { outcome: 'refused', error };
     }
+    become('unknown', { attempt, error, mayHaveLeft: hadNetwork || hasNetwork() });
+    return { outcome: 'unknown', error };
   };
 
   return {
@@ -150,21 +168,24 @@ export const createCashier = ({
     save: async (request, shown) => {
       if (state.isSaving || state.status === 'paid' || state.status === 'found') return { outcome: 'held' };
       const wasRetry = state.status === 'unknown' || state.status === 'retired';
+      const savedAtTap = savedCount;
       update({ isSaving: true });
       try {
         return await inTurn(async () => {
           await catchUp();
-          const isClear = state.status === 'seen' ? !wasRetry : ['idle', 'retired'].includes(state.status);
-          return isClear ? send(request, shown) : { outcome: 'held' };
+          const isOpen = state.status === 'unknown' || state.status === 'found';
+          const wouldRepeat = wasRetry && savedCount > savedAtTap;
+          return isOpen || wouldRepeat ? { outcome: 'held' } : send(request, shown);
         });
-      } catch {
-        return { outcome: 'refused', error: storageFailure() };
+      } catch (error) {
+        if (error.code !== 'phone_storage') throw error;
+        return { outcome: 'refused', error };
       } finally {
         update({ isSaving: false });
       }
     },
 
-    /** Finds out what became of the attempt. Never sends a cashout, never rejects, and is free when idle. */
+    /** Finds out what became of the attempt. Never sends a cashout, never rejects, and makes a request only for an unknown one. */
     settle: () => {
       // Storage that cannot be read is reported by the next Save, which it stops.
       settling ??= inTurn(catchUp)

@@ -26,9 +26,11 @@ const Cashout = ({ navigation, route }) => {
   const store = useStore();
   const scrollRef = useRef(null);
   const { control, handleSubmit, getValues, reset } = useCashoutForm(route.params?.customerId);
-  const { field: customer, fieldState: customerState } = useController({ control, name: 'customer' });
+  const {
+    field: { ref: searchRef, value: customer, onChange: setCustomer },
+    fieldState: customerState,
+  } = useController({ control, name: 'customer' });
   const { field: type } = useController({ control, name: 'type' });
-  const scrollToTop = () => scrollRef.current?.scrollTo({ y: 0, animated: false });
 
   const flow = usePayFlow({
     onSaved: (cashout, { wasJustSaved }) => {
@@ -36,20 +38,14 @@ const Cashout = ({ navigation, route }) => {
       // A settle can find an old cashout while the next customer's is being typed.
       if (!wasJustSaved && chosen && chosen.id !== cashout.customerId) return;
       reset(BLANK_FORM);
-      scrollToTop();
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
     },
   });
 
-  const confirm = () =>
-    handleSubmit(
-      (form) => flow.confirm(form.request, { customer: form.customer }),
-      (errors) => errors.customer && scrollToTop(),
-    )();
+  const confirm = handleSubmit((form) => flow.confirm(form.request, { customer: form.customer }));
 
   const chooseType = (value) =>
-    value === 'voucher'
-      ? navigation.navigate('Scanner', { customerId: customer.value?.id })
-      : type.onChange(value);
+    value === 'voucher' ? navigation.navigate('Scanner', { customerId: customer?.id }) : type.onChange(value);
 
   return (
     <Screen
@@ -66,8 +62,9 @@ const Cashout = ({ navigation, route }) => {
     >
       <SectionCard title="Customer">
         <CustomerPicker
-          value={customer.value}
-          onChange={customer.onChange}
+          searchRef={searchRef}
+          value={customer}
+          onChange={setCustomer}
           error={customerState.error?.message}
         />
       </SectionCard>
@@ -75,7 +72,7 @@ const Cashout = ({ navigation, route }) => {
         <ChoiceGroup label="Type" options={TYPES} value={type.value} onChange={chooseType} />
       </SectionCard>
       <AmountCard control={control} needsReason={type.value === 'without_proof'} onSubmit={confirm} />
-      {customer.value && <CustomerToday customer={customer.value} />}
+      {customer && <CustomerToday customer={customer} />}
       <PayDialog flow={flow} />
     </Screen>
   );

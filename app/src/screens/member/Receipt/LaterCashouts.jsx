@@ -1,20 +1,27 @@
-import Card from '../../../components/atoms/Card/Card';
+import { View } from 'react-native';
 import Text from '../../../components/atoms/Text/Text';
 import SectionLabel from '../../../components/molecules/SectionLabel/SectionLabel';
 import { useCashouts } from '../../../data/cashouts';
+import { tints } from '../../../theme';
 import CashoutLine from '../shared/CashoutRow/CashoutLine';
+import { styles } from './styles';
 
 const RECHECK_MS = 5000;
+
+const newerThan = ({ id }, newestFirst) => {
+  const position = newestFirst.findIndex((other) => other.id === id);
+  return position === -1 ? newestFirst : newestFirst.slice(0, position);
+};
 
 /** While this phone did not know, a colleague may have paid the same customer. */
 const LaterCashouts = ({ cashout }) => {
   const query = useCashouts({ customerId: cashout.customerId }, { refetchInterval: RECHECK_MS });
   // A list from before this receipt opened would say "none" without knowing.
   const history = query.isFetchedAfterMount && query.isSuccess ? query.data : undefined;
-  const later = history?.filter(({ id, createdAt }) => id !== cashout.id && createdAt >= cashout.createdAt);
+  const later = history && newerThan(cashout, history);
 
   return (
-    <Card testID="later-cashouts" invalid={later?.length > 0}>
+    <View testID="later-cashouts" style={[styles.later, later?.length > 0 ? tints.bad : tints.neutral]}>
       <SectionLabel title="This customer’s later cashouts" />
       {!later && (
         <Text tone="muted">
@@ -30,7 +37,7 @@ const LaterCashouts = ({ cashout }) => {
       {later?.map((other) => (
         <CashoutLine key={other.id} cashout={other} withDate={other.businessDate !== cashout.businessDate} />
       ))}
-    </Card>
+    </View>
   );
 };
 

@@ -1,5 +1,6 @@
 import { messages } from '@store-staff/core/messages';
 import { formatMoney } from '@store-staff/core/money';
+import { Children } from 'react';
 import { View } from 'react-native';
 import Card from '../../../components/atoms/Card/Card';
 import Icon from '../../../components/atoms/Icon/Icon';
@@ -17,7 +18,7 @@ const headOf = (cashout, kind) => {
     return { seal: 'bad', icon: 'close', title: `${statusPill(cashout).label} — do not pay` };
   }
   if (kind === 'found') {
-    const advice = `Don’t enter it again. Hand ${customerName} the cash only if nobody has yet.`;
+    const advice = 'Don’t enter it again. Hand over the cash only if nobody has yet.';
     return { seal: 'waiting', icon: 'cloud-done-outline', title: 'Saved after all', advice };
   }
   const isPending = status === 'pending_approval';
@@ -28,8 +29,8 @@ const headOf = (cashout, kind) => {
   };
 };
 
-/** `kind` is `pay`, `found` or `copy`. */
-const Slip = ({ cashout, kind }) => {
+/** `kind` is `pay`, `found` or `copy`. Children go right under the amount, where no scrolling hides them. */
+const Slip = ({ cashout, kind, children }) => {
   const { seal, icon, title, advice } = headOf(cashout, kind);
   const isRejected = cashout.status === 'rejected';
   const remark =
@@ -40,8 +41,8 @@ const Slip = ({ cashout, kind }) => {
   return (
     <Card flush testID="receipt">
       <View style={[styles.head, kind === 'found' && styles.shortHead]}>
-        <View style={[styles.seal, seals[seal]]}>
-          <Icon name={icon} tone={seal === 'copy' ? 'muted' : 'inverse'} size={seal === 'copy' ? 28 : 36} />
+        <View style={[styles.seal, kind === 'found' && styles.smallSeal, seals[seal]]}>
+          <Icon name={icon} tone={seal === 'copy' ? 'muted' : 'inverse'} size={kind === 'pay' ? 36 : 26} />
         </View>
         <Text
           role="heading"
@@ -50,12 +51,18 @@ const Slip = ({ cashout, kind }) => {
           variant="title"
           tone={seal === 'bad' ? 'bad' : 'title'}
           align="center"
+          style={styles.wrapping}
         >
           {title}
         </Text>
         <Text variant="display" tone={isRejected ? 'muted' : 'text'} style={isRejected && styles.struck}>
           {formatMoney(cashout.amountCents)}
         </Text>
+        {kind === 'found' && (
+          <Text variant="strong" align="center" style={styles.wrapping}>
+            for {cashout.customerName}
+          </Text>
+        )}
         <Pill {...statusPill(cashout)} style={styles.pill} />
         {advice ? (
           <Text variant="strong" tone="waiting" align="center">
@@ -63,11 +70,12 @@ const Slip = ({ cashout, kind }) => {
           </Text>
         ) : null}
         {remark ? (
-          <Text tone="muted" align="center">
+          <Text tone="muted" align="center" style={styles.wrapping}>
             {remark}
           </Text>
         ) : null}
       </View>
+      {Children.toArray(children).length > 0 ? <View style={styles.aside}>{children}</View> : null}
       <View style={styles.perforation}>
         <View style={styles.dashes} />
       </View>

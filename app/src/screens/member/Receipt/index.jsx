@@ -2,6 +2,7 @@ import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback } from 'react';
 import Button from '../../../components/atoms/Button/Button';
 import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
+import Notice from '../../../components/molecules/Notice/Notice';
 import QueryState from '../../../components/molecules/QueryState/QueryState';
 import Screen from '../../../components/molecules/Screen/Screen';
 import StaleNotice from '../../../components/molecules/StaleNotice/StaleNotice';
@@ -79,12 +80,13 @@ const Receipt = ({ navigation, route }) => {
       {cashout ? (
         <>
           {kind === 'copy' && <StaleNotice query={query} />}
-          <Slip cashout={cashout} kind={kind} />
-          {kind === 'found' ? (
-            <LaterCashouts cashout={cashout} />
-          ) : (
-            <Actions cashout={cashout} isCopy={kind === 'copy'} />
-          )}
+          <Slip cashout={cashout} kind={kind}>
+            {kind === 'found' && <LaterCashouts cashout={cashout} />}
+            {kind === 'copy' && isLatest && cashout.status !== 'rejected' && (
+              <Notice message="This is your last cashout. It is saved, so don’t enter it again." />
+            )}
+          </Slip>
+          {kind !== 'found' && <Actions cashout={cashout} isCopy={kind === 'copy'} />}
         </>
       ) : [400, 404].includes(query.error?.status) ? (
         <EmptyState

@@ -12,6 +12,10 @@ export const styles = StyleSheet.create({
   head: { alignItems: 'center', gap: space.sm, paddingHorizontal: 14, paddingVertical: space.xl },
   shortHead: { gap: space.xs, paddingVertical: space.md },
   seal: { width: 60, height: 60, borderRadius: radius.round, alignItems: 'center', justifyContent: 'center' },
+  smallSeal: { width: 44, height: 44 },
+  wrapping: { alignSelf: 'stretch' },
+  aside: { paddingHorizontal: 14, paddingBottom: 14 },
+  later: { gap: space.sm, padding: space.md, borderRadius: radius.control },
   struck: { textDecorationLine: 'line-through' },
   pill: { alignSelf: 'center' },
   // iOS dashes a border only when it runs all the way round, so three of its sides are clipped.

@@ -8,6 +8,7 @@ import Row from '../../../../components/atoms/Row/Row';
 import Text from '../../../../components/atoms/Text/Text';
 import SearchField from '../../../../components/molecules/SearchField/SearchField';
 import CustomerDialog from '../CustomerDialog/CustomerDialog';
+import { shortName } from '../shortName';
 import { useCustomerLine } from '../useCustomerLine';
 import { useSteadySuggestions } from '../useSteadySuggestions';
 import Matches from './Matches';
@@ -35,16 +36,18 @@ const Chosen = ({ customer, onChange }) => {
 };
 
 // Two chips with one name would be a coin toss.
-const chipLabel = (customer, all) =>
-  all.some((other) => other.id !== customer.id && other.name === customer.name)
-    ? `${customer.name} · ${customer.phone.slice(-4)}`
-    : customer.name;
+const chipLabel = ({ id, name, phone }, all) => {
+  const label = shortName(name);
+  return all.some((other) => other.id !== id && shortName(other.name) === label)
+    ? `${label} · ${phone.slice(-4)}`
+    : label;
+};
 
 /**
  * Recent customers, search, and adding in place. `value` is the chosen customer or null, and `onChange` gets
  * the same. `compact` keeps to about one row of chips, for a bottom sheet.
  */
-const CustomerPicker = ({ value, onChange, error, compact }) => {
+const CustomerPicker = ({ value, onChange, error, compact, searchRef }) => {
   const [text, setText] = useState('');
   const [isAdding, setAdding] = useState(false);
   const recent = useSteadySuggestions()?.recentCustomers ?? [];
@@ -62,11 +65,12 @@ const CustomerPicker = ({ value, onChange, error, compact }) => {
   return (
     <View style={styles.picker}>
       <SearchField
+        ref={searchRef}
         label="Name or phone"
         value={text}
         onChangeText={setText}
         maxLength={200}
-        invalid={Boolean(error)}
+        invalid={Boolean(error) && !text}
       />
       {text.trim() ? (
         <Matches text={text} limit={limits.matches} onChoose={choose} onAdd={() => setAdding(true)} />
@@ -83,7 +87,7 @@ const CustomerPicker = ({ value, onChange, error, compact }) => {
           />
         </Row>
       )}
-      <FieldMessage error={error} />
+      <FieldMessage error={!text && error} />
       {isAdding && <CustomerDialog typed={text} onDone={choose} onClose={() => setAdding(false)} />}
     </View>
   );

@@ -7,6 +7,7 @@ import Touchable from '../../../../components/atoms/Touchable/Touchable';
 import Notice from '../../../../components/molecules/Notice/Notice';
 import { useCustomerSearch } from '../../../../data/customers';
 import { colors } from '../../../../theme';
+import { shortName } from '../shortName';
 import { useCustomerLine } from '../useCustomerLine';
 import { styles } from './styles';
 
@@ -52,7 +53,7 @@ const Matches = ({ text, limit, onChoose, onAdd }) => {
       <Button
         variant="soft"
         icon="person-add-outline"
-        label={`Add “${collapseSpaces(text)}”`}
+        label={`Add “${shortName(collapseSpaces(text))}”`}
         onPress={onAdd}
         style={styles.add}
       />

@@ -13,7 +13,6 @@ import { useUser } from '../../../../state/session';
 import { describeDecision, statusPill } from '../cashoutLooks';
 import DecisionDialog from './DecisionDialog';
 import { describeFailure } from './describeFailure';
-import { showToast } from '../../../../utils/toast';
 
 const Card = ({ cashout }) => {
   const api = useStoreApi();
@@ -21,8 +20,7 @@ const Card = ({ cashout }) => {
   const approval = useDecideCashout(cashout.id);
   const [isRejecting, setRejecting] = useState(false);
   const isTooLate = approval.error?.status === 409;
-  const approve = () =>
-    approval.mutate({ action: 'approve' }, { onSuccess: () => showToast('Cashout approved') });
+  const approve = () => approval.mutate({ action: 'approve' });
 
   return (
     <ListCard
@@ -33,9 +31,9 @@ const Card = ({ cashout }) => {
       right={<Text variant="total">{formatMoney(cashout.amountCents)}</Text>}
     >
       <Text>“{cashout.reason}”</Text>
-      {isOwn && !approval.data && (
+      {isOwn && (
         <Row>
-          <Pill icon="person-outline" label="Your own: it will be marked self-approved" />
+          <Pill icon="person-outline" label="Your own cashout" />
         </Row>
       )}
       {approval.data && <Notice tone="good" title={describeDecision(approval.data)} />}

@@ -3,8 +3,9 @@ import { messages } from '@store-staff/core/messages';
 import { formatMoney } from '@store-staff/core/money';
 import Notice from '../../../../components/molecules/Notice/Notice';
 import { useAttempt, useCashier } from '../../../../state/cashoutAttempt';
+import { shortName } from '../shortName';
 
-const nameOf = ({ shown }) => `${formatMoney(shown.amountCents)} for ${shown.customer.name}`;
+const nameOf = ({ shown }) => `${formatMoney(shown.amountCents)} for ${shortName(shown.customer.name)}`;
 
 const Unknown = ({ attempt, error, mayHaveLeft }) => {
   if (!error) {
@@ -59,7 +60,7 @@ const PayNotice = ({ flow }) => {
     return (
       <Notice
         title="Your last cashout was saved"
-        message={`${formatMoney(cashout.amountCents)} for ${cashout.customerName} at ${cashout.localTime}. Don’t enter it again.`}
+        message={`${formatMoney(cashout.amountCents)} for ${shortName(cashout.customerName)} at ${cashout.localTime}. Don’t enter it again.`}
         action={{
           label: 'Open receipt',
           onPress: () => navigation.navigate('Receipt', { cashoutId: cashout.id }),
