@@ -8,13 +8,12 @@ import { issueSetupCode } from '../features/accounts/setup.js';
 import { listBackups } from '../features/backups/backup.js';
 import { startHousekeeping } from '../features/housekeeping/service.js';
 import { isLoopback } from '../http/security.js';
+import { prepareShutdown } from '../http/shutdown.js';
 import { hasWebApp } from '../http/webApp.js';
 import { prepareDemo } from './demo.js';
 import { locate, refuseDemo, rememberAddress } from './location.js';
 import { readSettings } from './settings.js';
 
-const SHUTDOWN_GRACE_MS = 20_000;
-const IDLE_SWEEP_MS = 50;
 const EVERY_INTERFACE = ['0.0.0.0', '::'];
 
 /** Where the server can be reached, this machine's own address first. */
@@ -53,16 +52,6 @@ const stopSignal = () =>
     for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, resolve);
   });
 
-const finishRequests = async (app) => {
-  // A kept-alive connection would otherwise hold the server open for a minute after its last reply.
-  const sweep = setInterval(() => app.server.closeIdleConnections(), IDLE_SWEEP_MS);
-  const deadline = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
-  await app.close().finally(() => {
-    clearInterval(sweep);
-    clearTimeout(deadline);
-  });
-};
-
 const listenUntilStopped = async (app, { options, settings, location, signIns }) => {
   const setupCode = await issueSetupCode(app.context);
   const stopped = stopSignal();
@@ -99,11 +88,12 @@ export const serve = async (options) => {
 
   await usingDatabase(location, async (db) => {
     const app = await buildApp({ ...settings, db, dataDir: location.dataDir, logger });
+    const finishRequests = prepareShutdown(app);
     const stopHousekeeping = await startHousekeeping(app.context, app.log);
     try {
       await listenUntilStopped(app, { options, settings, location, signIns });
     } finally {
-      await finishRequests(app);
+      await finishRequests();
       await stopHousekeeping();
     }
   });

@@ -8,6 +8,7 @@ import { connect } from 'node:net';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { test } from 'node:test';
+import { connect as connectTls } from 'node:tls';
 import { usingDatabase } from '../db/open.js';
 import { sqliteFileIn } from '../db/sqlite.js';
 import { filesUnder, mailTo, postAuth, signIn } from '../testing/accounts.js';
@@ -52,7 +53,7 @@ const untilRefused = async (url) => {
   }
 };
 
-test('shutdown finishes a cashout that is on its way', async (t) => {
+test('shutdown finishes a cashout that is on its way, and waits for no unused connection', async (t) => {
   const server = await (await commandBench(t)).serve();
   const manager = await server.openStore();
   const body = JSON.stringify(cashoutBody(await manager.addCustomer(), 2000));
@@ -65,14 +66,17 @@ test('shutdown finishes a cashout that is on its way', async (t) => {
       expect: '100-continue',
     },
   });
-  await once(slow, 'continue');
+  const spare = connect(new URL(server.url).port, '127.0.0.1').on('error', () => {});
+  await Promise.all([once(slow, 'continue'), once(spare, 'connect')]);
 
   const stopped = server.stop();
   await untilRefused(server.url);
   server.stop();
   const [response] = await once(slow.end(body), 'response');
   assert.deepEqual([response.statusCode, (await json(response)).amountCents], [201, 2000]);
-  assert.equal((await stopped).exitCode, 0);
+  const { exitCode, output } = await stopped;
+  assert.equal(exitCode, 0);
+  assert.doesNotMatch(output, /unfinished/);
 });
 
 test('a request that fell due while the server was off is carried out before it answers', async (t) => {
@@ -100,6 +104,13 @@ test('it serves HTTPS from a certificate and key', async (t) => {
   const [response] = await once(get(`${server.url}/api/v1/health`, { ca: readFileSync(cert) }), 'response');
   assert.deepEqual(await json(response), { status: 'ok' });
   await assert.rejects(fetch(server.url.replace('https', 'http')));
+
+  const spare = connectTls(new URL(server.url).port, '127.0.0.1', { ca: readFileSync(cert) });
+  await once(
+    spare.on('error', () => {}),
+    'secureConnect',
+  );
+  assert.doesNotMatch((await server.stop()).output, /unfinished/);
 });
 
 test('settings that are unsafe or incomplete are refused by name', () => {
