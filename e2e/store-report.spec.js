@@ -161,6 +161,29 @@ test('a lost reply to Submit submits once, and a reopened report keeps its figur
   ]);
 });
 
+test('reopening a shift takes it out of a submitted store report, which says what changed', async ({
+  phone,
+  manager,
+  staff,
+}) => {
+  await oneShiftIn(manager, staff);
+  await submitStoreReport(manager, TODAY);
+  await phone.open(manager, `/store-report?date=${TODAY}`);
+  await expect(screen.row('Sam Okafor')).toContainText(/Submitted.*Payout \$0\.00.*Final \$800\.00/);
+  await screen.row('Sam Okafor').click();
+  await expect(screen.heading('Sam Okafor')).toBeVisible();
+  await screen.button('Reopen').click();
+  await screen.confirm('Reopen');
+  await expect(screen.notice('Not submitted')).toBeVisible();
+
+  await screen.button('Back').click();
+  await expect(screen.row('Sam Okafor')).toContainText('Draft · not counted');
+  await expect(screen.badge).toContainText('Submitted');
+  await expect(screen.notice('Changed since submit')).toContainText(
+    'Profit went from $600.00 to $0.00. Final went from $1,100.00 to $500.00.',
+  );
+});
+
 test('every total opens into parts that add up to it, down to the single cashout', async ({
   phone,
   manager,

@@ -1,0 +1,76 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { ACTIONS, describeEvent } from './auditSentences';
+
+const SERVER_DIR = path.join(__dirname, '../../../../../../server');
+
+const recordedActions = () =>
+  readdirSync(SERVER_DIR, { recursive: true })
+    .filter((name) => /(?<!\.test)\.js$/.test(name))
+    .flatMap((name) => readFileSync(path.join(SERVER_DIR, name), 'utf8').match(/recordEvent\([^;]*/g) ?? [])
+    .flatMap((call) =>
+      call.includes('`cashout_${decision}`')
+        ? ['cashout_approved', 'cashout_rejected', 'cashout_reversed']
+        : call.match(/(?<=')[a-z]+(_[a-z]+)+(?=')/g),
+    );
+
+const DETAILS = {
+  amountCents: 2000,
+  count: 3,
+  payoutCents: 3500,
+  profitCents: 40000,
+  finalCents: 90000,
+  from: 'staff',
+  to: 'manager',
+  role: 'staff',
+};
+
+const sentenceOf = (action, fields) =>
+  describeEvent({
+    action,
+    actorId: 'a',
+    actorName: 'Alex',
+    staffId: 's',
+    staffName: 'Sam',
+    details: DETAILS,
+    ...fields,
+  }).sentence;
+
+test('every action that the server records has a sentence', () => {
+  expect([...new Set(recordedActions())].sort()).toEqual(Object.keys(ACTIONS).sort());
+});
+
+test('each sentence says who did what', () => {
+  expect(Object.keys(ACTIONS).map((action) => sentenceOf(action))).toEqual([
+    'Alex approved Sam’s cashout of $20.00',
+    'Alex rejected Sam’s cashout of $20.00',
+    'Alex reversed Sam’s cashout of $20.00',
+    'Alex issued 3 vouchers of $20.00',
+    'Alex voided a voucher of $20.00',
+    'Alex submitted their shift report: Payout $35.00, Final $900.00',
+    'Alex reopened Sam’s shift report',
+    'Alex submitted the store report: Profit $400.00, Final $900.00',
+    'Alex reopened the store report',
+    'Alex locked the day: Profit $400.00, Final $900.00',
+    'Alex changed Sam’s role from staff to manager',
+    'Alex joined the store as staff',
+    'Alex deactivated Sam’s account',
+    'Alex reactivated Sam’s account',
+    'Alex removed Sam from the store',
+    'Alex erased Sam’s personal data',
+  ]);
+});
+
+test('a self-approval, the server’s own act and an action from a newer server all read plainly', () => {
+  expect(sentenceOf('cashout_approved', { staffId: 'a' })).toBe('Alex approved their own cashout of $20.00');
+  expect(sentenceOf('staff_erased', { actorId: null, actorName: null })).toBe(
+    'The server erased Sam’s personal data',
+  );
+  expect(sentenceOf('safe_opened')).toBe('Alex recorded “safe opened”');
+});
+
+test('a line cannot break between a minus and its amount', () => {
+  expect(sentenceOf('day_locked', { details: { profitCents: -1, finalCents: 0 } })).toBe(
+    'Alex locked the day: Profit −\u2060$0.01, Final $0.00',
+  );
+});
