@@ -102,6 +102,22 @@ test('a draft typed offline outlives a restart, asks for its date, and syncs', a
   expect(await readStoreReport(manager, TODAY)).toMatchObject({ status: 'draft', finalCents: 90000 });
 });
 
+test('a day that cannot be loaded still takes figures, and a future one does not', async ({
+  phone,
+  manager,
+}) => {
+  const read = phone.network.hold('GET /store-report');
+  await phone.open(manager, `/store-report?date=${YESTERDAY}`);
+  await screen.fill({ Labor: '12' });
+  await expect(screen.figure('Profit', 'not known yet')).toBeVisible();
+  read.release();
+  await expect(screen.figure('Profit', '−$12.00')).toBeVisible();
+
+  await phone.goTo('/store-report?date=2027-03-05');
+  await expect(screen.alert('That date is in the future')).toBeVisible();
+  await expect(screen.inputs).toHaveCount(0);
+});
+
 test('an open report keeps its date at midnight, and the server’s Profit wins on Submit', async ({
   phone,
   server,

@@ -13,7 +13,7 @@ import SyncBadge from '../shared/drafts/SyncBadge';
 import ConfirmDate from './ConfirmDate';
 import Form from './Form';
 import ReportDatePicker from './ReportDatePicker';
-import { useServerAnswer } from './useServerAnswer';
+import { useServerAnswer } from '../shared/drafts/useServerAnswer';
 import Waiting from './Waiting';
 
 const subtitleOf = (date, today) => {

@@ -7,7 +7,7 @@ import { useHome } from '../../../data/home';
 import { SHIFT_REPORT, useDrafts } from '../../../state/drafts';
 import { needsSync } from '../../../state/drafts/logic/draft';
 import ConfirmDate from './ConfirmDate';
-import { useServerAnswer } from './useServerAnswer';
+import { useServerAnswer } from '../shared/drafts/useServerAnswer';
 import Waiting from './Waiting';
 
 /** Opens today's report, unless yesterday's is unfinished or the server cannot say what today is. */

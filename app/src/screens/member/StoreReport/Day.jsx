@@ -6,7 +6,7 @@ import DatePicker from '../../../components/molecules/DatePicker/DatePicker';
 import Notice from '../../../components/molecules/Notice/Notice';
 import QueryState from '../../../components/molecules/QueryState/QueryState';
 import Screen from '../../../components/molecules/Screen/Screen';
-import StaleNotice, { isOffline } from '../../../components/molecules/StaleNotice/StaleNotice';
+import StaleNotice from '../../../components/molecules/StaleNotice/StaleNotice';
 import { STORE_REPORT, useDraft, useDraftValues } from '../../../state/drafts';
 import { findingsOf } from '../shared/day/findings';
 import FindingsCard from '../shared/day/FindingsCard';
@@ -16,6 +16,7 @@ import DraftNotices from '../shared/drafts/DraftNotices';
 import NextBar from '../shared/drafts/NextBar';
 import SyncBadge from '../shared/drafts/SyncBadge';
 import { useFieldChain } from '../shared/drafts/useFieldChain';
+import { useServerAnswer } from '../shared/drafts/useServerAnswer';
 import Actions from './Actions';
 import Columns from './Columns';
 import { FIELD_ORDER, shownTotals } from './figures';
@@ -28,18 +29,20 @@ import Summary from './Summary';
 import TrailCard from './TrailCard';
 import { useSubmit } from './useSubmit';
 
-/** A retry clears a query's error while it has no data, and must not take the form from under the thumb. */
-const useOpenedOffline = (query) => {
-  const [wasOffline, setOffline] = useState(false);
-  if (query.isError && isOffline(query) !== wasOffline) setOffline(isOffline(query));
-  return wasOffline && !query.data;
+/** True while there is no report to show and the server has not refused the date either. */
+const useIsBlind = (query) => {
+  const isSilent = useServerAnswer(query) === 'silent';
+  // Remembered, since each retry clears the error of a query that has no data.
+  const [wasRefused, setRefused] = useState(false);
+  if (query.isError && query.error.status === 400 && !wasRefused) setRefused(true);
+  return isSilent && !wasRefused && !query.data;
 };
 
 const Day = ({ date }) => {
   const navigation = useNavigation();
   const query = useOpenDay(date);
   const report = query.data;
-  const isBlind = useOpenedOffline(query);
+  const isBlind = useIsBlind(query);
   const draft = useDraft(STORE_REPORT, date, report);
   const chain = useFieldChain(FIELD_ORDER);
   const typed = useDraftValues(draft, FIELD_ORDER);
@@ -112,11 +115,11 @@ const Day = ({ date }) => {
         <Notice
           tone="waiting"
           icon="cloud-offline-outline"
-          title="Offline"
+          title="No answer from the server"
           message="What you type is kept on this phone. The shifts and totals follow when the connection is back."
         />
       )}
-      <DraftNotices draft={draft} />
+      <DraftNotices draft={draft} holdsDialog={dialog !== null} />
       {hasForm ? (
         <Columns
           first={

@@ -6,13 +6,15 @@ import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
 import QueryState from '../../../components/molecules/QueryState/QueryState';
 import Screen from '../../../components/molecules/Screen/Screen';
 import { useHome } from '../../../data/home';
+import { useServerAnswer } from '../shared/drafts/useServerAnswer';
 
 /** Asks the server which day is due. Without an answer the last known one is only proposed. */
 const Opening = ({ onOpen }) => {
   const home = useHome({ refetchOnMount: 'always' });
+  const answer = useServerAnswer(home);
   const [isPicking, setPicking] = useState(false);
   const dueDate = home.data?.storeReportDate;
-  const isConfirmed = home.isFetchedAfterMount && home.isSuccess && Boolean(dueDate);
+  const isConfirmed = answer === 'answered' && Boolean(dueDate);
 
   useEffect(() => {
     if (isConfirmed) onOpen(dueDate);
@@ -20,7 +22,7 @@ const Opening = ({ onOpen }) => {
 
   return (
     <Screen title="Store Report">
-      {dueDate && home.isError ? (
+      {dueDate && answer === 'silent' ? (
         <EmptyState
           tone="waiting"
           icon="cloud-offline-outline"
