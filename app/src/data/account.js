@@ -50,8 +50,10 @@ export const useCurrentUser = () => {
   return useQuery({
     queryKey: ['me', userId],
     queryFn: async ({ signal }) => {
+      const before = session().user;
       const { data } = await http.get('/me', { userId, signal });
-      await session().setUser(data);
+      // A slow reply must not undo what happened meanwhile, such as joining a store.
+      if (session().user === before) await session().setUser(data);
       return data;
     },
     enabled: userId !== undefined,

@@ -4,6 +4,7 @@ import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { version } from '../../package.json';
 import { useSessionStore } from '../state/session';
 import { onReconnect } from '../utils/connection';
+import { removeOutgoingFiles } from '../utils/sharing';
 import { PERSISTED_FOR_MS, queryClient } from './queryClient';
 import { storeIdOfKey } from './storeScope';
 
@@ -58,7 +59,10 @@ export const startQueryCache = () => {
   const switchTo = async (owner) => {
     stopPersisting?.();
     queryClient.clear();
-    if (!owner) return AsyncStorage.removeItem(CACHE_KEY);
+    if (!owner) {
+      removeOutgoingFiles();
+      return AsyncStorage.removeItem(CACHE_KEY);
+    }
     const [stop, restored] = persistFor(owner);
     stopPersisting = stop;
     // An unreadable cache is discarded, and the server has it all.

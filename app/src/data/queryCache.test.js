@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { signIn, store, userWith } from '../../testing/session';
 import { currentScope, useSessionStore } from '../state/session';
+import { outgoingFile } from '../utils/sharing';
 import { startQueryCache } from './queryCache';
 import { queryClient } from './queryClient';
 import { storeApi } from './storeScope';
@@ -48,6 +49,14 @@ test('signing out empties the cache, and a write that was due does not bring it 
   await session().end();
   expect(cachedData()).toEqual([]);
   expect(await savedQueries()).toBeUndefined();
+});
+
+test('signing out removes the exports and vouchers that were shared as files', async () => {
+  const exported = outgoingFile('cashouts.csv');
+  exported.write('Dana Ruiz');
+  expect(exported.exists).toBe(true);
+  await session().end();
+  expect(exported.exists).toBe(false);
 });
 
 test("the next user never gets the last one's saved queries", async () => {

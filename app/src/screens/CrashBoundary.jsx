@@ -20,7 +20,7 @@ class CrashBoundary extends Component {
   // The link or the cached reply that caused the crash would cause it again. Offline, the cache is all there is.
   restart = () => {
     forgetLinks();
-    if (hasNetwork()) queryClient.clear();
+    if (hasNetwork()) queryClient.removeQueries({ type: 'inactive' });
     this.setState({ hasCrashed: false });
   };
 

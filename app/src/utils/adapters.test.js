@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
 import { Share } from 'react-native';
@@ -33,7 +33,6 @@ test('printing hands over the document; closing the dialog is no failure, a brok
 
 test('a PDF is shared under its own name, also a second time', async () => {
   Print.printToFileAsync.mockImplementation(async ({ html: content }) => {
-    const { Paths } = require('expo-file-system');
     const printed = new File(Paths.cache, 'random-name.pdf');
     printed.write(content);
     return { uri: printed.uri };

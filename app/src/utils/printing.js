@@ -1,6 +1,7 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
+import { outgoingFile } from './sharing';
 
 /** Opens the print dialog on a whole document made with the `html` tag. */
 export const printHtml = async (markup) => {
@@ -16,7 +17,7 @@ export const printHtml = async (markup) => {
  */
 export const sharePdf = async (markup, fileName, pageSizePt) => {
   const { uri } = await Print.printToFileAsync({ html: String(markup), ...pageSizePt });
-  const named = new File(Paths.cache, fileName);
+  const named = outgoingFile(fileName);
   await new File(uri).move(named, { overwrite: true });
   await Sharing.shareAsync(named.uri, {
     mimeType: 'application/pdf',

@@ -1,3 +1,6 @@
+// A download is the user's own file, and the app keeps no copy.
+export const removeOutgoingFiles = () => {};
+
 export const shareText = async (text) => {
   if (!navigator.share) {
     await navigator.clipboard.writeText(text);
