@@ -4,7 +4,9 @@ const PROGRAM_FAULTS = [TypeError, ReferenceError, RangeError, SyntaxError];
 
 /** One sentence for whoever ran the command, or the stack where the fault is this program's. */
 export const explainFailure = (error) => {
-  if (error.code === 'EADDRINUSE') return `Port ${error.port} is in use. Choose another with --port.`;
+  // Fastify's complaint about its `trustProxy` option.
+  if (/^invalid (IP address|range on address)/.test(error.message))
+    return `--trust-proxy has an ${error.message}`;
   if (['ENOSPC', 'SQLITE_FULL'].includes(error.code))
     return 'The disk is full. Free some space and try again.';
   if (isStorageFailure(error)) return `The database cannot be used: ${error.message || error.code}`;

@@ -52,10 +52,19 @@ const stopSignal = () =>
     for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, resolve);
   });
 
+const listen = (app, { host, port }) =>
+  app.listen({ host, port }).catch((cause) => {
+    const message =
+      cause.code === 'EADDRINUSE'
+        ? `Port ${port} is in use. Choose another with --port.`
+        : `Cannot listen on ${host}, port ${port}: ${cause.message}`;
+    throw new Error(message, { cause });
+  });
+
 const listenUntilStopped = async (app, { options, settings, location, signIns }) => {
   const setupCode = await issueSetupCode(app.context);
   const stopped = stopSignal();
-  await app.listen({ host: options.host, port: options.port });
+  await listen(app, options);
 
   const [address, ...networkAddresses] = addressesOf(app, options, settings);
   // Behind a proxy or on a network, only the owner knows the name that staff use.

@@ -23,7 +23,13 @@ test('from an empty folder: set-up, a restart, private files, and a log that hol
   const server = await bench.serve();
   assert.match(server.output(), /http:\/\/127\.0\.0\.1:\d+\/setup\?code=\w{16}$/m);
   assert.deepEqual((await server.call('GET', '/health')).body, { status: 'ok' });
-  await assertRefused(bench.run('serve', '--port', new URL(server.url).port), /Port \d+ is in use/);
+  await Promise.all([
+    assertRefused(bench.run('serve', '--port', new URL(server.url).port), /Port \d+ is in use/),
+    assertRefused(
+      bench.run('serve', '--trust-proxy', 'yes'),
+      /--trust-proxy has an invalid IP address: yes\n$/,
+    ),
+  ]);
 
   const manager = await server.openStore();
   await manager.pay(await manager.addCustomer('Dana Ruiz'), 2000);
