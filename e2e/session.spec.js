@@ -121,11 +121,18 @@ test('someone deactivated in one of their stores loses its data and keeps the ot
   await expect.poll(async () => JSON.stringify(await phone.storage())).not.toContain(staff.storeId);
 });
 
-test('a screen that crashes, even at launch, offers a way back', async ({ phone, staff }) => {
-  const nonsense = phone.network.refuse('/home', 200, { businessDate: { not: 'a date' } });
-  await phone.open(staff);
+test('a screen that crashes offers a way back, without the reply that crashed it', async ({
+  phone,
+  staff,
+}) => {
+  const customer = await staff.addCustomer();
+  const items = [{ ...customer, name: { not: 'text' } }];
+  const nonsense = phone.network.refuse('GET /customers', 200, { items, nextCursor: null });
+  await phone.open(staff, '/customers');
   await expect(phone.alert('This screen stopped working')).toBeVisible();
   nonsense.stop();
   await phone.button('Back to Home').click();
   await expect(phone.text('Thursday, March 4')).toBeVisible();
+  await phone.tab('Customers').click();
+  await expect(phone.text('Dana Ruiz')).toBeVisible();
 });
