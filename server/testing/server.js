@@ -4,6 +4,7 @@ import { foundStore } from '../features/accounts/setup.js';
 import { callApi, createMember, emailFor, TEST_PASSWORD } from './client.js';
 import { createTestClock } from './clock.js';
 import { createTestLocation } from './database.js';
+import { holdToDocument } from './documented.js';
 
 // 1:00 PM on Thursday, March 4 in New York.
 export const TEST_NOW = '2027-03-04T18:00:00.000Z';
@@ -23,6 +24,7 @@ export const startTestServer = async ({ now = TEST_NOW, location, ...appOptions 
       dataDir: location.dataDir,
       ...appOptions,
     });
+    holdToDocument(server.app);
     server.url = await server.app.listen({ host: '127.0.0.1', port });
     ({ port } = server.app.server.address());
   };
