@@ -54,6 +54,7 @@ const storeReplies = {
   'POST /vouchers': repeatable(record.Voucher),
   'POST /vouchers/batch': repeatable(listOf(record.Voucher)),
   'GET /vouchers/:id': ok(record.Voucher),
+  'GET /vouchers/batch/:id': ok(listOf(record.Voucher)),
   'POST /vouchers/:id/void': ok(record.Voucher),
   'GET /machines': ok(listOf(record.Machine)),
   'POST /machines': created(record.Machine),

@@ -4,6 +4,7 @@ import { REPEAT_WARNING_MINUTES } from '#core/limits';
 import { businessDateAt } from '#core/storeTime';
 import { readCursor, toPage, wholeList } from '#server/db/paging.js';
 import { orNotFound } from '#server/http/errors.js';
+import { findCustomer } from '../customers/queries.js';
 import { findLock } from '../days/locks.js';
 import { presentCashout } from './present.js';
 import { findCashout, selectCashouts } from './queries.js';
@@ -23,6 +24,7 @@ export const getCashout = async (scope, id) => {
 
 /** A customer's cashouts of today, and of yesterday while the repeat warning still reaches across midnight. */
 export const listRecentCashouts = async (scope, customerId) => {
+  orNotFound(await findCustomer(scope, customerId));
   const nowMs = Date.parse(scope.now);
   const fromDate = businessDateAt(nowMs - REPEAT_WARNING_MINUTES * MINUTE_MS, scope.timezone);
   const rows = await selectCashouts(scope, { customerId, fromDate });

@@ -43,7 +43,7 @@ test('the ledger filters, and its subtotals add up to Home and to each Payout le
   const stranger = (await openStore()).manager;
   for (const query of Object.keys(filters))
     assert.deepEqual((await stranger.get(`/cashouts?${query}`)).items, []);
-  assert.deepEqual((await stranger.get(`/customers/${dana.id}/recent-cashouts`)).items, []);
+  await assertRefused(stranger.attempt.get(`/customers/${dana.id}/recent-cashouts`), 404, 'not_found');
   await assertRefused(stranger.attempt.get(`/cashouts/${receipt.id}`), 404, 'not_found');
 });
 
