@@ -159,6 +159,7 @@ test('only the server’s refusal, or a QR that is no voucher, is "Voucher not v
   const notValid = scanner.alert('Voucher not valid');
   const scanNext = async ({ code }) => {
     await camera.showQr(code);
+    await camera.waitForFrames(2);
     await scanner.button('Scan next').click();
     await expect(scanner.text(formatCode(code))).toBeVisible();
   };
@@ -211,6 +212,7 @@ test('a voucher that is spent between look-up and Save is not paid', async ({
   );
 
   await camera.showQr(voided.code);
+  await camera.waitForFrames(2);
   await scanner.button('Scan next').click();
   await expect(scanner.voucher).toContainText('$70.00');
   await manager.post(`/vouchers/${voided.id}/void`);
@@ -238,8 +240,11 @@ test('rescanning your own voucher after a lost reply gives your receipt', async 
   await expect(scanner.alert('No connection — cashout not saved')).toContainText('Don’t pay yet');
 
   // Look-ups get through here, and would answer "Already redeemed".
+  await camera.showNothing();
+  await camera.waitForFrames(2);
   await scanner.button('Scan next').click();
   await expect(scanner.aiming).toBeVisible();
+  await camera.showQr(voucher.code);
   await expect(scanner.voucher).toContainText('Not confirmed');
   await expect(scanner.text('Dana Ruiz')).toBeVisible();
 
@@ -275,6 +280,10 @@ test('a redemption that never arrived is kept through a restart, and paid once',
   expect((await straggler.deliver()).body.code).toBe('request_retired');
   expect(await statusOf(manager, voucher)).toBe('issued');
 
+  // A phone starts again at Home, and the Cashout tab must not invite typing the amount in.
+  await phone.goTo('/cashout');
+  await phone.button('Open voucher').click();
+  await expect(scanner.voucher).toContainText(formatCode(voucher.code));
   await scanner.confirmAndSave();
   await phone.button('Next customer').click();
   expect(await voucherCashouts(manager)).toMatchObject([{ amountCents: 5000, customerName: 'Dana Ruiz' }]);
@@ -309,6 +318,13 @@ test('the camera stops in the background and off the screen, and scans again on 
   await setVisibility('visible');
   await expect(scanner.voucher).toContainText('$50.00');
   await scanner.button('Back').click();
+  await expectRunning(false);
+
+  await camera.holdStart();
+  await page.getByRole('radio', { name: 'Voucher' }).click();
+  await expectRunning(true);
+  await scanner.button('Back').click();
+  await camera.finishStart();
   await expectRunning(false);
 });
 

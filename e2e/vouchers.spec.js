@@ -102,9 +102,17 @@ test('a lost reply issues once, even after a restart and with another amount', a
   await expect(vouchers.outstanding).toHaveText('$150.00');
   await expect(vouchers.text(/was not confirmed/)).toBeHidden();
 
+  // One that was found in the list may have been handed out, so it is never brought back as new.
+  phone.network.loseReply('POST /vouchers/batch');
   await vouchers.issue('60');
-  await expect(vouchers.qr).toBeVisible();
-  expect(await manager.get('/vouchers')).toMatchObject({ outstandingCount: 4, outstandingCents: 21_000 });
+  await vouchers.button('Cancel').click();
+  await vouchers.rows.filter({ hasText: '$60.00' }).click();
+  const foundCode = await vouchers.shownCode();
+  await vouchers.button('Back').click();
+  await expect(vouchers.text(/was not confirmed/)).toBeHidden();
+  await vouchers.issue('60');
+  expect(await vouchers.shownCode()).not.toBe(foundCode);
+  expect(await manager.get('/vouchers')).toMatchObject({ outstandingCount: 5, outstandingCents: 27_000 });
 });
 
 test('the list filters, totals, voids and leads to the receipt', async ({ phone, page, manager, staff }) => {

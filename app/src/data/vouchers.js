@@ -25,23 +25,35 @@ export const useVoucher = (voucherId) => {
   });
 };
 
+const openIssueKey = (api) => scopedStorageKey(api.scope, 'voucher-issue');
+const readOpenIssue = async (api) => JSON.parse(await AsyncStorage.getItem(openIssueKey(api)));
+const closeOpenIssue = async (api) => {
+  await AsyncStorage.removeItem(openIssueKey(api));
+  api.invalidate('vouchers', 'open-issue');
+};
+
+/** `openIssue` is the `{ amountCents, count }` of a request to issue that the server never answered. */
+export const useOpenIssue = () => {
+  const api = useStoreApi();
+  const { data } = useQuery({
+    queryKey: api.key('vouchers', 'open-issue'),
+    queryFn: () => readOpenIssue(api),
+  });
+  return { openIssue: data, dismiss: () => closeOpenIssue(api) };
+};
+
 /** The vouchers that were issued together. `batchId` is their `clientRequestId`. */
 export const useVoucherBatch = (batchId) => {
   const api = useStoreApi();
   return useQuery({
     queryKey: api.key('vouchers', 'batch', batchId),
-    queryFn: async ({ signal }) =>
-      (await api.get(`/vouchers/batch/${encodeURIComponent(batchId)}`, { signal })).items,
+    queryFn: async ({ signal }) => {
+      const { items } = await api.get(`/vouchers/batch/${encodeURIComponent(batchId)}`, { signal });
+      // Once opened they may be handed out, so the next request must not bring them back as new.
+      if ((await readOpenIssue(api))?.clientRequestId === batchId) await closeOpenIssue(api);
+      return items;
+    },
   });
-};
-
-const openIssueKey = (api) => scopedStorageKey(api.scope, 'voucher-issue');
-const readOpenIssue = async (api) => JSON.parse(await AsyncStorage.getItem(openIssueKey(api)));
-
-/** `{ amountCents, count }` of a request to issue that the server never answered, or null. */
-export const useOpenIssue = () => {
-  const api = useStoreApi();
-  return useQuery({ queryKey: api.key('vouchers', 'open-issue'), queryFn: () => readOpenIssue(api) }).data;
 };
 
 // The id is kept until it is answered, even through a changed amount or a restart. So a lost reply can never
@@ -50,11 +62,8 @@ const issueVouchers = async (api, form) => {
   const clientRequestId = (await readOpenIssue(api))?.clientRequestId ?? randomUUID();
   const request = { ...form, clientRequestId };
   await AsyncStorage.setItem(openIssueKey(api), JSON.stringify(request));
-  const batch = await api.post('/vouchers/batch', request).catch(async (error) => {
-    if (error.code === 'request_conflict') await AsyncStorage.removeItem(openIssueKey(api));
-    throw error;
-  });
-  await AsyncStorage.removeItem(openIssueKey(api));
+  const batch = await api.post('/vouchers/batch', request);
+  await closeOpenIssue(api);
   return batch;
 };
 

@@ -3,3 +3,6 @@ export const isCameraPresent = async () => true;
 
 /** Phones decode with the system's own scanner. */
 export const prepareDecoder = async () => {};
+
+/** A phone's camera view releases the camera itself. */
+export const claimNextStream = () => undefined;

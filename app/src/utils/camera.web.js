@@ -14,3 +14,19 @@ export const prepareDecoder = () =>
     purgeZXingModule();
     throw error;
   });
+
+/**
+ * expo-camera never stops a stream that arrives after its view is gone, which leaves the camera on. Call this
+ * just before the view asks for its stream, and the function it returns when the view goes.
+ */
+export const claimNextStream = () => {
+  const devices = navigator.mediaDevices;
+  let stream;
+  devices.getUserMedia = (constraints) => {
+    delete devices.getUserMedia;
+    stream = devices.getUserMedia(constraints);
+    return stream;
+  };
+  // A stream that was refused has been reported through `onMountError`.
+  return () => stream?.then((opened) => opened.getTracks().forEach((track) => track.stop())).catch(() => {});
+};

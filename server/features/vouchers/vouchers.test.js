@@ -88,6 +88,11 @@ test('issuing is safe to repeat, and the list adds up what is outstanding', asyn
   await assertRefused(manager.attempt.post('/vouchers/batch', { ...body, count: 101 }), 400, 'invalid');
   await assertRefused((await openStore()).manager.attempt.post('/vouchers', body), 409, 'request_conflict');
 
+  const batchPath = `/vouchers/batch/${body.clientRequestId}`;
+  assert.deepEqual((await manager.get(batchPath)).items, batch.body.items);
+  await assertRefused((await openStore()).manager.attempt.get(batchPath), 404, 'not_found');
+  await assertRefused(sam.attempt.get(batchPath), 403, 'forbidden');
+
   await sam.post('/cashouts', redemption(dana, codes[0]));
   await manager.post(`/vouchers/${batch.body.items[1].id}/void`);
   assertFields(await manager.get('/vouchers'), { outstandingCount: 98, outstandingCents: 49000 });

@@ -1,6 +1,7 @@
 import { CameraView } from 'expo-camera';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
+import { claimNextStream } from '../../../utils/camera';
 import { useLayout } from '../../../utils/scaling';
 import { movedDown } from './styles';
 
@@ -9,6 +10,8 @@ const QR_ONLY = { barcodeTypes: ['qr'] };
 /** Fills the screen, and slides so that its middle is at `aimY`: a resize would make the picture jump. */
 const Camera = ({ aimY, isTorchOn, onRead, onFailure }) => {
   const { height } = useLayout();
+  useLayoutEffect(claimNextStream, []);
+
   // In a browser, expo-camera keeps calling the first handler that it was given.
   const latestOnRead = useRef(onRead);
   useEffect(() => {

@@ -4,6 +4,7 @@ import { formatMoney } from '@store-staff/core/money';
 import { countOf } from '@store-staff/core/text';
 import { useState } from 'react';
 import Button from '../../../components/atoms/Button/Button';
+import Row from '../../../components/atoms/Row/Row';
 import Text from '../../../components/atoms/Text/Text';
 import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
 import FilterChips from '../../../components/molecules/FilterChips/FilterChips';
@@ -54,7 +55,7 @@ const Vouchers = () => {
   const store = useStore();
   const status = FILTERS.find((filter) => filter.value === params?.status)?.value;
   const query = useVoucherList(status);
-  const openIssue = useOpenIssue();
+  const { openIssue, dismiss } = useOpenIssue();
   const [isIssuing, setIssuing] = useState(false);
   useRefetchOnFocus(query);
 
@@ -83,9 +84,13 @@ const Vouchers = () => {
               <Notice
                 tone="waiting"
                 title={`Issuing ${describeVouchers(openIssue)} was not confirmed`}
-                message="Trying again is safe: it cannot issue twice."
-                action={{ label: 'Try again', onPress: () => setIssuing(true) }}
-              />
+                message="Trying again cannot issue twice. If it went through, it is in the list below."
+              >
+                <Row wrap>
+                  <Button variant="link" label="Try again" onPress={() => setIssuing(true)} />
+                  <Button variant="link" label="Dismiss" onPress={dismiss} />
+                </Row>
+              </Notice>
             )}
             {query.data && <Outstanding {...query.data} />}
             <FilterChips

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { messages } from '@store-staff/core/messages';
 import { formatMoney } from '@store-staff/core/money';
 import Notice from '../../../../components/molecules/Notice/Notice';
@@ -30,6 +30,7 @@ const Unknown = ({ attempt, error, mayHaveLeft }) => {
 /** What became of the last Save, until it is dealt with. Without a `flow` it suits any screen. */
 const PayNotice = ({ flow }) => {
   const navigation = useNavigation();
+  const route = useRoute();
   const cashier = useCashier();
   const state = useAttempt();
   const { status, attempt, cashout } = state;
@@ -42,6 +43,18 @@ const PayNotice = ({ flow }) => {
         title={flow.refusal.code === 'not_found' ? 'This customer was deleted' : flow.refusal.message}
         message="The cashout was not saved. Don’t pay."
         action={{ label: 'Dismiss', onPress: flow.clearRefusal }}
+      />
+    );
+  }
+  // Typed in as a normal cashout, the amount would be paid and the voucher would still be good.
+  if (status === 'retired' && attempt.request.type === 'voucher' && route.name !== 'Scanner') {
+    return (
+      <Notice
+        tone="waiting"
+        icon="refresh"
+        title="Checked: nothing was saved"
+        message={`The voucher of ${nameOf(attempt)} was not redeemed. Open it to Save again.`}
+        action={{ label: 'Open voucher', onPress: () => navigation.navigate('Scanner') }}
       />
     );
   }
