@@ -51,14 +51,6 @@ const LockDialog = ({ report, isBusy, error, onConfirm, onClose }) => {
           />
         </Notice>
       )}
-      {leftOut.length > 0 && (
-        <Notice
-          tone="waiting"
-          icon="warning-outline"
-          title="Left out for good"
-          message={leftOut.join(', ')}
-        />
-      )}
       <View style={styles.figures}>
         <Line label="Machines IN" cents={report.totalInCents} />
         <Line label="Machines OUT" cents={report.totalOutCents} sign="-" />
@@ -68,6 +60,14 @@ const LockDialog = ({ report, isBusy, error, onConfirm, onClose }) => {
         <Line total label="Final" cents={report.finalCents} />
         <Line label="Cashouts, not part of Profit" cents={report.cashouts.completedCents} />
       </View>
+      {leftOut.length > 0 && (
+        <Notice
+          tone="waiting"
+          icon="warning-outline"
+          title="Left out for good"
+          message={leftOut.join(', ')}
+        />
+      )}
     </Dialog>
   );
 };

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import IconButton from '../../../components/atoms/IconButton/IconButton';
-import Text from '../../../components/atoms/Text/Text';
 import DatePicker from '../../../components/molecules/DatePicker/DatePicker';
 import Notice from '../../../components/molecules/Notice/Notice';
 import QueryState from '../../../components/molecules/QueryState/QueryState';
@@ -10,7 +9,7 @@ import StaleNotice from '../../../components/molecules/StaleNotice/StaleNotice';
 import { STORE_REPORT, useDraft, useDraftValues } from '../../../state/drafts';
 import { findingsOf } from '../shared/day/findings';
 import FindingsCard from '../shared/day/FindingsCard';
-import { dayTitle, moneyOrDash } from '../shared/day/labels';
+import { dayTitle } from '../shared/day/labels';
 import { useOpenDay } from '../shared/day/useOpenDay';
 import DraftNotices from '../shared/drafts/DraftNotices';
 import NextBar from '../shared/drafts/NextBar';
@@ -23,6 +22,7 @@ import { FIELD_ORDER, shownTotals } from './figures';
 import Hero from './Hero';
 import PrintDialog from './PrintDialog';
 import ReopenDialog from './ReopenDialog';
+import RunningProfit from './RunningProfit';
 import ShiftsCard from './ShiftsCard';
 import Standing from './Standing';
 import Summary from './Summary';
@@ -62,20 +62,7 @@ const Day = ({ date }) => {
       {submission.surprise && (
         <Notice tone="waiting" title="Submitted with newer shift figures" message={submission.surprise} />
       )}
-      <NextBar
-        draft={draft}
-        chain={chain}
-        middle={
-          <>
-            <Text variant="caption" tone="muted">
-              Profit
-            </Text>
-            <Text variant="strong" numeric numberOfLines={1} adjustsFontSizeToFit>
-              {moneyOrDash(totals.profitCents)}
-            </Text>
-          </>
-        }
-      >
+      <NextBar draft={draft} chain={chain} middle={<RunningProfit cents={totals.profitCents} />}>
         <Actions
           date={date}
           status={report?.status}

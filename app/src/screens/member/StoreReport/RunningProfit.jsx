@@ -1,0 +1,25 @@
+import Text from '../../../components/atoms/Text/Text';
+import { useLayout } from '../../../utils/scaling';
+import { moneyOrDash } from '../shared/day/labels';
+
+// "−$99,999.99" is the most that fits between the keys at 320 dp.
+const MOST_CHARS_WHEN_NARROW = 11;
+
+/** Profit above the keyboard, which may cover its line. Better left out than shown with digits cut off. */
+const RunningProfit = ({ cents }) => {
+  const { isNarrow } = useLayout();
+  const amount = moneyOrDash(cents);
+  if (isNarrow && amount.length > MOST_CHARS_WHEN_NARROW) return null;
+  return (
+    <>
+      <Text variant="caption" tone="muted">
+        Profit
+      </Text>
+      <Text variant="strong" numeric numberOfLines={1} adjustsFontSizeToFit>
+        {amount}
+      </Text>
+    </>
+  );
+};
+
+export default RunningProfit;
