@@ -48,6 +48,7 @@ const Machines = () => {
         renderItem={({ item }) => (
           <ListCard
             icon="hardware-chip-outline"
+            testID="machine"
             title={item.label}
             tone={item.active ? 'info' : 'neutral'}
             right={!item.active && <Pill label="Inactive" icon="pause-circle-outline" />}
