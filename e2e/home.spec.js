@@ -3,7 +3,11 @@ import { withoutProof } from '#server/testing/client.js';
 import { expect, test } from './fixtures/index.js';
 import { HomeScreen } from './page-models/HomeScreen.js';
 
-test('Home shows the store’s day, and catches up when it is opened again', async ({ phone, manager, staff }) => {
+test('Home shows the store’s day, and catches up when it is opened again', async ({
+  phone,
+  manager,
+  staff,
+}) => {
   const home = new HomeScreen(phone.page);
   const dana = await staff.addCustomer();
   await manager.addMachines(12);
@@ -26,7 +30,12 @@ test('Home shows the store’s day, and catches up when it is opened again', asy
   await expect(home.total).toHaveAccessibleName('Cashouts paid today $1,240.01');
 });
 
-test('after midnight Home offers yesterday’s report first, and what waits for a manager', async ({ phone, server, manager, staff }) => {
+test('after midnight Home offers yesterday’s report first, and what waits for a manager', async ({
+  phone,
+  server,
+  manager,
+  staff,
+}) => {
   const home = new HomeScreen(phone.page);
   const dana = await staff.addCustomer();
   await manager.pay(dana, 4000);

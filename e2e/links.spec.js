@@ -8,11 +8,16 @@ const DENIED_TO_STAFF = /^\/(manage|store-report|days|audit|access-denied)\b/;
 
 // Read as text, since Node takes the app's .js files for CommonJS.
 const table = readFileSync(new URL('../app/src/screens/member/routes.js', import.meta.url), 'utf8');
-const links = [...table.matchAll(/\bpath: '([^']*)'/g)].map(([, path]) => `/${path.replace(/:\w+/g, UNKNOWN_ID)}`);
+const links = [...table.matchAll(/\bpath: '([^']*)'/g)].map(
+  ([, path]) => `/${path.replace(/:\w+/g, UNKNOWN_ID)}`,
+);
 
 const titleOf = (phone) => phone.page.getByRole('heading', { level: 1 });
 
-test('check 11, Role guard: staff who open Store Report through a deep link see access denied', async ({ phone, staff }) => {
+test('check 11, Role guard: staff who open Store Report through a deep link see access denied', async ({
+  phone,
+  staff,
+}) => {
   await phone.open(staff, '/store-report');
   await expect(phone.heading('Access denied')).toBeVisible();
   expect(phone.network.sent('/store-report')).toEqual([]);
@@ -31,7 +36,10 @@ test('from a cold start, staff reach every screen but the managers’', async ({
   }
 });
 
-test('from a cold start, a manager reaches the managers’ screens, with Home beneath', async ({ phone, manager }) => {
+test('from a cold start, a manager reaches the managers’ screens, with Home beneath', async ({
+  phone,
+  manager,
+}) => {
   await phone.open(manager);
   for (const link of links.filter((each) => DENIED_TO_STAFF.test(each) && each !== '/access-denied')) {
     await phone.goTo(link);
@@ -41,7 +49,11 @@ test('from a cold start, a manager reaches the managers’ screens, with Home be
   }
 });
 
-test('a link waits for sign-in, is guarded then, and is not kept for the next person', async ({ phone, manager, staff }) => {
+test('a link waits for sign-in, is guarded then, and is not kept for the next person', async ({
+  phone,
+  manager,
+  staff,
+}) => {
   const guest = new GuestScreens(phone.page);
   await phone.goTo('/manage/machines');
   await guest.signIn(staff);
@@ -53,7 +65,10 @@ test('a link waits for sign-in, is guarded then, and is not kept for the next pe
   await expect(titleOf(phone)).toHaveText('Maple Street');
 });
 
-test('a 403 opens access denied, and Back does not return to the refused screen', async ({ phone, manager }) => {
+test('a 403 opens access denied, and Back does not return to the refused screen', async ({
+  phone,
+  manager,
+}) => {
   const other = await manager.hire('Lee Park', 'manager');
   await phone.open(manager, '/manage/machines');
   await phone.button('Add machines').click();

@@ -2,9 +2,13 @@ import { expect, test } from './fixtures/index.js';
 import { ManageScreens } from './page-models/ManageScreens.js';
 import { ProfileScreen } from './page-models/ProfileScreen.js';
 
-test('machines are added singly or as a run, renamed, deactivated and reactivated', async ({ phone, manager }) => {
+test('machines are added singly or as a run, renamed, deactivated and reactivated', async ({
+  phone,
+  manager,
+}) => {
   const manage = new ManageScreens(phone.page);
-  const saved = async () => (await manager.get('/machines')).items.map(({ label, active }) => [label, active]);
+  const saved = async () =>
+    (await manager.get('/machines')).items.map(({ label, active }) => [label, active]);
   await phone.open(manager, '/manage');
   await manage.row('Machines').click();
   await expect(manage.text('No machines yet')).toBeVisible();
@@ -18,13 +22,22 @@ test('machines are added singly or as a run, renamed, deactivated and reactivate
 
   await manage.editMachine('Machine 9', { name: 'Machine 2', active: false });
   await expect(manage.row('Machine 2')).toContainText('Inactive');
-  expect(await saved()).toEqual([['Corner', true], ['Machine 2', false], ['Machine 10', true], ['Machine 11', true]]);
+  expect(await saved()).toEqual([
+    ['Corner', true],
+    ['Machine 2', false],
+    ['Machine 10', true],
+    ['Machine 11', true],
+  ]);
 
   await manage.editMachine('Machine 2', { active: true });
   await expect(manage.heading('4 active machines')).toBeVisible();
 });
 
-test('an invitation shows its code, works until it is revoked, and then does not', async ({ phone, server, manager }) => {
+test('an invitation shows its code, works until it is revoked, and then does not', async ({
+  phone,
+  server,
+  manager,
+}) => {
   const manage = new ManageScreens(phone.page);
   await phone.open(manager, '/manage/staff');
   await manage.invite(' Lee@Example.com ', 'Manager');
@@ -69,7 +82,11 @@ test('a manager who steps down lands on a staff member’s Home', async ({ phone
   await expect(manage.button('Manage')).toBeHidden();
 });
 
-test('a deletion request is carried out, and the records stay without the name', async ({ phone, manager, staff }) => {
+test('a deletion request is carried out, and the records stay without the name', async ({
+  phone,
+  manager,
+  staff,
+}) => {
   const manage = new ManageScreens(phone.page);
   await staff.pay(await staff.addCustomer(), 4000);
   await staff.call('POST', '/me/deletion-request');
@@ -80,10 +97,15 @@ test('a deletion request is carried out, and the records stay without the name',
   await expect(manage.row('Remove')).toBeHidden();
   await manage.act('Erase');
   await expect(manage.text('Former staff 1')).toBeVisible();
-  expect((await manager.get('/cashouts')).items).toMatchObject([{ amountCents: 4000, staffName: 'Former staff 1' }]);
+  expect((await manager.get('/cashouts')).items).toMatchObject([
+    { amountCents: 4000, staffName: 'Former staff 1' },
+  ]);
 });
 
-test('a store is added once though its reply is lost, and switching leaves the old form behind', async ({ phone, manager }) => {
+test('a store is added once though its reply is lost, and switching leaves the old form behind', async ({
+  phone,
+  manager,
+}) => {
   const manage = new ManageScreens(phone.page);
   const profile = new ProfileScreen(phone.page);
   await phone.open(manager, '/manage/stores');

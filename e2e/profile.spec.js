@@ -14,7 +14,11 @@ const widePicture = async (page) => {
   return Buffer.from(dataUri.split(',')[1], 'base64');
 };
 
-test('check 12, Profile: a changed phone number and photo persist after a restart', async ({ phone, server, staff }) => {
+test('check 12, Profile: a changed phone number and photo persist after a restart', async ({
+  phone,
+  server,
+  staff,
+}) => {
   const profile = new ProfileScreen(phone.page);
   await phone.open(staff, '/profile');
   await expect(profile.text(staff.email)).toBeVisible();
@@ -35,7 +39,10 @@ test('check 12, Profile: a changed phone number and photo persist after a restar
   expect((await staff.call('GET', '/me')).body.phone).toBe('555 867 5309');
 });
 
-test('a bad number, a lost connection and a file that is no picture each say so and lose nothing', async ({ phone, staff }) => {
+test('a bad number, a lost connection and a file that is no picture each say so and lose nothing', async ({
+  phone,
+  staff,
+}) => {
   const profile = new ProfileScreen(phone.page);
   await phone.open(staff, '/profile');
   await profile.fill({ Phone: '555' });
@@ -84,7 +91,11 @@ test('data deletion is requested, dated and withdrawn', async ({ phone, manager,
   expect(await requestCount()).toBe(0);
 });
 
-test('an account with no store is told to ask a manager, and joins with a code', async ({ phone, manager, staff }) => {
+test('an account with no store is told to ask a manager, and joins with a code', async ({
+  phone,
+  manager,
+  staff,
+}) => {
   const guest = new GuestScreens(phone.page);
   await manager.delete(`/staff/${staff.id}`);
   await phone.goTo('/');
@@ -93,7 +104,11 @@ test('an account with no store is told to ask a manager, and joins with a code',
 
   const { code } = await manager.post('/invites', { email: staff.email, role: 'staff' });
   await phone.button('Enter an invitation code').click();
-  await guest.enterInvitationCode(code);
-  await guest.join({ password: staff.password });
+  const other = await manager.post('/invites', { email: 'lee@example.com', role: 'manager' });
+  await phone.fill({ 'Invitation code': other.code, 'Your password': staff.password });
+  await phone.button('Join').click();
+  await expect(phone.alert('This invitation is for lee@example.com')).toBeVisible();
+  await phone.fill({ 'Invitation code': code });
+  await phone.button('Join').click();
   await expect(phone.heading('Maple Street')).toBeVisible();
 });

@@ -11,7 +11,9 @@ export class ProfileScreen extends AppScreen {
       await image.decode();
       const canvas = new OffscreenCanvas(image.naturalWidth, image.naturalHeight).getContext('2d');
       canvas.drawImage(image, 0, 0);
-      const edge = [...canvas.getImageData(8, 256, 1, 1).data.slice(0, 3)].map((level) => Math.round(level / 255));
+      const edge = [...canvas.getImageData(8, 256, 1, 1).data.slice(0, 3)].map((level) =>
+        Math.round(level / 255),
+      );
       return { size: [image.naturalWidth, image.naturalHeight], edge };
     });
   }

@@ -1,20 +1,28 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
+const NO_CONNECTION = 'No connection. Check the Wi-Fi or mobile data, then try again.';
+
 /**
  * A form that is checked by a core schema and sent by `send`. The server's word on a field appears beside that
  * field, and any other refusal in `problem`. What was typed stays either way.
  */
-export const useServerForm = ({ schema, send, ...options }) => {
+export const useServerForm = ({ schema, send, whenUnreachable = NO_CONNECTION, ...options }) => {
   const form = useForm({ resolver: zodResolver(schema), mode: 'onTouched', ...options });
   const { errors, isSubmitting } = form.formState;
 
   const showRefusal = (error) => {
     const fields = Object.entries(error.details?.fields ?? {}).filter(([name]) => name in form.getValues());
-    for (const [name, message] of fields) form.setError(name, { message }, { shouldFocus: true });
-    if (fields.length === 0) form.setError('root.server', { message: error.message });
+    fields.forEach(([name, message], index) =>
+      form.setError(name, { message }, { shouldFocus: index === 0 }),
+    );
+    if (fields.length > 0) return;
+    form.setError('root.server', {
+      message: error.code === 'no_connection' ? whenUnreachable : error.message,
+    });
   };
 
+  // The keyboard's Go key stays live while the button is busy.
   const submit = () => isSubmitting || form.handleSubmit((values) => send(values).catch(showRefusal))();
 
   return { ...form, submit, isSubmitting, problem: errors.root?.server?.message };

@@ -21,7 +21,7 @@ const Reminders = ({ home }) => {
         <ListCard
           tone="waiting"
           title={countOf(home.deletionRequestCount, 'deletion request')}
-          subtitle="Carry it out now, or it happens by itself"
+          subtitle="Carry it out now, or it happens automatically"
           onPress={() => navigation.navigate('Staff')}
         />
       )}

@@ -47,7 +47,7 @@ const Manage = ({ navigation }) => {
         <SettingsRow
           icon="people-outline"
           title="Staff"
-          subtitle="Invitations, roles and deletion requests"
+          subtitle="Invitations and roles"
           right={
             deletionRequestCount > 0 && (
               <Pill tone="waiting" label={countOf(deletionRequestCount, 'request')} />

@@ -27,7 +27,11 @@ jest.mock('expo-camera', () => {
     state.status = state.answer;
     return read();
   };
-  return { camera: state, CameraView, useCameraPermissions: createPermissionHook({ getMethod: read, requestMethod: ask }) };
+  return {
+    camera: state,
+    CameraView,
+    useCameraPermissions: createPermissionHook({ getMethod: read, requestMethod: ask }),
+  };
 });
 
 jest.mock('expo-image-manipulator', () => {
@@ -41,7 +45,11 @@ jest.mock('expo-image-manipulator', () => {
       saveAsync: async () => ({ base64: state.bytes.toString('base64') }),
     }),
   };
-  return { picture: Object.assign(state, context), SaveFormat: {}, ImageManipulator: { manipulate: () => context } };
+  return {
+    picture: Object.assign(state, context),
+    SaveFormat: {},
+    ImageManipulator: { manipulate: () => context },
+  };
 });
 
 const TWO_MB = 2 * 1024 * 1024;
@@ -107,7 +115,9 @@ test('the middle square is resized to 512 px and sent with the session', async (
   await expectSaved();
   expect(picture.crop).toHaveBeenCalledWith({ originX: 0, originY: 500, width: 3000, height: 3000 });
   expect(picture.resize).toHaveBeenCalledWith({ width: 512, height: 512 });
-  expect(uploads()).toEqual([{ method: 'PUT', path: '/me/photo', token: 'access-1', text: 'the resized picture' }]);
+  expect(uploads()).toEqual([
+    { method: 'PUT', path: '/me/photo', token: 'access-1', text: 'the resized picture' },
+  ]);
 });
 
 test('one byte over 2 MB is refused before it is sent, and 2 MB is not', async () => {

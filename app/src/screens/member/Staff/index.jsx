@@ -15,7 +15,7 @@ import InviteDialog from './InviteDialog';
 const PersonCard = ({ person, tone, onPress }) => {
   const isMe = useUser().id === person.id;
   const about = person.deletionDueDate
-    ? `Erased by itself on ${formatDate(person.deletionDueDate, 'short')}`
+    ? `To be erased on ${formatDate(person.deletionDueDate, 'short')}`
     : person.email;
   return (
     <ListCard

@@ -41,7 +41,7 @@ const Person = ({ person, onAction }) => {
         <Notice
           tone="waiting"
           title="Asked for data deletion"
-          message={`Their details are erased by themselves on ${formatDate(person.deletionDueDate, 'long')}.`}
+          message={`Their details are erased automatically on ${formatDate(person.deletionDueDate, 'long')}.`}
         />
       )}
       {person.isLastManager && (
