@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from './fixtures/index.js';
 import { GuestScreens } from './page-models/GuestScreens.js';
+import { ProfileScreen } from './page-models/ProfileScreen.js';
 
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 // Written apart from the table's own flags, so that a row which forgets `managerOnly` fails.
@@ -59,8 +60,9 @@ test('a link waits for sign-in, is guarded then, and is not kept for the next pe
   await guest.signIn(staff);
   await expect(titleOf(phone)).toHaveText('Access denied');
 
-  await phone.expireSession();
   await phone.button('Back').click();
+  await phone.tab('Profile').click();
+  await new ProfileScreen(phone.page).signOut();
   await guest.signIn(manager);
   await expect(titleOf(phone)).toHaveText('Maple Street');
 });

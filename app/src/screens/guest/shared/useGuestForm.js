@@ -2,10 +2,8 @@ import { useServerForm } from '../../../utils/useServerForm';
 
 /** `useServerForm`, with each field's place in the keyboard's order. */
 export const useGuestForm = (options) => {
-  const form = useServerForm({
-    mode: 'onSubmit',
-    ...options,
-  });
+  // An error shown on leaving a field would push the links away from under the thumb that is tapping one.
+  const form = useServerForm({ ...options, mode: 'onSubmit' });
 
   /** A FormField's props. The keyboard's action key moves on to `next` or, without one, submits. */
   const field = (name, next) => ({

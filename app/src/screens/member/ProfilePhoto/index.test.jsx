@@ -75,6 +75,7 @@ beforeEach(async () => {
   uploads = () => server.requests.filter(({ method }) => method === 'PUT');
   await signIn({ serverUrl: server.url });
   renderScreen(() => <ProfilePhoto navigation={{ goBack }} />);
+  await sees('Use the camera');
 });
 
 test('the camera is explained before it is asked for, and a refusal leads to settings or the gallery', async () => {
