@@ -17,9 +17,10 @@ export const neededInstall = (dir) => {
   const record = path.join(dir, 'node_modules', '.package-lock.json');
   if (!fs.existsSync(record)) return ['ci'];
   const installed = readJson(record).packages;
-  const isMissing = ([folder, { version, optional }]) =>
+  const isMissing = ([folder, { version, optional, extraneous }]) =>
     folder.includes('node_modules/') &&
     !optional &&
+    !extraneous &&
     (installed[folder]?.version !== version || !fs.existsSync(path.join(dir, folder)));
   // Unlike `npm ci`, this keeps the compiled SQLite.
   return Object.entries(readJson(dir, 'package-lock.json').packages).some(isMissing)

@@ -14,6 +14,7 @@ test('an install is asked for only when a locked package is missing or at anothe
   writeLock('package-lock.json', {
     '': { version: '1.0.0' },
     'node_modules/fsevents': { version: '2.3.3', optional: true },
+    'app/node_modules/ajv': { version: '8.21.0', extraneous: true },
     ...zod('4.7.3'),
   });
   assert.deepEqual(neededInstall(dir), ['ci']);

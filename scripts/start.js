@@ -5,6 +5,6 @@ import { buildWeb } from './webBuild.js';
 await installMissing().catch(exitWith);
 await buildWeb({ precompress: true }).catch(exitWith);
 
-// The server runs in this process, so that Ctrl-C and a supervisor's signals reach it directly.
+// The server runs in this process, so that Ctrl-C reaches it once and it can finish its requests.
 process.argv.splice(2, 0, 'serve');
 await import('../server/cli.js');
