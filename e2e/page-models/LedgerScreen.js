@@ -15,6 +15,12 @@ export class LedgerScreen extends AppScreen {
     await this.page.getByRole('radio', { name: option, exact: true }).click();
   }
 
+  async pickDate(date) {
+    await this.button('Change date').click();
+    await this.field('Date').fill(date);
+    await this.button('Choose').click();
+  }
+
   async find(receiptId) {
     await this.button('Find by cashout ID').click();
     await this.field('Cashout ID').fill(receiptId);
