@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo } from 'react';
+import { useLayoutEffect, useMemo, useRef } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useScope } from '../session';
@@ -57,11 +57,25 @@ export const useDraftField = (draft, name) => {
   return { text, problem: readText(name, text).problem };
 };
 
+/**
+ * These fields as `{ text, value }`. A long form has hundreds of these subscriptions, and every keystroke runs
+ * them all, so they do no more than compare texts.
+ */
+export const useDraftFields = (draft, names) => {
+  const last = useRef([]);
+  return useStore(draft.store, (state) => {
+    const current = draft.select(state).draft;
+    const isSame = (name, index) => shownField(current, name).text === last.current[index].text;
+    if (names.length !== last.current.length || !names.every(isSame)) {
+      last.current = names.map((name) => shownField(current, name));
+    }
+    return last.current;
+  });
+};
+
 /** These fields' values by name: null when blank, undefined when unreadable. Show no total over undefined. */
 export const useDraftValues = (draft, names) =>
-  useDraftState(draft, (state) =>
-    Object.fromEntries(names.map((name) => [name, shownField(state.draft, name).value])),
-  );
+  Object.fromEntries(useDraftFields(draft, names).map(({ value }, index) => [names[index], value]));
 
 /** Follows part of the list of every draft in this store, each `{ kind, date, draft }`. */
 export const useDrafts = (selector) =>

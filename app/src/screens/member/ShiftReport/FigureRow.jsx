@@ -1,8 +1,7 @@
 import { figureLabels } from '@store-staff/core/messages';
 import { View } from 'react-native';
 import FieldMessage from '../../../components/atoms/FieldMessage/FieldMessage';
-import { useDraftState } from '../../../state/drafts';
-import { shownField } from '../../../state/drafts/logic/draft';
+import { useDraftFields } from '../../../state/drafts';
 import { readText, splitField, writeText } from '../../../state/drafts/logic/kinds';
 import { useLayout } from '../../../utils/scaling';
 import DraftMoneyField from '../shared/drafts/DraftMoneyField';
@@ -15,8 +14,8 @@ const labelOf = (name) => figureLabels[splitField(name).figure];
 // A figure is measured as it will read once it is tidied, so that leaving it moves nothing.
 const lengthOf = (name, { text, value }) => (value === undefined ? text : writeText(name, value)).length;
 
-const describe = (draft, names) => {
-  const fields = names.map((name) => [name, shownField(draft, name)]);
+const describe = (names, shown) => {
+  const fields = names.map((name, index) => [name, shown[index]]);
   return {
     hasLongFigure: fields.some(([name, field]) => lengthOf(name, field) > CHARACTERS_IN_A_SLIM_FIELD),
     problems: fields
@@ -29,7 +28,7 @@ const describe = (draft, names) => {
 /** Figures side by side, or two by two where they would not fit. Those in `required` are marked while blank. */
 const FigureRow = ({ draft, chain, names, owner, required = [] }) => {
   const { isNarrow } = useLayout();
-  const { hasLongFigure, problems } = useDraftState(draft, (state) => describe(state.draft, names));
+  const { hasLongFigure, problems } = describe(names, useDraftFields(draft, names));
   const isSlim = !hasLongFigure && !(isNarrow && names.length > 3);
   return (
     <>

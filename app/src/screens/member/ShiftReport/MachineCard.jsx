@@ -5,16 +5,16 @@ import Button from '../../../components/atoms/Button/Button';
 import Card from '../../../components/atoms/Card/Card';
 import Pill from '../../../components/atoms/Pill/Pill';
 import Text from '../../../components/atoms/Text/Text';
-import { useDraftState, useIsReadOnly } from '../../../state/drafts';
-import { fieldsOfMachine, readingOf } from '../../../state/drafts/logic/shiftForm';
+import { useDraftFields, useIsReadOnly } from '../../../state/drafts';
+import { fieldsOfMachine, toReading } from '../../../state/drafts/logic/shiftForm';
 import Amount from './Amount';
 import FigureRow from './FigureRow';
 import { styles } from './styles';
 
 const MachineCard = ({ draft, chain, machine, showsMissing, style }) => {
-  const reading = useDraftState(draft, (state) => readingOf(state.draft, machine.id));
   const isReadOnly = useIsReadOnly(draft);
   const names = fieldsOfMachine(machine.id);
+  const reading = toReading(machine.id, useDraftFields(draft, names));
   const { inCents, outCents } = machineTotals(reading);
   const isInReadable = reading.in1Cents !== undefined && reading.in2Cents !== undefined;
   const isOutReadable = reading.out1Cents !== undefined && reading.out2Cents !== undefined;

@@ -33,9 +33,23 @@ const useDrawnCount = (machines, chain) => {
   return needed;
 };
 
+const pairsOf = (items) =>
+  items.flatMap((_item, index) => (index % 2 ? [] : [items.slice(index, index + 2)]));
+
 const Machines = ({ draft, chain, machines, showsMissing }) => {
   const { columns } = useLayout();
-  const drawnCount = useDrawnCount(machines, chain);
+  const drawn = machines.slice(0, useDrawnCount(machines, chain));
+  const cardOf = (machine) => (
+    <MachineCard
+      key={machine.id}
+      draft={draft}
+      chain={chain}
+      machine={machine}
+      showsMissing={showsMissing}
+      style={columns > 1 ? styles.half : styles.stacked}
+    />
+  );
+
   if (machines.length === 0) {
     return <Notice title="No machines to read" message="A manager adds the store’s machines under Manage." />;
   }
@@ -46,17 +60,14 @@ const Machines = ({ draft, chain, machines, showsMissing }) => {
         right={<Progress draft={draft} chain={chain} machines={machines} />}
         style={styles.machinesLabel}
       />
-      <View style={columns > 1 ? styles.grid : styles.list}>
-        {machines.slice(0, drawnCount).map((machine) => (
-          <MachineCard
-            key={machine.id}
-            draft={draft}
-            chain={chain}
-            machine={machine}
-            showsMissing={showsMissing}
-            style={columns > 1 && styles.half}
-          />
-        ))}
+      <View style={styles.list}>
+        {columns > 1
+          ? pairsOf(drawn).map((pair) => (
+              <View key={pair[0].id} style={styles.pair}>
+                {pair.map(cardOf)}
+              </View>
+            ))
+          : drawn.map(cardOf)}
       </View>
     </>
   );

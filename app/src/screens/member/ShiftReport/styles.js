@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { sizes, space } from '../../../theme';
 
 // Links keep a full touch target while their row takes only the height of its text.
@@ -11,9 +11,11 @@ export const styles = StyleSheet.create({
   wideFigure: { flexGrow: 1, flexBasis: '40%', maxWidth: '50%' },
 
   machinesLabel: { minHeight: sizes.touch, marginVertical: -space.sm, rowGap: 0, alignContent: 'center' },
-  list: { gap: space.md },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: space.md },
-  half: { width: '49.2%' },
+  // A browser measures every child of a flex column again at each keystroke, but only the changed one of a block.
+  list: { marginBottom: -space.md, ...Platform.select({ web: { display: 'block' } }) },
+  stacked: { marginBottom: space.md },
+  half: { width: '49.2%', marginBottom: space.md },
+  pair: { flexDirection: 'row', justifyContent: 'space-between' },
 
   machine: { paddingTop: space.sm, paddingBottom: space.md, gap: space.xs },
   machineHead: { minHeight: 24, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },

@@ -102,10 +102,28 @@ export const resolve = (draft, name, choice) => {
   return withFields(draft, { [name]: settled({ ...kept, unsynced: { ...field.unsynced, from: theirs } }) });
 };
 
-export const discardUnsynced = (draft) => ({
-  ...unsyncedOf(draft).reduce((rest, { name }) => resolve(rest, name, 'theirs'), draft),
-  refusal: null,
-});
+/** Returns the named fields, or all, to the server's values. A refusal ends with the last field that it was about. */
+export const discard = (draft, names) => {
+  const dropped = unsyncedOf(draft).filter(({ name }) => !names || names.includes(name));
+  const rest = withFields(
+    draft,
+    Object.fromEntries(dropped.map(({ name, theirs }) => [name, fieldHolding(name, theirs)])),
+  );
+  return isSynced(rest) ? { ...rest, refusal: null } : rest;
+};
+
+/**
+ * Takes in text that was typed for another date, as if on another phone: a figure already saved here becomes a
+ * conflict, and a closed report refuses it readably. Fields with unsynced typing of their own are not `taken`.
+ */
+export const adopt = (draft, entries) => {
+  const taken = entries.filter(({ name }) => !draft.fields[name]?.unsynced);
+  const fields = taken.map(({ name, text, value }) => {
+    const theirs = (draft.fields[name] ?? BLANK).value;
+    return [name, settled({ text, value, unsynced: { from: null, theirs, sent: [] } })];
+  });
+  return { draft: withFields(draft, Object.fromEntries(fields)), taken: taken.map(({ name }) => name) };
+};
 
 export const isSynced = (draft) => !Object.values(draft.fields).some((field) => field.unsynced);
 

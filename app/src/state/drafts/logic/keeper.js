@@ -1,7 +1,7 @@
 import { addDays } from '@store-staff/core/dates';
 import { SHIFT_LOOKBACK_DAYS } from '@store-staff/core/limits';
 import { createStore } from 'zustand/vanilla';
-import { EMPTY_DRAFT, isSynced, needsSync, unsyncedOf } from './draft.js';
+import { EMPTY_DRAFT, isSynced, needsSync } from './draft.js';
 import { KINDS } from './kinds.js';
 import { liveDraft } from './liveDraft.js';
 
@@ -87,16 +87,10 @@ export const createDraftKeeper = ({ storage, keyPrefix, api, onReport = () => {}
       set,
       persist,
       onReport: (report) => onReport(kind, date, report),
+      draftOn: (otherDate) => open(kind, otherDate),
     });
 
-    /** Retypes what is on this phone only into another date's draft, then drops it here. */
-    const moveTo = async (otherDate) => {
-      const texts = unsyncedOf(get().draft).map(({ name, text }) => [name, text]);
-      await open(kind, otherDate).edit(Object.fromEntries(texts));
-      await live.discard();
-    };
-
-    return { ...live, moveTo, store, select, getState: get };
+    return { ...live, store, select, getState: get };
   };
 
   const open = (kind, date) => {

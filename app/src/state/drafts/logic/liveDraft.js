@@ -25,7 +25,7 @@ const refuseUnreadable = (draft) => {
  * One report's draft, joined to the phone's storage and to the server.
  * `get` and `set` reach its state, and `persist` resolves once that state is stored or has failed to be.
  */
-export const liveDraft = ({ kind, date, api, get, set, persist, onReport }) => {
+export const liveDraft = ({ kind, date, api, get, set, persist, onReport, draftOn }) => {
   const path = `/days/${date}/${kind.name}`;
   const current = () => get().draft;
   let lastTurn = Promise.resolve();
@@ -106,7 +106,22 @@ export const liveDraft = ({ kind, date, api, get, set, persist, onReport }) => {
     resolve: (name, choice) => change(drafts.resolve(current(), name, choice)),
 
     /** Gives up whatever is on this phone only. */
-    discard: () => change(drafts.discardUnsynced(current())),
+    discard: () => change(drafts.discard(current())),
+
+    /** Hands what is on this phone only to another date's draft, and drops it here once it is stored there. */
+    moveTo: async (otherDate) => {
+      const entries = drafts.unsyncedOf(current());
+      const blanks = entries.filter(({ value }) => value === null).map(({ name }) => name);
+      const moved = await draftOn(otherDate).adopt(entries.filter(({ value }) => value !== null));
+      await change(drafts.discard(current(), [...moved, ...blanks]));
+    },
+
+    /** The other half of `moveTo`. Resolves to the names of the fields that are now safe here. */
+    adopt: async (entries) => {
+      const { draft, taken } = drafts.adopt(current(), entries);
+      await change(draft);
+      return get().saveFailed ? [] : taken;
+    },
 
     /** Takes a report that was read elsewhere. One that looks out of date makes the draft ask for itself. */
     receive: (report) =>

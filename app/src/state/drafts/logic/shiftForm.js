@@ -1,6 +1,7 @@
 // A shift report's draft, read as machines and totals.
 import {
   isReadingBlank,
+  isReadingComplete,
   machinesMissingReadings,
   READING_FIELDS,
   readingsTotals,
@@ -30,11 +31,31 @@ export const fieldOrder = (machines) => [
   NOTE,
 ];
 
-export const readingOf = (draft, machineId) => {
-  const [in1Cents, in2Cents, out1Cents, out2Cents] = fieldsOfMachine(machineId).map(
-    (name) => shownField(draft, name).value,
-  );
-  return { machineId, in1Cents, in2Cents, out1Cents, out2Cents };
+/** A machine's four fields as a reading. An unreadable figure is undefined. */
+export const toReading = (machineId, [in1, in2, out1, out2]) => ({
+  machineId,
+  in1Cents: in1.value,
+  in2Cents: in2.value,
+  out1Cents: out1.value,
+  out2Cents: out2.value,
+});
+
+// The totals and each progress count ask for the same readings after a keystroke.
+const readingsByDraft = new WeakMap();
+
+const readingOf = (draft, machineId) => {
+  if (!readingsByDraft.has(draft)) readingsByDraft.set(draft, new Map());
+  const readings = readingsByDraft.get(draft);
+  if (!readings.has(machineId)) {
+    readings.set(
+      machineId,
+      toReading(
+        machineId,
+        fieldsOfMachine(machineId).map((name) => shownField(draft, name)),
+      ),
+    );
+  }
+  return readings.get(machineId);
 };
 
 /**
@@ -49,11 +70,15 @@ export const machinesOnForm = (draft, machines) =>
 
 const readingsOf = (draft, machines) => machines.map(({ id }) => readingOf(draft, id));
 
-const isUnreadable = (draft, name) => shownField(draft, name).value === undefined;
-
-export const firstUnreadableFigure = (draft, machines) =>
-  SHIFT_FIELDS.find((name) => isUnreadable(draft, name)) ??
-  machines.flatMap(({ id }) => fieldsOfMachine(id)).find((name) => isUnreadable(draft, name));
+export const firstUnreadableFigure = (draft, machines) => {
+  const isUnreadable = (name) => shownField(draft, name).value === undefined;
+  const reading = readingsOf(draft, machines).find((figures) =>
+    READING_FIELDS.some((figure) => figures[figure] === undefined),
+  );
+  return (
+    SHIFT_FIELDS.find(isUnreadable) ?? (reading && fieldsOfMachine(reading.machineId).find(isUnreadable))
+  );
+};
 
 /** Every term of Payout and Final, with both. */
 export const figuresOf = (draft, machines, cashoutsCents) => {
@@ -70,7 +95,10 @@ export const missingMachines = (draft, machines) =>
 /** How many of the active machines have all four figures. */
 export const progressOf = (draft, machines) => {
   const active = machines.filter((machine) => machine.active);
-  return { machinesRead: active.length - missingMachines(draft, active).length, machineCount: active.length };
+  return {
+    machinesRead: readingsOf(draft, active).filter(isReadingComplete).length,
+    machineCount: active.length,
+  };
 };
 
 /** Every field that stands in the way of Submit, in typing order. */

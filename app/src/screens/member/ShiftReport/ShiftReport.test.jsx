@@ -1,0 +1,116 @@
+import { summarizeCashouts } from '@store-staff/core/cashoutTotals';
+import { HOUR_MS } from '@store-staff/core/dates';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform, TextInput } from 'react-native';
+import { renderScreen } from '../../../../testing/render';
+import { startScriptedServer } from '../../../../testing/scriptedServer';
+import { signIn } from '../../../../testing/session';
+import ShiftReport from '.';
+import { proposedToday } from './proposedToday';
+
+// Every label, figure and field on the screen goes through these two, so they tell what was redrawn.
+const mockDrawn = [];
+jest.mock('../../../components/atoms/Text/Text', () => {
+  const Text = jest.requireActual('../../../components/atoms/Text/Text').default;
+  return (props) => {
+    mockDrawn.push(...[props.children].flat().filter((child) => typeof child === 'string'));
+    return Text(props);
+  };
+});
+jest.mock('../../../components/atoms/Input/Input', () => {
+  const Input = jest.requireActual('../../../components/atoms/Input/Input').default;
+  return (props) => {
+    mockDrawn.push(props['aria-label']);
+    return Input(props);
+  };
+});
+
+const DATE = '2027-03-04';
+const report = {
+  businessDate: DATE,
+  today: DATE,
+  status: 'draft',
+  version: '0',
+  readings: [],
+  machines: [1, 2, 3].map((number) => ({ id: `m${number}`, label: `Machine ${number}`, active: true })),
+  cashouts: summarizeCashouts([{ type: 'normal', status: 'completed', count: 1, amountCents: 3000 }]),
+};
+
+const field = (label) => screen.getByLabelText(label);
+const type = (label, text) => act(async () => fireEvent.changeText(field(label), text));
+const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+const lastFocused = () => TextInput.prototype.focus.mock.contexts.at(-1).props['aria-label'];
+
+const openReport = async () => {
+  const server = await startScriptedServer(({ method }) => (method === 'GET' ? [200, report] : null));
+  await signIn({ serverUrl: server.url });
+  renderScreen(ShiftReport, { date: DATE });
+  await screen.findByLabelText('Machine 3 OUT 2', {}, { timeout: 30_000 });
+};
+
+test('the Next bar walks every field in order on a decimal pad, which stays open', async () => {
+  await openReport();
+  expect(field('Start').props).toMatchObject({ inputMode: 'decimal', submitBehavior: 'submit' });
+  expect(field('Start').props.enterKeyHint).toBe(Platform.OS === 'ios' ? undefined : 'next');
+  expect(screen.queryByRole('button', { name: 'Next field' })).toBeNull();
+
+  fireEvent(field('Start'), 'focus');
+  expect(screen.queryByRole('button', { name: 'Submit' })).toBeNull();
+  const visited = Array.from({ length: 15 }, () => press('Next field') || lastFocused());
+  expect(visited).toEqual([
+    'Bonus',
+    'Extra',
+    ...[1, 2, 3].flatMap((number) =>
+      ['IN 1', 'IN 2', 'OUT 1', 'OUT 2'].map((name) => `Machine ${number} ${name}`),
+    ),
+    'Note for the manager (optional)',
+  ]);
+  press('Previous field');
+  expect(lastFocused()).toBe('Machine 3 OUT 2');
+  expect(TextInput.prototype.blur).not.toHaveBeenCalled();
+
+  press('Done');
+  expect(TextInput.prototype.blur).toHaveBeenCalledTimes(1);
+  expect(screen.getByRole('button', { name: 'Submit' })).toBeOnTheScreen();
+});
+
+test('Submit comes back when the system closes the keyboard', async () => {
+  await openReport();
+  fireEvent(field('Start'), 'focus');
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  expect(screen.getByRole('button', { name: 'Submit' })).toBeOnTheScreen();
+});
+
+test('a keystroke redraws only its own machine and the totals', async () => {
+  await openReport();
+  fireEvent(field('Machine 2 IN 1'), 'focus');
+  await type('Machine 2 IN 1', '10');
+
+  mockDrawn.length = 0;
+  await type('Machine 2 IN 1', '100');
+  expect(mockDrawn.sort()).toEqual(
+    [
+      'Machine 2',
+      'IN 1',
+      'Machine 2 IN 1',
+      'IN ',
+      '$100.00',
+      'OUT ',
+      '$0.00',
+      'Payout ',
+      '$30.00',
+      'Final ',
+      '$70.00',
+    ].sort(),
+  );
+});
+
+test.each([
+  ['before midnight', 10 * HOUR_MS, '2027-03-04'],
+  ['at midnight', 11 * HOUR_MS, '2027-03-05'],
+  ['two nights on', 36 * HOUR_MS, '2027-03-06'],
+  ['with a clock set back', -9000 * HOUR_MS, '2027-03-04'],
+  ['with a clock set years ahead', 30_000 * HOUR_MS, '2027-03-04'],
+])('the date proposed offline %s', (_when, elapsedMs, date) => {
+  expect(proposedToday({ businessDate: DATE, minutesLeftToday: 11 * 60 }, elapsedMs)).toBe(date);
+});
