@@ -183,6 +183,31 @@ test('the timer settles after a proxy’s error and a 503, and leaves the next c
   expect(await amountsOnRecord()).toEqual([4000]);
 });
 
+test('a Save for the next customer that finds the last one’s cashout says that it saved nothing', async ({
+  phone,
+  staff,
+  form,
+  receipt,
+  amountsOnRecord,
+}) => {
+  await staff.addCustomer('Ana Soto', '555 201 9000');
+  phone.network.loseReply(CREATE);
+  const noSettle = phone.network.cut(SETTLE);
+  await form.confirmAndSave();
+  await form.button('Change customer').click();
+  await form.enter({ customer: 'Ana Soto' });
+  await form.confirm();
+  const settle = phone.network.hold(SETTLE);
+  noSettle.stop();
+  await form.button('Save').click();
+  settle.release();
+
+  await expect(receipt.slip).toContainText('Saved after all$40.00for Dana Ruiz');
+  await receipt.button('Got it').click();
+  await expect(form.alert('$40.00 for Ana Soto is not saved yet')).toBeVisible();
+  expect(await amountsOnRecord()).toEqual([4000]);
+});
+
 test('a session that expires at Save saves nothing, and the form is back after sign-in', async ({
   phone,
   page,
@@ -233,7 +258,7 @@ test('a session that expires after the commit ends in "Saved after all" for that
   await expect(form.button('Dana Ruiz')).toBeVisible();
   await expect(form.amount).toHaveValue('');
   await phone.expireSession();
-  await form.tab('Customers').click();
+  await phone.restart();
 
   await guest.signIn(staff);
   await expect(receipt.savedAfterAll).toBeVisible();

@@ -4,8 +4,7 @@ import { formatMoney } from '@store-staff/core/money';
 import Notice from '../../../../components/molecules/Notice/Notice';
 import { useAttempt, useCashier } from '../../../../state/cashoutAttempt';
 import { shortName } from '../shortName';
-
-const nameOf = ({ shown }) => `${formatMoney(shown.amountCents)} for ${shortName(shown.customer.name)}`;
+import { nameOf } from './wording';
 
 const Unknown = ({ attempt, error, mayHaveLeft }) => {
   if (!error) {
@@ -37,14 +36,7 @@ const PayNotice = ({ flow }) => {
 
   if (status === 'unknown') return <Unknown {...state} />;
   if (flow?.refusal) {
-    return (
-      <Notice
-        tone="bad"
-        title={flow.refusal.code === 'not_found' ? 'This customer was deleted' : flow.refusal.message}
-        message="The cashout was not saved. Don’t pay."
-        action={{ label: 'Dismiss', onPress: flow.clearRefusal }}
-      />
-    );
+    return <Notice tone="bad" {...flow.refusal} action={{ label: 'Dismiss', onPress: flow.clearRefusal }} />;
   }
   // Typed in as a normal cashout, the amount would be paid and the voucher would still be good.
   if (status === 'retired' && attempt.request.type === 'voucher' && route.name !== 'Scanner') {

@@ -1,6 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useAttempt, useCashier } from '../../../../state/cashoutAttempt';
+import { heldNotice, refusedNotice } from './wording';
+
+const isSamePayout = (a, b) => a.customerId === b.customerId && a.voucherCode === b.voucherCode;
 
 /**
  * Confirm, Save and whatever follows. The screen draws `<PayDialog flow />` anywhere and `<PayNotice flow />`
@@ -44,7 +47,11 @@ export const usePayFlow = ({ onSaved, onRefused } = {}) => {
     if (cashier.getState().isSaving) return;
     const { outcome, error } = await cashier.save(review.request, review.shown);
     setReview(null);
-    if (outcome === 'refused' && !onRefused?.(error)) setRefusal(error);
+    if (outcome === 'refused' && !onRefused?.(error)) setRefusal(refusedNotice(error));
+    // The receipt that opens now is another cashout's, and could pass for this one's.
+    const { cashout, attempt } = cashier.getState();
+    if (outcome === 'held' && cashout && !isSamePayout(attempt.request, review.request))
+      setRefusal(heldNotice(review));
   };
 
   return {
