@@ -43,6 +43,7 @@ export const shiftSubmitSchema = body({
 export const storeDraftSchema = body({ version: version.nullish(), ...draftFigures(STORE_FIELDS) });
 
 export const storeSubmitSchema = body({
+  version: version.nullish(),
   bankStartCents: entryCents('Enter Bank Start, even if it is 0'),
   laborCents: zeroWhenBlank,
   bonusCents: zeroWhenBlank,

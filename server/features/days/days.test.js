@@ -203,3 +203,17 @@ test('days page back to the first record, and trends rank machines by net', asyn
     ],
   );
 });
+
+test('a store report’s submit cannot overwrite figures that were saved after it was sent', async () => {
+  const { manager, sam, dana } = await openStore();
+  const { version } = await manager.put(storePath(), STORE_FORM);
+  await sam.pay(dana, 4000);
+  const submit = { ...STORE_FORM, version };
+  assertFields(await manager.post(SUBMIT_STORE, submit), { status: 'submitted' });
+  assertFields(await manager.post(SUBMIT_STORE, submit), { status: 'submitted' });
+
+  await manager.post(REOPEN, { storeReport: true });
+  await manager.put(storePath(), { laborCents: 15000 });
+  await assertRefused(manager.attempt.post(SUBMIT_STORE, submit), 409, 'stale_version');
+  assertFields(await manager.get(storePath()), { status: 'draft', laborCents: 15000 });
+});

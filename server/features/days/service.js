@@ -25,20 +25,25 @@ const nextRevision = async (tx, report, changes) =>
     await selectShifts(tx, report.businessDate),
   );
 
+// Only another edit of the four figures, or a reopen, is a clash. A cashout paid meanwhile is not.
+const refuseIfEditedSince = (report, version) => {
+  if (version && revisionIn(version) !== String(report.revision)) throw new AppError('stale_version');
+};
+
 export const saveStoreDraft = (scope, date, { version, ...figures }) =>
   changeDay(scope, date, async (tx, report) => {
     if (report.submittedAt) throw new AppError('already_submitted');
-    // Only another edit of these four figures is a clash. A cashout paid meanwhile is not.
-    if (version && revisionIn(version) !== String(report.revision)) throw new AppError('stale_version');
+    refuseIfEditedSince(report, version);
     await saveStoreReport(tx, await nextRevision(tx, report, figures));
   });
 
-export const submitStoreReport = (scope, date, figures) =>
+export const submitStoreReport = (scope, date, { version, ...figures }) =>
   changeDay(scope, date, async (tx, report) => {
     if (report.submittedAt) {
       if (STORE_FIELDS.every((field) => report[field] === figures[field])) return;
       throw new AppError('already_submitted');
     }
+    refuseIfEditedSince(report, version);
     const next = await nextRevision(tx, report, figures);
     const { id, profitCents, finalCents } = next;
     await saveStoreReport(tx, {
