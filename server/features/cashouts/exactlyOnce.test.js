@@ -80,6 +80,19 @@ test('settle finds a saved cashout, and retires an id that has none, on locked d
   await assertRefused(sam.attempt.post('/cashouts', lost), 409, 'request_retired');
 });
 
+test('a copy of a request that a locked day refused is not paid after midnight', async () => {
+  const { server, manager, sam, dana } = await openStore();
+  const body = cashoutBody(dana, 4000);
+  await submitAndLock(manager);
+  await assertRefused(sam.attempt.post('/cashouts', body), 409, 'day_locked');
+  await assertRefused(sam.attempt.post('/cashouts', body), 409, 'day_locked');
+
+  server.clock.set('2027-03-05T05:00:01Z');
+  await assertRefused(sam.attempt.post('/cashouts', body), 409, 'request_retired');
+  assert.deepEqual((await sam.get('/cashouts')).items, []);
+  assert.equal((await sam.pay(dana, 4000)).businessDate, '2027-03-05');
+});
+
 test('a refused cashout saves nothing and names its cause', async () => {
   const { sam, dana } = await openStore();
   const clientRequestId = randomUUID();

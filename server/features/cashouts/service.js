@@ -7,7 +7,7 @@ import { writeInStore } from '#server/db/transactions.js';
 import { orNotFound } from '#server/http/errors.js';
 import { recordEvent } from '../audit/queries.js';
 import { findCustomer, markPaidToday } from '../customers/queries.js';
-import { refuseIfLocked } from '../days/locks.js';
+import { dayLocked, findLock, refuseIfLocked } from '../days/locks.js';
 import { refreshPayout } from '../shifts/payout.js';
 import { markRedeemed } from '../vouchers/queries.js';
 import { countingWrongCodes, findRedeemable } from '../vouchers/service.js';
@@ -36,14 +36,7 @@ const outcomeOf = async (tx, clientRequestId) => {
   return retiredAt ? null : presentCashout(tx, await findCashoutOfRequest(tx, clientRequestId));
 };
 
-const replay = async (tx, clientRequestId) => {
-  const cashout = await outcomeOf(tx, clientRequestId);
-  if (!cashout) throw new AppError('request_retired');
-  return { ...cashout, replayed: true };
-};
-
 const payOut = async (tx, form) => {
-  await refuseIfLocked(tx, tx.today);
   const customer = orNotFound(await findCustomer(tx, form.customerId));
   const voucher = form.type === 'voucher' ? await findRedeemable(tx, form.voucherCode) : null;
 
@@ -75,15 +68,26 @@ const payOut = async (tx, form) => {
   });
 };
 
+/** Gives `{ cashout }` or `{ refusal }`. A refusal is returned, not thrown, where its id must stay retired. */
+const attemptCashout = async (tx, clientRequestId, body) => {
+  // A lock stops refusing at midnight, when a delayed copy of this request would be paid with nobody told.
+  const isLocked = Boolean(await findLock(tx, tx.today));
+  if (await claimRequest(tx, clientRequestId, isLocked ? tx.now : null)) {
+    const form = parseOrThrow(newCashoutSchema, body);
+    return isLocked ? { refusal: dayLocked(tx.today) } : { cashout: await payOut(tx, form) };
+  }
+  const original = await outcomeOf(tx, clientRequestId);
+  if (original) return { cashout: { ...original, replayed: true } };
+  return { refusal: isLocked ? dayLocked(tx.today) : new AppError('request_retired') };
+};
+
 /** Takes the body unchecked, because a replay is answered whatever the rest of it says. */
 export const createCashout = async (scope, body) => {
   const { clientRequestId } = parseOrThrow(cashoutRequestSchema, body);
-  const transaction = writeInStore(scope, async (tx) =>
-    (await claimRequest(tx, clientRequestId))
-      ? payOut(tx, parseOrThrow(newCashoutSchema, body))
-      : replay(tx, clientRequestId),
-  );
-  return countingWrongCodes(scope, transaction);
+  const transaction = writeInStore(scope, (tx) => attemptCashout(tx, clientRequestId, body));
+  const { cashout, refusal } = await countingWrongCodes(scope, transaction);
+  if (refusal) throw refusal;
+  return cashout;
 };
 
 /** Gives the attempt's cashout, or retires its id so that a request still on its way can never land. */

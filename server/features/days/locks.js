@@ -16,9 +16,11 @@ export const selectLocks = ({ db, storeId }, from, to) => inRange(db, { storeId,
 
 export const findLock = async (scope, date) => (await selectLocks(scope, date, date))[0];
 
+export const dayLocked = (businessDate) =>
+  new AppError('day_locked', { message: `${formatDate(businessDate)} is locked`, businessDate });
+
 export const refuseIfLocked = async (scope, businessDate) => {
-  if (!(await findLock(scope, businessDate))) return;
-  throw new AppError('day_locked', { message: `${formatDate(businessDate)} is locked`, businessDate });
+  if (await findLock(scope, businessDate)) throw dayLocked(businessDate);
 };
 
 export const refuseFutureDate = ({ today }, date) => {
