@@ -1,0 +1,125 @@
+import { AppError } from '#core/errors';
+import { seededRandom } from '#server/demo/random.js';
+import { createJournal, operationsIn } from './journal.js';
+import { createAudit } from './model/audit.js';
+import { createBooks } from './model/books.js';
+import { CLOCK_CHANGES, dateAt, DAY_MS } from './model/calendar.js';
+import { createReceipts } from './model/receipts.js';
+import { createReferee } from './model/referee.js';
+import { createTyping } from './model/typing.js';
+import { Refusal } from './phone/api.js';
+import { createPhone } from './phone/phone.js';
+import { createScheduler } from './scheduler.js';
+import { createMishaps } from './world/mishaps.js';
+import { createNetwork } from './world/network.js';
+import { startServer } from './world/server.js';
+
+const TEAM = [
+  { name: 'alex', role: 'manager', phoneCount: 2 },
+  { name: 'morgan', role: 'manager', phoneCount: 1 },
+  { name: 'sam', role: 'staff', phoneCount: 2 },
+  { name: 'tess', role: 'staff', phoneCount: 1 },
+];
+
+// Longer than any outage, sign-out or late request.
+const CALM_MS = 150_000;
+
+const createWorld = async (seed, dataRoot) => {
+  const random = seededRandom(seed);
+  const zone = random.pick(CLOCK_CHANGES);
+  const scheduler = createScheduler(zone.changeMs - random.between(0, 3 * DAY_MS));
+  const journal = createJournal(scheduler);
+  const clock = () => new Date(scheduler.nowMs());
+  const server = await startServer({ dataRoot, clock, timezone: zone.timezone, team: TEAM });
+  let idCount = 0;
+
+  const world = {
+    random,
+    zone,
+    scheduler,
+    journal,
+    server,
+    books: createBooks(server.machines),
+    phones: [],
+    visitCount: 0,
+    isServerDown: false,
+    // Each episode has weather of its own: some faults show only when few others get in their way.
+    odds: {
+      networkFault: random.pick([0.05, 0.15, 0.3, 0.5]),
+      kill: random.pick([0, 0.003, 0.02]),
+      storageFailure: random.pick([0, 0, 0.01, 0.1]),
+    },
+    longestPauseMs: random.pick([600, 2000, 5000]),
+    today: () => dateAt(zone, scheduler.nowMs()),
+    newId: () => `00000000-0000-4000-8000-${String((idCount += 1)).padStart(12, '0')}`,
+
+    /** A screen shows a refusal. Any other error would crash the app. */
+    watch: (promise) =>
+      promise.catch((error) => {
+        if (!(error instanceof Refusal || error instanceof AppError)) journal.fail('no-crash', error.stack);
+      }),
+  };
+  world.receipts = createReceipts(world);
+  world.typing = createTyping(world);
+  world.referee = createReferee(world);
+  world.audit = createAudit({ ...world, databaseFile: server.databaseFile });
+  world.network = createNetwork(world);
+  for (const user of server.users)
+    for (let number = 1; number <= user.phoneCount; number++)
+      world.phones.push(await createPhone(world, user, `${user.name}-${number}`));
+  return world;
+};
+
+const work = async (world, operations) => {
+  const { random, scheduler, journal, phones } = world;
+  const allowMishaps = createMishaps(world);
+  const isDone = () => operationsIn(journal.counts) >= operations;
+  let phone = phones[0];
+
+  const next = async () => {
+    await allowMishaps();
+    // People work in bursts, which is when their own requests overlap.
+    if (random.chance(0.5)) phone = random.pick(phones);
+    if (phone.isUsable()) phone.act();
+    cancelNext = scheduler.after(random.between(1, world.longestPauseMs), next);
+  };
+  let cancelNext = scheduler.after(0, next);
+  await scheduler.runUntil(() => isDone() || journal.failure);
+  cancelNext();
+};
+
+/** The faults stop, and what must hold in the end is checked. */
+const comeToRest = async ({ scheduler, journal, network, odds, phones, receipts, audit }) => {
+  const wait = () => {
+    const untilMs = scheduler.elapsedMs() + CALM_MS;
+    return scheduler.runUntil(() => scheduler.elapsedMs() >= untilMs || journal.failure);
+  };
+  journal.note('store: the faults stop');
+  Object.assign(odds, { networkFault: 0, kill: 0, storageFailure: 0 });
+  network.releaseHeld();
+  await wait();
+  await wait();
+  for (const phone of phones) {
+    const { counter, reports } = phone.app();
+    if (counter.isUnsettled()) journal.fail('comes-to-rest', `${phone.name} has not settled its attempt`);
+    reports.checkAtRest();
+  }
+  await wait();
+  receipts.checkAllShown();
+  audit.checkAll();
+};
+
+/** A new store, `operations` operations in it, and its end. The result depends on nothing but the arguments. */
+export const runEpisode = async ({ seed, operations, dataRoot }) => {
+  const world = await createWorld(seed, dataRoot);
+  const { journal, server } = world;
+  try {
+    await work(world, operations);
+    await comeToRest(world);
+  } catch (error) {
+    journal.fail('no-crash', error.stack);
+  } finally {
+    await server.close();
+  }
+  return { counts: journal.counts, digest: journal.digest(), failure: journal.failure };
+};
