@@ -1,7 +1,8 @@
-import { useLayoutEffect, useMemo, useRef } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useScope } from '../session';
+import { watchFields } from './fieldWatch';
 import { keeperFor, syncAfterPause } from './keepers';
 import { isClosed, shownField } from './logic/draft';
 import { readText } from './logic/kinds';
@@ -47,24 +48,29 @@ export const useDraftState = (draft, selector) =>
     useShallow((state) => selector(draft.select(state))),
   );
 
+const NO_FIELDS = [];
+
+const useWatched = (draft, names, read) =>
+  useSyncExternalStore(
+    useCallback((notify) => watchFields(draft, names, notify), [draft, names]),
+    () => read(draft.getState().draft),
+  );
+
 /** True once the report is submitted or locked, and for the moment before the phone's drafts are read. */
 export const useIsReadOnly = (draft) =>
-  useStore(draft.store, (state) => !state.isReady || isClosed(draft.select(state).draft));
+  useWatched(draft, NO_FIELDS, (current) => !draft.store.getState().isReady || isClosed(current));
 
 /** One field's `text`, and its `problem` where the text cannot be read. */
 export const useDraftField = (draft, name) => {
-  const text = useStore(draft.store, (state) => shownField(draft.select(state).draft, name).text);
+  const names = useMemo(() => [name], [name]);
+  const text = useWatched(draft, names, (current) => shownField(current, name).text);
   return { text, problem: readText(name, text).problem };
 };
 
-/**
- * These fields as `{ text, value }`. A long form has hundreds of these subscriptions, and every keystroke runs
- * them all, so they do no more than compare texts.
- */
+/** These fields as `{ text, value }`. Keep `names` stable. */
 export const useDraftFields = (draft, names) => {
   const last = useRef([]);
-  return useStore(draft.store, (state) => {
-    const current = draft.select(state).draft;
+  return useWatched(draft, names, (current) => {
     const isSame = (name, index) => shownField(current, name).text === last.current[index].text;
     if (names.length !== last.current.length || !names.every(isSame)) {
       last.current = names.map((name) => shownField(current, name));

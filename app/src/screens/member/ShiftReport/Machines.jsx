@@ -9,6 +9,8 @@ import MachineCard from './MachineCard';
 import Progress from './Progress';
 import { styles } from './styles';
 
+// Below this, half the width has no room for a machine's four fields.
+const PAIRED_FROM_DP = 720;
 const FIRST_SCREENFUL = 6;
 const CARDS_AHEAD = 4;
 const CARDS_PER_STEP = 8;
@@ -37,7 +39,8 @@ const pairsOf = (items) =>
   items.flatMap((_item, index) => (index % 2 ? [] : [items.slice(index, index + 2)]));
 
 const Machines = ({ draft, chain, machines, showsMissing }) => {
-  const { columns } = useLayout();
+  const { width, fontScale } = useLayout();
+  const isPaired = width / Math.max(fontScale, 1) >= PAIRED_FROM_DP;
   const drawn = machines.slice(0, useDrawnCount(machines, chain));
   const cardOf = (machine) => (
     <MachineCard
@@ -46,7 +49,7 @@ const Machines = ({ draft, chain, machines, showsMissing }) => {
       chain={chain}
       machine={machine}
       showsMissing={showsMissing}
-      style={columns > 1 ? styles.half : styles.stacked}
+      style={isPaired ? styles.half : styles.stacked}
     />
   );
 
@@ -61,7 +64,7 @@ const Machines = ({ draft, chain, machines, showsMissing }) => {
         style={styles.machinesLabel}
       />
       <View style={styles.list}>
-        {columns > 1
+        {isPaired
           ? pairsOf(drawn).map((pair) => (
               <View key={pair[0].id} style={styles.pair}>
                 {pair.map(cardOf)}

@@ -2,7 +2,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { sizes, space } from '../../../theme';
 
 // Links keep a full touch target while their row takes only the height of its text.
-const FOOT_HEIGHT = 20;
+const FOOT_HEIGHT = 22;
 const FOOT_OVERHANG = sizes.touch - FOOT_HEIGHT;
 
 export const styles = StyleSheet.create({
@@ -17,7 +17,13 @@ export const styles = StyleSheet.create({
   half: { width: '49.2%', marginBottom: space.md },
   pair: { flexDirection: 'row', justifyContent: 'space-between' },
 
-  machine: { paddingTop: space.sm, paddingBottom: space.md, gap: space.xs },
+  machine: {
+    paddingTop: space.sm,
+    paddingBottom: FOOT_OVERHANG - space.sm,
+    gap: space.xs,
+    // This spares a browser from painting the cards that are off the screen.
+    ...Platform.select({ web: { contentVisibility: 'auto', containIntrinsicSize: 'auto 120px' } }),
+  },
   machineHead: { minHeight: 24, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
   machineName: { flexGrow: 1, flexShrink: 1 },
   machineFoot: {

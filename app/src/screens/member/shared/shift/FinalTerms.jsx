@@ -1,3 +1,4 @@
+import { formatMoney } from '@store-staff/core/money';
 import Line from '../../../../components/molecules/Line/Line';
 import Notice from '../../../../components/molecules/Notice/Notice';
 
@@ -9,7 +10,12 @@ const FinalTerms = ({ figures }) => (
     <Line label="Extra" sign="+" cents={figures.extraCents ?? 0} />
     <Line label="Machines IN" sign="+" cents={figures.totalInCents} />
     <Line label="Machines OUT" sign="-" cents={figures.totalOutCents} />
-    <Line label="Payout" sign="-" cents={figures.payoutCents} />
+    <Line
+      label="Payout"
+      hint={figures.bonusCents ? `With ${formatMoney(figures.bonusCents)} of Bonus` : undefined}
+      sign="-"
+      cents={figures.payoutCents}
+    />
     <Line total label="Final" cents={figures.finalCents} />
     {figures.finalCents < 0 && (
       <Notice tone="bad" title={NEGATIVE_FINAL} message="More went out than Start, Extra and IN together." />
