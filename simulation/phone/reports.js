@@ -114,7 +114,13 @@ export const openReports = (world, phone, app) => {
     giveUpUnsynced(source);
     drafts.syncAfterPause();
     isMoving = true;
-    await source.moveTo(target.date);
+    const moving = source.moveTo(target.date);
+    // They show there at once, in place of anything typed earlier, even if they then fail to be stored.
+    for (const figure of figures.filter(
+      ({ name, text }) => target.getState().draft.fields[name]?.text === text,
+    ))
+      typing.typed(phone.name, reportOf(target), figure.name, figure);
+    await moving;
     isMoving = false;
     const leftBehind = logic.unsyncedOf(source.getState().draft).map(({ name }) => name);
     for (const figure of figures.filter(({ name }) => !leftBehind.includes(name)))
