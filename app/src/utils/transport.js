@@ -1,6 +1,6 @@
 import { AppError } from '@store-staff/core/errors';
 import axios from 'axios';
-import { noteServerAnswered, noteServerSilent } from './connection';
+import { noteServerSilent } from './connection';
 import { isSafeServer, PLAIN_HTTP_REFUSED } from './serverAddress';
 
 const STATUSES_WITHOUT_BODY = [202, 204];
@@ -47,7 +47,6 @@ export const transport = async (config) => {
   const succeeded = response.status >= 200 && response.status < 300;
   const refusal = succeeded ? null : parseJson(await textOf(response.data));
   if (!(succeeded ? isApiSuccess(response, config) : isApiError(refusal))) throw noConnection(config);
-  noteServerAnswered();
   if (succeeded) return response;
   const { code, ...details } = refusal;
   throw new AppError(code, { ...details, status: response.status });
