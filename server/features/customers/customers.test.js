@@ -46,7 +46,7 @@ test('a long list pages in name order without gaps, for rare and common terms al
     { length: 450 },
     (_, index) => `${index % 7 ? 'Common' : 'Common rare'} ${index % 90}`,
   );
-  await Promise.all(names.map((name) => sam.addCustomer(name, '5550100')));
+  for (const name of names) await sam.addCustomer(name, '5550100');
   const inOrder = names.toSorted();
 
   assert.equal((await sam.get('/customers')).items.length, 50);
@@ -63,7 +63,7 @@ test('a long list pages in name order without gaps, for rare and common terms al
 test('names that start with the text come first, and paging carries on into the other matches', async () => {
   const { sam } = await openStore();
   const numbered = (name) => Array.from({ length: 60 }, (_, index) => `${name} ${10 + index}`);
-  await Promise.all(['Zoe Mars', 'Mara', 'Amar'].flatMap(numbered).map((name) => sam.addCustomer(name)));
+  for (const name of ['Zoe Mars', 'Mara', 'Amar'].flatMap(numbered)) await sam.addCustomer(name);
   assert.deepEqual(await namesFor(sam, 'mar'), ['Mara', 'Amar', 'Zoe Mars'].flatMap(numbered));
 });
 
