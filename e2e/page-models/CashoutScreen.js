@@ -6,7 +6,7 @@ export class CashoutScreen extends AppScreen {
   }
 
   get search() {
-    return this.field('Name or phone');
+    return this.page.getByRole('searchbox', { name: 'Name or phone' });
   }
 
   get recentCustomers() {

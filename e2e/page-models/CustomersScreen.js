@@ -3,7 +3,7 @@ import { AppScreen } from './AppScreen.js';
 /** The list, and the detail that it opens. */
 export class CustomersScreen extends AppScreen {
   get search() {
-    return this.field('Name or phone');
+    return this.page.getByRole('searchbox', { name: 'Name or phone' });
   }
 
   get rows() {
