@@ -1,3 +1,5 @@
+import { toPlainCharacters } from './text.js';
+
 // Codes that people read out and type: Crockford's base 32 has no I, L, O or U to confuse.
 const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 
@@ -9,7 +11,7 @@ const VOUCHER_CODE = new RegExp(`^[${ALPHABET}]{${VOUCHER_CODE_LENGTH}}$`);
 export const codeFromBytes = (bytes) => Array.from(bytes, (byte) => ALPHABET[byte % 32]).join('');
 
 export const normalizeCode = (typed) =>
-  typed
+  toPlainCharacters(typed)
     .toUpperCase()
     .replace(/[\s\-‐-―−]/g, '')
     .replace(/O/g, '0')

@@ -3,7 +3,13 @@ import { test } from 'node:test';
 import { codeFromBytes, formatCode, formatReceiptId, parseReceiptId, parseVoucherCode } from './codes.js';
 
 test('a typed code ignores case, spaces and hyphens, and reads O as 0 and I or L as 1', () => {
-  for (const typed of ['7K3M9QXD2H01', '7k3m 9qxd 2hol', ' 7K3M-9QXD–2HOI\n']) {
+  for (const typed of [
+    '7K3M9QXD2H01',
+    '7k3m 9qxd 2hol',
+    ' 7K3M-9QXD–2HOI\n',
+    '\u20667K3M\u00ad9QXD2H01\u2069',
+    '７ｋ３ｍ9QXD2H٠١',
+  ]) {
     assert.equal(parseVoucherCode(typed), '7K3M9QXD2H01');
   }
   assert.equal(formatCode('7K3M9QXD2H01'), '7K3M 9QXD 2H01');

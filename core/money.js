@@ -1,4 +1,5 @@
 import { MAX_ENTRY_CENTS } from './limits.js';
+import { collapseSpaces, toPlainCharacters } from './text.js';
 
 const splitCents = (cents) => {
   const digits = String(Math.abs(cents)).padStart(3, '0');
@@ -41,7 +42,7 @@ const splitTyped = (number) => {
  * Returns `{ cents }` (null when blank) or `{ problem }`.
  */
 export const parseMoney = (text) => {
-  const typed = text.trim().replace(/\s+/g, ' ');
+  const typed = collapseSpaces(toPlainCharacters(text));
   if (typed === '') return { cents: null };
 
   const number = typed.replace(/^\$ ?| ?\$$/, '');

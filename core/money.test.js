@@ -18,7 +18,11 @@ const readable = [
   [0, ['0', '0.00', '000']],
   [29, ['0.29']],
   [999999999, ['9,999,999.99', '9999999,99']],
-  [null, ['', '   ']],
+  // As copied from a calculator, a right-to-left message or a web page.
+  [123450, ['\u202d1,234.50\u202c', '\u200e$1,234.50', '1\u2060234.50\u200b']],
+  // As a number pad in Arabic, Persian, Hindi, Bengali or Japanese types it.
+  [1950, ['١٩٫٥', '۱۹٫۵۰', '१९.५', '১৯.৫', '１９．５']],
+  [null, ['', '   ', '\u200b']],
 ];
 for (const [cents, texts] of readable) {
   for (const text of texts)

@@ -3,6 +3,32 @@ import { PHONE_DIGITS } from './limits.js';
 // Letters that carry no separate accent for NFKD to strip.
 const PLAIN_LETTERS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', đ: 'd', ð: 'd', ł: 'l', ı: 'i', þ: 'th', ς: 'σ' };
 
+// Controls, soft hyphens, zero-width spaces and direction marks come along with pasted text and show as nothing.
+// The last range is half an emoji, which a cut leaves behind and no database can store.
+const INVISIBLE =
+  // eslint-disable-next-line no-control-regex
+  /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ud800-\udfff]/gu;
+
+export const withoutInvisibles = (text) => text.replace(INVISIBLE, '');
+
+// The zeros of the Arabic, Persian, Devanagari and Bengali digits, which a phone's number pad may type.
+const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6];
+const ASCII_OF = {
+  ...Object.fromEntries(
+    ZEROS.flatMap((zero) =>
+      [...'0123456789'].map((digit) => [String.fromCharCode(zero + Number(digit)), digit]),
+    ),
+  ),
+  '\u066b': '.',
+  '\u066c': ',',
+};
+
+/** An amount, phone number or code in plain characters, whichever keyboard or clipboard it came from. */
+export const toPlainCharacters = (text) =>
+  withoutInvisibles(text)
+    .replace(/[\uff01-\uff5e]/g, (fullWidth) => fullWidth.normalize('NFKC'))
+    .replace(/[^ -~]/g, (character) => ASCII_OF[character] ?? character);
+
 export const collapseSpaces = (text) => text.replace(/\s+/g, ' ').trim();
 
 /** The form in which names are compared: no case, accents, kinds of apostrophe or extra spaces. */
@@ -16,7 +42,7 @@ export const foldName = (name) =>
       .replace(/[ßæœøđðłıþς]/g, (letter) => PLAIN_LETTERS[letter]),
   );
 
-export const digitsOf = (text) => text.replace(/\D/g, '');
+export const digitsOf = (text) => toPlainCharacters(text).replace(/\D/g, '');
 
 export const hasLetters = (text) => /\p{L}/u.test(text);
 
@@ -35,11 +61,6 @@ export const formatPhone = (digits) =>
     .replace(/^(1?)(\d{3})(\d{3})(\d{4})$/, '$1 $2 $3 $4')
     .replace(/^(\d{3})(\d{4})$/, '$1 $2')
     .trim();
-
-const naturalCollator = new Intl.Collator('en', { numeric: true, sensitivity: 'base' });
-
-/** Machine 2 sorts before Machine 10. */
-export const byLabel = (a, b) => naturalCollator.compare(a.label, b.label);
 
 /** `3 machines`, `1 machine`. */
 export const countOf = (count, noun, plural = `${noun}s`) => `${count} ${count === 1 ? noun : plural}`;

@@ -2,14 +2,9 @@
 import * as z from 'zod';
 import { MAX_ENTRY_CENTS, MAX_NAME_LENGTH, PASSWORD_LENGTH, PHONE_DIGITS, REASON_LENGTH } from '../limits.js';
 import { moneyProblems, parseMoney } from '../money.js';
-import { collapseSpaces, digitsOf } from '../text.js';
+import { collapseSpaces, digitsOf, toPlainCharacters, withoutInvisibles } from '../text.js';
 
-// Control characters, zero-width spaces and direction marks come along with pasted text and show as nothing.
-// eslint-disable-next-line no-control-regex
-const INVISIBLE = /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
-
-export const visibleText = (whenMissing) =>
-  z.string(whenMissing).overwrite((text) => text.replace(INVISIBLE, ''));
+export const visibleText = (whenMissing) => z.string(whenMissing).overwrite(withoutInvisibles);
 
 const tooLong = (max) => `Use at most ${max} characters`;
 
@@ -33,7 +28,9 @@ export const reason = visibleText('Give a reason')
   .min(REASON_LENGTH.min, `Give a reason of at least ${REASON_LENGTH.min} characters`)
   .max(REASON_LENGTH.max, tooLong(REASON_LENGTH.max));
 
-export const phoneAsTyped = visibleText('Enter a phone number')
+export const phoneAsTyped = z
+  .string('Enter a phone number')
+  .overwrite(toPlainCharacters)
   .overwrite(collapseSpaces)
   .min(1, 'Enter a phone number')
   .max(40, tooLong(40))

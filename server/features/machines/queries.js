@@ -1,7 +1,10 @@
-import { byLabel } from '#core/text';
 import { prepared } from '#server/db/prepared.js';
 
 const ofStore = prepared((db, $) => db.selectFrom('machines').selectAll().where('storeId', '=', $.storeId));
+
+// Machine 2 sorts before Machine 10.
+const naturalCollator = new Intl.Collator('en', { numeric: true, sensitivity: 'base' });
+const byLabel = (a, b) => naturalCollator.compare(a.label, b.label);
 
 const toRow = (machine) => ({ ...machine, active: Number(machine.active) });
 
