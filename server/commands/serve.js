@@ -95,7 +95,7 @@ export const serve = async (options) => {
   for (const stream of [process.stdout, process.stderr]) stream.on('error', () => {});
   const logger = { level: 'warn', stream: process.stderr };
 
-  await usingDatabase(location, async (db) => {
+  await usingDatabase({ ...location, isServer: true }, async (db) => {
     const app = await buildApp({ ...settings, db, dataDir: location.dataDir, logger });
     const finishRequests = prepareShutdown(app);
     const stopHousekeeping = await startHousekeeping(app.context, app.log);

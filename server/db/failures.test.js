@@ -134,3 +134,11 @@ test('a server that loses PostgreSQL says so, and carries on when it is back', p
   const saved = (await manager.get('/cashouts')).items.map(({ id }) => id);
   for (const { status, body } of replies) if (status === 201) assert.ok(saved.includes(body.id));
 });
+
+test('a burst that finds every connection busy waits its turn', postgresOnly, async (t) => {
+  const server = await startTestServer();
+  t.after(server.close);
+  const busy = Array.from({ length: 10 }, () => sql`select pg_sleep(5.5)`.execute(server.db));
+  const [health] = await Promise.all([server.call('GET', '/health'), ...busy]);
+  assert.equal(health.status, 200);
+});

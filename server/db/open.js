@@ -3,13 +3,13 @@ import { Kysely } from 'kysely';
 import { migrate } from './migrate.js';
 import { sqliteDialect, sqliteFileIn } from './sqlite.js';
 
-const chooseDialect = async ({ dataDir, databaseUrl }) => {
+const chooseDialect = async ({ dataDir, databaseUrl, sqliteFile, isServer }) => {
   if (dataDir) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  if (databaseUrl) return (await import('./postgres.js')).postgresDialect(databaseUrl);
-  return sqliteDialect(dataDir ? sqliteFileIn(dataDir) : ':memory:');
+  if (databaseUrl) return (await import('./postgres.js')).postgresDialect(databaseUrl, { isServer });
+  return sqliteDialect(sqliteFile ?? (dataDir ? sqliteFileIn(dataDir) : ':memory:'));
 };
 
-/** PostgreSQL at `databaseUrl`, else SQLite in `dataDir`, else SQLite in memory. Migrated and ready. */
+/** PostgreSQL at `databaseUrl`, else SQLite in `sqliteFile`, in `dataDir` or in memory. Migrated and ready. */
 export const openDatabase = async (location = {}) => {
   const db = new Kysely({ dialect: await chooseDialect(location) });
   try {

@@ -17,7 +17,7 @@ export const startTestServer = async ({ now = TEST_NOW, location, ...appOptions 
   let port = 0;
 
   server.start = async () => {
-    server.db = await openDatabase(location);
+    server.db = await openDatabase({ ...location, isServer: true });
     server.app = await buildApp({
       db: server.db,
       clock: server.clock,

@@ -132,10 +132,13 @@ test('a file that is damaged, foreign or from a newer release changes nothing', 
   assert.equal((await readMe(server, manager.session)).status, 200);
 });
 
-test('a restore under a running server is refused', sqliteOnly, async (t) => {
+test('a restore under a running server is refused', async (t) => {
   const { server, manager, file, backUp } = await openStore(t);
   await backUp();
-  await assert.rejects(restoreBackup(server, file, { force: true, clock: server.clock }), /Stop it first/);
+  await assert.rejects(
+    restoreBackup(server, file, { force: true, clock: server.clock }),
+    /A server is using/,
+  );
   assert.equal((await manager.attempt.post('/customers', { name: 'Dana', phone: '5552013344' })).status, 201);
 });
 

@@ -4,14 +4,14 @@ import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { MIGRATION_NAMES } from '#server/db/migrate.js';
 import { usingDatabase } from '#server/db/open.js';
+import { shutOutServers } from '#server/db/postgres.js';
 import { sqliteFileIn } from '#server/db/sqlite.js';
 import { enterStore, writeAccounts } from '#server/db/transactions.js';
 import { datedName, inScratchFolder, makePrivateFolder, moveDurably } from '#server/files.js';
-import { selectUser, updateUser } from '../accounts/queries.js';
 import { recordEvent } from '../audit/queries.js';
 import { checkRecords } from '../check/service.js';
 import { selectDeletionStates } from '../erasure/queries.js';
-import { eraseUser } from '../erasure/service.js';
+import { carryOverDeletions } from '../erasure/service.js';
 import { selectStores } from '../stores/queries.js';
 import { backupsOf, snapshotSqlite, writeBackup } from './backup.js';
 import { deleteCredentials, voidIssuedVouchers } from './queries.js';
@@ -55,25 +55,26 @@ const refuseIfServed = (sqliteFile) => {
   }
 };
 
+/** Runs `work(transaction)` on PostgreSQL, unless a server is running on it. */
+const whileUnserved = (target, work) =>
+  usingDatabase(target, (db) =>
+    db.transaction().execute(async (transaction) => {
+      if (!(await shutOutServers(transaction)))
+        throw new Error('A server is using this database. Stop every one of them first.');
+      return work(transaction);
+    }),
+  );
+
 /** What a restore would replace. A SQLite file that cannot be read still counts as data. */
 const inspectTarget = async (target) => {
-  const read = async () => {
-    const people = await usingDatabase(target, (db) => selectDeletionStates({ db }));
+  const read = async (db) => {
+    const people = await selectDeletionStates({ db });
     return { hasData: people.length > 0, people };
   };
-  if (target.databaseUrl) return read();
+  if (target.databaseUrl) return whileUnserved(target, read);
   if (!existsSync(sqliteFileIn(target.dataDir))) return { hasData: false, people: [] };
   refuseIfServed(sqliteFileIn(target.dataDir));
-  return read().catch(() => ({ hasData: true, people: [] }));
-};
-
-/** A restore must not undo an erasure, or lose a request for one or its withdrawal. */
-const carryOverDeletions = async (scope, people) => {
-  for (const { id, erasedAt, deletionRequestedAt } of people) {
-    const user = await selectUser(scope, id);
-    if (!user || user.erasedAt) continue;
-    await (erasedAt ? eraseUser(scope, user) : updateUser(scope, id, { deletionRequestedAt }));
-  }
+  return usingDatabase(target, read).catch(() => ({ hasData: true, people: [] }));
 };
 
 const voidVouchers = async (scope) => {
@@ -100,7 +101,7 @@ const keepReplaced = async (target, file) => {
 
 const install = async (staged, target) => {
   if (target.databaseUrl)
-    return usingDatabase(staged, (sqlite) => usingDatabase(target, (db) => copyToPostgres(sqlite, db)));
+    return usingDatabase(staged, (sqlite) => whileUnserved(target, (db) => copyToPostgres(sqlite, db)));
   const sqliteFile = sqliteFileIn(target.dataDir);
   // SQLite would replay the old database's journal into the new one.
   for (const journal of ['-wal', '-shm']) await rm(`${sqliteFile}${journal}`, { force: true });

@@ -72,16 +72,15 @@ const continueRowNumbers = async (postgres) => {
   }
 };
 
-/** Replaces all that `target` holds, in one transaction. */
-export const copyToPostgres = (sqlite, target) =>
-  target.transaction().execute(async (postgres) => {
-    const tables = await tableNames(sqlite);
-    await sql`truncate ${sql.join(tables.map(sql.table))}`.execute(postgres);
-    for (const table of tables) {
-      await sql`alter table ${sql.table(table)} disable trigger user`.execute(postgres);
-      await insertAll(postgres, table, sqliteBatches(sqlite, table));
-      await sql`alter table ${sql.table(table)} enable trigger user`.execute(postgres);
-    }
-    await continueRowNumbers(postgres);
-    await sql`analyze ${sql.join(tables.map(sql.table))}`.execute(postgres);
-  });
+/** Replaces all that the transaction `postgres` sees. */
+export const copyToPostgres = async (sqlite, postgres) => {
+  const tables = await tableNames(sqlite);
+  await sql`truncate ${sql.join(tables.map(sql.table))}`.execute(postgres);
+  for (const table of tables) {
+    await sql`alter table ${sql.table(table)} disable trigger user`.execute(postgres);
+    await insertAll(postgres, table, sqliteBatches(sqlite, table));
+    await sql`alter table ${sql.table(table)} enable trigger user`.execute(postgres);
+  }
+  await continueRowNumbers(postgres);
+  await sql`analyze ${sql.join(tables.map(sql.table))}`.execute(postgres);
+};

@@ -4,7 +4,7 @@ import { dropOldRowVersions } from '#server/db/scrub.js';
 import { enterStore, writeAccounts } from '#server/db/transactions.js';
 import { removeMailTo } from '#server/mail/outbox.js';
 import { fromNow } from '#server/time.js';
-import { deleteResetsOf, selectStoresOf, updateUser } from '../accounts/queries.js';
+import { deleteResetsOf, selectStoresOf, selectUser, updateUser } from '../accounts/queries.js';
 import { recordEvent } from '../audit/queries.js';
 import { deleteInvitations } from '../invitations/queries.js';
 import { deletePhotoOf } from '../profile/queries.js';
@@ -37,7 +37,16 @@ export const eraseUser = async (scope, { id, email }) => {
   }
 };
 
-/** After the erasure has committed. Automatic backups are left to age out. */
+/** Gives a backup the live database's erasures, requests and withdrawals, from `selectDeletionStates`. */
+export const carryOverDeletions = async (scope, people) => {
+  for (const { id, erasedAt, deletionRequestedAt } of people) {
+    const user = await selectUser(scope, id);
+    if (!user || user.erasedAt) continue;
+    await (erasedAt ? eraseUser(scope, user) : updateUser(scope, id, { deletionRequestedAt }));
+  }
+};
+
+/** After the erasure has committed. Automatic backups age out, or else are erased from in their turn. */
 export const removeCopies = async ({ db, dataDir }, { email }) => {
   if (dataDir) await removeMailTo(dataDir, email);
   await dropOldRowVersions(db);
