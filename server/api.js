@@ -53,7 +53,8 @@ export const apiRoutes = async (api) => {
 
   api.get('/health', forAnyone('Check that the server and its database are up'), async () => {
     await readSnapshot(api.context, ({ db }) => db.selectFrom('stores').select('id').limit(1).execute());
-    return { status: 'ok', ...(api.context.demo && { demo: true }) };
+    const { demo, backups } = api.context;
+    return { status: 'ok', ...(demo && { demo }), ...(backups.isFailing && { backupFailing: true }) };
   });
 
   for (const routes of serverRoutes) api.register(routes);

@@ -37,7 +37,7 @@ export const buildApp = async ({
     frameworkErrors: answerError,
   });
   const mailer = await createMailer({ smtpUrl, mailFrom, dataDir, clock, log: app.log });
-  app.decorate('context', { db, clock, dataDir, mailer, publicUrl, demo });
+  app.decorate('context', { db, clock, dataDir, mailer, publicUrl, demo, backups: { isFailing: false } });
   app.addHook('onClose', () => mailer.drain());
   app.setErrorHandler(answerError);
   if (!demo) refusePlainHttp(app);

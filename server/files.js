@@ -1,6 +1,8 @@
 import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { DAY_MS } from '#core/dates';
+import { COPY_RETENTION_DAYS } from '#core/limits';
 
 export const makePrivateFolder = (folder) => mkdir(folder, { recursive: true, mode: 0o700 });
 
@@ -44,6 +46,12 @@ export const listDatedFiles = async (folder) =>
     .filter((name) => STAMP.test(name))
     .sort()
     .map((name) => ({ name, path: join(folder, name), madeAt: STAMP.exec(name).slice(1).join(':') }));
+
+/** Those of them that have been kept as long as a copy of personal details may be. */
+export const listExpiredCopies = async (folder, now) =>
+  (await listDatedFiles(folder)).filter(
+    ({ madeAt }) => now - Date.parse(madeAt) >= COPY_RETENTION_DAYS * DAY_MS,
+  );
 
 export const removeFiles = (files) =>
   Promise.all(files.map(({ path }) => rm(path, { recursive: true, force: true })));

@@ -180,6 +180,7 @@ export const Home = record('Home', {
   shift: shiftProgress,
   unfinishedShift: shiftProgress.nullable(),
   storeReportDate: date.optional().describe('For managers: the date to close next'),
+  backupFailing: flag.optional().describe('For managers, while the daily backup cannot be made'),
 });
 
 export const AuditEvent = record('AuditEvent', {

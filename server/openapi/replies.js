@@ -11,7 +11,7 @@ const created = (reply) => ({ 201: reply });
 const repeatable = (reply) => ({ 201: reply, 200: reply });
 
 const serverReplies = {
-  'GET /health': ok(object({ status: text })),
+  'GET /health': ok(object({ status: text, backupFailing: flag.optional() })),
   'POST /auth/setup': created(record.Session),
   'POST /auth/sign-in': ok(record.Session),
   'POST /auth/refresh': ok(record.Session),

@@ -1,12 +1,15 @@
 import assert from 'node:assert/strict';
-import { rmSync } from 'node:fs';
+import { readFileSync, rmSync } from 'node:fs';
+import fsPromises from 'node:fs/promises';
+import { syncBuiltinESMExports } from 'node:module';
 import { test } from 'node:test';
 import { DAY_MS, HOUR_MS } from '#core/dates';
 import { sqliteFileIn } from '#server/db/sqlite.js';
-import { mailTo, postAuth } from '#server/testing/accounts.js';
+import { filesUnder, mailTo, postAuth, signIn } from '#server/testing/accounts.js';
 import { sqliteOnly } from '#server/testing/database.js';
 import { startTestServer } from '#server/testing/server.js';
-import { listBackups } from '../backups/backup.js';
+import { backupsOf, listBackups } from '../backups/backup.js';
+import { restoreBackup } from '../backups/restore.js';
 import { keepHouse } from './service.js';
 
 const start = async (t) => {
@@ -53,7 +56,7 @@ test('one backup is made each day after set-up, and the last 7 are kept', sqlite
   assert.deepEqual(errors, []);
 });
 
-test('once the database is lost, its last backups are not rotated away', sqliteOnly, async (t) => {
+test('once the database is lost, its last backup is not rotated away', sqliteOnly, async (t) => {
   const { server, errors, tidyAfter, backupDays } = await start(t);
   await server.openStore();
   await tidyAfter(0);
@@ -61,4 +64,87 @@ test('once the database is lost, its last backups are not rotated away', sqliteO
   await tidyAfter(8 * DAY_MS);
   assert.deepEqual(await backupDays(), ['04']);
   assert.ok(errors.includes('The daily backup failed: The database file was deleted or replaced'));
+});
+
+/** Makes the disk look too full for a backup, until the function that it gives is called. */
+const crampDisk = (t) => {
+  const { mock } = t.mock.method(fsPromises, 'statfs', async () => ({ bavail: 1, bsize: 4096 }));
+  syncBuiltinESMExports();
+  const makeRoom = () => {
+    mock.restore();
+    syncBuiltinESMExports();
+  };
+  t.after(makeRoom);
+  return makeRoom;
+};
+
+const backupBytes = ({ dataDir }) =>
+  filesUnder(backupsOf(dataDir))
+    .map((file) => readFileSync(file, 'latin1'))
+    .join();
+
+test(
+  'while backups fail, managers and the health check say so, and staff are not bothered',
+  sqliteOnly,
+  async (t) => {
+    const { server, errors, tidyAfter } = await start(t);
+    const manager = await server.openStore();
+    const staff = await manager.hire('Sam Lee');
+    const warnings = async () =>
+      [await manager.get('/home'), (await server.call('GET', '/health')).body, await staff.get('/home')].map(
+        ({ backupFailing }) => backupFailing,
+      );
+    const makeRoom = crampDisk(t);
+    await tidyAfter(0);
+    assert.deepEqual(await warnings(), [true, true, undefined]);
+    assert.deepEqual(errors, [
+      'The daily backup failed: The disk is nearly full, so the daily backup was skipped',
+    ]);
+    makeRoom();
+    await tidyAfter(0);
+    assert.deepEqual(await warnings(), [undefined, undefined, undefined]);
+  },
+);
+
+test(
+  'while backups fail, the last one stays, loses whoever is erased, and still restores',
+  sqliteOnly,
+  async (t) => {
+    const { server, tidyAfter, backupDays } = await start(t);
+    const manager = await server.openStore();
+    const [leaver, stayer] = [await manager.hire('Zelda Quixote'), await manager.hire('Sam Lee')];
+    await leaver.pay(await leaver.addCustomer(), 2000);
+    await stayer.call('POST', '/me/deletion-request');
+    await tidyAfter(0);
+    await tidyAfter(DAY_MS);
+    crampDisk(t);
+    await stayer.call('DELETE', '/me/deletion-request');
+    await leaver.call('POST', '/me/deletion-request');
+
+    await tidyAfter(20 * DAY_MS);
+    assert.deepEqual(await backupDays(), ['05']);
+    assert.match(backupBytes(server), /Zelda Quixote/);
+    await tidyAfter(DAY_MS);
+    assert.doesNotMatch(backupBytes(server), /zelda|quixote/i);
+
+    const [kept, ...strays] = filesUnder(backupsOf(server.dataDir));
+    assert.deepEqual(strays, []);
+    await server.stop();
+    rmSync(sqliteFileIn(server.dataDir));
+    assert.deepEqual((await restoreBackup(server, kept, { clock: server.clock })).mismatches, []);
+    await server.start();
+    assert.equal((await signIn(server, stayer)).status, 200);
+    const [{ staffName, amountCents }] = (await manager.get('/cashouts?date=2027-03-04')).items;
+    assert.deepEqual([staffName, amountCents], ['Former staff 1', 2000]);
+  },
+);
+
+test('with the database lost, a request in the last backup still falls due there', sqliteOnly, async (t) => {
+  const { server, tidyAfter } = await start(t);
+  await (await (await server.openStore()).hire('Zelda Quixote')).call('POST', '/me/deletion-request');
+  await tidyAfter(0);
+  rmSync(sqliteFileIn(server.dataDir));
+  await tidyAfter(21 * DAY_MS);
+  assert.match(backupBytes(server), /Alex Rivera/);
+  assert.doesNotMatch(backupBytes(server), /zelda|quixote/i);
 });

@@ -1,33 +1,23 @@
-import { DAY_MS, MINUTE_MS } from '#core/dates';
-import { COPY_RETENTION_DAYS } from '#core/limits';
-import { dialectOf } from '#server/db/prepared.js';
+import { MINUTE_MS } from '#core/dates';
 import { writeAccounts } from '#server/db/transactions.js';
-import { listDatedFiles, removeFiles } from '#server/files.js';
+import { listExpiredCopies, removeFiles } from '#server/files.js';
 import { outboxOf } from '#server/mail/outbox.js';
-import { fromNow } from '#server/time.js';
-import { backUpDaily, backupsOf } from '../backups/backup.js';
+import { attemptDailyBackup, hasDailyBackups, rotateBackups } from '../backups/rotation.js';
 import { eraseDueUsers } from '../erasure/service.js';
 import { deleteExpired } from './queries.js';
 
 const INTERVAL_MS = MINUTE_MS;
 
-const removeOldFiles = async (context, folder) => {
-  const oldest = fromNow(context, -COPY_RETENTION_DAYS * DAY_MS);
-  await removeFiles((await listDatedFiles(folder)).filter(({ madeAt }) => madeAt <= oldest));
-};
-
 const quickChores = {
   'Erasing accounts': eraseDueUsers,
   'Deleting expired tokens': (context) => writeAccounts(context, deleteExpired),
-  'Emptying the outbox': (context) => removeOldFiles(context, outboxOf(context.dataDir)),
+  'Emptying the outbox': async ({ dataDir, clock }) =>
+    removeFiles(await listExpiredCopies(outboxOf(dataDir), clock())),
 };
 
 const slowChores = {
-  // One chore: while no new backup can be made, the old ones may be all that is left of the store.
-  'The daily backup': async (context) => {
-    if (dialectOf(context.db) === 'sqlite' && !context.demo) await backUpDaily(context);
-    await removeOldFiles(context, backupsOf(context.dataDir));
-  },
+  'The daily backup': async (context) => hasDailyBackups(context) && attemptDailyBackup(context),
+  'Clearing old backups': rotateBackups,
 };
 
 const run = async (chores, context, log) => {

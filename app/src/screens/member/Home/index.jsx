@@ -36,6 +36,14 @@ const Home = () => {
           message="No cashout can be paid until midnight, store time."
         />
       )}
+      {home?.backupFailing && (
+        <Notice
+          tone="waiting"
+          icon="warning"
+          title="The daily backup is failing"
+          message="Tell whoever runs the server. Until it is fixed, new records have no spare copy."
+        />
+      )}
       <Totals home={home} isStale={query.isError} />
       {home && <ReportCards home={home} />}
       {home && <Reminders home={home} />}
