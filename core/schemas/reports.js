@@ -52,7 +52,9 @@ export const storeSubmitSchema = body({
 
 export const reopenSchema = body({
   staffIds: z.array(id, 'Send a list of staff IDs').max(1000, 'Reopen at most 1000 at a time').default([]),
+  shiftVersions: z.record(id, version, 'Send a version for each staff ID').default({}),
   storeReport: flag.default(false),
+  version: version.nullish(),
 }).refine(({ staffIds, storeReport }) => storeReport || staffIds.length > 0, {
   message: 'Choose a report to reopen',
   path: ['staffIds'],

@@ -149,6 +149,7 @@ export const StoreReport = record('StoreReport', {
     object({
       staffId: id,
       staffName: text,
+      version: text,
       state: z.enum(['submitted', 'draft', 'missing']),
       payoutCents: int,
       finalCents: int.nullable(),

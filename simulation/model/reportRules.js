@@ -34,11 +34,14 @@ const write = (day, report, values, request) => {
 
 const isStale = (report, { version }) => report.versions.get(version)?.edits !== report.edits;
 
+const noteVersion = (day, report, version) => {
+  if (report.versions.has(version)) return;
+  const { edits, values } = report;
+  report.versions.set(version, { edits, values: { ...values }, dayChanges: day.changes });
+};
+
 const shared = (day, report, { reply }, figures, staffId) => {
-  if (!report.versions.has(reply.version)) {
-    const { edits, values } = report;
-    report.versions.set(reply.version, { edits, values: { ...values }, dayChanges: day.changes });
-  }
+  noteVersion(day, report, reply.version);
   return {
     ...each(figures, (name) => report.values[name] ?? null),
     businessDate: day.date,
@@ -69,6 +72,8 @@ export const readShift = (books, request, date) => {
 export const readStoreReport = (books, request, date) => {
   if (date > request.today) return refusal('invalid');
   const day = books.day(date);
+  for (const { staffId, version } of request.reply.shifts ?? [])
+    noteVersion(day, books.shift(date, staffId), version);
   return { ...shared(day, day.storeReport, request, STORE_FIGURES), ...storeSums(day) };
 };
 
@@ -128,9 +133,15 @@ export const submitStoreReport = writing(readStoreReport, ({ day, request }) => 
 });
 
 export const reopen = writing(readStoreReport, ({ books, day, request: { body } }) => {
-  const shifts = body.staffIds.map((id) => books.shift(day.date, id));
-  if (shifts.some(({ edits }) => edits === 0)) return 'not_found';
-  for (const report of body.storeReport ? [...shifts, day.storeReport] : shifts) {
+  const chosen = body.staffIds.map((id) => ({
+    report: books.shift(day.date, id),
+    version: body.shiftVersions[id],
+  }));
+  if (chosen.some(({ report }) => report.edits === 0)) return 'not_found';
+  if (body.storeReport) chosen.push({ report: day.storeReport, version: body.version });
+  if (chosen.some(({ report, version }) => report.isSubmitted && isStale(report, { version })))
+    return 'stale_version';
+  for (const { report } of chosen) {
     if (report.isSubmitted) touch(day, report);
     report.isSubmitted = false;
   }

@@ -10,12 +10,13 @@ export const officeActions = ({ random, books, newId }, { api, reports }) => {
   const recentCashout = () => random.pick(books.cashouts.slice(-40));
 
   const reopen = () => {
-    const { businessDate, shifts } = reports.storeReport();
+    const { businessDate, version, shifts } = reports.storeReport();
     const staffIds = shifts
       .filter(({ submittedAt }) => submittedAt && random.chance(0.5))
       .map((s) => s.staffId);
     const storeReport = staffIds.length === 0 || random.chance(0.3);
-    return api.post(`/days/${businessDate}/reopen`, { staffIds, storeReport });
+    const shiftVersions = Object.fromEntries(shifts.map((shift) => [shift.staffId, shift.version]));
+    return api.post(`/days/${businessDate}/reopen`, { staffIds, shiftVersions, storeReport, version });
   };
 
   // The Lock day screen reads the day afresh, and the lock carries the version that it showed.

@@ -62,6 +62,7 @@ export const BUGS = {
   'stale-store-submit-accepted': [
     [DAYS, '    refuseIfEditedSince(report, version);\n    const next', '    const next'],
   ],
+  'stale-reopen-accepted': [[DAYS, '  refuseIfEditedSince(shift, version);\n', '']],
 
   'attempt-not-stored-first': [
     [CASHIER, "    await write({ status: 'unknown', attempt, cashout: null });\n", ''],

@@ -46,7 +46,7 @@ const useDayAction = (date, action) => {
   });
 };
 
-/** Takes `{ staffIds }`, `{ storeReport: true }` or both. */
+/** Takes `{ staffIds, shiftVersions }`, `{ storeReport: true, version }` or both. */
 export const useReopen = (date) => useDayAction(date, 'reopen');
 
 /** Takes `{ version, reason }`. */

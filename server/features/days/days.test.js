@@ -101,6 +101,27 @@ test('a submitted store report follows a late shift and a reopen, and shows what
   });
 });
 
+test('a late copy of a reopen leaves the reports that were submitted again since', async () => {
+  const { manager, sam, dana, machines } = await openStore();
+  const submitBoth = async () => {
+    await sam.post(SUBMIT_SHIFT, shiftForm(machines));
+    return manager.post(SUBMIT_STORE, STORE_FORM);
+  };
+  const { version, shifts } = await submitBoth();
+  const reopens = [
+    { staffIds: [sam.id], shiftVersions: { [sam.id]: shifts[0].version } },
+    { storeReport: true, version },
+  ];
+  // Neither a cashout paid meanwhile nor a prompt repeat is a clash.
+  await sam.pay(dana, 2000);
+  for (const body of [...reopens, ...reopens]) await manager.post(REOPEN, body);
+  assertFields(await manager.get(storePath()), { status: 'draft', totalInCents: 0 });
+
+  await submitBoth();
+  for (const body of reopens) await assertRefused(manager.attempt.post(REOPEN, body), 409, 'stale_version');
+  assertFields(await manager.get(storePath()), { status: 'submitted', totalInCents: 15000 });
+});
+
 test('reopen is refused whole when an author is no longer active', async () => {
   const { manager, sam, machines } = await openStore();
   for (const person of [manager, sam]) await person.post(SUBMIT_SHIFT, shiftForm(machines));

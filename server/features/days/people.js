@@ -4,6 +4,7 @@ import { emptyShift, hasChangedSinceSubmit } from '../shifts/view.js';
 
 const describeReport = (scope, { revision, authorActive, ...shift }, state) => ({
   ...shift,
+  version: String(revision),
   state,
   authorActive: Boolean(authorActive),
   submittedAtLabel: formatStoreMoment(shift.submittedAt, scope),

@@ -25,7 +25,7 @@ const nextRevision = async (tx, report, changes) =>
     await selectShifts(tx, report.businessDate),
   );
 
-// Only another edit of the four figures, or a reopen, is a clash. A cashout paid meanwhile is not.
+// Only another edit of the report's own figures, or a reopen, is a clash. A cashout paid meanwhile is not.
 const refuseIfEditedSince = (report, version) => {
   if (version && revisionIn(version) !== String(report.revision)) throw new AppError('stale_version');
 };
@@ -62,9 +62,10 @@ export const submitStoreReport = (scope, date, { version, ...figures }) =>
     });
   });
 
-const reopenShift = async (tx, shift) => {
+const reopenShift = async (tx, shift, version) => {
   const { id, staffId, staffName, businessDate } = shift;
   if (!shift.submittedAt) return;
+  refuseIfEditedSince(shift, version);
   if (!shift.authorActive) {
     const message = `${staffName} is no longer active, so nobody could submit this report again`;
     throw new AppError('author_inactive', { message, staffId });
@@ -81,13 +82,14 @@ const UNSUBMITTED = {
   totalOutAtSubmitCents: null,
 };
 
-export const reopenReports = (scope, date, { staffIds, storeReport }) =>
+export const reopenReports = (scope, date, { staffIds, shiftVersions, storeReport, version }) =>
   changeDay(scope, date, async (tx, report) => {
     const shifts = await selectShifts(tx, date);
     for (const id of new Set(staffIds))
-      await reopenShift(tx, orNotFound(shifts.find(({ staffId }) => staffId === id)));
+      await reopenShift(tx, orNotFound(shifts.find(({ staffId }) => staffId === id)), shiftVersions[id]);
 
     if (storeReport && report.submittedAt) {
+      refuseIfEditedSince(report, version);
       await saveStoreReport(tx, await nextRevision(tx, report, UNSUBMITTED));
       await recordEvent(tx, 'store_report_reopened', { businessDate: date, subjectId: report.id });
     } else {

@@ -3,6 +3,8 @@ import { useReopen } from '../../../data/days';
 
 const ReopenDialog = ({ report, onClose }) => {
   const reopen = useReopen(report.businessDate);
+  const { staffId, version } = report;
+  const request = { staffIds: [staffId], shiftVersions: { [staffId]: version } };
   return (
     <Dialog
       title="Reopen this report?"
@@ -12,7 +14,7 @@ const ReopenDialog = ({ report, onClose }) => {
         label: 'Reopen',
         busy: reopen.isPending,
         busyLabel: 'Reopening…',
-        onPress: () => reopen.mutate({ staffIds: [report.staffId] }, { onSuccess: onClose }),
+        onPress: () => reopen.mutate(request, { onSuccess: onClose }),
       }}
       onClose={onClose}
     />

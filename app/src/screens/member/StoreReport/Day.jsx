@@ -147,7 +147,7 @@ const Day = ({ date }) => {
         onPick={(picked) => navigation.setParams({ date: picked })}
         onClose={closeDialog}
       />
-      {dialog === 'reopen' && <ReopenDialog date={date} onClose={closeDialog} />}
+      {dialog === 'reopen' && <ReopenDialog date={date} version={report.version} onClose={closeDialog} />}
       {dialog === 'print' && (
         <PrintDialog
           report={report}

@@ -1,7 +1,7 @@
 import Dialog from '../../../components/molecules/Dialog/Dialog';
 import { useReopen } from '../../../data/days';
 
-const ReopenDialog = ({ date, onClose }) => {
+const ReopenDialog = ({ date, version, onClose }) => {
   const reopen = useReopen(date);
   return (
     <Dialog
@@ -13,7 +13,7 @@ const ReopenDialog = ({ date, onClose }) => {
         label: 'Reopen',
         busy: reopen.isPending,
         busyLabel: 'Reopening…',
-        onPress: () => reopen.mutate({ storeReport: true }, { onSuccess: onClose }),
+        onPress: () => reopen.mutate({ storeReport: true, version }, { onSuccess: onClose }),
       }}
     />
   );
