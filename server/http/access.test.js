@@ -47,7 +47,6 @@ const EXPECTED = {
     GET /cashouts/:id
     POST /vouchers/lookup
     GET /machines
-    GET /shift-dates
     GET /days/:date/cashout-totals
     GET /days/:date/shift-report
     PUT /days/:date/shift-report

@@ -162,7 +162,7 @@ export const StoreReport = record('StoreReport', {
 
 const dayStatus = z.enum(['none', 'draft', 'submitted', 'locked']);
 
-export const DatedStatus = object({ businessDate: date, status: dayStatus });
+const DatedStatus = object({ businessDate: date, status: dayStatus });
 
 export const DaySummary = record('DaySummary', {
   ...DatedStatus.shape,

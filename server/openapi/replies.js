@@ -68,7 +68,6 @@ const storeReplies = {
   'POST /invites': created(record.Invitation),
   'DELETE /invites/:id': NO_CONTENT,
   'GET /audit': ok(listOf(record.AuditEvent)),
-  'GET /shift-dates': ok(listOf(record.DatedStatus)),
   'GET /days': ok(listOf(record.DaySummary)),
   'GET /trends': ok(
     object({ from: date, to: date, days: z.array(record.DaySummary), machines: z.array(record.MachineNet) }),

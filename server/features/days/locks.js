@@ -1,20 +1,17 @@
 // Which dates still take writes.
 import { formatDate } from '#core/dates';
 import { AppError, invalidFields } from '#core/errors';
-import { prepared } from '#server/db/prepared.js';
+import { preparedRow } from '#server/db/prepared.js';
 
-const inRange = prepared((db, $) =>
+const ofDate = preparedRow((db, $) =>
   db
     .selectFrom('day_locks')
     .innerJoin('users', 'users.id', 'lockedBy')
     .select(['businessDate', 'lockedBy', 'displayName as lockedByName', 'lockedAt', 'reason'])
     .where('storeId', '=', $.storeId)
-    .where('businessDate', '>=', $.from)
-    .where('businessDate', '<=', $.to),
+    .where('businessDate', '=', $.date),
 );
-export const selectLocks = ({ db, storeId }, from, to) => inRange(db, { storeId, from, to });
-
-export const findLock = async (scope, date) => (await selectLocks(scope, date, date))[0];
+export const findLock = ({ db, storeId }, date) => ofDate(db, { storeId, date });
 
 export const dayLocked = (businessDate) =>
   new AppError('day_locked', { message: `${formatDate(businessDate)} is locked`, businessDate });

@@ -1,13 +1,9 @@
 import { shiftDraftSchema, shiftSubmitSchema } from '#core/schemas/reports';
 import { forManagers, forMembers } from '#server/http/routeOptions.js';
 import { saveShiftDraft, submitShift } from './service.js';
-import { getOwnShift, getShiftOf, listShiftDates } from './view.js';
+import { getOwnShift, getShiftOf } from './view.js';
 
 export const shiftRoutes = async (store) => {
-  store.get('/shift-dates', forMembers('List the dates your shift report can be for'), ({ scope }) =>
-    listShiftDates(scope),
-  );
-
   store.get('/days/:date/shift-report', forMembers('Read your shift report'), ({ scope, params }) =>
     getOwnShift(scope, params.date),
   );

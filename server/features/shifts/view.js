@@ -4,13 +4,12 @@ import { invalidFields } from '#core/errors';
 import { shiftTotals } from '#core/formulas';
 import { SHIFT_LOOKBACK_DAYS } from '#core/limits';
 import { formatStoreMoment } from '#core/storeTime';
-import { wholeList } from '#server/db/paging.js';
 import { readSnapshot } from '#server/db/transactions.js';
 import { orNotFound } from '#server/http/errors.js';
 import { selectDayGroups, sumCompleted } from '../cashouts/totals.js';
-import { findLock, refuseFutureDate, selectLocks } from '../days/locks.js';
+import { findLock, refuseFutureDate } from '../days/locks.js';
 import { selectMachines } from '../machines/queries.js';
-import { findAuthor, findShift, selectOwnDraftDates, selectReadings, selectShifts } from './queries.js';
+import { findAuthor, findShift, selectReadings } from './queries.js';
 import { inMachineOrder } from './readings.js';
 
 export const emptyShift = ({ storeId }, staffId, businessDate) => ({
@@ -82,21 +81,3 @@ export const getShiftOf = (scope, staffId, date) =>
     const shift = (await findShift(snapshot, staffId, date)) ?? emptyShift(scope, staffId, date);
     return describeShift(snapshot, shift, displayName);
   });
-
-/** The dates the caller may open: the last eight, then older ones that still hold a draft. */
-export const listShiftDates = async (scope) => {
-  const dates = shiftDates(scope.today);
-  const range = [dates.at(-1), scope.today];
-  const own = (await selectShifts(scope, ...range)).filter(({ staffId }) => staffId === scope.userId);
-  const known = [
-    ...(await selectLocks(scope, ...range)).map((lock) => ({ ...lock, status: 'locked' })),
-    ...own,
-  ];
-  const statusOn = (date) => known.find(({ businessDate }) => businessDate === date)?.status ?? 'none';
-  const olderDrafts = (await selectOwnDraftDates(scope)).filter((date) => date < dates.at(-1));
-  const items = [
-    ...dates.map((businessDate) => ({ businessDate, status: statusOn(businessDate) })),
-    ...olderDrafts.map((businessDate) => ({ businessDate, status: 'draft' })),
-  ];
-  return { ...wholeList(items), today: scope.today };
-};
