@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
-import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { Agent, request } from 'node:http';
 import { get } from 'node:https';
 import { connect } from 'node:net';
@@ -12,6 +11,7 @@ import { connect as connectTls } from 'node:tls';
 import { usingDatabase } from '../db/open.js';
 import { sqliteFileIn } from '../db/sqlite.js';
 import { filesUnder, mailTo, postAuth, signIn } from '../testing/accounts.js';
+import { makeCertificate, needsOpenssl } from '../testing/certificate.js';
 import { cashoutBody } from '../testing/client.js';
 import { sqliteOnly } from '../testing/database.js';
 import { assertRefused, commandBench } from '../testing/commands.js';
@@ -98,20 +98,16 @@ test('a request that fell due while the server was off is carried out before it 
   assert.equal((await signIn(await bench.serve(), manager)).status, 401);
 });
 
-test('it serves HTTPS from a certificate and key', async (t) => {
+test('it serves HTTPS from a certificate and key', needsOpenssl, async (t) => {
   const bench = await commandBench(t);
-  const [cert, key] = ['cert.pem', 'key.pem'].map((name) => join(bench.location.dataDir, name));
-  const recipe = 'req -x509 -newkey rsa:2048 -nodes -subj /CN=test -addext subjectAltName=IP:127.0.0.1';
-  if (spawnSync('openssl', [...recipe.split(' '), '-out', cert, '-keyout', key]).error)
-    return t.skip('openssl is not installed');
-
-  const server = await bench.serve('--tls-cert', cert, '--tls-key', key);
+  const { cert, certFile, keyFile } = makeCertificate(t);
+  const server = await bench.serve('--tls-cert', certFile, '--tls-key', keyFile);
   assert.match(server.output(), /https:\/\/127\.0\.0\.1:\d+\/setup\?code=/);
-  const [response] = await once(get(`${server.url}/api/v1/health`, { ca: readFileSync(cert) }), 'response');
+  const [response] = await once(get(`${server.url}/api/v1/health`, { ca: cert }), 'response');
   assert.deepEqual(await json(response), { status: 'ok' });
   await assert.rejects(fetch(server.url.replace('https', 'http')));
 
-  const spare = connectTls(new URL(server.url).port, '127.0.0.1', { ca: readFileSync(cert) });
+  const spare = connectTls(new URL(server.url).port, '127.0.0.1', { ca: cert });
   await once(
     spare.on('error', () => {}),
     'secureConnect',

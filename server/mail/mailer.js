@@ -5,6 +5,9 @@ const TIMEOUTS_MS = { connectionTimeout: 4000, greetingTimeout: 4000, socketTime
 
 const LOOPBACK_NAMES = ['localhost', '127.0.0.1', '[::1]'];
 
+// The owner needs these messages to put SMTP_URL right. Those of other faults may quote the recipient.
+const SETTING_FAULTS = ['EDNS', 'ESOCKET', 'ETIMEDOUT', 'ETLS', 'EAUTH', 'ENOAUTH'];
+
 const smtpTransport = async (smtpUrl) => {
   const { createTransport } = await import('nodemailer');
   const url = new URL(smtpUrl);
@@ -25,9 +28,9 @@ export const createMailer = async ({ smtpUrl, mailFrom, dataDir, clock, log }) =
       if (transport) await transport.sendMail({ ...letter, from: mailFrom, to: { address: letter.to } });
       else if (dataDir) await writeToOutbox({ dataDir, clock }, letter);
       return Boolean(transport);
-    } catch ({ code, responseCode }) {
-      // The error's message may quote the recipient.
-      log.error({ code, responseCode }, 'A mail could not be delivered');
+    } catch ({ code, responseCode, message }) {
+      const cause = SETTING_FAULTS.includes(code) ? `: ${message}` : '';
+      log.error({ code, responseCode }, `A mail could not be delivered${cause}`);
       return false;
     }
   };
