@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { rootDir } from './paths.js';
-import { run } from './run.js';
+import { runNpm } from './run.js';
 
 const readJson = (...parts) => JSON.parse(fs.readFileSync(path.join(...parts), 'utf8'));
 
@@ -33,8 +33,5 @@ export const installMissing = async () => {
   const command = neededInstall(rootDir);
   if (!command) return;
   console.log('Installing packages. Where SQLite has to be compiled, this takes about two minutes.');
-  const args = [...command, '--include=dev', '--no-audit', '--no-fund'];
-  // npm names its own script here, which also runs where `npm` is a .cmd file.
-  const npmScript = process.env.npm_execpath;
-  await (npmScript ? run(process.execPath, [npmScript, ...args]) : run('npm', args));
+  await runNpm([...command, '--include=dev', '--no-audit', '--no-fund']);
 };

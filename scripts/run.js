@@ -33,6 +33,12 @@ export const runTool = (packageName, args, options) => {
   return run(process.execPath, [path.join(path.dirname(manifestPath), script), ...args], options);
 };
 
+export const runNpm = (args, options) => {
+  // npm names its own script here, which also runs where `npm` is a .cmd file.
+  const npmScript = process.env.npm_execpath;
+  return npmScript ? run(process.execPath, [npmScript, ...args], options) : run('npm', args, options);
+};
+
 /** The program that failed has said why, so a stack trace would only bury that. */
 export const exitWith = (error) => {
   console.error(error.message);
