@@ -14,13 +14,13 @@ export const pay = (books, { userId, today, body, reply }) => {
   const earlier = books.requests.get(clientRequestId);
   if (earlier) return { ...earlier, replayed: true };
   const day = books.day(today);
-  if (day.isLocked) {
+  const voucher = type === 'voucher' ? voucherWith(books, 'code', body.voucherCode) : null;
+  const refused = day.isLocked ? refusal('day_locked') : type === 'voucher' && refusalOfVoucher(voucher);
+  if (refused) {
     books.requests.set(clientRequestId, null);
-    return refusal('day_locked');
+    return refused;
   }
   if (earlier === null) return refusal('request_retired');
-  const voucher = type === 'voucher' ? voucherWith(books, 'code', body.voucherCode) : null;
-  if (type === 'voucher' && refusalOfVoucher(voucher)) return refusalOfVoucher(voucher);
 
   const cashout = {
     id: reply.id,

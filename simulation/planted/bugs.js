@@ -30,12 +30,7 @@ export const BUGS = {
     ],
   ],
   'lock-does-not-retire': [
-    [
-      CASHOUTS,
-      '  const isLocked = Boolean(await findLock(tx, tx.today));\n',
-      `const isLocked = Boolean(await findLock(tx, tx.today));
-       if (isLocked && !(await findRequest(tx, clientRequestId))) throw dayLocked(tx.today);`,
-    ],
+    [CASHOUTS, '!RETIRING_STATUSES.includes(refusal.status)', "refusal.code === 'day_locked'"],
   ],
   'write-outside-transaction': [
     [

@@ -93,6 +93,40 @@ test('a copy of a request that a locked day refused is not paid after midnight',
   assert.equal((await sam.pay(dana, 4000)).businessDate, '2027-03-05');
 });
 
+test('a copy of a request that found no customer is not paid once the customer is there', async () => {
+  const { sam, dana } = await openStore();
+  const body = cashoutBody(dana, 4000);
+  await sam.delete(`/customers/${dana.id}`);
+  await assertRefused(sam.attempt.post('/cashouts', body), 404, 'not_found');
+  await assertRefused(sam.attempt.post('/cashouts', body), 404, 'not_found');
+
+  await sam.post('/customers', { id: dana.id, name: dana.name, phone: dana.phone });
+  await assertRefused(sam.attempt.post('/cashouts', body), 409, 'request_retired');
+  assert.deepEqual((await sam.get('/cashouts')).items, []);
+});
+
+test('a voucher’s refusal retires the id, and a copy of the request is told the same cause', async () => {
+  const { manager, sam, dana } = await openStore();
+  const [spent, voided] = [await manager.issueVoucher(5000), await manager.issueVoucher(5000)];
+  const redemption = (voucherCode) => cashoutBody(dana, undefined, { type: 'voucher', voucherCode });
+  await sam.post('/cashouts', redemption(spent.code));
+  await manager.post(`/vouchers/${voided.id}/void`);
+
+  const causes = [
+    [spent.code, 'already_redeemed'],
+    [voided.code, 'voucher_invalid'],
+    ['ZZZZZZZZZZZZ', 'voucher_invalid'],
+  ];
+  for (const [code, cause] of causes) {
+    const body = redemption(code);
+    await assertRefused(sam.attempt.post('/cashouts', body), 409, cause);
+    await assertRefused(sam.attempt.post('/cashouts', body), 409, cause);
+    const payable = cashoutBody(dana, 4000, { clientRequestId: body.clientRequestId });
+    await assertRefused(sam.attempt.post('/cashouts', payable), 409, 'request_retired');
+  }
+  assert.equal((await sam.get('/cashouts')).items.length, 1);
+});
+
 test('a refused cashout saves nothing and names its cause', async () => {
   const { sam, dana } = await openStore();
   const clientRequestId = randomUUID();
@@ -112,7 +146,11 @@ test('a refused cashout saves nothing and names its cause', async () => {
   ];
   for (const [more, fields] of cases)
     assert.deepEqual((await assertRefused(attempt(more), 400, 'invalid')).fields, fields);
-  await assertRefused(attempt({ customerId: (await openStore()).dana.id }), 404, 'not_found');
+  await assertRefused(
+    sam.attempt.post('/cashouts', cashoutBody((await openStore()).dana, 2000)),
+    404,
+    'not_found',
+  );
 
   assert.deepEqual((await sam.get('/cashouts')).items, []);
   assert.equal((await attempt({})).status, 201);

@@ -7,10 +7,10 @@ import { writeInStore } from '#server/db/transactions.js';
 import { orNotFound } from '#server/http/errors.js';
 import { recordEvent } from '../audit/queries.js';
 import { findCustomer, markPaidToday } from '../customers/queries.js';
-import { dayLocked, findLock, refuseIfLocked } from '../days/locks.js';
+import { refuseIfLocked } from '../days/locks.js';
 import { refreshPayout } from '../shifts/payout.js';
 import { markRedeemed } from '../vouchers/queries.js';
-import { countingWrongCodes, findRedeemable } from '../vouchers/service.js';
+import { countIfWrongCode, findRedeemable } from '../vouchers/service.js';
 import { presentCashout } from './present.js';
 import {
   claimRequest,
@@ -36,10 +36,16 @@ const outcomeOf = async (tx, clientRequestId) => {
   return retiredAt ? null : presentCashout(tx, await findCashoutOfRequest(tx, clientRequestId));
 };
 
-const payOut = async (tx, form) => {
+/** What the cashout is made from. Throws the reason why it cannot be paid, and writes nothing. */
+const examine = async (tx, body) => {
+  const form = parseOrThrow(newCashoutSchema, body);
+  await refuseIfLocked(tx, tx.today);
   const customer = orNotFound(await findCustomer(tx, form.customerId));
   const voucher = form.type === 'voucher' ? await findRedeemable(tx, form.voucherCode) : null;
+  return { form, customer, voucher };
+};
 
+const payOut = async (tx, { form, customer, voucher }) => {
   const cashout = {
     id: randomUUID(),
     storeId: tx.storeId,
@@ -68,24 +74,34 @@ const payOut = async (tx, form) => {
   });
 };
 
+const asRefusal = (error) => {
+  if (!(error instanceof AppError)) throw error;
+  return { refusal: error };
+};
+
+// The phone closes its attempt on these, but they rest on records that can change: midnight passes, a customer
+// is added. A delayed copy of the request would then be paid with nobody told. A 400 is the same for every copy.
+const RETIRING_STATUSES = [404, 409];
+
 /** Gives `{ cashout }` or `{ refusal }`. A refusal is returned, not thrown, where its id must stay retired. */
 const attemptCashout = async (tx, clientRequestId, body) => {
-  // A lock stops refusing at midnight, when a delayed copy of this request would be paid with nobody told.
-  const isLocked = Boolean(await findLock(tx, tx.today));
-  if (await claimRequest(tx, clientRequestId, isLocked ? tx.now : null)) {
-    const form = parseOrThrow(newCashoutSchema, body);
-    return isLocked ? { refusal: dayLocked(tx.today) } : { cashout: await payOut(tx, form) };
+  const { refusal, ...payable } = await examine(tx, body).catch(asRefusal);
+  if (await claimRequest(tx, clientRequestId, refusal ? tx.now : null)) {
+    if (!refusal) return { cashout: await payOut(tx, payable) };
+    if (!RETIRING_STATUSES.includes(refusal.status)) throw refusal;
+  } else {
+    const original = await outcomeOf(tx, clientRequestId);
+    if (original) return { cashout: { ...original, replayed: true } };
+    if (!refusal) throw new AppError('request_retired');
   }
-  const original = await outcomeOf(tx, clientRequestId);
-  if (original) return { cashout: { ...original, replayed: true } };
-  return { refusal: isLocked ? dayLocked(tx.today) : new AppError('request_retired') };
+  await countIfWrongCode(tx, refusal);
+  return { refusal };
 };
 
 /** Takes the body unchecked, because a replay is answered whatever the rest of it says. */
 export const createCashout = async (scope, body) => {
   const { clientRequestId } = parseOrThrow(cashoutRequestSchema, body);
-  const transaction = writeInStore(scope, (tx) => attemptCashout(tx, clientRequestId, body));
-  const { cashout, refusal } = await countingWrongCodes(scope, transaction);
+  const { cashout, refusal } = await writeInStore(scope, (tx) => attemptCashout(tx, clientRequestId, body));
   if (refusal) throw refusal;
   return cashout;
 };

@@ -36,7 +36,7 @@ const refuseIfRedeemed = (scope, voucher) => {
 
 const lookupKey = ({ userId }) => `voucher:${userId}`;
 
-/** The issued voucher that a typed or scanned code names. Call it within `countingWrongCodes`. */
+/** The issued voucher that a typed or scanned code names. Hand its refusal to `countIfWrongCode`. */
 export const findRedeemable = async (scope, typedCode) => {
   await refuseIfThrottled(scope, lookupKey(scope), { limit: FAILED_LOOKUPS_PER_MINUTE });
   const code = parseVoucherCode(typedCode);
@@ -46,16 +46,19 @@ export const findRedeemable = async (scope, typedCode) => {
   return voucher;
 };
 
-/** Counts a wrong code after `work` has ended, since a count made in its transaction would roll back with it. */
-export const countingWrongCodes = (scope, work) =>
-  work.catch(async (error) => {
-    if (error.code === 'voucher_invalid')
-      await recordFailure(scope, lookupKey(scope), { windowMs: MINUTE_MS });
-    throw error;
-  });
+export const countIfWrongCode = async (scope, refusal) => {
+  if (refusal.code === 'voucher_invalid')
+    await recordFailure(scope, lookupKey(scope), { windowMs: MINUTE_MS });
+};
 
-export const lookUpVoucher = async (scope, typedCode) =>
-  presentVoucher(scope, await countingWrongCodes(scope, findRedeemable(scope, typedCode)));
+export const lookUpVoucher = async (scope, typedCode) => {
+  try {
+    return presentVoucher(scope, await findRedeemable(scope, typedCode));
+  } catch (error) {
+    await countIfWrongCode(scope, error);
+    throw error;
+  }
+};
 
 export const getVoucher = async (scope, id) =>
   presentVoucher(scope, orNotFound(await findVoucher(scope, id)));
