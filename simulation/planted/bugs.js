@@ -69,13 +69,7 @@ export const BUGS = {
   'relaunch-says-pay': [
     [CASHIER, "conclude('seen', attempt, cashout)", "conclude('paid', attempt, cashout)"],
   ],
-  'save-goes-on-after-found': [
-    [
-      CASHIER,
-      "isOpen || wouldRepeat ? { outcome: 'held' }",
-      "state.status === 'unknown' ? { outcome: 'held' }",
-    ],
-  ],
+  'save-goes-on-after-found': [[CASHIER, 'if (isOpen || wouldRepeat)', "if (state.status === 'unknown')"]],
   'receipt-shows-the-form': [
     [
       CASHIER,

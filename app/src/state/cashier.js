@@ -21,6 +21,8 @@ const IDLE = { status: 'idle', attempt: null, cashout: null, error: null, mayHav
 
 const failure = (code, message) => Object.assign(new Error(message), { code });
 const foreignReply = () => failure('no_connection', 'No connection');
+const takenOver = () =>
+  failure('other_tab', 'Another tab took this cashout over. Check the customer’s cashouts first');
 const failStorage = () => {
   throw failure('phone_storage', 'This phone could not store the cashout. Free some space, then Save again');
 };
@@ -48,6 +50,8 @@ export const createCashier = ({
   let settling = null;
   let payUntilMs = 0;
   let savedCount = 0;
+  // The customer of an unsaved attempt that another tab took over, and may have paid since.
+  let takenOverCustomerId = null;
   // Stands in for a removal that is still to come, or that the storage refused.
   const closedIds = new Set();
 
@@ -113,6 +117,7 @@ export const createCashier = ({
     if (state.status === 'paid' && now() >= payUntilMs) update({ status: 'seen' });
     if (isStillStored) return;
 
+    if (state.status === 'retired') takenOverCustomerId = state.attempt.request.customerId;
     if (record) {
       become(record.status, { ...record, mayHaveLeft: record.status === 'unknown' });
       if (record.status === 'unknown') await settleOpen(true);
@@ -175,7 +180,10 @@ export const createCashier = ({
           await catchUp();
           const isOpen = state.status === 'unknown' || state.status === 'found';
           const wouldRepeat = wasRetry && savedCount > savedAtTap;
-          return isOpen || wouldRepeat ? { outcome: 'held' } : send(request, shown);
+          if (isOpen || wouldRepeat) return { outcome: 'held' };
+          if (takenOverCustomerId !== request.customerId) return send(request, shown);
+          takenOverCustomerId = null;
+          return { outcome: 'refused', error: takenOver() };
         });
       } catch (error) {
         if (error.code !== 'phone_storage') throw error;
