@@ -101,6 +101,27 @@ test('two phones merge field by field, and only a field changed on both asks', a
   await expect(second.final).toHaveText('Final $359.00');
 });
 
+test('two browser tabs that type offline keep each other’s figures', async ({ phone, page, staff }) => {
+  const first = await openReport(phone, staff);
+  const second = new ShiftReportScreen(await page.context().newPage());
+  await second.page.goto(page.url());
+  await expect(second.field('Start')).toBeEditable();
+  await keptForOffline(phone);
+
+  phone.network.cut();
+  await first.fill({ Start: '200', Extra: '10' });
+  await expect(second.field('Extra')).toHaveValue(/^10/);
+  await second.fill({ Bonus: '5', Extra: '15' });
+  await expect(first.final).toHaveText('Final $210.00');
+  await second.page.close();
+  await phone.restart();
+  await expect(first.final).toHaveText('Final $210.00');
+
+  await phone.network.restore();
+  await expect(first.badge).toContainText('Synced');
+  expect(await staff.get(OWN_REPORT)).toMatchObject({ startCents: 20000, bonusCents: 500, extraCents: 1500 });
+});
+
 test('lost replies cause no conflict and no second report', async ({ phone, staff }) => {
   const shift = await openReport(phone, staff);
   phone.network.cut('/health');

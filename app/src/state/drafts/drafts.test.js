@@ -35,6 +35,12 @@ describe('syncing', () => {
     expect([state(), textOf('startCents'), textOf('note')]).toEqual(['synced', '20.', ' Jam ']);
   });
 
+  test('a note loses half an emoji and keeps a whole one, as it does on the server', async () => {
+    await phone.live.edit({ note: 'Jam 👍\ud83d' });
+    await phone.keeper.syncAll();
+    expect(server.values.note).toBe('Jam 👍');
+  });
+
   test('unreadable text stays on the phone while the rest syncs', async () => {
     await phone.live.edit({ startCents: '49.995', bonusCents: '5', note: 'x'.repeat(501) });
     await phone.keeper.syncAll();

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { queryClient } from '../../data/queryClient';
 import { storeApi } from '../../data/storeScope';
 import { onReconnect } from '../../utils/connection';
+import { onStoredByOtherTab } from '../../utils/otherTabs';
 import { currentScope, scopedStorageKey, useSessionStore } from '../session';
 import { createDraftKeeper } from './logic/keeper';
 
@@ -10,6 +11,8 @@ const RETRY_EVERY_MS = 15_000;
 
 // They outlive sign-out, so that a draft which the phone failed to store is still there for its author.
 const keepers = new Map();
+
+onStoredByOtherTab((key, record) => keepers.forEach((keeper) => keeper.noteStored(key, record)));
 
 /** Where a report lives in the query cache. Drafts put each of the server's replies there. */
 export const reportKey = (api, kind, date) => api.key('days', date, kind.name);

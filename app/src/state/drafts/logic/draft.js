@@ -5,16 +5,23 @@
 //   from    the server's value that the typing started from
 //   theirs  the server's value now. Where it has moved away from `from`, both sides changed the field
 //   sent    values sent against the current revision, any of which may have landed or may still land
+//
+// `edits` counts how often the user has changed each field, which tells two browser tabs whose text is the later.
 import { errorCatalog } from '@store-staff/core/errors';
 import { readText, writeText } from './kinds.js';
 
-export const EMPTY_DRAFT = { version: null, status: 'draft', fields: {}, refusal: null };
+export const EMPTY_DRAFT = { version: null, status: 'draft', fields: {}, edits: {}, refusal: null };
 
 const BLANK = { text: '', value: null };
 const REFUSAL_CODES = { submitted: 'already_submitted', locked: 'day_locked' };
 
 const fieldHolding = (name, value) => ({ text: writeText(name, value), value });
 const withFields = (draft, fields) => ({ ...draft, fields: { ...draft.fields, ...fields } });
+const withUsersFields = (draft, fields) => {
+  const edits = { ...draft.edits };
+  for (const name of Object.keys(fields)) edits[name] = (edits[name] ?? 0) + 1;
+  return { ...withFields(draft, fields), edits };
+};
 const unsyncedFields = (draft) => Object.entries(draft.fields).filter(([, field]) => field.unsynced);
 const isConflict = ({ unsynced }) => unsynced.theirs !== unsynced.from;
 
@@ -36,7 +43,7 @@ export const edit = (draft, name, text) => {
   if (isClosed(draft)) return draft;
   const before = draft.fields[name] ?? BLANK;
   const unsynced = before.unsynced ?? { from: before.value, theirs: before.value, sent: [] };
-  return withFields(draft, { [name]: settled({ text, value: readText(name, text).value, unsynced }) });
+  return withUsersFields(draft, { [name]: settled({ text, value: readText(name, text).value, unsynced }) });
 };
 
 const mergeField = (name, field, theirs, isNewRevision) => {
@@ -99,13 +106,15 @@ export const resolve = (draft, name, choice) => {
   if (!field?.unsynced) return draft;
   const { theirs } = field.unsynced;
   const kept = choice === 'mine' ? field : fieldHolding(name, theirs);
-  return withFields(draft, { [name]: settled({ ...kept, unsynced: { ...field.unsynced, from: theirs } }) });
+  return withUsersFields(draft, {
+    [name]: settled({ ...kept, unsynced: { ...field.unsynced, from: theirs } }),
+  });
 };
 
 /** Returns the named fields, or all, to the server's values. A refusal ends with the last field that it was about. */
 export const discard = (draft, names) => {
   const dropped = unsyncedOf(draft).filter(({ name }) => !names || names.includes(name));
-  const rest = withFields(
+  const rest = withUsersFields(
     draft,
     Object.fromEntries(dropped.map(({ name, theirs }) => [name, fieldHolding(name, theirs)])),
   );
@@ -122,7 +131,7 @@ export const adopt = (draft, entries) => {
     const theirs = (draft.fields[name] ?? BLANK).value;
     return [name, settled({ text, value, unsynced: { from: null, theirs, sent: [] } })];
   });
-  return { draft: withFields(draft, Object.fromEntries(fields)), taken: taken.map(({ name }) => name) };
+  return { draft: withUsersFields(draft, Object.fromEntries(fields)), taken: taken.map(({ name }) => name) };
 };
 
 export const isSynced = (draft) => !Object.values(draft.fields).some((field) => field.unsynced);

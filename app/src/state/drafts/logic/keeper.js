@@ -2,10 +2,11 @@ import { addDays } from '@store-staff/core/dates';
 import { SHIFT_LOOKBACK_DAYS } from '@store-staff/core/limits';
 import { createStore } from 'zustand/vanilla';
 import { EMPTY_DRAFT, isSynced, needsSync } from './draft.js';
-import { KINDS } from './kinds.js';
+import { kindNamed } from './kinds.js';
 import { liveDraft } from './liveDraft.js';
+import { isAheadOf, joinTabs } from './tabs.js';
 
-export const DRAFT_FORMAT = 1;
+const DRAFT_FORMAT = 1;
 
 const UNTOUCHED = { draft: EMPTY_DRAFT, isSyncing: false, saveFailed: false };
 
@@ -13,8 +14,8 @@ const UNTOUCHED = { draft: EMPTY_DRAFT, isSyncing: false, saveFailed: false };
 const parseRecord = (json) => {
   try {
     const { format, kindName, date, draft } = JSON.parse(json);
-    const kind = KINDS.find(({ name }) => name === kindName);
-    return format === DRAFT_FORMAT && kind ? [{ kind, date, draft }] : [];
+    const kind = kindNamed(kindName);
+    return format === DRAFT_FORMAT && kind ? [{ kind, date, draft: { ...EMPTY_DRAFT, ...draft } }] : [];
   } catch {
     return [];
   }
@@ -66,7 +67,7 @@ export const createDraftKeeper = ({ storage, keyPrefix, api, onReport = () => {}
     const persist = coalesced(async () => {
       const { draft } = get();
       // Reading a report leaves nothing on the phone.
-      if (!storedKeys.has(key) && isSynced(draft)) return;
+      if (!storedKeys.has(key) && Object.keys(draft.edits).length === 0) return;
       storedKeys.add(key);
       const record = JSON.stringify({ format: DRAFT_FORMAT, kindName: kind.name, date, draft });
       // Storage that could not be read may hold figures, so it is not written over.
@@ -90,7 +91,17 @@ export const createDraftKeeper = ({ storage, keyPrefix, api, onReport = () => {}
       draftOn: (otherDate) => open(kind, otherDate),
     });
 
-    return { ...live, store, select, getState: get };
+    const takeFromOtherTab = async (record) => {
+      const [other] = parseRecord(record);
+      if (other) storedKeys.add(key);
+      // A pruned record takes its counts with it, so the next typing in that tab starts them again.
+      set({ draft: other ? joinTabs(get().draft, other.draft) : { ...get().draft, edits: {} } });
+      // The two tabs may have written at the same moment, and then storage holds only one's typing.
+      const [stored] = parseRecord(await storage.getItem(key));
+      if (stored && isAheadOf(get().draft, stored.draft)) await persist();
+    };
+
+    return { ...live, store, select, getState: get, takeFromOtherTab };
   };
 
   const open = (kind, date) => {
@@ -129,5 +140,13 @@ export const createDraftKeeper = ({ storage, keyPrefix, api, onReport = () => {}
     await Promise.all(waiting.map(({ kind, date }) => open(kind, date).sync()));
   };
 
-  return { store, ready, open, syncAll };
+  /** Hears that another browser tab stored `record` under `key`, or removed it (null). */
+  const noteStored = async (key, record) => {
+    await ready;
+    const [kindName, date] = key.split('|').slice(-2);
+    const kind = kindNamed(kindName);
+    if (kind && key === keyOf(kind, date)) await open(kind, date).takeFromOtherTab(record);
+  };
+
+  return { store, ready, open, syncAll, noteStored };
 };

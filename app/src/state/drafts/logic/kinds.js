@@ -57,4 +57,4 @@ export const STORE_REPORT = {
   bodyOf: (values) => values,
 };
 
-export const KINDS = [SHIFT_REPORT, STORE_REPORT];
+export const kindNamed = (name) => [SHIFT_REPORT, STORE_REPORT].find((kind) => kind.name === name);
