@@ -5,6 +5,7 @@ import { cashoutRoutes } from './features/cashouts/routes.js';
 import { customerRoutes } from './features/customers/routes.js';
 import { dayRoutes } from './features/days/routes.js';
 import { exportRoutes } from './features/exports/routes.js';
+import { healthRoutes } from './features/health/routes.js';
 import { homeRoutes } from './features/home/routes.js';
 import { invitationRoutes, inviteeRoutes } from './features/invitations/routes.js';
 import { machineRoutes } from './features/machines/routes.js';
@@ -14,13 +15,12 @@ import { shiftRoutes } from './features/shifts/routes.js';
 import { staffRoutes } from './features/staff/routes.js';
 import { newStoreRoutes } from './features/stores/routes.js';
 import { voucherRoutes } from './features/vouchers/routes.js';
-import { readSnapshot } from './db/transactions.js';
 import { enforceAccess } from './http/access.js';
 import { acceptInput } from './http/input.js';
-import { forAnyone } from './http/routeOptions.js';
 import { secureApi } from './http/security.js';
 
 const serverRoutes = [
+  healthRoutes,
   accountRoutes,
   sessionRoutes,
   inviteeRoutes,
@@ -49,12 +49,6 @@ export const apiRoutes = async (api) => {
   acceptInput(api);
   api.setNotFoundHandler(() => {
     throw new AppError('not_found');
-  });
-
-  api.get('/health', forAnyone('Check that the server and its database are up'), async () => {
-    await readSnapshot(api.context, ({ db }) => db.selectFrom('stores').select('id').limit(1).execute());
-    const { demo, backups } = api.context;
-    return { status: 'ok', ...(demo && { demo }), ...(backups.isFailing && { backupFailing: true }) };
   });
 
   for (const routes of serverRoutes) api.register(routes);

@@ -21,6 +21,9 @@ const origin = (text) => {
   return url.origin;
 };
 
+// `NAME=` in a settings file means "not set".
+for (const [name, value] of Object.entries(process.env)) if (value === '') delete process.env[name];
+
 const setting = (flags, help, variable) => new Option(flags, help).env(variable);
 
 const publicUrl = () =>

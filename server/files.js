@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdir, mkdtemp, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, open, readdir, rename, rm, statfs, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { DAY_MS } from '#core/dates';
 import { COPY_RETENTION_DAYS } from '#core/limits';
@@ -9,6 +9,11 @@ export const makePrivateFolder = (folder) => mkdir(folder, { recursive: true, mo
 export const writePrivateFile = async (file, contents) => {
   await makePrivateFolder(dirname(file));
   await writeFile(file, contents, { mode: 0o600 });
+};
+
+export const freeBytesAt = async (folder) => {
+  const { bavail, bsize } = await statfs(folder);
+  return bavail * bsize;
 };
 
 /** Runs `work(folder)` in a private folder on the same disk as `file`, and removes the folder afterwards. */

@@ -1,9 +1,10 @@
-import { existsSync } from 'node:fs';
-import { dirname, resolve } from 'node:path';
+import { statSync } from 'node:fs';
+import { dirname, join, resolve } from 'node:path';
 import { COPY_RETENTION_DAYS } from '#core/limits';
 import { formatMoney } from '#core/money';
 import { businessDateAt } from '#core/storeTime';
 import { countOf } from '#core/text';
+import { anyUserExists } from '../features/accounts/queries.js';
 import { writeBackup } from '../features/backups/backup.js';
 import { restoreBackup } from '../features/backups/restore.js';
 import { checkRecords } from '../features/check/service.js';
@@ -16,18 +17,30 @@ const reportMismatches = (mismatches) => {
   process.exitCode = 1;
 };
 
-export const check = async (options) =>
-  reportMismatches(await withDatabase(locate(options), ({ db }) => checkRecords(db)));
+/** PostgreSQL has no missing file to give a mistyped name away. */
+const refuseEmptyPostgres = async (location) => {
+  if (location.databaseUrl && !(await withDatabase(location, anyUserExists)))
+    throw new Error('There is no store in the database that DATABASE_URL names.');
+};
+
+export const check = async (options) => {
+  const location = locate(options);
+  await refuseEmptyPostgres(location);
+  reportMismatches(await withDatabase(location, ({ db }) => checkRecords(db)));
+};
 
 export const backup = async (name, options) => {
   const location = locate(options);
   const file = resolve(name);
   refuseDemo(location, 'It needs no backup.');
   refuseWithoutDatabase(location);
+  await refuseEmptyPostgres(location);
   if (file.startsWith(location.sqliteFile) && dirname(file) === location.dataDir)
     throw new Error('That name belongs to the database itself. Choose another.');
-  if (existsSync(file) && !options.force)
-    throw new Error(`${file} exists. Choose another name, or add --force.`);
+  const existing = statSync(file, { throwIfNoEntry: false });
+  if (existing?.isDirectory())
+    throw new Error(`${file} is a folder. Name a file, such as ${join(file, 'store.sqlite')}.`);
+  if (existing && !options.force) throw new Error(`${file} exists. Choose another name, or add --force.`);
 
   await makePrivateFolder(dirname(file));
   await writeBackup(location, file);

@@ -3,7 +3,6 @@ import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { usingDatabase } from '../db/open.js';
-import { sqliteOnly } from '../testing/database.js';
 import { assertRefused, commandBench } from '../testing/commands.js';
 
 const succeeded = async (command) => {
@@ -68,6 +67,7 @@ test('neither backup nor restore overwrites unasked', async (t) => {
   writeFileSync(file, 'precious');
   await assertRefused(bench.run('backup', file), /exists. Choose another name, or add --force/);
   assert.equal(readFileSync(file, 'utf8'), 'precious');
+  await assertRefused(bench.run('backup', bench.location.dataDir, '--force'), /is a folder. Name a file/);
 
   await succeeded(bench.run('backup', file, '--force'));
   await assertRefused(bench.run('restore', file), /already holds data/);
@@ -76,9 +76,11 @@ test('neither backup nor restore overwrites unasked', async (t) => {
   assert.ok(!output.includes(code));
 });
 
-test('a mistyped data folder is not taken for an empty store', sqliteOnly, async (t) => {
+test('a mistyped data folder or database is not taken for an empty store', async (t) => {
   const bench = await commandBench(t);
   const commands = [['check'], ['backup', join(bench.location.dataDir, 'copy')]];
-  await Promise.all(commands.map((args) => assertRefused(bench.run(...args), /There is no database in/)));
+  await Promise.all(
+    commands.map((args) => assertRefused(bench.run(...args), /There is no (database|store) in/)),
+  );
   assert.deepEqual(readdirSync(bench.location.dataDir), []);
 });

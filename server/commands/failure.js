@@ -1,4 +1,4 @@
-import { isStorageFailure } from '../db/failures.js';
+import { isDiskFull, isStorageFailure } from '../db/failures.js';
 
 const PROGRAM_FAULTS = [TypeError, ReferenceError, RangeError, SyntaxError];
 
@@ -7,8 +7,7 @@ export const explainFailure = (error) => {
   // Fastify's complaint about its `trustProxy` option.
   if (/^invalid (IP address|range on address)/.test(error.message))
     return `--trust-proxy has an ${error.message}`;
-  if (['ENOSPC', 'SQLITE_FULL'].includes(error.code))
-    return 'The disk is full. Free some space and try again.';
+  if (isDiskFull(error)) return 'The disk is full. Free some space and try again.';
   if (isStorageFailure(error)) return `The database cannot be used: ${error.message || error.code}`;
   return PROGRAM_FAULTS.some((kind) => error instanceof kind) ? error.stack : error.message;
 };

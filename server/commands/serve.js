@@ -1,4 +1,4 @@
-import { statSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import { setFlagsFromString } from 'node:v8';
 import { buildApp } from '../app.js';
@@ -10,6 +10,7 @@ import { startHousekeeping } from '../features/housekeeping/service.js';
 import { isLoopback } from '../http/security.js';
 import { prepareShutdown } from '../http/shutdown.js';
 import { hasWebApp } from '../http/webApp.js';
+import { outboxOf } from '../mail/outbox.js';
 import { prepareDemo } from './demo.js';
 import { locate, refuseDemo, rememberAddress } from './location.js';
 import { readSettings } from './settings.js';
@@ -46,6 +47,22 @@ const refuseIfDatabaseLost = async ({ dataDir, databaseUrl, sqliteFile }) => {
   );
 };
 
+/** One folder with two databases would let a command without DATABASE_URL use the old one as if it were live. */
+const refuseIfSqliteLeft = ({ databaseUrl, sqliteFile }) => {
+  if (!databaseUrl || !existsSync(sqliteFile)) return;
+  throw new Error(
+    `DATABASE_URL is set, but ${sqliteFile} is here too. To move to PostgreSQL, back that file up, ` +
+      'restore the backup with DATABASE_URL set, and delete the file. To stay on SQLite, unset DATABASE_URL.',
+  );
+};
+
+const describeStorage = ({ dataDir, databaseUrl }, { smtpUrl }) => [
+  databaseUrl
+    ? 'Its data is in PostgreSQL, which it does not back up by itself.'
+    : `Its data and daily backups are in ${dataDir}`,
+  ...(smtpUrl ? [] : [`Without SMTP_URL, mail is not sent but written to ${outboxOf(dataDir)}`]),
+];
+
 // The handlers stay, since one Ctrl-C under npm arrives twice and the second would cut requests short.
 const stopSignal = () =>
   new Promise((resolve) => {
@@ -74,7 +91,7 @@ const listenUntilStopped = async (app, { options, settings, location, signIns })
     `Store Staff is running at ${address}`,
     ...networkAddresses.map((url) => `On your network: ${url}`),
     ...(hasWebApp(settings.webRoot) ? [] : ['The web app is not built, so only the API is served.']),
-    ...(signIns ? describeSignIns(signIns) : []),
+    ...(signIns ? describeSignIns(signIns) : describeStorage(location, settings)),
     ...(setupCode ? [`Set up your first store: ${linkTo(linkBase, 'setup', setupCode)}`] : []),
   ];
   console.log(lines.join('\n'));
@@ -88,6 +105,7 @@ export const serve = async (options) => {
   const settings = readSettings(options, process.env);
   const location = locate(options);
   if (!options.demo) refuseDemo(location, 'Add --demo to open it, or choose another folder.');
+  refuseIfSqliteLeft(location);
   await refuseIfDatabaseLost(location);
   const signIns = options.demo && (await prepareDemo(location));
 

@@ -13,9 +13,9 @@ import { sqliteFileIn } from '../db/sqlite.js';
 import { filesUnder, mailTo, postAuth, signIn } from '../testing/accounts.js';
 import { makeCertificate, needsOpenssl } from '../testing/certificate.js';
 import { cashoutBody } from '../testing/client.js';
-import { sqliteOnly } from '../testing/database.js';
+import { postgresOnly, sqliteOnly } from '../testing/database.js';
 import { assertRefused, commandBench } from '../testing/commands.js';
-import { codeIn } from '../testing/process.js';
+import { codeIn, startServerProcess } from '../testing/process.js';
 import { readSettings } from './settings.js';
 
 test('from an empty folder: set-up, a restart, private files, and a log that holds no details', async (t) => {
@@ -127,12 +127,26 @@ test('settings that are unsafe or incomplete are refused by name', () => {
   assert.throws(() => read({ publicUrl: 'http://staff.example.com' }), /must start with https/);
   assert.throws(() => read({}, { SMTP_URL: 'mail.example.com' }), /Write SMTP_URL like/);
   assert.throws(() => read({}, { SMTP_URL: 'smtp://mail.example.com' }), /set MAIL_FROM/);
+  assert.throws(() => read({}, { EXPO_PUBLIC_SENTRY_DSN: 'abc' }), /Write EXPO_PUBLIC_SENTRY_DSN like/);
+  assert.throws(() => read({ web: import.meta.dirname }), /has no index.html/);
 
   assert.equal(read({ host: '0.0.0.0', trustProxy: '192.0.2.1' }).trustProxy, '192.0.2.1');
   assert.equal(
     read({ host: '0.0.0.0', demo: true }, { SMTP_URL: 'smtp://mail.example.com' }).smtpUrl,
     undefined,
   );
+});
+
+test('a variable that is empty counts as not set', async (t) => {
+  const { location } = await commandBench(t);
+  const server = await startServerProcess(location, { env: { PUBLIC_URL: '', TRUST_PROXY: '', PORT: '' } });
+  assert.equal((await server.stop()).exitCode, 0);
+});
+
+test('PostgreSQL is not served from a folder that still holds a SQLite store', postgresOnly, async (t) => {
+  const bench = await commandBench(t);
+  await usingDatabase({ dataDir: bench.location.dataDir }, () => {});
+  await assertRefused(bench.run('serve', '--port', '0'), /DATABASE_URL is set, but .* is here too/);
 });
 
 test('a database from a newer release is refused', async (t) => {

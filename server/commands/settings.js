@@ -3,6 +3,7 @@ import { resolve } from 'node:path';
 import { createSecureContext } from 'node:tls';
 import { fileURLToPath } from 'node:url';
 import { isLoopback } from '../http/security.js';
+import { hasWebApp } from '../http/webApp.js';
 
 const PACKAGED_WEB_APP = fileURLToPath(new URL('../../app/dist', import.meta.url));
 
@@ -21,9 +22,23 @@ const readCertificate = ({ tlsCert, tlsKey }) => {
 const readMailSettings = ({ SMTP_URL: smtpUrl, MAIL_FROM: mailFrom }) => {
   if (!smtpUrl) return {};
   if (!/^smtps?:$/.test(URL.parse(smtpUrl)?.protocol))
-    throw new Error('Write SMTP_URL like smtp://USER:PASSWORD@HOST:587 or smtps://USER:PASSWORD@HOST.');
+    throw new Error(
+      'Write SMTP_URL like smtp://USER:PASSWORD@HOST:587 or smtps://USER:PASSWORD@HOST, with special characters percent-encoded.',
+    );
   if (!mailFrom) throw new Error('With SMTP_URL, also set MAIL_FROM to the address that mail comes from.');
   return { smtpUrl, mailFrom };
+};
+
+const readWebRoot = (folder) => {
+  if (folder && !hasWebApp(folder))
+    throw new Error(`--web needs a built web app, and ${folder} has no index.html.`);
+  return folder ? resolve(folder) : PACKAGED_WEB_APP;
+};
+
+const readSentryDsn = ({ EXPO_PUBLIC_SENTRY_DSN: dsn }) => {
+  if (dsn && !/^https?:$/.test(URL.parse(dsn)?.protocol))
+    throw new Error('Write EXPO_PUBLIC_SENTRY_DSN like https://KEY@HOST/PROJECT.');
+  return dsn;
 };
 
 const refusePlainNetwork = ({ host, trustProxy, publicUrl }, https) => {
@@ -48,8 +63,8 @@ export const readSettings = (options, env) => {
     trustProxy,
     publicUrl,
     demo,
-    webRoot: web ? resolve(web) : PACKAGED_WEB_APP,
-    sentryDsn: env.EXPO_PUBLIC_SENTRY_DSN,
+    webRoot: readWebRoot(web),
+    sentryDsn: readSentryDsn(env),
     // Anyone on the network can sign in to the demo, so it sends no real mail.
     ...(!demo && readMailSettings(env)),
   };

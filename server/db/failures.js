@@ -11,3 +11,5 @@ const LOST_CONNECTION = /^(Connection terminated|Client has encountered a connec
 /** True when the database is full, damaged or out of reach, as opposed to a fault in this program. */
 export const isStorageFailure = ({ code, message }) =>
   FAILURE_CODES.some((pattern) => pattern.test(code)) || LOST_CONNECTION.test(message);
+
+export const isDiskFull = ({ code }) => ['ENOSPC', 'SQLITE_FULL', '53100'].includes(code);

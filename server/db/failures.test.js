@@ -9,6 +9,7 @@ import { outcomeOf } from '../testing/accounts.js';
 import { cashoutBody } from '../testing/client.js';
 import { commandBench } from '../testing/commands.js';
 import { createTestLocation, postgresOnly, sqliteOnly } from '../testing/database.js';
+import { crampDisk } from '../testing/disk.js';
 import { startServerProcess } from '../testing/process.js';
 import { startTestServer } from '../testing/server.js';
 import { usingDatabase } from './open.js';
@@ -56,8 +57,12 @@ test('a full disk refuses a cashout whole, and paying resumes once there is room
   let reply;
   while ((reply = await pay()).status === 201) receipts += 1;
   assert.deepEqual(outcomeOf(reply), UNAVAILABLE);
+  assert.match(reply.body.message, /disk is full/);
   assert.equal(await paidCents(), receipts * 100);
+  const makeRoom = crampDisk(t, 0);
+  assert.deepEqual(outcomeOf(await server.call('GET', '/health')), UNAVAILABLE);
 
+  makeRoom();
   await sql`pragma max_page_count = 100000`.execute(server.db);
   assert.equal((await pay()).status, 201);
   assert.deepEqual(await checkRecords(server.db), []);

@@ -1,15 +1,22 @@
 import { AppError, invalidFields } from '#core/errors';
-import { isStorageFailure } from '../db/failures.js';
+import { isDiskFull, isStorageFailure } from '../db/failures.js';
 
-const toAppError = (error) => {
+const tooLarge = ({ bodyLimit }) =>
+  new AppError('too_large', { message: `This is too large to send. The limit is ${bodyLimit / 1024} KB` });
+
+export const diskFull = () =>
+  new AppError('storage_unavailable', { message: 'The server’s disk is full. Tell whoever runs it' });
+
+const toAppError = (error, request) => {
   if (error instanceof AppError) return error;
-  if (error.statusCode === 413) return new AppError('too_large');
+  if (error.statusCode === 413) return tooLarge(request.routeOptions);
   if (error.statusCode < 500) return invalidFields({ body: error.message });
+  if (isDiskFull(error)) return diskFull();
   return new AppError(isStorageFailure(error) ? 'storage_unavailable' : 'internal');
 };
 
 export const answerError = (error, request, reply) => {
-  const answer = toAppError(error);
+  const answer = toAppError(error, request);
   // Only these fields: a database error's others quote the row, which holds customer details.
   if (answer.status >= 500)
     request.log.error({ route: request.routeOptions.url, code: error.code }, error.stack);

@@ -45,6 +45,7 @@ test('a body that is too large, or is not JSON, is refused by name', async (t) =
   const { server } = await start(t);
   const oversized = await postAuth(server, 'sign-in', { email: 'x'.repeat(MAX_BODY_BYTES) });
   assert.deepEqual(outcomeOf(oversized), [413, 'too_large']);
+  assert.match(oversized.body.message, /The limit is 512 KB/);
   for (const [type, payload] of [
     ['application/json', '{"email":'],
     ['text/xml', '<a/>'],

@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import { statSync } from 'node:fs';
-import { statfs } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Worker } from 'node:worker_threads';
 import { sql } from 'kysely';
@@ -11,6 +10,7 @@ import { sqliteFileIn } from '#server/db/sqlite.js';
 import { readSnapshot } from '#server/db/transactions.js';
 import {
   datedName,
+  freeBytesAt,
   inScratchFolder,
   listDatedFiles,
   makePrivateFolder,
@@ -56,8 +56,7 @@ export const writeBackup = ({ dataDir, databaseUrl }, file) =>
 
 // A backup that filled the disk would stop cashouts.
 const refuseWithoutRoom = async (dataDir) => {
-  const { bavail, bsize } = await statfs(backupsOf(dataDir));
-  if (bavail * bsize < 2 * statSync(sqliteFileIn(dataDir)).size)
+  if ((await freeBytesAt(backupsOf(dataDir))) < 2 * statSync(sqliteFileIn(dataDir)).size)
     throw new Error('The disk is nearly full, so the daily backup was skipped');
 };
 

@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
 import { readFileSync, rmSync } from 'node:fs';
-import fsPromises from 'node:fs/promises';
-import { syncBuiltinESMExports } from 'node:module';
 import { test } from 'node:test';
 import { DAY_MS, HOUR_MS } from '#core/dates';
 import { sqliteFileIn } from '#server/db/sqlite.js';
 import { filesUnder, mailTo, postAuth, signIn } from '#server/testing/accounts.js';
 import { sqliteOnly } from '#server/testing/database.js';
+import { crampDisk } from '#server/testing/disk.js';
 import { startTestServer } from '#server/testing/server.js';
 import { backupsOf, listBackups } from '../backups/backup.js';
 import { restoreBackup } from '../backups/restore.js';
@@ -66,18 +65,6 @@ test('once the database is lost, its last backup is not rotated away', sqliteOnl
   assert.ok(errors.includes('The daily backup failed: The database file was deleted or replaced'));
 });
 
-/** Makes the disk look too full for a backup, until the function that it gives is called. */
-const crampDisk = (t) => {
-  const { mock } = t.mock.method(fsPromises, 'statfs', async () => ({ bavail: 1, bsize: 4096 }));
-  syncBuiltinESMExports();
-  const makeRoom = () => {
-    mock.restore();
-    syncBuiltinESMExports();
-  };
-  t.after(makeRoom);
-  return makeRoom;
-};
-
 const backupBytes = ({ dataDir }) =>
   filesUnder(backupsOf(dataDir))
     .map((file) => readFileSync(file, 'latin1'))
@@ -94,7 +81,7 @@ test(
       [await manager.get('/home'), (await server.call('GET', '/health')).body, await staff.get('/home')].map(
         ({ backupFailing }) => backupFailing,
       );
-    const makeRoom = crampDisk(t);
+    const makeRoom = crampDisk(t, 4096);
     await tidyAfter(0);
     assert.deepEqual(await warnings(), [true, true, undefined]);
     assert.deepEqual(errors, [
@@ -117,7 +104,7 @@ test(
     await stayer.call('POST', '/me/deletion-request');
     await tidyAfter(0);
     await tidyAfter(DAY_MS);
-    crampDisk(t);
+    crampDisk(t, 4096);
     await stayer.call('DELETE', '/me/deletion-request');
     await leaver.call('POST', '/me/deletion-request');
 
