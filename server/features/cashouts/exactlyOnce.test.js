@@ -65,6 +65,8 @@ test('someone else’s id is a conflict that reveals nothing', async () => {
       ]);
     }
   }
+  await submitAndLock(manager);
+  await assertRefused(manager.attempt.post('/cashouts', body), 409, 'day_locked');
 });
 
 test('settle finds a saved cashout, and retires an id that has none, on locked days too', async () => {

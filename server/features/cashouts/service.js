@@ -30,9 +30,9 @@ const UNDECIDED = {
 };
 
 /** What became of an id that is already taken: its cashout, or null when it was retired. */
-const outcomeOf = async (tx, clientRequestId) => {
+const outcomeOf = async (tx, clientRequestId, lockRefusal) => {
   const { storeId, staffId, retiredAt } = await findRequest(tx, clientRequestId);
-  if (storeId !== tx.storeId || staffId !== tx.userId) throw new AppError('request_conflict');
+  if (storeId !== tx.storeId || staffId !== tx.userId) throw lockRefusal ?? new AppError('request_conflict');
   return retiredAt ? null : presentCashout(tx, await findCashoutOfRequest(tx, clientRequestId));
 };
 
@@ -90,7 +90,8 @@ const attemptCashout = async (tx, clientRequestId, body) => {
     if (!refusal) return { cashout: await payOut(tx, payable) };
     if (!RETIRING_STATUSES.includes(refusal.status)) throw refusal;
   } else {
-    const original = await outcomeOf(tx, clientRequestId);
+    // A locked day is named before any other conflict.
+    const original = await outcomeOf(tx, clientRequestId, refusal?.code === 'day_locked' ? refusal : null);
     if (original) return { cashout: { ...original, replayed: true } };
     if (!refusal) throw new AppError('request_retired');
   }
