@@ -29,6 +29,31 @@ test.describe('with the phone in Honolulu and its clock years behind', () => {
   });
 });
 
+test.describe('with the phone on Lord Howe Island and its clock years ahead', () => {
+  test.use({ timezoneId: 'Australia/Lord_Howe' });
+
+  // Seven times 24 hours before each of these moments is not the seventh date before it in New York.
+  for (const [hours, now, earliest, label, longDate] of [
+    [23, '2027-03-15T04:30Z', '2027-03-08', 'Mar 8, 2027', 'Monday, March 8'],
+    [25, '2027-11-09T04:30Z', '2027-11-01', 'Nov 1, 2027', 'Monday, November 1'],
+  ]) {
+    test(`a day of ${hours} hours counts once among the seven dates`, async ({ phone, server, manager }) => {
+      server.clock.set(now);
+      await phone.page.clock.setSystemTime('2035-01-01T12:00:00Z');
+      await phone.open(manager, '/shift');
+      const shift = new ShiftReportScreen(phone.page);
+
+      await expect(shift.field('Start')).toBeEditable();
+      await phone.page.getByRole('button', { name: /Change the date$/ }).click();
+      await shift.pickDate('2027-01-01');
+      await expect(shift.alert(`The earliest date is ${label}`)).toBeVisible();
+      await shift.pickDate(earliest);
+      await expect(shift.date(longDate)).toBeVisible();
+      await expect(shift.field('Start')).toBeEditable();
+    });
+  }
+});
+
 test('midnight does not move an open form', async ({ phone, server, manager, staff }) => {
   await manager.addMachines(1);
   await phone.open(staff, '/shift');

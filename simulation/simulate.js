@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 
-export const EPISODE_OPERATIONS = 5000;
+const EPISODE_OPERATIONS = 5000;
 
 // Waiting for the disk at each commit would take most of the time, and no power cut is simulated.
 const DATA_ROOT = existsSync('/dev/shm') ? '/dev/shm' : tmpdir();

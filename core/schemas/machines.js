@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { MAX_MACHINE_LABEL_LENGTH, MAX_MACHINES } from '../limits.js';
 import { body, flag, requiredLine } from './fields.js';
 
-export const machineLabel = requiredLine('Enter a name', MAX_MACHINE_LABEL_LENGTH);
+const machineLabel = requiredLine('Enter a name', MAX_MACHINE_LABEL_LENGTH);
 
 export const newMachineSchema = body({ label: machineLabel, active: flag.default(true) });
 

@@ -12,7 +12,7 @@ export const voucherLookupSchema = body({ code: typedVoucherCode });
 export const newVoucherSchema = body({ clientRequestId: id, amountCents });
 
 const batchSize = `Issue 1 to ${MAX_VOUCHER_BATCH} vouchers at a time`;
-export const voucherCount = z.int(batchSize).min(1, batchSize).max(MAX_VOUCHER_BATCH, batchSize);
+const voucherCount = z.int(batchSize).min(1, batchSize).max(MAX_VOUCHER_BATCH, batchSize);
 
 export const newVoucherBatchSchema = newVoucherSchema.extend({ count: voucherCount });
 

@@ -1,5 +1,6 @@
 import { addDays, datesFromTo } from '#core/dates';
 import { parseOrThrow } from '#core/errors';
+import { STORE_FIELDS } from '#core/formulas';
 import { body, businessDate } from '#core/schemas/fields';
 import { PAGE_PROBE, readCursor, toPage } from '#server/db/paging.js';
 import { readSnapshot } from '#server/db/transactions.js';
@@ -11,29 +12,16 @@ import { machineBreakdown } from './machines.js';
 import { findFirstDate, selectStoreReports } from './queries.js';
 import { emptyStoreReport, withTotals } from './storeTotals.js';
 
+const SUMMARY_FIGURES = [...STORE_FIELDS, 'totalInCents', 'totalOutCents', 'profitCents'];
+
 const summarizeDay = async (scope, date, saved, shifts) => {
   const report = saved ?? withTotals(emptyStoreReport(scope, date), shifts);
   const hasActivity = Boolean(saved) || shifts.length > 0 || (await hasCashouts(scope, date));
-  const {
-    bankStartCents,
-    laborCents,
-    bonusCents,
-    foodSupplyCents,
-    totalInCents,
-    totalOutCents,
-    profitCents,
-  } = report;
   return {
     businessDate: date,
     status: hasActivity ? report.status : 'none',
-    bankStartCents,
-    laborCents,
-    bonusCents,
-    foodSupplyCents,
-    totalInCents,
-    totalOutCents,
-    profitCents,
-    finalCents: bankStartCents === null ? null : report.finalCents,
+    ...Object.fromEntries(SUMMARY_FIGURES.map((name) => [name, report[name]])),
+    finalCents: report.bankStartCents === null ? null : report.finalCents,
     submittedShifts: shifts.filter(({ submittedAt }) => submittedAt).length,
   };
 };
