@@ -3,6 +3,8 @@ import path from 'node:path';
 import { rootDir } from './paths.js';
 import { runNpm } from './run.js';
 
+const PROGRESS_MS = 20_000;
+
 const readJson = (...parts) => JSON.parse(fs.readFileSync(path.join(...parts), 'utf8'));
 
 const refuseOldNode = () => {
@@ -33,5 +35,10 @@ export const installMissing = async () => {
   const command = neededInstall(rootDir);
   if (!command) return;
   console.log('Installing packages. Where SQLite has to be compiled, this takes about two minutes.');
-  await runNpm([...command, '--include=dev', '--no-audit', '--no-fund']);
+  // npm prints nothing while it compiles.
+  const ticker = setInterval(
+    () => console.log(`Still installing, after ${Math.round(process.uptime())} s.`),
+    PROGRESS_MS,
+  );
+  await runNpm([...command, '--include=dev', '--no-audit', '--no-fund']).finally(() => clearInterval(ticker));
 };
