@@ -72,3 +72,9 @@ test('Home says when today is locked', async ({ phone, manager, staff }) => {
   await expect(phone.text('Today is locked')).toBeVisible();
   await expect(new HomeScreen(phone.page).shiftCards).toContainText(['Locked']);
 });
+
+test('a manager is warned while the daily backup fails', async ({ phone, server, manager }) => {
+  server.app.context.backups.isFailing = true;
+  await phone.open(manager);
+  await expect(phone.text('The daily backup is failing')).toBeVisible();
+});
