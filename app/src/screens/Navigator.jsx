@@ -1,10 +1,14 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { useState } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { useScope } from '../state/session';
 import { colors } from '../theme';
 import GuestNavigator, { guestLinks } from './guest/Navigator';
 import { linkingProps } from './links';
 import MemberNavigator, { memberLinks, openTabFromAbove, storelessLinks } from './member/Navigator';
+
+// On by itself on a phone. Without it a browser keeps painting, and tabbing into, the tabs beneath the open one.
+enableScreens();
 
 const THEME = {
   ...DefaultTheme,

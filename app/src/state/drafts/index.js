@@ -1,4 +1,5 @@
-import { useCallback, useLayoutEffect, useMemo, useRef, useSyncExternalStore } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useLayoutEffect, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useScope } from '../session';
@@ -41,12 +42,19 @@ export const useDraft = (kind, date, report) => {
   return draft;
 };
 
+const ignoreChanges = () => () => {};
+
+// Home lies beneath the form, and would otherwise be drawn again while someone types.
+const useWhileFocused = (store, selector) => {
+  const select = useShallow(selector);
+  return useSyncExternalStore(useIsFocused() ? store.subscribe : ignoreChanges, () =>
+    select(store.getState()),
+  );
+};
+
 /** Follows part of `{ draft, isSyncing, saveFailed }`. The selection is compared shallowly. */
 export const useDraftState = (draft, selector) =>
-  useStore(
-    draft.store,
-    useShallow((state) => selector(draft.select(state))),
-  );
+  useWhileFocused(draft.store, (state) => selector(draft.select(state)));
 
 const NO_FIELDS = [];
 
@@ -67,25 +75,20 @@ export const useDraftField = (draft, name) => {
   return { text, problem: readText(name, text).problem };
 };
 
-/** These fields as `{ text, value }`. Keep `names` stable. */
-export const useDraftFields = (draft, names) => {
-  const last = useRef([]);
-  return useWatched(draft, names, (current) => {
-    const isSame = (name, index) => shownField(current, name).text === last.current[index].text;
-    if (names.length !== last.current.length || !names.every(isSame)) {
-      last.current = names.map((name) => shownField(current, name));
-    }
-    return last.current;
-  });
-};
+/** Follows what `selector` makes of these fields, each `{ text, value }`, compared shallowly. Keep `names` stable. */
+export const useDraftFields = (draft, names, selector) =>
+  useWatched(
+    draft,
+    names,
+    useShallow((current) => selector(names.map((name) => shownField(current, name)))),
+  );
 
 /** These fields' values by name: null when blank, undefined when unreadable. Show no total over undefined. */
 export const useDraftValues = (draft, names) =>
-  Object.fromEntries(useDraftFields(draft, names).map(({ value }, index) => [names[index], value]));
+  useDraftFields(draft, names, (fields) =>
+    Object.fromEntries(fields.map(({ value }, index) => [names[index], value])),
+  );
 
 /** Follows part of the list of every draft in this store, each `{ kind, date, draft }`. */
 export const useDrafts = (selector) =>
-  useStore(
-    keeperFor(useScope()).store,
-    useShallow(({ byKey }) => selector(Object.values(byKey))),
-  );
+  useWhileFocused(keeperFor(useScope()).store, ({ byKey }) => selector(Object.values(byKey)));

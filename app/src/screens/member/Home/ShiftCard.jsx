@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { formatRelativeDate } from '@store-staff/core/dates';
 import { countOf } from '@store-staff/core/text';
 import { useEffect } from 'react';
@@ -27,7 +27,7 @@ const titleOf = (date, today, isRefused) => {
 const ShiftCard = ({ date, today, shift }) => {
   const navigation = useNavigation();
   // Loading the report here is also what lets it open later without a connection.
-  const { data: report, refetch } = useShiftReport(date);
+  const { data: report, refetch } = useShiftReport(date, { subscribed: useIsFocused() });
   useEffect(() => {
     refetch({ cancelRefetch: false });
   }, [shift, refetch]);

@@ -1,4 +1,5 @@
 import { formatMoney } from '@store-staff/core/money';
+import { memo } from 'react';
 import Text from '../../../components/atoms/Text/Text';
 
 /** A computed figure after its label. `cents` is null where there is no true figure to show. */
@@ -11,4 +12,4 @@ const Amount = ({ label, cents, variant = 'caption', amountVariant = variant, to
   </Text>
 );
 
-export default Amount;
+export default memo(Amount);

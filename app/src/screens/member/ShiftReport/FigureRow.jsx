@@ -28,7 +28,7 @@ const describe = (names, shown) => {
 /** Figures side by side, or two by two where they would not fit. Those in `required` are marked while blank. */
 const FigureRow = ({ draft, chain, names, owner, required = [] }) => {
   const { isNarrow } = useLayout();
-  const { hasLongFigure, problems } = describe(names, useDraftFields(draft, names));
+  const { hasLongFigure, problems } = useDraftFields(draft, names, (fields) => describe(names, fields));
   const isSlim = !hasLongFigure && !(isNarrow && names.length > 3);
   return (
     <>

@@ -22,8 +22,21 @@ const withUsersFields = (draft, fields) => {
   for (const name of Object.keys(fields)) edits[name] = (edits[name] ?? 0) + 1;
   return { ...withFields(draft, fields), edits };
 };
-const unsyncedFields = (draft) => Object.entries(draft.fields).filter(([, field]) => field.unsynced);
 const isConflict = ({ unsynced }) => unsynced.theirs !== unsynced.from;
+
+// After a keystroke, every badge and notice asks this about the same few hundred fields.
+const unsyncedByFields = new WeakMap();
+
+const unsyncedFields = ({ fields }) => {
+  if (!unsyncedByFields.has(fields)) {
+    const names = Object.keys(fields).filter((name) => fields[name].unsynced);
+    unsyncedByFields.set(
+      fields,
+      names.map((name) => [name, fields[name]]),
+    );
+  }
+  return unsyncedByFields.get(fields);
+};
 
 // A field that was typed back to the server's value is not safe while an earlier value may still land.
 const settled = ({ unsynced, ...field }) => {
@@ -49,6 +62,7 @@ export const edit = (draft, name, text) => {
 const mergeField = (name, field, theirs, isNewRevision) => {
   if (!field.unsynced) return field.value === theirs ? field : fieldHolding(name, theirs);
   const { from, sent } = field.unsynced;
+  if (theirs === field.unsynced.theirs && sent.length === 0) return field;
   return settled({
     ...field,
     // Finding a value that this phone sent means that only the reply was lost.
@@ -59,11 +73,15 @@ const mergeField = (name, field, theirs, isNewRevision) => {
 /** Merges the server's report into the draft, field by field. `values` are the report's, by field name. */
 export const merge = (draft, { version, status }, values) => {
   const isNewRevision = revisionOf({ version }) !== revisionOf(draft) || status !== 'draft';
-  const names = new Set([...Object.keys(draft.fields), ...Object.keys(values)]);
-  const fields = [...names]
-    .map((name) => [name, mergeField(name, draft.fields[name] ?? BLANK, values[name] ?? null, isNewRevision)])
-    .filter(([, field]) => field !== BLANK);
-  return { ...draft, version, status, fields: Object.fromEntries(fields) };
+  const changes = {};
+  for (const name of Object.keys({ ...draft.fields, ...values })) {
+    const field = draft.fields[name] ?? BLANK;
+    const merged = mergeField(name, field, values[name] ?? null, isNewRevision);
+    if (merged !== field) changes[name] = merged;
+  }
+  // Each reply is also read from the query cache. The second time it must cost no redraw and no write.
+  const isNews = Object.keys(changes).length > 0 || version !== draft.version || status !== draft.status;
+  return isNews ? { ...withFields(draft, changes), version, status } : draft;
 };
 
 /** What the next save carries. Unreadable text and conflicts stay behind. */
@@ -134,7 +152,7 @@ export const adopt = (draft, entries) => {
   return { draft: withUsersFields(draft, Object.fromEntries(fields)), taken: taken.map(({ name }) => name) };
 };
 
-export const isSynced = (draft) => !Object.values(draft.fields).some((field) => field.unsynced);
+export const isSynced = (draft) => unsyncedFields(draft).length === 0;
 
 /** Why the server will not take what is on this phone, as `{ code, message }`, or null. */
 export const refusalOf = (draft) => {
@@ -145,7 +163,7 @@ export const refusalOf = (draft) => {
 
 /** `empty`, `synced`, `waiting`, `unreadable`, `conflict` or `refused`. */
 export const syncStateOf = (draft) => {
-  const unsynced = Object.values(draft.fields).filter((field) => field.unsynced);
+  const unsynced = unsyncedFields(draft).map(([, field]) => field);
   if (unsynced.length === 0) return revisionOf(draft) > 0 ? 'synced' : 'empty';
   if (isClosed(draft) || draft.refusal) return 'refused';
   if (unsynced.some(isConflict)) return 'conflict';

@@ -7,6 +7,20 @@ export const NOTE = 'note';
 
 export const readingField = (machineId, figure) => `${machineId}/${figure}`;
 
+// Reading a draft takes every machine's field names at each keystroke, so they are made once.
+const namesByMachine = new Map();
+
+/** A machine's four field names, in typing order. */
+export const fieldsOfMachine = (machineId) => {
+  if (!namesByMachine.has(machineId)) {
+    namesByMachine.set(
+      machineId,
+      READING_FIELDS.map((figure) => readingField(machineId, figure)),
+    );
+  }
+  return namesByMachine.get(machineId);
+};
+
 /** `{ machineId, figure }`. A field of the report itself has no `machineId`. */
 export const splitField = (name) => {
   const [figure, machineId] = name.split('/').reverse();
@@ -36,7 +50,7 @@ export const SHIFT_REPORT = {
     Object.fromEntries([
       ...pick(report, [...SHIFT_FIELDS, NOTE]),
       ...report.readings.flatMap((reading) =>
-        READING_FIELDS.map((figure) => [readingField(reading.machineId, figure), reading[figure]]),
+        fieldsOfMachine(reading.machineId).map((name, index) => [name, reading[READING_FIELDS[index]]]),
       ),
     ]),
   bodyOf: (values) => {

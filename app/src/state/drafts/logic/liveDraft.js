@@ -49,7 +49,10 @@ export const liveDraft = ({ kind, date, api, get, set, persist, onReport, draftO
     return turn;
   };
 
-  const accept = (report) => change(drafts.merge(current(), report, kind.valuesOf(report)));
+  const accept = (report) => {
+    const merged = drafts.merge(current(), report, kind.valuesOf(report));
+    return merged === current() ? undefined : change(merged);
+  };
 
   // An older report is out of order only if news came while it was on its way. Otherwise the server itself
   // went back, to a backup, and is believed.

@@ -9,21 +9,7 @@ import {
   shiftTotals,
 } from '@store-staff/core/formulas';
 import { shownField } from './draft.js';
-import { NOTE, readingField } from './kinds.js';
-
-// Reading a draft takes every machine's field names at each keystroke, so they are made once.
-const namesByMachine = new Map();
-
-/** A machine's four field names, in typing order. */
-export const fieldsOfMachine = (machineId) => {
-  if (!namesByMachine.has(machineId)) {
-    namesByMachine.set(
-      machineId,
-      READING_FIELDS.map((figure) => readingField(machineId, figure)),
-    );
-  }
-  return namesByMachine.get(machineId);
-};
+import { fieldsOfMachine, NOTE } from './kinds.js';
 
 export const fieldOrder = (machines) => [
   ...SHIFT_FIELDS,
