@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore, useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { attemptCalls, noteCashoutSaved } from '../data/cashouts';
 import { storeApi } from '../data/storeScope';
 import { hasNetwork } from '../utils/connection';
@@ -38,5 +39,7 @@ export const useCashier = () => {
   return cashiers.get(key);
 };
 
-/** What is known of the latest attempt, as `cashier.js` describes it. */
-export const useAttempt = () => useStore(useCashier().store);
+const withoutSaving = ({ isSaving: _isSaving, ...known }) => known;
+
+/** What is known of the latest attempt, as `cashier.js` describes it, or the part that `selector` picks. */
+export const useAttempt = (selector = withoutSaving) => useStore(useCashier().store, useShallow(selector));

@@ -12,8 +12,9 @@ export const useCashoutForm = (linkedCustomerId) => {
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: BLANK_FORM });
   const { getValues, reset, setError } = form;
 
-  const { attempt, cashout } = useAttempt();
-  const unsaved = cashout || attempt?.request.type === 'voucher' ? null : attempt;
+  const unsaved = useAttempt(({ attempt, cashout }) =>
+    cashout || attempt?.request.type === 'voucher' ? null : attempt,
+  );
   useEffect(() => {
     if (unsaved && !getValues('customer') && !getValues('amount')) reset(formOf(unsaved));
   }, [getValues, reset, unsaved]);

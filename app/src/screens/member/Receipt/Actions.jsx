@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import Button from '../../../components/atoms/Button/Button';
 import Row from '../../../components/atoms/Row/Row';
 import { useIsManager, useStore } from '../../../state/session';
@@ -12,6 +12,9 @@ const Actions = ({ cashout, isCopy }) => {
   const storeName = useStore().name;
   const canReverse = useIsManager() && cashout.status === 'completed' && !cashout.dayLocked;
   const [isReversing, setReversing] = useState(false);
+  // What to pay is drawn first, and these buttons under it a frame later.
+  if (!useDeferredValue(true, false)) return null;
+
   const ticket = { cashout, storeName, isCopy };
 
   const share = () =>

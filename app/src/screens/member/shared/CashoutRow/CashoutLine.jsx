@@ -1,4 +1,5 @@
 import { formatDate } from '@store-staff/core/dates';
+import { memo } from 'react';
 import { View } from 'react-native';
 import Row from '../../../../components/atoms/Row/Row';
 import Text from '../../../../components/atoms/Text/Text';
@@ -19,4 +20,4 @@ const CashoutLine = ({ cashout, withDate }) => (
   </Row>
 );
 
-export default CashoutLine;
+export default memo(CashoutLine);

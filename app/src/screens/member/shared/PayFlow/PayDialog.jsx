@@ -1,11 +1,13 @@
 import { cashoutTypeLabels } from '@store-staff/core/messages';
 import { formatMoney } from '@store-staff/core/money';
+import { memo, useDeferredValue } from 'react';
 import Divider from '../../../../components/atoms/Divider/Divider';
 import Text from '../../../../components/atoms/Text/Text';
 import Dialog from '../../../../components/molecules/Dialog/Dialog';
 import Line from '../../../../components/molecules/Line/Line';
 import Notice from '../../../../components/molecules/Notice/Notice';
 import { useRecentCashouts, useSuggestions } from '../../../../data/cashouts';
+import { useAttempt } from '../../../../state/cashoutAttempt';
 import { useUser } from '../../../../state/session';
 import { useHasElapsed } from '../../../../utils/useHasElapsed';
 import { repeatWarning, unusualWarning } from './warnings';
@@ -17,12 +19,12 @@ const RECHECK_MS = 5000;
 const titleOf = (type) =>
   type === 'without_proof' ? 'Cashout without proof' : `${cashoutTypeLabels[type]} cashout`;
 
-const Summary = ({ flow }) => {
+const Summary = memo(function Summary({ flow, isSaving }) {
   const { request, shown } = flow.review;
   const { customer, amountCents } = shown;
   const userId = useUser()?.id;
   const suggestions = useSuggestions().data;
-  const recent = useRecentCashouts(customer.id, { refetchInterval: !flow.isSaving && RECHECK_MS });
+  const recent = useRecentCashouts(customer.id, { refetchInterval: !isSaving && RECHECK_MS });
   const isOutOfPatience = useHasElapsed(CHECK_PATIENCE_MS);
 
   const isCurrent = recent.isFetchedAfterMount && recent.isSuccess;
@@ -39,7 +41,7 @@ const Summary = ({ flow }) => {
       confirm={{
         label: 'Save',
         busyLabel: 'Saving…',
-        busy: flow.isSaving,
+        busy: isSaving,
         disabled: isChecking,
         onPress: flow.save,
       }}
@@ -68,9 +70,13 @@ const Summary = ({ flow }) => {
       )}
     </Dialog>
   );
-};
+});
 
 /** The summary between Confirm and Save. */
-const PayDialog = ({ flow }) => (flow.review ? <Summary flow={flow} /> : null);
+const PayDialog = ({ flow }) => {
+  // Deferred, so that the request leaves before "Saving…" is drawn.
+  const isSaving = useDeferredValue(useAttempt((state) => state.isSaving));
+  return flow.review ? <Summary flow={flow} isSaving={isSaving} /> : null;
+};
 
 export default PayDialog;

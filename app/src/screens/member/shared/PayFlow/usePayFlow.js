@@ -1,6 +1,6 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { startTransition, useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useAttempt, useCashier } from '../../../../state/cashoutAttempt';
+import { useCashier } from '../../../../state/cashoutAttempt';
 import { heldNotice, refusedNotice } from './wording';
 
 const isSamePayout = (a, b) => a.customerId === b.customerId && a.voucherCode === b.voucherCode;
@@ -17,14 +17,19 @@ const isSamePayout = (a, b) => a.customerId === b.customerId && a.voucherCode ==
  */
 export const usePayFlow = ({ onSaved, onRefused } = {}) => {
   const cashier = useCashier();
-  const { isSaving } = useAttempt();
   const [review, setReview] = useState(null);
   const [refusal, setRefusal] = useState(null);
 
   const handleSaved = useEffectEvent((cashout, status) => {
-    setReview(null);
-    setRefusal(null);
-    onSaved?.(cashout, { wasJustSaved: status === 'paid' });
+    const wasJustSaved = status === 'paid';
+    const clear = () => {
+      setReview(null);
+      setRefusal(null);
+      onSaved?.(cashout, { wasJustSaved });
+    };
+    // The receipt is about to cover this screen, and is drawn first.
+    if (wasJustSaved) startTransition(clear);
+    else clear();
   });
   useEffect(
     () =>
@@ -46,6 +51,7 @@ export const usePayFlow = ({ onSaved, onRefused } = {}) => {
   const save = async () => {
     if (cashier.getState().isSaving) return;
     const { outcome, error } = await cashier.save(review.request, review.shown);
+    if (outcome === 'paid') return;
     setReview(null);
     if (outcome === 'refused' && !onRefused?.(error)) setRefusal(refusedNotice(error));
     // The receipt that opens now is another cashout's, and could pass for this one's.
@@ -57,10 +63,9 @@ export const usePayFlow = ({ onSaved, onRefused } = {}) => {
   return {
     review,
     refusal,
-    isSaving,
     confirm,
     save,
-    back: () => setReview(null),
+    back: () => !cashier.getState().isSaving && setReview(null),
     clearRefusal: () => setRefusal(null),
   };
 };
