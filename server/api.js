@@ -13,7 +13,7 @@ import { photoRoutes, profileRoutes } from './features/profile/routes.js';
 import { sessionRoutes } from './features/sessions/routes.js';
 import { shiftRoutes } from './features/shifts/routes.js';
 import { staffRoutes } from './features/staff/routes.js';
-import { newStoreRoutes } from './features/stores/routes.js';
+import { newStoreRoutes, storeNameRoutes } from './features/stores/routes.js';
 import { voucherRoutes } from './features/vouchers/routes.js';
 import { enforceAccess } from './http/access.js';
 import { acceptInput } from './http/input.js';
@@ -40,6 +40,7 @@ const storeRoutes = [
   staffRoutes,
   invitationRoutes,
   auditRoutes,
+  storeNameRoutes,
 ];
 
 /** Everything under `/api/v1`. */

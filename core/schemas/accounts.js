@@ -59,6 +59,8 @@ export const profileSchema = body({
 /** An `id` of the caller's choosing makes adding a store safe to repeat. */
 export const storeSchema = body({ id: id.optional(), name, timezone });
 
+export const storeNameSchema = body({ name });
+
 export const inviteSchema = body({ email, role });
 
 export const staffChangeSchema = body({ role: role.optional(), active: flag.optional() });

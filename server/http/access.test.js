@@ -65,6 +65,7 @@ const EXPECTED = {
     POST /machines/batch
     PATCH /machines/:id
     GET /days
+    GET /unlocked-days
     GET /trends
     GET /days/:date/shift-reports/:staffId
     GET /days/:date/store-report
@@ -82,6 +83,7 @@ const EXPECTED = {
     GET /invites
     POST /invites
     DELETE /invites/:id
+    PUT /name
     GET /audit`),
 };
 

@@ -68,7 +68,9 @@ const storeReplies = {
   'POST /invites': created(record.Invitation),
   'DELETE /invites/:id': NO_CONTENT,
   'GET /audit': ok(listOf(record.AuditEvent)),
+  'PUT /name': ok(record.Store),
   'GET /days': ok(listOf(record.DaySummary)),
+  'GET /unlocked-days': ok(object({ count: int, oldestDate: date.nullable() })),
   'GET /trends': ok(
     object({ from: date, to: date, days: z.array(record.DaySummary), machines: z.array(record.MachineNet) }),
   ),

@@ -18,6 +18,15 @@ export const useStoreReport = (date, options) => {
 /** One summary for each date, today first. */
 export const useDays = () => usePagedList('/days');
 
+/** `{ count, oldestDate }` of the past days that still need a lock. */
+export const useUnlockedDays = () => {
+  const api = useStoreApi();
+  return useQuery({
+    queryKey: api.key('days', 'unlocked'),
+    queryFn: ({ signal }) => api.get('/unlocked-days', { signal }),
+  });
+};
+
 /** Profit by date and the machines ranked by net, over the `days` dates that end on `to` (else today). */
 export const useTrends = (days, to) => {
   const api = useStoreApi();

@@ -3,6 +3,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useSessionStore } from '../state/session';
 import http from '../utils/http';
 import { lookUpInvitation } from './account';
+import { reloadUser } from './profile';
+import { useStoreApi } from './storeScope';
 
 const session = () => useSessionStore.getState();
 
@@ -15,6 +17,11 @@ export const useAddStore = () =>
       await session().selectStore(store.id);
     },
   });
+
+export const useRenameStore = () => {
+  const api = useStoreApi();
+  return useMutation({ mutationFn: (body) => api.put('/name', body), onSuccess: reloadUser });
+};
 
 /** Accepts an invitation with the signed-in account, and opens its store. */
 export const useJoinStore = () =>

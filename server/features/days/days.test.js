@@ -197,6 +197,23 @@ test('the manager is shown identical readings, reversals and self-approvals', as
   );
 });
 
+test('unlocked past days are counted beyond the first page, without today, idle or locked days', async () => {
+  const { server, manager, sam } = await openStore();
+  const customer = await sam.addCustomer();
+  await sam.pay(customer, 100);
+  assert.deepEqual(await manager.get('/unlocked-days'), { count: 0, oldestDate: null });
+
+  server.clock.advance(60 * DAY_MS);
+  await sam.put('/days/2027-05-01/shift-report', { startCents: 100 });
+  await manager.put('/days/2027-04-01/store-report', { laborCents: 100 });
+  await sam.pay(customer, 100);
+  assert.deepEqual(await manager.get('/unlocked-days'), { count: 3, oldestDate: '2027-03-04' });
+
+  const { version } = await manager.post('/days/2027-03-04/store-report/submit', { bankStartCents: 0 });
+  await manager.post('/days/2027-03-04/lock', { version, reason: 'Sam filed no report' });
+  assert.deepEqual(await manager.get('/unlocked-days'), { count: 2, oldestDate: '2027-04-01' });
+});
+
 test('days page back to the first record, and trends rank machines by net', async () => {
   const { server, manager, sam, machines } = await openStore();
   const readings = [readingOf(machines[0], [100, 0, 300, 0]), readingOf(machines[1], [900, 0, 0, 0])];

@@ -9,7 +9,7 @@ import { selectMachines } from '../machines/queries.js';
 import { selectShifts } from '../shifts/queries.js';
 import { refuseFutureDate } from './locks.js';
 import { machineBreakdown } from './machines.js';
-import { findFirstDate, selectStoreReports } from './queries.js';
+import { findFirstDate, selectReportDates, selectStoreReports } from './queries.js';
 import { emptyStoreReport, withTotals } from './storeTotals.js';
 
 const SUMMARY_FIGURES = [...STORE_FIELDS, 'totalInCents', 'totalOutCents', 'profitCents'];
@@ -47,6 +47,22 @@ export const listDays = (scope, { cursor }) =>
     const from = [await findFirstDate(snapshot), addDays(to, 1 - PAGE_PROBE)].sort().at(-1);
     const newestFirst = (await summarizeDays(snapshot, from, to)).reverse();
     return { ...toPage(newestFirst, (day) => day, 'businessDate'), today: scope.today };
+  });
+
+const dateOf = (report) => report.businessDate;
+
+/** The days before today that have a cashout or a report and no lock, however far back they lie. */
+export const countUnlockedDays = (scope) =>
+  readSnapshot(scope, async (snapshot) => {
+    const reports = await selectReportDates(snapshot);
+    const lockedDates = new Set(reports.filter(({ status }) => status === 'locked').map(dateOf));
+    const reportDates = new Set(reports.map(dateOf));
+    const unlocked = [];
+    for (const date of datesFromTo(await findFirstDate(snapshot), scope.today).slice(0, -1)) {
+      if (lockedDates.has(date)) continue;
+      if (reportDates.has(date) || (await hasCashouts(snapshot, date))) unlocked.push(date);
+    }
+    return { count: unlocked.length, oldestDate: unlocked[0] ?? null };
   });
 
 export const getTrends = (scope, { days, to = scope.today }) =>

@@ -41,6 +41,14 @@ const sums = prepared((db, $) =>
 /** For each machine, its submitted readings added into one. */
 export const sumReadingsByMachine = ({ db, storeId }, from, to) => sums(db, { storeId, from, to });
 
+const reportDates = prepared((db, $) => {
+  const of = (table) =>
+    db.selectFrom(table).select(['businessDate', 'status']).where('storeId', '=', $.storeId);
+  return of('store_reports').union(of('shift_reports'));
+});
+/** Each date that has a report of either kind, once for each status among them. */
+export const selectReportDates = ({ db, storeId }) => reportDates(db, { storeId });
+
 const firstDates = preparedRow((db, $) =>
   db.selectNoFrom(
     ['cashouts', 'shift_reports', 'store_reports'].map((table) =>

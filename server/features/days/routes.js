@@ -7,7 +7,7 @@ import {
   trendSchema,
 } from '#core/schemas/reports';
 import { forManagers } from '#server/http/routeOptions.js';
-import { getTrends, listDays } from './history.js';
+import { countUnlockedDays, getTrends, listDays } from './history.js';
 import { lockDay, reopenReports, saveStoreDraft, submitStoreReport } from './service.js';
 import { getStoreReport } from './view.js';
 
@@ -21,6 +21,10 @@ export const dayRoutes = async (store) => {
     '/days',
     forManagers('List days, newest first', { querystring: pageSchema }),
     ({ scope, query }) => listDays(scope, query),
+  );
+
+  store.get('/unlocked-days', forManagers('Count the past days that still need a lock'), ({ scope }) =>
+    countUnlockedDays(scope),
   );
 
   store.get(

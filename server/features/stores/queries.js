@@ -3,6 +3,9 @@ export const insertStore = ({ db }, store) => db.insertInto('stores').values(sto
 export const selectStore = ({ db }, storeId) =>
   db.selectFrom('stores').selectAll().where('id', '=', storeId).executeTakeFirst();
 
+export const updateStoreName = ({ db, storeId }, name) =>
+  db.updateTable('stores').set({ name }).where('id', '=', storeId).returningAll().executeTakeFirst();
+
 /** Gives nothing, and changes nothing, when the user already belongs to the store. */
 export const insertMembership = ({ db, storeId, now }, userId, role) =>
   db

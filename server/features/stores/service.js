@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { AppError, invalidFields } from '#core/errors';
-import { writeAccounts } from '#server/db/transactions.js';
+import { writeAccounts, writeInStore } from '#server/db/transactions.js';
 import { selectStoresOf } from '../accounts/queries.js';
-import { insertMembership, insertStore, selectStore } from './queries.js';
+import { insertMembership, insertStore, selectStore, updateStoreName } from './queries.js';
 
 const knownTimezone = (timeZone) => {
   try {
@@ -44,3 +44,5 @@ export const addStore = (caller, details) =>
     if (!managed.some(({ id }) => id === existing.id)) throw new AppError('request_conflict');
     return { ...existing, replayed: true };
   });
+
+export const renameStore = (caller, name) => writeInStore(caller, (scope) => updateStoreName(scope, name));

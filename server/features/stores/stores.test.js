@@ -47,3 +47,19 @@ test('a timezone must be real and must follow the clock changes of its place', a
   for (const bad of ['New York', 'BST', 'EST', '+05:00'])
     assert.deepEqual((await add(bad)).fields, { timezone: 'Choose a timezone like America/New_York' }, bad);
 });
+
+test('a rename reaches the store’s staff, and changes neither its timezone nor another store', async () => {
+  const [manager, neighbour] = [await server.openStore(), await server.openStore()];
+  const staff = await manager.hire('Sam Lee');
+  const storeOf = async ({ session }) => (await readMe(server, session)).body.stores[0];
+
+  assert.deepEqual(outcomeOf(await manager.attempt.put('/name', { name: '  ' })), [400, 'invalid']);
+  assert.equal((await manager.put('/name', { name: ' Maple  Avenue ' })).name, 'Maple Avenue');
+  assert.deepEqual(await storeOf(staff), {
+    id: manager.storeId,
+    name: 'Maple Avenue',
+    timezone: 'America/New_York',
+    role: 'staff',
+  });
+  assert.equal((await storeOf(neighbour)).name, 'Maple Street');
+});

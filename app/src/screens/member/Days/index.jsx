@@ -8,12 +8,11 @@ import PagedList from '../../../components/molecules/PagedList/PagedList';
 import QueryState from '../../../components/molecules/QueryState/QueryState';
 import Screen from '../../../components/molecules/Screen/Screen';
 import SectionLabel from '../../../components/molecules/SectionLabel/SectionLabel';
-import { useDays, useTrends } from '../../../data/days';
+import { useDays, useTrends, useUnlockedDays } from '../../../data/days';
 import { useStore } from '../../../state/session';
 import { usePullToRefresh } from '../../../utils/usePullToRefresh';
 import { useRefetchOnFocus } from '../../../utils/useRefetchOnFocus';
 import { dayTitle } from '../shared/day/labels';
-import { isUnlocked } from '../shared/day/trend';
 import DayCard from './DayCard';
 import ProfitCard from './ProfitCard';
 import Ranking from './Ranking';
@@ -28,23 +27,25 @@ const Days = ({ navigation }) => {
   const [span, setSpan] = useState(SPANS[0].value);
   const days = useDays();
   const trends = useTrends(span);
-  const pull = usePullToRefresh(() => Promise.all([days.refetch(), trends.refetch()]));
+  const unlocked = useUnlockedDays();
+  const pull = usePullToRefresh(() => Promise.all([days.refetch(), trends.refetch(), unlocked.refetch()]));
   useRefetchOnFocus(days);
   useRefetchOnFocus(trends);
+  useRefetchOnFocus(unlocked);
 
-  const [{ businessDate: today } = {}, ...pastDays] = days.data ?? [];
-  const overdue = pastDays.filter(isUnlocked).map(keyByDate);
+  const today = days.data?.[0]?.businessDate;
+  const overdue = unlocked.data;
 
   const header = days.data && (
     <>
-      {overdue.length > 0 && (
+      {overdue?.count > 0 && (
         <Notice
           tone="waiting"
           icon="lock-open-outline"
-          title={`${countOf(overdue.length, 'past day is', 'past days are')} not locked`}
+          title={`${countOf(overdue.count, 'past day is', 'past days are')} not locked`}
           action={{
-            label: `Open ${dayTitle(overdue.at(-1), today)}`,
-            onPress: () => navigation.navigate('StoreReport', { date: overdue.at(-1) }),
+            label: `Open ${dayTitle(overdue.oldestDate, today)}`,
+            onPress: () => navigation.navigate('StoreReport', { date: overdue.oldestDate }),
           }}
         />
       )}

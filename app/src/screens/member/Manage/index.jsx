@@ -58,7 +58,7 @@ const Manage = ({ navigation }) => {
         <SettingsRow
           icon="storefront-outline"
           title="Stores"
-          subtitle="Add a store or switch to another"
+          subtitle="Add, rename and switch"
           onPress={open('Stores')}
         />
       </SectionCard>

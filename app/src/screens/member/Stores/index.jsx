@@ -1,20 +1,32 @@
 import { roleLabels } from '@store-staff/core/messages';
+import { useState } from 'react';
 import Button from '../../../components/atoms/Button/Button';
+import IconButton from '../../../components/atoms/IconButton/IconButton';
 import Pill from '../../../components/atoms/Pill/Pill';
 import Text from '../../../components/atoms/Text/Text';
 import ListCard from '../../../components/molecules/ListCard/ListCard';
 import Screen from '../../../components/molecules/Screen/Screen';
 import { useSessionStore, useStore, useUser } from '../../../state/session';
+import RenameDialog from './RenameDialog';
 
 const Stores = ({ navigation }) => {
   const { stores } = useUser();
   const current = useStore();
   const selectStore = useSessionStore((state) => state.selectStore);
+  const [isRenaming, setRenaming] = useState(false);
   return (
     <Screen
       narrow
       title="Stores"
       subtitle={current.name}
+      right={
+        <IconButton
+          tone="inverse"
+          icon="pencil"
+          label="Rename this store"
+          onPress={() => setRenaming(true)}
+        />
+      }
       footer={<Button icon="add" label="Add a store" onPress={() => navigation.navigate('NewStore')} />}
     >
       {stores.map(({ id, name, role, timezone }) => (
@@ -30,6 +42,7 @@ const Stores = ({ navigation }) => {
       <Text variant="caption" tone="muted" align="center">
         Each store has its own customers, machines, staff and reports. Switching changes only this phone.
       </Text>
+      {isRenaming && <RenameDialog store={current} onClose={() => setRenaming(false)} />}
     </Screen>
   );
 };

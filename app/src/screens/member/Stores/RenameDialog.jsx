@@ -1,0 +1,35 @@
+import { storeNameSchema } from '@store-staff/core/schemas/accounts';
+import Dialog from '../../../components/molecules/Dialog/Dialog';
+import FormField from '../../../components/molecules/FormField/FormField';
+import { useRenameStore } from '../../../data/stores';
+import { useServerForm } from '../../../utils/useServerForm';
+
+const RenameDialog = ({ store, onClose }) => {
+  const rename = useRenameStore();
+  const { control, submit, isSubmitting, problem } = useServerForm({
+    schema: storeNameSchema,
+    mode: 'onSubmit',
+    defaultValues: { name: store.name },
+    send: (form) => rename.mutateAsync(form).then(onClose),
+  });
+  return (
+    <Dialog
+      title="Rename this store"
+      error={problem}
+      onClose={onClose}
+      confirm={{ label: 'Save', busyLabel: 'Saving…', busy: isSubmitting, onPress: submit }}
+    >
+      <FormField
+        control={control}
+        name="name"
+        label="Store name"
+        hint="Vouchers that are already printed stay valid."
+        autoFocus
+        autoCapitalize="words"
+        onSubmitEditing={submit}
+      />
+    </Dialog>
+  );
+};
+
+export default RenameDialog;
