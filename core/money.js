@@ -9,10 +9,13 @@ const splitCents = (cents) => {
 /** `123450` → `1234.50`: what entry fields and CSV files hold. */
 export const formatDecimal = (cents) => `${cents < 0 ? '-' : ''}${splitCents(cents).join('.')}`;
 
+// Without the word joiner a line may end on the minus, and leave a loss looking like a gain.
+const MINUS = '−\u2060';
+
 /** `-123450` → `−$1,234.50`. */
 export const formatMoney = (cents) => {
   const [dollars, fraction] = splitCents(cents);
-  return `${cents < 0 ? '−' : ''}$${dollars.replace(/\B(?=(\d{3})+$)/g, ',')}.${fraction}`;
+  return `${cents < 0 ? MINUS : ''}$${dollars.replace(/\B(?=(\d{3})+$)/g, ',')}.${fraction}`;
 };
 
 /** `2000` → `$20`, `1999` → `$19.99`: for chips, where room is short. */

@@ -31,7 +31,7 @@ for (const [cents, texts] of readable) {
 
 const refused = {
   'Use at most two decimal places': ['49.995', '100.000', '0,500', '1.234', '1234,567', '1,234.567'],
-  'An amount cannot be negative': ['-5', '−5', '-$5', '$-5', '(5)'],
+  'An amount cannot be negative': ['-5', '−5', '−\u2060$5.00', '-$5', '$-5', '(5)'],
   'Use digits only, like 19.99': ['1e3', '0x10', 'ten', '.', '$', '5²', '€5', '2O', 'Infinity', '$5$'],
   'Check the points, commas and spaces. Write it like 1234.50': [
     '12.3.4',
@@ -54,7 +54,7 @@ test('amounts are written with two decimals, and grouped for reading', () => {
     '$0.00',
     '$0.05',
     '$1,234.50',
-    '−$400.00',
+    '−\u2060$400.00',
     '$29,999,999.97',
   ]);
   assert.deepEqual([0, -5, 123450].map(formatDecimal), ['0.00', '-0.05', '1234.50']);

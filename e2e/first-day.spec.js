@@ -145,7 +145,7 @@ test('a first day, from an empty folder to a locked day that outlives a restart'
     await report.tab('Home').click();
     await report.button('Store Report').click();
     await expect(report.row('Machines IN')).toContainText('$1,000.00');
-    await expect(report.row('Machines OUT')).toContainText('−$400.00');
+    await expect(report.row('Machines OUT')).toContainText('−\u2060$400.00');
     await report.fill({ 'Bank Start': '500', Labor: '120', Bonus: '30', 'Food + Supply': '50' });
     await expect(report.figure('Profit', '$400.00')).toBeVisible();
     await expect(report.figure('Final', '$900.00')).toBeVisible();

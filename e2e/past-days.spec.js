@@ -29,7 +29,7 @@ test.beforeEach(async ({ page, server, manager }) => {
 test('past days show a loss, empty days, the ranking and what is not locked', async ({ phone, manager }) => {
   await phone.open(manager, '/days');
   await expect(screen.chart).toHaveAccessibleName(
-    'Profit for 7 days. Feb 26: no activity. Feb 27: no activity. Feb 28: no activity. Mar 1: $500.00. Mar 2: −$200.50, not locked. Mar 3: no activity. Mar 4: no activity',
+    'Profit for 7 days. Feb 26: no activity. Feb 27: no activity. Feb 28: no activity. Mar 1: $500.00. Mar 2: −\u2060$200.50, not locked. Mar 3: no activity. Mar 4: no activity',
   );
   await expect(screen.bars).toHaveCount(2);
   const [gain, loss] = await screen.bars.evaluateAll((bars) =>
@@ -38,7 +38,7 @@ test('past days show a loss, empty days, the ranking and what is not locked', as
   expect(loss.top).toBeCloseTo(gain.top + gain.height);
   expect(loss.height / gain.height).toBeCloseTo(200.5 / 500);
   await expect(screen.netRow('1. Machine 2', ['$600.00', '$100.00', '$500.00'])).toBeVisible();
-  await expect(screen.netRow('2. Machine 1', ['$100.00', '$300.50', '−$200.50'])).toBeVisible();
+  await expect(screen.netRow('2. Machine 1', ['$100.00', '$300.50', '−\u2060$200.50'])).toBeVisible();
 
   await screen.button('Last 30 days').click();
   await expect(screen.text('$1,299.50')).toBeVisible();
@@ -46,10 +46,10 @@ test('past days show a loss, empty days, the ranking and what is not locked', as
 
   await expect(screen.notice('1 past day is not locked')).toBeVisible();
   await expect(screen.row('Tue, Mar 2')).toContainText(
-    /Submitted · not locked.*Profit −\$200\.50.*Final \$299\.50/,
+    /Submitted · not locked.*Profit −\u2060\$200\.50.*Final \$299\.50/,
   );
   await screen.row('Tue, Mar 2').click();
-  await expect(screen.figure('Profit', '−$200.50')).toBeVisible();
+  await expect(screen.figure('Profit', '−\u2060$200.50')).toBeVisible();
   await lockDay(manager, '2027-03-02');
   await screen.button('Back').click();
   await expect(screen.row('Tue, Mar 2')).toContainText('Locked');

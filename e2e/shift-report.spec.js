@@ -16,7 +16,7 @@ test('Payout leaves a pending cashout out, and follows its approval after Submit
   await phone.open(staff, '/shift');
   const shift = new ShiftReportScreen(phone.page);
 
-  await expect(shift.final).toHaveText('Final −$30.00');
+  await expect(shift.final).toHaveText('Final −\u2060$30.00');
   await expect(shift.text('Final is negative')).toBeVisible();
   await shift.fillMachine('Machine 1', ['100', '50', '20', '10']);
   await shift.fill({ Start: '200', Bonus: '5', Extra: '15' });
@@ -101,7 +101,7 @@ test('a report of 40 machines is typed and submitted by keyboard alone', async (
 
   await shift.button('Submit').press('Enter');
   await expect(shift.dialog).toContainText('40 machines read');
-  await expect(shift.dialog).toContainText('Machines IN+$900.00');
+  await expect(shift.dialog).toContainText('Machines IN+\u2060$900.00');
   await shift.dialogButton('Submit').press('Enter');
   await expect(shift.badge).toContainText('Submitted');
   expect(await staff.get(OWN_REPORT)).toMatchObject({

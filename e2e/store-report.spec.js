@@ -44,10 +44,10 @@ test('no total shows over unreadable text, and Bank Start is never filled in or 
   await expect(screen.field('Labor')).toBeFocused();
 
   await screen.fill({ Labor: '1,234', 'Bank Start': '5o0' });
-  await expect(screen.figure('Profit', '−$634.00')).toBeVisible();
+  await expect(screen.figure('Profit', '−\u2060$634.00')).toBeVisible();
   await expect(screen.figure('Final', 'not known yet')).toBeVisible();
   await screen.fill({ 'Bank Start': '500' });
-  await expect(screen.figure('Final', '−$134.00')).toBeVisible();
+  await expect(screen.figure('Final', '−\u2060$134.00')).toBeVisible();
   await expect(screen.text('Negative Final')).toBeVisible();
   expect(phone.network.sent('POST /store-report/submit')).toEqual([]);
 });
@@ -89,7 +89,7 @@ test('a day that cannot be loaded still takes figures, and a future one does not
   await screen.fill({ Labor: '12' });
   await expect(screen.figure('Profit', 'not known yet')).toBeVisible();
   read.release();
-  await expect(screen.figure('Profit', '−$12.00')).toBeVisible();
+  await expect(screen.figure('Profit', '−\u2060$12.00')).toBeVisible();
 
   await phone.goTo('/store-report?date=2027-03-05');
   await expect(screen.alert('That date is in the future')).toBeVisible();
@@ -215,7 +215,7 @@ test('every total opens into parts that add up to it, down to the single cashout
 
   await screen.button('By machine').click();
   await expect(screen.netRow('Machine 1', ['$350.01', '$70.02', '$279.99'])).toBeVisible();
-  await expect(screen.netRow('Machine 2', ['$2.00', '$180.00', '−$178.00'])).toBeVisible();
+  await expect(screen.netRow('Machine 2', ['$2.00', '$180.00', '−\u2060$178.00'])).toBeVisible();
   await expect(screen.netRow('All machines', ['$352.01', '$250.02', '$101.99'])).toBeVisible();
 
   await screen.button('Cashouts').click();
@@ -245,7 +245,7 @@ test('the printouts are marked provisional or locked, and names stay text', asyn
   const short = await screen.print('Short');
   await expect(short).toContainText('Café <b>Ñandú</b> Store Report, Mar 4, 2027 PROVISIONAL');
   await expect(short).toContainText(
-    'Machines IN $1,000.00 Machines OUT −$400.00 Labor −$120.00 Bonus $0.00 Food + Supply $0.00 Profit $480.00 Bank Start $500.00 Final $980.00',
+    'Machines IN $1,000.00 Machines OUT −\u2060$400.00 Labor −\u2060$120.00 Bonus $0.00 Food + Supply $0.00 Profit $480.00 Bank Start $500.00 Final $980.00',
   );
   await expect(short).not.toContainText('Machine 1');
 

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { errorCatalog } from '@store-staff/core/errors';
+import { formatMoney } from '@store-staff/core/money';
 import { body, reason } from '@store-staff/core/schemas/fields';
 import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -11,7 +12,7 @@ import QueryState from '../../../components/molecules/QueryState/QueryState';
 import Screen from '../../../components/molecules/Screen/Screen';
 import { findingsOf, shiftsLeftOut } from '../shared/day/findings';
 import FindingsCard from '../shared/day/FindingsCard';
-import { dayTitle, describeLock, moneyInText } from '../shared/day/labels';
+import { dayTitle, describeLock } from '../shared/day/labels';
 import { useOpenDay } from '../shared/day/useOpenDay';
 import { changesBetween } from './changes';
 import Checklist from './Checklist';
@@ -31,7 +32,7 @@ const Locked = ({ report, onOpenReport }) => (
     tone="good"
     icon="lock-closed"
     title={`${dayTitle(report.businessDate, report.today)} is locked`}
-    message={`Profit ${moneyInText(report.profitCents)} · Final ${moneyInText(report.finalCents)}\n${describeLock(report.lock)}`}
+    message={`Profit ${formatMoney(report.profitCents)} · Final ${formatMoney(report.finalCents)}\n${describeLock(report.lock)}`}
     action={{ label: 'See the report', onPress: onOpenReport }}
   />
 );

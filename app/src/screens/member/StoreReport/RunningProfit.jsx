@@ -2,8 +2,8 @@ import Text from '../../../components/atoms/Text/Text';
 import { useLayout } from '../../../utils/scaling';
 import { moneyOrDash } from '../shared/day/labels';
 
-// "−$99,999.99" is the most that fits between the keys at 320 dp.
-const MOST_CHARS_WHEN_NARROW = 11;
+// "−$99,999.99", with its word joiner, is the most that fits between the keys at 320 dp.
+const MOST_CHARS_WHEN_NARROW = 12;
 
 /** Profit above the keyboard, which may cover its line. Better left out than shown with digits cut off. */
 const RunningProfit = ({ cents }) => {

@@ -1,14 +1,14 @@
 import { roleLabels } from '@store-staff/core/messages';
+import { formatMoney } from '@store-staff/core/money';
 import { countOf } from '@store-staff/core/text';
-import { moneyInText } from './labels';
 
 const whose = ({ actorId, staffId, staffName }) => (actorId === staffId ? 'their own' : `${staffName}’s`);
 
 const decided = (verb) => (event) =>
-  `${verb} ${whose(event)} cashout of ${moneyInText(event.details.amountCents)}`;
+  `${verb} ${whose(event)} cashout of ${formatMoney(event.details.amountCents)}`;
 
 const dayFigures = ({ profitCents, finalCents }) =>
-  `Profit ${moneyInText(profitCents)}, Final ${moneyInText(finalCents)}`;
+  `Profit ${formatMoney(profitCents)}, Final ${formatMoney(finalCents)}`;
 
 const role = (name) => roleLabels[name].toLowerCase();
 
@@ -20,18 +20,18 @@ export const ACTIONS = {
   vouchers_issued: [
     'qr-code-outline',
     'info',
-    ({ details }) => `issued ${countOf(details.count, 'voucher')} of ${moneyInText(details.amountCents)}`,
+    ({ details }) => `issued ${countOf(details.count, 'voucher')} of ${formatMoney(details.amountCents)}`,
   ],
   voucher_voided: [
     'ban-outline',
     'waiting',
-    ({ details }) => `voided a voucher of ${moneyInText(details.amountCents)}`,
+    ({ details }) => `voided a voucher of ${formatMoney(details.amountCents)}`,
   ],
   shift_submitted: [
     'document-text-outline',
     'info',
     ({ details }) =>
-      `submitted their shift report: Payout ${moneyInText(details.payoutCents)}, Final ${moneyInText(details.finalCents)}`,
+      `submitted their shift report: Payout ${formatMoney(details.payoutCents)}, Final ${formatMoney(details.finalCents)}`,
   ],
   shift_reopened: ['refresh-outline', 'waiting', (event) => `reopened ${whose(event)} shift report`],
   store_report_submitted: [

@@ -1,5 +1,6 @@
 import { formatDate } from '@store-staff/core/dates';
-import { isCounted, moneyInText } from './labels';
+import { formatMoney } from '@store-staff/core/money';
+import { isCounted } from './labels';
 
 const shiftLink = (date, staffId) => ['StaffShift', { date, staffId }];
 const receiptLink = ({ id }) => ['Receipt', { cashoutId: id }];
@@ -12,14 +13,14 @@ const duplicates = ({ businessDate, duplicateReadings }) =>
     const { staffId } = reports.findLast((report) => report.businessDate === businessDate);
     return {
       title: `Same reading twice: ${label}`,
-      detail: `IN ${moneyInText(inCents)} and OUT ${moneyInText(outCents)}, from ${authors.join(' and ')}. Each report is counted.`,
+      detail: `IN ${formatMoney(inCents)} and OUT ${formatMoney(outCents)}, from ${authors.join(' and ')}. Each report is counted.`,
       link: shiftLink(businessDate, staffId),
     };
   });
 
 const negativeStoreFinal = ({ submittedAt, finalCents }) =>
   submittedAt && finalCents < 0
-    ? [{ title: 'Negative Final: the store', detail: `Final is ${moneyInText(finalCents)}.` }]
+    ? [{ title: 'Negative Final: the store', detail: `Final is ${formatMoney(finalCents)}.` }]
     : [];
 
 const negativeShiftFinals = ({ businessDate, shifts }) =>
@@ -27,12 +28,12 @@ const negativeShiftFinals = ({ businessDate, shifts }) =>
     .filter((shift) => isCounted(shift) && shift.finalCents < 0)
     .map(({ staffId, staffName, finalCents }) => ({
       title: `Negative Final: ${staffName}`,
-      detail: `Final is ${moneyInText(finalCents)}.`,
+      detail: `Final is ${formatMoney(finalCents)}.`,
       link: shiftLink(businessDate, staffId),
     }));
 
 export const describeMove = (label, beforeCents, afterCents) =>
-  `${label} went from ${moneyInText(beforeCents)} to ${moneyInText(afterCents)}`;
+  `${label} went from ${formatMoney(beforeCents)} to ${formatMoney(afterCents)}`;
 
 /** What a submitted store report said then, beside what it says now. */
 export const describeChangeSinceSubmit = ({ atSubmit, ...report }) =>
@@ -62,14 +63,14 @@ const changedShifts = ({ businessDate, shifts }) =>
 
 const reversals = (report) =>
   report.reversals.map((cashout) => ({
-    title: `Reversed: ${moneyInText(cashout.amountCents)} to ${cashout.customerName}`,
+    title: `Reversed: ${formatMoney(cashout.amountCents)} to ${cashout.customerName}`,
     detail: `Paid by ${cashout.staffName}, reversed by ${cashout.decidedByName}: “${cashout.decisionReason}”`,
     link: receiptLink(cashout),
   }));
 
 const selfApprovals = (report) =>
   report.selfApprovals.map((cashout) => ({
-    title: `Self-approved: ${moneyInText(cashout.amountCents)} to ${cashout.customerName}`,
+    title: `Self-approved: ${formatMoney(cashout.amountCents)} to ${cashout.customerName}`,
     detail: `${cashout.staffName} paid it without proof and approved it: “${cashout.reason}”`,
     link: receiptLink(cashout),
   }));

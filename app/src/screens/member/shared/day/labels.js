@@ -5,9 +5,6 @@ import { formatMoney } from '@store-staff/core/money';
 /** Stands for a figure that is not known, so that it can never be mistaken for zero. */
 export const moneyOrDash = (cents) => (cents === null ? '—' : formatMoney(cents));
 
-/** For running text, where a line could otherwise end on the minus and leave a loss looking like a gain. */
-export const moneyInText = (cents) => formatMoney(cents).replace('−', '−\u2060');
-
 /** `Thu, Mar 4`, or `Mar 4, 2026` in another year. */
 export const dayTitle = (date, today = date) =>
   date.slice(0, 4) === today.slice(0, 4) ? formatDate(date) : formatNearDate(date, today);
