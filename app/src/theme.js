@@ -84,6 +84,20 @@ export const type = {
   display: { fontFamily: fonts.bold, fontSize: 36, lineHeight: 44, ...tabular },
 };
 
+/**
+ * How far the phone's text size may enlarge each kind of text. Reading sizes double. Larger type and the bars
+ * that never scroll grow less, as the phones' own do, or they would leave no room for what is being read.
+ */
+export const maxScale = {
+  text: 2,
+  heading: 1.75,
+  title: 1.6,
+  total: 1.4,
+  display: 1.15,
+  control: 1.5,
+  bar: 1.3,
+};
+
 export const shadow = { boxShadow: '0 1px 4px rgba(29, 32, 48, 0.12)' };
 
 export const disabledLook = { opacity: 0.5 };

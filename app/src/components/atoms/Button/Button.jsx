@@ -1,5 +1,5 @@
 import { ActivityIndicator } from 'react-native';
-import { colors } from '../../../theme';
+import { colors, maxScale } from '../../../theme';
 import Gradient from '../Gradient/Gradient';
 import Icon from '../Icon/Icon';
 import Text from '../Text/Text';
@@ -45,9 +45,15 @@ const Button = ({
       {...props}
     >
       {variant === 'primary' && <Gradient style={styles.fill} />}
-      {busy && <ActivityIndicator color={colors[ink]} size="small" aria-hidden />}
+      {busy && !busyLabel && <ActivityIndicator color={colors[ink]} size="small" aria-hidden />}
       {!busy && icon ? <Icon name={icon} tone={ink} size={isSmall ? 18 : 20} /> : null}
-      <Text variant={isSmall ? 'strong' : 'heading'} tone={ink} align="center" style={styles.label}>
+      <Text
+        variant={isSmall ? 'strong' : 'heading'}
+        tone={ink}
+        align="center"
+        scaleLimit={maxScale.control}
+        style={styles.label}
+      >
         {busy && busyLabel ? busyLabel : label}
       </Text>
     </Touchable>

@@ -1,3 +1,4 @@
+import { maxScale } from '../../../theme';
 import Icon from '../Icon/Icon';
 import Text from '../Text/Text';
 import Touchable from '../Touchable/Touchable';
@@ -15,7 +16,7 @@ const Chip = ({ label, icon, selected, disabled, style, ...props }) => {
       {...props}
     >
       {icon ? <Icon name={icon} tone={ink} size={16} /> : null}
-      <Text variant="strong" tone={ink} align="center" style={styles.label}>
+      <Text variant="strong" tone={ink} align="center" scaleLimit={maxScale.control} style={styles.label}>
         {label}
       </Text>
     </Touchable>

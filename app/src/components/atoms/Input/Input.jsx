@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Platform, TextInput } from 'react-native';
-import { colors } from '../../../theme';
+import { colors, maxScale } from '../../../theme';
 import { styles } from './styles';
 
 // react-native-web selects on a timer, which a quick first digit beats: the second would then replace it.
@@ -13,7 +13,7 @@ const Input = ({ invalid, readOnly, selectTextOnFocus, onFocus, onBlur, style, .
     <TextInput
       aria-invalid={Boolean(invalid)}
       readOnly={readOnly}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxScale.heading}
       placeholderTextColor={colors.placeholder}
       selectTextOnFocus={selectTextOnFocus && SELECTS_BY_ITSELF}
       onFocus={(event) => {

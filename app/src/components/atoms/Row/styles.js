@@ -6,5 +6,5 @@ export const styles = StyleSheet.create({
   equal: { alignItems: 'stretch' },
   between: { justifyContent: 'space-between' },
   wrap: { flexWrap: 'wrap' },
-  cell: { flex: 1, minWidth: 0 },
+  cell: { flex: 1 },
 });

@@ -1,7 +1,12 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { colors, fonts, tabular, type } from '../../../theme';
 
-export const variants = StyleSheet.create(type);
+// A phone breaks a word that is wider than its box, where a browser would let it stick out.
+const WITHIN_BOX = Platform.select({ web: { minWidth: 0, maxWidth: '100%', flexShrink: 0 } });
+
+export const variants = StyleSheet.create(
+  Object.fromEntries(Object.entries(type).map(([name, look]) => [name, { ...look, ...WITHIN_BOX }])),
+);
 
 export const inks = StyleSheet.create({
   text: { color: colors.text },

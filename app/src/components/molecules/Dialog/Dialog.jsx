@@ -2,10 +2,12 @@ import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useEffect, useSyncExternalStore } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { maxScale } from '../../../theme';
+import { useIsCrowded } from '../../../utils/scaling';
 import { handToastBack } from '../../../utils/toast';
 import Button from '../../atoms/Button/Button';
 import Gradient from '../../atoms/Gradient/Gradient';
-import Text from '../../atoms/Text/Text';
+import Text, { ScaleLimit } from '../../atoms/Text/Text';
 import Notice from '../Notice/Notice';
 import Toasts from '../Toasts/Toasts';
 import { clearOf, styles } from './styles';
@@ -34,54 +36,60 @@ const OpenDialog = ({
 }) => {
   const insets = useSafeAreaInsets();
   const isBusy = Boolean(confirm?.busy);
+  const isCrowded = useIsCrowded();
+  const button = isCrowded ? styles.wholeButton : styles.button;
   useEffect(() => handToastBack, []);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => !isBusy && onClose?.()}
-    >
-      {/* The scrim takes no taps: the second half of a double tap must not close what the first opened. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View style={[styles.frame, clearOf(insets)]}>
-          <View style={styles.dialog}>
-            {confirm?.variant === 'danger' ? (
-              <View style={[styles.strip, styles.dangerStrip]} />
-            ) : (
-              <Gradient variant="decor" style={styles.strip} />
-            )}
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              style={styles.scroll}
-              contentContainerStyle={styles.body}
-            >
-              <Text role="heading" aria-level={2} variant="heading" tone="title" align="center">
-                {title}
-              </Text>
-              {message ? <Text align="center">{message}</Text> : null}
-              {children}
-            </ScrollView>
-            {error ? <Notice tone="bad" title={error} style={styles.error} /> : null}
-            <View style={styles.buttons}>
-              {onClose ? (
-                <Button
-                  variant="outline"
-                  label={closeLabel}
-                  disabled={isBusy}
-                  onPress={() => onClose()}
-                  style={styles.button}
-                />
-              ) : null}
-              {confirm ? <Button style={styles.button} {...confirm} /> : null}
+    <ScaleLimit value={maxScale.text}>
+      <Modal
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        aria-label={title}
+        onRequestClose={() => !isBusy && onClose?.()}
+      >
+        {/* The scrim takes no taps: the second half of a double tap must not close what the first opened. */}
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <View style={[styles.frame, clearOf(insets)]}>
+            <View style={styles.dialog}>
+              {confirm?.variant === 'danger' ? (
+                <View style={[styles.strip, styles.dangerStrip]} />
+              ) : (
+                <Gradient variant="decor" style={styles.strip} />
+              )}
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                style={styles.scroll}
+                contentContainerStyle={styles.body}
+              >
+                <Text role="heading" aria-level={2} variant="heading" tone="title" align="center">
+                  {title}
+                </Text>
+                {message ? <Text align="center">{message}</Text> : null}
+                {children}
+              </ScrollView>
+              <ScaleLimit value={maxScale.bar}>
+                {error ? <Notice tone="bad" title={error} style={styles.error} /> : null}
+                <View style={styles.buttons}>
+                  {onClose ? (
+                    <Button
+                      variant="outline"
+                      label={closeLabel}
+                      disabled={isBusy}
+                      onPress={() => onClose()}
+                      style={button}
+                    />
+                  ) : null}
+                  {confirm ? <Button style={button} {...confirm} /> : null}
+                </View>
+              </ScaleLimit>
             </View>
           </View>
-        </View>
-      </KeyboardAvoidingView>
-      <Toasts />
-    </Modal>
+        </KeyboardAvoidingView>
+        <Toasts />
+      </Modal>
+    </ScaleLimit>
   );
 };
 

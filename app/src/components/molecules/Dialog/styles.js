@@ -22,6 +22,14 @@ export const styles = StyleSheet.create({
   scroll: { flexGrow: 0 },
   body: { paddingHorizontal: 18, paddingTop: 18, paddingBottom: space.xs, gap: space.md },
   error: { marginHorizontal: 18, marginTop: space.sm },
-  buttons: { flexDirection: 'row', gap: space.sm, padding: 18, paddingTop: space.md },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    gap: space.sm,
+    padding: 18,
+    paddingTop: space.md,
+  },
   button: { flex: 1 },
+  // Labels that do not fit side by side go one above the other.
+  wholeButton: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 });

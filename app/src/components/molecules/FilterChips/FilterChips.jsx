@@ -1,18 +1,9 @@
-import { ScrollView } from 'react-native';
 import Chip from '../../atoms/Chip/Chip';
-import { styles } from './styles';
+import Row from '../../atoms/Row/Row';
 
-/** One line of chips that scrolls sideways, one of them chosen. `options` are `{ value, label, icon }`. */
+/** A few chips, one of them chosen. `options` are `{ value, label, icon }`. */
 const FilterChips = ({ label, options, value, onChange }) => (
-  <ScrollView
-    horizontal
-    role="group"
-    aria-label={label}
-    showsHorizontalScrollIndicator={false}
-    keyboardShouldPersistTaps="handled"
-    style={styles.strip}
-    contentContainerStyle={styles.chips}
-  >
+  <Row wrap role="group" aria-label={label}>
     {options.map((option) => (
       <Chip
         key={String(option.value)}
@@ -22,7 +13,7 @@ const FilterChips = ({ label, options, value, onChange }) => (
         onPress={() => onChange(option.value)}
       />
     ))}
-  </ScrollView>
+  </Row>
 );
 
 export default FilterChips;

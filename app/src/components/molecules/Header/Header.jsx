@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { maxScale } from '../../../theme';
 import Gradient from '../../atoms/Gradient/Gradient';
 import Icon from '../../atoms/Icon/Icon';
 import IconButton from '../../atoms/IconButton/IconButton';
-import Text from '../../atoms/Text/Text';
+import Text, { ScaleLimit } from '../../atoms/Text/Text';
 import Touchable from '../../atoms/Touchable/Touchable';
 import { clearOf, styles } from './styles';
 
@@ -12,35 +13,31 @@ const Header = ({ title, subtitle, onSubtitlePress, subtitleLabel, onBack, right
   return (
     <Gradient style={clearOf(insets)}>
       <View style={styles.bar}>
-        {onBack ? <IconButton icon="chevron-back" label="Back" tone="inverse" onPress={onBack} /> : null}
-        <View style={styles.titles}>
-          <Text role="heading" variant="title" tone="inverse" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <View style={styles.subtitle}>
-              <Text
-                variant="caption"
-                tone="inverse"
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.4}
-                style={styles.shrink}
-              >
-                {subtitle}
-              </Text>
-              {onSubtitlePress ? <Icon name="caret-down" tone="inverse" size={12} /> : null}
-            </View>
-          ) : null}
-          {/* The subtitle alone is too thin for a thumb, so both lines take the tap. */}
-          {onSubtitlePress ? (
-            <Touchable
-              aria-label={subtitleLabel ?? subtitle}
-              onPress={onSubtitlePress}
-              style={styles.cover}
-            />
-          ) : null}
-        </View>
-        {right ? <View style={styles.right}>{right}</View> : null}
+        <ScaleLimit value={maxScale.bar}>
+          {onBack ? <IconButton icon="chevron-back" label="Back" tone="inverse" onPress={onBack} /> : null}
+          <View style={styles.titles}>
+            <Text role="heading" variant="title" tone="inverse" numberOfLines={2}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <View style={styles.subtitle}>
+                <Text variant="caption" tone="inverse" numberOfLines={1} style={styles.shrink}>
+                  {subtitle}
+                </Text>
+                {onSubtitlePress ? <Icon name="caret-down" tone="inverse" size={12} /> : null}
+              </View>
+            ) : null}
+            {/* The subtitle alone is too thin for a thumb, so both lines take the tap. */}
+            {onSubtitlePress ? (
+              <Touchable
+                aria-label={subtitleLabel ?? subtitle}
+                onPress={onSubtitlePress}
+                style={styles.cover}
+              />
+            ) : null}
+          </View>
+          {right ? <View style={styles.right}>{right}</View> : null}
+        </ScaleLimit>
       </View>
     </Gradient>
   );

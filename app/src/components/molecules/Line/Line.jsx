@@ -1,26 +1,32 @@
 import { formatMoney } from '@store-staff/core/money';
 import { View } from 'react-native';
+import { useIsCrowded } from '../../../utils/scaling';
 import Icon from '../../atoms/Icon/Icon';
 import Text from '../../atoms/Text/Text';
 import Touchable from '../../atoms/Touchable/Touchable';
 import { styles } from './styles';
 
+// A longer value, such as a name or a note, wraps beside its label.
+const MOST_CHARS_UNWRAPPED = 20;
+
 const signedMoney = (cents, sign) => {
   if (sign === '-') return formatMoney(-cents);
-  return `${sign === '+' && cents > 0 ? '+' : ''}${formatMoney(cents)}`;
+  return `${sign === '+' && cents > 0 ? '+\u2060' : ''}${formatMoney(cents)}`;
 };
 
 /** A label with its value: `cents` (`sign` says how it enters the total), text in `value`, or any `right` node. */
 const Line = ({ label, hint, cents, sign, value, right, total, tone, onPress, style, ...props }) => {
   const Frame = onPress ? Touchable : View;
   const shown = typeof cents === 'number' ? signedMoney(cents, sign) : value;
+  const isProse = typeof cents !== 'number' && value?.length > MOST_CHARS_UNWRAPPED;
+  const keepsLabelWhole = useIsCrowded() || total || isProse;
   return (
     <Frame
       onPress={onPress}
       style={[styles.line, onPress && styles.pressable, total && styles.total, style]}
       {...props}
     >
-      <View style={styles.words}>
+      <View style={[styles.words, keepsLabelWhole && styles.wholeWords, isProse && styles.besideProse]}>
         <View style={styles.label}>
           <Text variant={total ? 'heading' : 'body'} tone={total ? 'title' : 'text'} style={styles.shrink}>
             {label}
@@ -33,7 +39,7 @@ const Line = ({ label, hint, cents, sign, value, right, total, tone, onPress, st
           </Text>
         ) : null}
       </View>
-      <View style={styles.values}>
+      <View style={[styles.values, isProse && styles.prose]}>
         {right}
         {shown === undefined ? null : (
           <Text

@@ -1,5 +1,6 @@
 import { useId } from 'react';
 import { View } from 'react-native';
+import { maxScale } from '../../../theme';
 import FieldMessage from '../../atoms/FieldMessage/FieldMessage';
 import Input from '../../atoms/Input/Input';
 import Text from '../../atoms/Text/Text';
@@ -7,7 +8,7 @@ import { inputs, shrunkInputs, styles } from './styles';
 
 // Longer text takes a smaller size, so that no digit ever scrolls out of sight.
 const FULL_SIZE_CHARS = { large: 9, regular: 20, inline: 12, compact: 6 };
-const MAX_FONT_SCALE = { large: 1.1, regular: 2, inline: 1.2, compact: 1.2 };
+const MAX_FONT_SCALE = { large: 1.1, regular: maxScale.control, inline: 1.2, compact: 1.2 };
 
 /** Holds the text as typed. The core's parser turns it into cents, so nothing is filtered or rewritten here. */
 const MoneyField = ({

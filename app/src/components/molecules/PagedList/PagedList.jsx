@@ -24,6 +24,7 @@ const Footer = ({ query }) => {
 /** A long list over a query whose data is its items, paged or not. `items` stands in for that data if given. */
 const PagedList = ({ query, items = query.data, renderItem, header, empty, singleColumn, ...props }) => {
   const { columns } = useLayout();
+  const columnCount = singleColumn ? 1 : columns;
   const pull = usePullToRefresh(() => query.refetch());
   const hasData = query.data !== undefined;
   const isStale = hasData && (query.isError || query.isPaused);
@@ -36,8 +37,10 @@ const PagedList = ({ query, items = query.data, renderItem, header, empty, singl
     <FlashList
       data={items}
       keyExtractor={keyById}
-      numColumns={singleColumn ? 1 : columns}
-      renderItem={(row) => <View style={styles.cell}>{renderItem(row)}</View>}
+      numColumns={columnCount}
+      renderItem={(row) => (
+        <View style={[styles.cell, columnCount > 1 && styles.gridCell]}>{renderItem(row)}</View>
+      )}
       ListHeaderComponent={
         header || isStale ? (
           <View style={styles.header}>

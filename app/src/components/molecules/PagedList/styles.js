@@ -5,5 +5,7 @@ import { space } from '../../../theme';
 export const styles = StyleSheet.create({
   content: { padding: space.sm },
   cell: { padding: space.xs },
+  // Cards side by side take the height of the taller.
+  gridCell: { flexGrow: 1, flexDirection: 'row' },
   header: { padding: space.xs, paddingBottom: space.sm, gap: space.md },
 });

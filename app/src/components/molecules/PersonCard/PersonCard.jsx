@@ -1,5 +1,6 @@
 import { roleLabels } from '@store-staff/core/messages';
 import { View } from 'react-native';
+import { useIsCrowded } from '../../../utils/scaling';
 import Avatar from '../../atoms/Avatar/Avatar';
 import Card from '../../atoms/Card/Card';
 import Pill from '../../atoms/Pill/Pill';
@@ -8,7 +9,7 @@ import Text from '../../atoms/Text/Text';
 import { styles } from './styles';
 
 const PersonCard = ({ person, role, photoUri, children }) => (
-  <Card style={styles.card}>
+  <Card style={[styles.card, useIsCrowded() && styles.stacked]}>
     <Avatar large name={person.displayName} photoUri={photoUri} />
     <View style={styles.words}>
       <Text variant="title" tone="title">

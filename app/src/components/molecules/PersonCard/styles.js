@@ -3,6 +3,7 @@ import { space } from '../../../theme';
 
 export const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 14 },
-  words: { flex: 1 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  words: { flexShrink: 1 },
   pills: { minHeight: 36, rowGap: 0, columnGap: space.sm },
 });

@@ -3,7 +3,9 @@ import { NavigationContext, NavigationRouteContext } from '@react-navigation/nat
 import { useContext } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { maxScale } from '../../../theme';
 import { usePullToRefresh } from '../../../utils/usePullToRefresh';
+import { ScaleLimit } from '../../atoms/Text/Text';
 import Header from '../Header/Header';
 import { clearOfBottom, clearOfSides, styles } from './styles';
 
@@ -68,7 +70,9 @@ const Screen = ({
       </View>
       {footer ? (
         <View style={[styles.footerBar, clearOfSides(insets), clearOfBottom(bottomInset)]}>
-          <View style={[column, styles.footer]}>{footer}</View>
+          <View style={[column, styles.footer]}>
+            <ScaleLimit value={maxScale.bar}>{footer}</ScaleLimit>
+          </View>
         </View>
       ) : null}
     </KeyboardAvoidingView>

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { maxScale } from '../../../theme';
 import Icon from '../../atoms/Icon/Icon';
 import IconButton from '../../atoms/IconButton/IconButton';
 import Input from '../../atoms/Input/Input';
@@ -10,13 +11,14 @@ const SearchField = ({ label, value, onChangeText, style, ...props }) => (
       role="searchbox"
       aria-label={label}
       placeholder={label}
+      maxFontSizeMultiplier={maxScale.control}
       enterKeyHint="search"
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}
       value={value}
       onChangeText={onChangeText}
-      style={styles.input}
+      style={[styles.input, Boolean(value) && styles.clearable]}
       {...props}
     />
     <View style={styles.glass}>

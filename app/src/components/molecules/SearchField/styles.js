@@ -3,7 +3,8 @@ import { sizes, space } from '../../../theme';
 
 export const styles = StyleSheet.create({
   box: { justifyContent: 'center' },
-  input: { paddingLeft: 40, paddingRight: sizes.touch },
+  input: { paddingLeft: 40 },
+  clearable: { paddingRight: sizes.touch },
   glass: { position: 'absolute', left: space.md, pointerEvents: 'none' },
   clear: { position: 'absolute', right: space.xxs },
 });

@@ -20,12 +20,7 @@ const TabBar = ({ tabs, activeName, onSelect }) => (
             style={styles.tab}
           >
             <Icon name={isActive ? tab.icon : `${tab.icon}-outline`} tone={ink} size={23} />
-            <Text
-              variant="caption"
-              weight={isActive ? 'semibold' : 'regular'}
-              tone={ink}
-              maxFontSizeMultiplier={1.1}
-            >
+            <Text variant="caption" weight={isActive ? 'semibold' : 'regular'} tone={ink} scaleLimit={1.1}>
               {tab.label}
             </Text>
           </Touchable>

@@ -6,6 +6,7 @@ import Row from '../../../components/atoms/Row/Row';
 import Text from '../../../components/atoms/Text/Text';
 import Line from '../../../components/molecules/Line/Line';
 import SectionCard from '../../../components/molecules/SectionCard/SectionCard';
+import { useIsCrowded } from '../../../utils/scaling';
 import { TypeLines, UnpaidLines } from '../shared/CashoutRow/TotalLines';
 import { styles } from './styles';
 
@@ -13,7 +14,7 @@ const Summary = ({ customer: { name, phone, sharesPhoneWith, totals } }) => (
   <>
     <Card>
       <Row style={styles.person}>
-        <Avatar name={name} />
+        {!useIsCrowded() && <Avatar name={name} />}
         <View style={styles.words}>
           <Text role="heading" aria-level={2} variant="title" tone="title">
             {name}

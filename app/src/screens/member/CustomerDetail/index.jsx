@@ -43,7 +43,6 @@ const CustomerDetail = ({ navigation, route }) => {
   const close = () => setOpenDialog(null);
   return (
     <Screen
-      narrow
       title="Customer"
       scroll={false}
       right={
@@ -71,7 +70,6 @@ const CustomerDetail = ({ navigation, route }) => {
       }
     >
       <PagedList
-        singleColumn
         query={history}
         header={
           <>

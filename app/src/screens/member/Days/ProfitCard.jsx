@@ -14,7 +14,7 @@ import { styles } from './styles';
 const CHART_HEIGHT = 104;
 const MOST_WEEKDAY_TICKS = 7;
 
-const Tick = (props) => <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.2} {...props} />;
+const Tick = (props) => <Text variant="caption" tone="muted" scaleLimit={1.2} {...props} />;
 
 const Axis = ({ days }) =>
   days.length <= MOST_WEEKDAY_TICKS ? (

@@ -39,7 +39,6 @@ const DayList = ({ date, filter, onFilter }) => {
 
   return (
     <PagedList
-      singleColumn
       query={{ ...list, refetch: refresh }}
       header={
         <>

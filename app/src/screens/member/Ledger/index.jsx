@@ -27,7 +27,6 @@ const Ledger = ({ navigation, route: { params = {} } }) => {
   if (isFinding) return <FindById onClose={() => setFinding(false)} />;
   return (
     <Screen
-      narrow
       title="Cashouts"
       subtitle={date && formatDate(date, date.slice(0, 4) === today?.slice(0, 4) ? 'medium' : 'withYear')}
       subtitleLabel="Change date"

@@ -12,7 +12,7 @@ const TopBar = ({ hasTorch, isTorchOn, onTorch, onType }) => {
     <View style={[styles.top, clearOfTop(insets)]}>
       <View style={styles.bar}>
         <IconButton icon="chevron-back" label="Back" tone="inverse" onPress={() => navigation.goBack()} />
-        <Text role="heading" variant="title" tone="inverse" maxFontSizeMultiplier={1.2} style={styles.fill}>
+        <Text role="heading" variant="title" tone="inverse" scaleLimit={1.2} style={styles.fill}>
           Scan voucher
         </Text>
         {hasTorch && (

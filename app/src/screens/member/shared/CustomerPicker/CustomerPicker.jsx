@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import Avatar from '../../../../components/atoms/Avatar/Avatar';
 import Button from '../../../../components/atoms/Button/Button';
 import Chip from '../../../../components/atoms/Chip/Chip';
 import FieldMessage from '../../../../components/atoms/FieldMessage/FieldMessage';
 import Row from '../../../../components/atoms/Row/Row';
-import Text from '../../../../components/atoms/Text/Text';
+import RowContent from '../../../../components/molecules/RowContent/RowContent';
 import SearchField from '../../../../components/molecules/SearchField/SearchField';
 import CustomerDialog from '../CustomerDialog/CustomerDialog';
 import { shortName } from '../shortName';
@@ -20,18 +19,12 @@ const COMPACT = { recent: 2, matches: 3 };
 const Chosen = ({ customer, onChange }) => {
   const lineOf = useCustomerLine();
   return (
-    <Row>
-      <Avatar name={customer.name} />
-      <View style={styles.words}>
-        <Text weight="bold" tone="title">
-          {customer.name}
-        </Text>
-        <Text variant="caption" tone="muted">
-          {lineOf(customer)}
-        </Text>
-      </View>
-      <Button variant="link" label="Change" aria-label="Change customer" onPress={onChange} />
-    </Row>
+    <RowContent
+      avatarName={customer.name}
+      title={customer.name}
+      subtitle={lineOf(customer)}
+      right={<Button variant="link" label="Change" aria-label="Change customer" onPress={onChange} />}
+    />
   );
 };
 

@@ -1,10 +1,10 @@
 import { collapseSpaces } from '@store-staff/core/text';
 import { ActivityIndicator, View } from 'react-native';
-import Avatar from '../../../../components/atoms/Avatar/Avatar';
 import Button from '../../../../components/atoms/Button/Button';
 import Text from '../../../../components/atoms/Text/Text';
 import Touchable from '../../../../components/atoms/Touchable/Touchable';
 import Notice from '../../../../components/molecules/Notice/Notice';
+import RowContent from '../../../../components/molecules/RowContent/RowContent';
 import { useCustomerSearch } from '../../../../data/customers';
 import { colors } from '../../../../theme';
 import { shortName } from '../shortName';
@@ -34,15 +34,7 @@ const Matches = ({ text, limit, onChoose, onAdd }) => {
     <View role="group" aria-label="Matching customers">
       {customers.slice(0, limit).map((customer) => (
         <Touchable key={customer.id} onPress={() => onChoose(customer)} style={styles.match}>
-          <Avatar name={customer.name} />
-          <View style={styles.words}>
-            <Text weight="bold" tone="title">
-              {customer.name}
-            </Text>
-            <Text variant="caption" tone="muted">
-              {lineOf(customer)}
-            </Text>
-          </View>
+          <RowContent avatarName={customer.name} title={customer.name} subtitle={lineOf(customer)} />
         </Touchable>
       ))}
       {(customers.length === 0 || customers.length > limit) && (
