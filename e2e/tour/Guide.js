@@ -1,0 +1,55 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+import { setFontScale } from './largeText.js';
+import { findLayoutFaults } from './layoutFaults.js';
+
+/** Leads a phone from stop to stop, and inspects what it shows at each. */
+export class Guide {
+  constructor(phone) {
+    this.phone = phone;
+    this.page = phone.page;
+  }
+
+  /** Opens a link. `shown` is a text, or a part of one, that is there once the screen has its data. */
+  async visit(path, shown) {
+    await this.phone.goTo(path);
+    await this.look(shown);
+  }
+
+  tap(name) {
+    return this.page.getByRole('button', { name }).last().click();
+  }
+
+  /** Opens a dialog by its button, inspects it and closes it. */
+  async peek(buttonName, shown) {
+    await this.tap(buttonName);
+    await expect(this.phone.dialog).toBeVisible();
+    await this.look(shown);
+    await this.closeDialog();
+  }
+
+  async closeDialog() {
+    await this.page.keyboard.press('Escape');
+    await expect(this.phone.dialog).toBeHidden();
+  }
+
+  async look(shown) {
+    await expect(this.page.getByText(shown).filter({ visible: true }).first()).toBeVisible();
+    await expect(this.page.getByRole('progressbar')).toHaveCount(0);
+    await this.inspect(`${new URL(this.page.url()).pathname} showing “${shown}”`);
+  }
+
+  async inspect(where) {
+    // Without the legacy mode, each check opens a second page.
+    const axe = new AxeBuilder({ page: this.page }).setLegacyMode().options({ resultTypes: ['violations'] });
+    const barriers = (await axe.analyze()).violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+    expect.soft(barriers, where).toEqual([]);
+    expect.soft(await this.page.evaluate(findLayoutFaults), where).toEqual([]);
+
+    await setFontScale(this.page, 2);
+    expect.soft(await this.page.evaluate(findLayoutFaults), `${where}, with 200% text`).toEqual([]);
+    await setFontScale(this.page, 1);
+  }
+}

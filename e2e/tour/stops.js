@@ -1,0 +1,140 @@
+import { CashoutScreen } from '../page-models/CashoutScreen.js';
+import { ScannerScreen } from '../page-models/ScannerScreen.js';
+
+/* What to look at on each screen, under the screen's name in its navigator. A stop gets a `Guide` and what
+   `openBusyStore` made. */
+
+export const guestStops = {
+  SignIn: async (guide) => {
+    await guide.phone.goTo('/sign-in');
+    await guide.tap('Sign in');
+    await guide.look('Enter your');
+  },
+  SetUp: async (guide) => {
+    await guide.visit('/setup', 'Set up your store');
+    await guide.peek('Timezone', 'Choose a timezone');
+  },
+  AcceptInvite: (guide, { invitation }) => guide.visit(`/invite?code=${invitation.code}`, 'Your role'),
+  ForgotPassword: (guide) => guide.visit('/forgot-password', 'Send code'),
+  ResetPassword: (guide) => guide.visit('/reset-password', 'Reset code'),
+};
+
+export const storelessStops = {
+  NoStore: (guide) => guide.visit('/', 'Ask your manager to add you'),
+  JoinStore: (guide) => guide.visit('/invite', 'Invitation code'),
+};
+
+export const staffStops = {
+  Customers: async (guide) => {
+    await guide.visit('/customers', 'last cashout');
+    await guide.peek('Add customer', 'Phone');
+  },
+  CustomerDetail: async (guide, { customer }) => {
+    await guide.visit(`/customers/${customer.id}`, 'Paid by');
+    await guide.peek('Delete customer', 'Customer has transactions');
+  },
+  Cashout: async (guide, { customer }) => {
+    const cashout = new CashoutScreen(guide.page);
+    await guide.phone.goTo('/cashout');
+    await cashout.search.fill('r');
+    await guide.look('last cashout');
+    await cashout.enter({ customer: customer.name, amount: '9,999,999.99' });
+    await guide.look('Change');
+    await cashout.confirm();
+    await guide.look('Unusual amount');
+    await cashout.button('Save').click();
+    await guide.look('Next customer');
+    await guide.tap('Next customer');
+  },
+  Scanner: async (guide, { voucher, redeemed }) => {
+    const scanner = new ScannerScreen(guide.page);
+    await guide.visit('/scan', 'Voucher code');
+    await scanner.typeCode(redeemed.code);
+    await guide.look('Already redeemed');
+    await scanner.typeCode(voucher.code);
+    await guide.look('Issued');
+  },
+  ShiftReport: async (guide, { dates }) => {
+    await guide.visit(`/shift?date=${dates.today}`, 'Wheel of Fortune');
+    await guide.peek(/^Payout/, 'What is in Payout');
+    await guide.tap('Submit');
+    await guide.look('Reading missing');
+    await guide.tap('No activity');
+    await guide.peek('Submit', 'only a manager can reopen');
+    await guide.visit(`/shift?date=${dates.locked}`, 'This day is locked');
+  },
+  Ledger: async (guide) => {
+    await guide.visit('/cashouts', 'Subtotals');
+    await guide.peek('Staff: All', 'All');
+    await guide.peek('Change date', 'Choose a date');
+  },
+  Profile: async (guide) => {
+    await guide.visit('/profile', 'Contact');
+    await guide.peek('Change password', 'Current password');
+    await guide.peek('Request data deletion', 'you can withdraw');
+  },
+  ProfilePhoto: (guide) => guide.visit('/profile/photo', 'Choose from gallery'),
+  AccessDenied: (guide) => guide.visit('/access-denied', 'This is for managers'),
+};
+
+export const closingStops = {
+  Home: (guide) => guide.visit('/', 'machines read'),
+  StoreReport: async (guide, { dates }) => {
+    await guide.visit(`/store-report?date=${dates.today}`, 'Before you lock');
+    await guide.peek('Print, share or export', 'Share PDF');
+    await guide.visit(`/store-report?date=${dates.locked}`, 'locked the day');
+    await guide.visit(`/store-report?date=${dates.submitted}`, 'Loss');
+  },
+  LockDay: async (guide, { dates }) => {
+    await guide.visit(`/store-report/lock?date=${dates.today}`, 'Approve');
+    await guide.visit(`/store-report/lock?date=${dates.submitted}`, 'Worth a look');
+    await guide.peek('Lock day', 'Nothing on this day can be changed');
+  },
+  DayBreakdown: async (guide, { dates }) => {
+    await guide.visit(`/store-report/breakdown?date=${dates.today}`, 'All shifts');
+    await guide.tap('By machine');
+    await guide.look('All machines');
+    await guide.tap('Cashouts');
+    await guide.look('All completed');
+  },
+  StaffShift: (guide, { dates, colleague }) =>
+    guide.visit(`/days/${dates.submitted}/shifts/${colleague.id}`, 'Final is negative'),
+  Days: (guide) => guide.visit('/days', 'Machines ranked'),
+  AuditTrail: (guide) => guide.visit('/audit', 'submitted their shift report'),
+  Exports: (guide) => guide.visit('/days/export', 'Last month'),
+};
+
+export const managingStops = {
+  Manage: (guide) => guide.visit('/manage', '1 pending'),
+  Approvals: async (guide) => {
+    await guide.visit('/manage/approvals', 'Approve');
+    await guide.peek('Reject', 'This cannot be undone');
+  },
+  Receipt: (guide, { cashout }) => guide.visit(`/receipts/${cashout.id}`, 'Reverse cashout'),
+  Vouchers: async (guide) => {
+    await guide.visit('/manage/vouchers', 'not yet redeemed');
+    await guide.peek('Issue vouchers', 'How many');
+  },
+  VoucherDetail: async (guide, { voucher }) => {
+    await guide.visit(`/manage/vouchers/${voucher.id}`, 'Issued on');
+    await guide.peek('Void voucher', 'This cannot be undone');
+  },
+  VoucherBatch: (guide, { batchId }) => guide.visit(`/manage/voucher-batches/${batchId}`, 'Outstanding'),
+  Machines: async (guide) => {
+    await guide.visit('/manage/machines', 'active machines');
+    await guide.peek('Add machines', 'Add a numbered run');
+  },
+  Staff: async (guide) => {
+    await guide.visit('/manage/staff', 'Revoke');
+    await guide.peek('Invite by e-mail', 'Invite to');
+  },
+  StaffMember: async (guide, { colleague }) => {
+    await guide.visit(`/manage/staff/${colleague.id}`, 'Asked for data deletion');
+    await guide.peek('Deactivate', 'Their records stay');
+  },
+  Stores: async (guide) => {
+    await guide.visit('/manage/stores', 'Current');
+    await guide.peek('Rename this store', 'Store name');
+  },
+  NewStore: (guide) => guide.visit('/manage/stores/new', 'You become its manager'),
+};
