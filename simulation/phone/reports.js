@@ -1,7 +1,7 @@
 // What a user does on the Shift Report and Store Report screens.
 import { STORE_FIELDS } from '#core/formulas';
 import * as logic from '../../app/src/state/drafts/logic/draft.js';
-import { NOTE, SHIFT_REPORT, STORE_REPORT } from '../../app/src/state/drafts/logic/kinds.js';
+import { fieldsOfMachine, NOTE, SHIFT_REPORT, STORE_REPORT } from '../../app/src/state/drafts/logic/kinds.js';
 import * as shiftForm from '../../app/src/state/drafts/logic/shiftForm.js';
 import { plusDays } from '../model/calendar.js';
 import { asTyped, someCents, UNREADABLE } from './amounts.js';
@@ -79,7 +79,7 @@ export const openReports = (world, phone, app) => {
 
   const markNoActivity = () => {
     const [{ id }] = shiftForm.missingMachines(current(), machines());
-    return type(Object.fromEntries(shiftForm.fieldsOfMachine(id).map((name) => [name, asTyped(random, 0)])));
+    return type(Object.fromEntries(fieldsOfMachine(id).map((name) => [name, asTyped(random, 0)])));
   };
 
   const resolveConflict = () => {
