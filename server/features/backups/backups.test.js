@@ -3,6 +3,7 @@ import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import Database from 'better-sqlite3';
+import { DAY_MS } from '#core/dates';
 import { sqliteFileIn } from '#server/db/sqlite.js';
 import {
   dumpDatabase,
@@ -113,6 +114,16 @@ test('what a restore replaced can itself be restored', async (t) => {
   server.clock.advance(1);
   await restore({}, replacedFile);
   assert.equal((await manager.get('/home')).paidTodayCents, 2000);
+});
+
+test('what a restore replaced holds nobody whose erasure is overdue', async (t) => {
+  const { manager, backUp, restore, server } = await openStore(t);
+  await backUp();
+  await (await manager.hire('Zelda Quixote')).call('POST', '/me/deletion-request');
+  server.clock.advance(26 * DAY_MS);
+  const bytes = readFileSync((await restore()).replacedFile, 'latin1');
+  assert.match(bytes, /Alex Rivera/);
+  assert.doesNotMatch(bytes, /zelda|quixote/i);
 });
 
 test('a file that is damaged, foreign or from a newer release changes nothing', async (t) => {

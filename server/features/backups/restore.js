@@ -11,7 +11,7 @@ import { datedName, inScratchFolder, makePrivateFolder, moveDurably } from '#ser
 import { recordEvent } from '../audit/queries.js';
 import { checkRecords } from '../check/service.js';
 import { selectDeletionStates } from '../erasure/queries.js';
-import { carryOverDeletions } from '../erasure/service.js';
+import { carryOverDeletions, eraseDueUsers } from '../erasure/service.js';
 import { selectStores } from '../stores/queries.js';
 import { backupsOf, snapshotSqlite, writeBackup } from './backup.js';
 import { deleteCredentials, voidIssuedVouchers } from './queries.js';
@@ -99,6 +99,11 @@ const keepReplaced = async (target, file) => {
   await copyFile(sqliteFile, file);
 };
 
+// The server may have been off since before someone's erasure fell due, and this copy lasts another week.
+// One that is too damaged to change must not stop the restore.
+const eraseOverdueIn = (sqliteFile, clock) =>
+  usingDatabase({ sqliteFile }, (db) => eraseDueUsers({ db, clock })).catch(() => {});
+
 const install = async (staged, target) => {
   if (target.databaseUrl)
     return usingDatabase(staged, (sqlite) => whileUnserved(target, (db) => copyToPostgres(sqlite, db)));
@@ -136,6 +141,7 @@ export const restoreBackup = async (target, file, { force, nothingPaidSince, clo
     if (!target.databaseUrl) refuseIfServed(sqliteFileIn(target.dataDir));
     const replacedFile = hasData && join(backupsOf(target.dataDir), datedName(clock(), 'replaced.sqlite'));
     if (replacedFile) await keepReplaced(target, replacedFile);
+    if (people.length > 0) await eraseOverdueIn(replacedFile, clock);
     await install(staged, target);
     return { ...outcome, replacedFile };
   });
