@@ -128,3 +128,16 @@ test('a store is added once though its reply is lost, and switching leaves the o
   await manage.tab('Profile').click();
   await expect(profile.field('Address')).toHaveValue('');
 });
+
+test('a renamed store has its new name at once, and after a restart', async ({ phone, manager }) => {
+  const manage = new ManageScreens(phone.page);
+  await phone.open(manager, '/manage/stores');
+  await manage.button('Rename this store').click();
+  await manage.fill({ 'Store name': 'Maple Avenue' });
+  await manage.confirm('Save');
+  await expect(manage.dialog).toBeHidden();
+  await manage.button('Back').click();
+  await expect(manage.heading('Maple Avenue')).toBeVisible();
+  await phone.restart();
+  await expect(manage.heading('Maple Avenue')).toBeVisible();
+});

@@ -39,6 +39,26 @@ test('check 12, Profile: a changed phone number and photo persist after a restar
   expect((await staff.call('GET', '/me')).body.phone).toBe('555 867 5309');
 });
 
+test('a removed photo is gone from the profile and from the server', async ({ phone, staff }) => {
+  const profile = new ProfileScreen(phone.page);
+  await phone.open(staff, '/profile');
+  await profile.openPhoto();
+  await profile.chooseFromGallery(await widePicture(phone.page));
+  await profile.button('Save photo').click();
+  await profile.button('Change photo').click();
+  const { photoUrl } = (await staff.call('GET', '/me')).body;
+
+  phone.network.cut('DELETE /me/photo', { times: 1 });
+  await profile.button('Remove photo').click();
+  await expect(profile.alert('Photo not removed')).toBeVisible();
+  await profile.button('Remove photo').click();
+  await expect(profile.button('Remove photo')).toBeHidden();
+  await profile.button('Back').click();
+  await expect(profile.button('Add a photo')).toBeVisible();
+  await expect(profile.photoOf('Sam Okafor')).toBeHidden();
+  expect((await staff.call('GET', photoUrl.replace('/api/v1', ''))).status).toBe(404);
+});
+
 test('a bad number, a lost connection and a file that is no picture each say so and lose nothing', async ({
   phone,
   staff,
