@@ -64,13 +64,15 @@ test('offline, Home shows its last figures under their own date and says so', as
   await expect(home.total).toHaveAccessibleName('Cashouts paid on Thu, Mar 4 $40.00');
 });
 
-test('Home says when today is locked', async ({ phone, manager, staff }) => {
+test('Home and Cashout say when today is locked', async ({ phone, manager, staff }) => {
   const figures = { bankStartCents: 0, laborCents: 0, bonusCents: 0, foodSupplyCents: 0 };
   const { version } = await manager.post('/days/2027-03-04/store-report/submit', figures);
   await manager.post('/days/2027-03-04/lock', { version });
   await phone.open(staff);
   await expect(phone.text('Today is locked')).toBeVisible();
   await expect(new HomeScreen(phone.page).shiftCards).toContainText(['Locked']);
+  await phone.goTo('/cashout');
+  await expect(phone.text('Today is locked')).toBeVisible();
 });
 
 test('a manager is warned while the daily backup fails', async ({ phone, server, manager }) => {

@@ -35,7 +35,7 @@ test('a manager closes yesterday, with a late shift and a pending cashout', asyn
   server.clock.set(afternoonOf(TODAY));
 
   await phone.open(manager, '/store-report');
-  await expect(screen.dateButton).toHaveAccessibleName('Wed, Mar 3. Change date');
+  await expect(screen.dateButton).toHaveAccessibleName('Wed, Mar 3 · yesterday. Change date');
   await expect(screen.row('Lee Park')).toContainText('Missing');
   await screen.fill({ Labor: '120', 'Bank Start': '500' });
   await screen.button('Submit').click();

@@ -116,7 +116,7 @@ test('an open report keeps its date at midnight, and the server’s Profit wins 
 
   await expect(screen.notice('Profit went from $400.00 to $410.00')).toBeVisible();
   await expect(screen.figure('Final', '$910.00')).toBeVisible();
-  await expect(screen.dateButton).toHaveAccessibleName('Thu, Mar 4. Change date');
+  await expect(screen.dateButton).toHaveAccessibleName('Thu, Mar 4 · yesterday. Change date');
 
   await screen.dateButton.click();
   await screen.pickDate('2027-03-06');

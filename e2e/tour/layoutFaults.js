@@ -2,7 +2,9 @@
 export const findLayoutFaults = () => {
   const SLACK_PX = 1;
   const TOUCH_PX = 44;
+  const LEAST_SCROLLING_PX = 140;
   const AMOUNT = /(?:[−+]\u2060?)?\$[\d,]+(?:\.\d\d)?/g;
+  const SHORT_WORD = /(?<!\S)[a-z]{2,11}(?!\S)/gi;
   const CONTROLS = 'input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox]';
 
   const root = document.querySelector('[role=dialog]') ?? document.body;
@@ -34,8 +36,8 @@ export const findLayoutFaults = () => {
     };
     const words = [...node.data.matchAll(/\S+/g)].flatMap(boxesOf);
     if (words.some((word) => isCutOff(node.parentElement, word))) faults.push(`Cut off: ${node.data}`);
-    for (const amount of node.data.matchAll(AMOUNT)) {
-      if (new Set(boxesOf(amount).map(({ top }) => top)).size > 1) faults.push(`Split: ${amount[0]}`);
+    for (const whole of [...node.data.matchAll(AMOUNT), ...node.data.matchAll(SHORT_WORD)]) {
+      if (new Set(boxesOf(whole).map(({ top }) => top)).size > 1) faults.push(`Split: ${whole[0]}`);
     }
   }
 
@@ -46,6 +48,14 @@ export const findLayoutFaults = () => {
     if (isCutOff(control.parentElement, edges)) faults.push(`Cut off: ${name}`);
     if (control.inputMode === 'decimal' && control.scrollWidth > control.clientWidth + SLACK_PX)
       faults.push(`Digits out of sight: ${name}`);
+  }
+
+  // The pinned bars must leave room for what scrolls between them.
+  for (const box of [...root.querySelectorAll('div')].filter(
+    (each) => each.scrollHeight > each.clientHeight,
+  )) {
+    if (getComputedStyle(box).overflowY === 'auto' && box.clientHeight < LEAST_SCROLLING_PX)
+      faults.push(`Only ${box.clientHeight} px scroll`);
   }
 
   if (document.documentElement.scrollWidth > window.innerWidth) faults.push('The page scrolls sideways');

@@ -42,7 +42,15 @@ export const staffStops = {
     await guide.look('Change');
     await cashout.confirm();
     await guide.look('Unusual amount');
-    await cashout.button('Save').click();
+    guide.phone.network.loseReply('POST /cashouts');
+    const settling = guide.phone.network.cut('POST /cashouts/settle');
+    await guide.tap('Save');
+    await guide.look('cashout not saved');
+    settling.stop();
+    await guide.look('None, from any phone');
+    await guide.tap('Got it');
+    await cashout.enter({ customer: 'Dana Ruiz', amount: '20' });
+    await cashout.confirmAndSave();
     await guide.look('Next customer');
     await guide.tap('Next customer');
   },
@@ -126,7 +134,10 @@ export const managingStops = {
   },
   Staff: async (guide) => {
     await guide.visit('/manage/staff', 'Revoke');
-    await guide.peek('Invite by e-mail', 'Invite to');
+    await guide.tap('Invite by e-mail');
+    await guide.look('Invite to');
+    await guide.phone.fill({ 'E-mail': 'nia@example.com' });
+    await guide.peek(/^Invite$/, 'It works once');
   },
   StaffMember: async (guide, { colleague }) => {
     await guide.visit(`/manage/staff/${colleague.id}`, 'Asked for data deletion');

@@ -14,6 +14,16 @@ const QueryState = ({ query, children }) => {
       </>
     );
   }
+  if (query.error?.status === 404) {
+    return (
+      <EmptyState
+        role="alert"
+        icon="search-outline"
+        title="Not found"
+        message="The link is wrong, or it belongs to another store."
+      />
+    );
+  }
   if (query.isError || query.isPaused) {
     const offline = isOffline(query);
     return (

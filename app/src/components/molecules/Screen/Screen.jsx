@@ -1,13 +1,16 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { useContext } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { maxScale } from '../../../theme';
 import { usePullToRefresh } from '../../../utils/usePullToRefresh';
 import { ScaleLimit } from '../../atoms/Text/Text';
 import Header from '../Header/Header';
 import { clearOfBottom, clearOfSides, styles } from './styles';
+
+// In a browser, the keyboard can scroll a page that has no control only by focusing the page itself.
+const SCROLL_TAB_INDEX = Platform.select({ web: 0 });
 
 /** Going back is offered on any screen that a stack has pushed over another. */
 const useStackBack = () => {
@@ -57,6 +60,7 @@ const Screen = ({
         {scroll ? (
           <ScrollView
             ref={scrollRef}
+            tabIndex={SCROLL_TAB_INDEX}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, styles.content]}
             refreshControl={onRefresh ? <RefreshControl {...pull} /> : undefined}

@@ -4,11 +4,13 @@ import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
 import PagedList from '../../../components/molecules/PagedList/PagedList';
 import Screen from '../../../components/molecules/Screen/Screen';
 import { useAuditTrail } from '../../../data/audit';
+import { useStore } from '../../../state/session';
 import { useRefetchOnFocus } from '../../../utils/useRefetchOnFocus';
 import EventRow from '../shared/day/EventRow';
 
 const AuditTrail = ({ route }) => {
   const date = route.params?.date;
+  const store = useStore();
   const query = useAuditTrail(date);
   useRefetchOnFocus(query);
 
@@ -17,7 +19,7 @@ const AuditTrail = ({ route }) => {
       narrow
       scroll={false}
       title="Audit trail"
-      subtitle={query.data && date ? formatDate(date) : undefined}
+      subtitle={query.data && date ? formatDate(date) : store.name}
     >
       <PagedList
         singleColumn

@@ -8,6 +8,7 @@ import SectionCard from '../../../components/molecules/SectionCard/SectionCard';
 import { useStore } from '../../../state/session';
 import { TYPE_ICONS } from '../shared/cashoutLooks';
 import CustomerPicker from '../shared/CustomerPicker/CustomerPicker';
+import LockedNotice from '../shared/LockedNotice';
 import PayDialog from '../shared/PayFlow/PayDialog';
 import PayNotice from '../shared/PayFlow/PayNotice';
 import { usePayFlow } from '../shared/PayFlow/usePayFlow';
@@ -60,6 +61,7 @@ const Cashout = ({ navigation, route }) => {
         </>
       }
     >
+      <LockedNotice />
       <SectionCard title="Customer">
         <CustomerPicker
           searchRef={searchRef}

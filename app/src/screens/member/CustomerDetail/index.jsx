@@ -9,6 +9,7 @@ import Screen from '../../../components/molecules/Screen/Screen';
 import SectionLabel from '../../../components/molecules/SectionLabel/SectionLabel';
 import { useCashouts } from '../../../data/cashouts';
 import { useCustomer } from '../../../data/customers';
+import { useStore } from '../../../state/session';
 import { useRefetchOnFocus } from '../../../utils/useRefetchOnFocus';
 import { usePullToRefresh } from '../../../utils/usePullToRefresh';
 import CashoutRow from '../shared/CashoutRow/CashoutRow';
@@ -18,6 +19,7 @@ import Summary from './Summary';
 
 const CustomerDetail = ({ navigation, route }) => {
   const { customerId } = route.params;
+  const store = useStore();
   const query = useCustomer(customerId);
   const history = useCashouts({ customerId });
   const pull = usePullToRefresh(() => Promise.all([query.refetch(), history.refetch()]));
@@ -29,7 +31,7 @@ const CustomerDetail = ({ navigation, route }) => {
   const isGone = [400, 404].includes(query.error?.status);
   if (isGone || !customer) {
     return (
-      <Screen title="Customer">
+      <Screen title="Customer" subtitle={store.name}>
         {isGone ? (
           <EmptyState icon="person-outline" title="No such customer" message="They may have been deleted." />
         ) : (
@@ -44,6 +46,7 @@ const CustomerDetail = ({ navigation, route }) => {
   return (
     <Screen
       title="Customer"
+      subtitle={store.name}
       scroll={false}
       right={
         <>

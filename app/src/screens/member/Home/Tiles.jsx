@@ -6,18 +6,19 @@ import Pill from '../../../components/atoms/Pill/Pill';
 import Row from '../../../components/atoms/Row/Row';
 import Text from '../../../components/atoms/Text/Text';
 import { useIsManager } from '../../../state/session';
-import { useLayout } from '../../../utils/scaling';
+import { useIsCrowded, useLayout } from '../../../utils/scaling';
 import { styles } from './styles';
 
 const Tile = ({ label, icon, screen, flag }) => {
   const navigation = useNavigation();
   const { isTablet } = useLayout();
+  const isCrowded = useIsCrowded();
   return (
     <Card
       aria-label={flag ? `${label}, ${flag}` : label}
       // `merge` returns to a tab as it was left, such as a report for an earlier date.
       onPress={() => navigation.navigate(screen, undefined, { merge: true })}
-      style={[styles.tile, isTablet && styles.tabletTile]}
+      style={[styles.tile, isTablet && styles.tabletTile, isCrowded && styles.wholeTile]}
     >
       <Row between wrap>
         <IconBadge name={icon} />

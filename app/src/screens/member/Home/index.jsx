@@ -5,6 +5,7 @@ import Screen from '../../../components/molecules/Screen/Screen';
 import { useHome } from '../../../data/home';
 import { useStore } from '../../../state/session';
 import { useRefetchOnFocus } from '../../../utils/useRefetchOnFocus';
+import LockedNotice from '../shared/LockedNotice';
 import PayNotice from '../shared/PayFlow/PayNotice';
 import Freshness from './Freshness';
 import Reminders from './Reminders';
@@ -28,14 +29,7 @@ const Home = () => {
     >
       <Freshness query={query} />
       <PayNotice />
-      {home?.locked && (
-        <Notice
-          tone="waiting"
-          icon="lock-closed"
-          title="Today is locked"
-          message="No cashout can be paid until midnight, store time."
-        />
-      )}
+      <LockedNotice />
       {home?.backupFailing && (
         <Notice
           tone="waiting"

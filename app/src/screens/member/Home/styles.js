@@ -16,4 +16,5 @@ export const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   tile: { flexGrow: 1, flexBasis: '40%', justifyContent: 'space-between', padding: space.md },
   tabletTile: { flexBasis: '30%' },
+  wholeTile: { flexBasis: '100%' },
 });

@@ -19,8 +19,8 @@ const Manage = ({ navigation }) => {
       <SectionCard flush title="Money">
         <SettingsRow
           icon="checkmark-done-outline"
-          title="Approvals"
-          subtitle="Cashouts without proof"
+          title="Pending cashouts"
+          subtitle="Approve or reject"
           right={approvalCount > 0 && <Pill tone="waiting" label={`${approvalCount} pending`} />}
           onPress={open('Approvals')}
         />

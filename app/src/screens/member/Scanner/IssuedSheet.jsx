@@ -43,7 +43,7 @@ const IssuedSheet = ({ redemption, nextLabel }) => (
     footer={
       <>
         <PayNotice flow={redemption.flow} />
-        <Row>
+        <Row style={styles.sameHeight}>
           <Button variant="outline" label={nextLabel} onPress={redemption.scanNext} style={styles.lesser} />
           <Button label="Confirm" onPress={redemption.confirm} style={styles.greater} />
         </Row>

@@ -62,6 +62,7 @@ export const styles = StyleSheet.create({
   body: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.md, gap: space.md },
   footer: { paddingHorizontal: space.lg, paddingBottom: space.lg },
   actions: { gap: space.sm },
+  sameHeight: { alignItems: 'stretch' },
   lesser: { flex: 2 },
   greater: { flex: 3 },
   words: { gap: space.xxs },

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import Button from '../../../components/atoms/Button/Button';
 import Dialog from '../../../components/molecules/Dialog/Dialog';
 import ListCard from '../../../components/molecules/ListCard/ListCard';
-import SectionLabel from '../../../components/molecules/SectionLabel/SectionLabel';
 import { useRevokeInvitation } from '../../../data/staff';
+import Group from './Group';
 
 const RevokeDialog = ({ invitation, onClose }) => {
   const revoke = useRevokeInvitation();
@@ -29,23 +29,24 @@ const Invitations = ({ query }) => {
   const invitations = query.data ?? [];
   return (
     <>
-      {invitations.length > 0 && <SectionLabel title="Invited" />}
-      {invitations.map((invitation) => (
-        <ListCard
-          key={invitation.id}
-          icon="mail-outline"
-          title={invitation.email}
-          subtitle={`${roleLabels[invitation.role]} · until ${invitation.expiresAtLabel}`}
-          right={
-            <Button
-              variant="dangerLink"
-              label="Revoke"
-              aria-label={`Revoke the invitation for ${invitation.email}`}
-              onPress={() => setRevoked(invitation)}
-            />
-          }
-        />
-      ))}
+      <Group title="Invited">
+        {invitations.map((invitation) => (
+          <ListCard
+            key={invitation.id}
+            icon="mail-outline"
+            title={invitation.email}
+            subtitle={`${roleLabels[invitation.role]} · until ${invitation.expiresAtLabel}`}
+            right={
+              <Button
+                variant="dangerLink"
+                label="Revoke"
+                aria-label={`Revoke the invitation for ${invitation.email}`}
+                onPress={() => setRevoked(invitation)}
+              />
+            }
+          />
+        ))}
+      </Group>
       {query.hasNextPage && <Button variant="link" label="More invitations" onPress={query.loadMore} />}
       {query.isError && (
         <Button

@@ -5,10 +5,10 @@ import Button from '../../../components/atoms/Button/Button';
 import ListCard from '../../../components/molecules/ListCard/ListCard';
 import QueryState from '../../../components/molecules/QueryState/QueryState';
 import Screen from '../../../components/molecules/Screen/Screen';
-import SectionLabel from '../../../components/molecules/SectionLabel/SectionLabel';
 import { usePhotoUri } from '../../../data/profile';
 import { useInvitations, useStaff } from '../../../data/staff';
 import { useStore, useUser } from '../../../state/session';
+import Group from './Group';
 import Invitations from './Invitations';
 import InviteDialog from './InviteDialog';
 
@@ -34,24 +34,21 @@ const Staff = ({ navigation }) => {
   const invitations = useInvitations();
   const [isInviting, setInviting] = useState(false);
 
-  const group = (title, tone, people) =>
-    people.length > 0 && (
-      <>
-        <SectionLabel title={title} right={String(people.length)} />
-        {people.map((person) => (
-          <PersonCard
-            key={person.id}
-            person={person}
-            tone={tone}
-            onPress={() => navigation.navigate('StaffMember', { staffId: person.id })}
-          />
-        ))}
-      </>
-    );
+  const group = (title, tone, people) => (
+    <Group title={title}>
+      {people.map((person) => (
+        <PersonCard
+          key={person.id}
+          person={person}
+          tone={tone}
+          onPress={() => navigation.navigate('StaffMember', { staffId: person.id })}
+        />
+      ))}
+    </Group>
+  );
 
   return (
     <Screen
-      narrow
       title="Staff"
       subtitle={useStore().name}
       onRefresh={() => Promise.all([staff.refetch(), invitations.refetch()])}

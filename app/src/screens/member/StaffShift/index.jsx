@@ -1,7 +1,6 @@
 import { formatDate } from '@store-staff/core/dates';
 import { useState } from 'react';
 import Button from '../../../components/atoms/Button/Button';
-import Pill from '../../../components/atoms/Pill/Pill';
 import Text from '../../../components/atoms/Text/Text';
 import Notice from '../../../components/molecules/Notice/Notice';
 import QueryState from '../../../components/molecules/QueryState/QueryState';
@@ -13,11 +12,8 @@ import AfterMidnight from '../shared/shift/AfterMidnight';
 import FinalTerms from '../shared/shift/FinalTerms';
 import PayoutTerms from '../shared/shift/PayoutTerms';
 import SinceSubmit from '../shared/shift/SinceSubmit';
-import { STATUS_LOOKS } from '../shared/shift/statusLooks';
 import Readings from './Readings';
 import ReopenDialog from './ReopenDialog';
-
-const statusOf = ({ id, status }) => (id === null && status === 'draft' ? 'none' : status);
 
 const Standing = ({ report }) => {
   if (report.submittedAt) {
@@ -48,7 +44,6 @@ const StaffShift = ({ route }) => {
       narrow
       title={loaded?.staffName ?? 'Shift report'}
       subtitle={loaded && `Shift report · ${formatDate(date)}`}
-      right={loaded && <Pill {...STATUS_LOOKS[statusOf(loaded)]} />}
       onRefresh={query.refetch}
       footer={
         loaded?.status === 'submitted' && (

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { addDays } from '@store-staff/core/dates';
 import { useState } from 'react';
 import IconButton from '../../../components/atoms/IconButton/IconButton';
 import DatePicker from '../../../components/molecules/DatePicker/DatePicker';
@@ -29,6 +30,9 @@ import Summary from './Summary';
 import TrailCard from './TrailCard';
 import { useSubmit } from './useSubmit';
 
+const nearnessOf = (date, today) =>
+  ({ [today]: ' · today', [addDays(today, -1)]: ' · yesterday' })[date] ?? '';
+
 /** True while there is no report to show and the server has not refused the date either. */
 const useIsBlind = (query) => {
   const isSilent = useServerAnswer(query) === 'silent';
@@ -54,7 +58,7 @@ const Day = ({ date }) => {
   const hasForm = Boolean(report) || isBlind;
   const hasTyped = FIELD_ORDER.some((name) => typed[name] !== null);
   const isCurrent = report && !query.isError;
-  const title = `${dayTitle(date, report?.today)}${isCurrent && date === report.today ? ' · today' : ''}`;
+  const title = `${dayTitle(date, report?.today)}${isCurrent ? nearnessOf(date, report.today) : ''}`;
 
   const footer = (
     <>

@@ -30,7 +30,8 @@ export const useSubmit = ({ draft, chain, report, typed, totals }) => {
     );
     if (firstProblem) return chain.focus(firstProblem);
     chain.stopTyping();
-    return submission.mutate(totals);
+    // The top of the report is what says Submitted.
+    return submission.mutate(totals, { onSuccess: chain.scrollToTop });
   };
 
   return {

@@ -8,7 +8,7 @@ import { styles } from './styles';
 
 /** A cashout in one line of a card, for a customer who is already named. */
 const CashoutLine = ({ cashout, withDate }) => (
-  <Row between testID="cashout-line">
+  <Row between wrap testID="cashout-line">
     <View style={styles.words}>
       <Text>
         {withDate ? `${formatDate(cashout.businessDate, 'short')}, ` : ''}

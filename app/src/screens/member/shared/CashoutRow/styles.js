@@ -4,7 +4,8 @@ import { space } from '../../../../theme';
 export const styles = StyleSheet.create({
   struck: { textDecorationLine: 'line-through' },
   words: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: '55%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
