@@ -16,6 +16,7 @@ const NO_AXIOS = refuse('^axios$', 'Requests go through utils/http.');
 const NO_HTTP = refuse('/utils/http$', 'Screens and components reach the server through data/.');
 const NO_SCREENS = refuse('/screens/', 'Imports run one way: screens, components, data, http.');
 const NO_COMPONENTS = refuse('/components/', 'Imports run one way: screens, components, data, http.');
+const ONLY_SESSION = refuse('/state/(?!session$)', 'Drafts and the open cashout are built on data/.');
 const NO_DATA = refuse('\\./data/', 'Imports run one way: screens, components, data, http.');
 
 const restrictImports = (files, patterns) => ({
@@ -74,7 +75,7 @@ export default defineConfig([
   ),
   appLayer('screens', NO_AXIOS, NO_HTTP),
   appLayer('components', NO_AXIOS, NO_HTTP, NO_SCREENS),
-  appLayer('data', NO_AXIOS, NO_SCREENS, NO_COMPONENTS),
+  appLayer('data', NO_AXIOS, ONLY_SESSION, NO_SCREENS, NO_COMPONENTS),
   appLayer('state', NO_AXIOS, NO_SCREENS, NO_COMPONENTS),
   appLayer('utils', NO_SCREENS, NO_COMPONENTS, NO_DATA),
 ]);

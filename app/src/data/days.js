@@ -1,19 +1,12 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { queryClient } from './queryClient';
+import { reportKey, useReport } from './reports';
 import { usePagedList, useStoreApi } from './storeScope';
 
-const storeReportKey = (api, date) => api.key('days', date, 'store-report');
+const STORE_REPORT = 'store-report';
 
-/** The date's store report with all its parts. Kept on the phone, so that its draft opens offline. */
-export const useStoreReport = (date, options) => {
-  const api = useStoreApi();
-  return useQuery({
-    queryKey: storeReportKey(api, date),
-    queryFn: ({ signal }) => api.get(`/days/${date}/store-report`, { signal }),
-    meta: { persist: true },
-    ...options,
-  });
-};
+/** The date's store report with all its parts. */
+export const useStoreReport = (date, options) => useReport(STORE_REPORT, date, options);
 
 /** One summary for each date, today first. */
 export const useDays = () => usePagedList('/days');
@@ -38,7 +31,7 @@ export const useTrends = (days, to) => {
 
 const useDayAction = (date, action) => {
   const api = useStoreApi();
-  const queryKey = storeReportKey(api, date);
+  const queryKey = reportKey(api, STORE_REPORT, date);
   return useMutation({
     mutationFn: (body) => api.post(`/days/${date}/${action}`, body),
     onSuccess: async (report) => {
@@ -60,14 +53,3 @@ export const useReopen = (date) => useDayAction(date, 'reopen');
 
 /** Takes `{ version, reason }`. */
 export const useLockDay = (date) => useDayAction(date, 'lock');
-
-/** Submits the store report's draft, which puts the server's answer in the cache itself. */
-export const useSubmitStoreReport = (draft) => {
-  const api = useStoreApi();
-  return useMutation({
-    mutationFn: () => draft.submit(),
-    onSettled: () => {
-      api.invalidate();
-    },
-  });
-};

@@ -61,7 +61,8 @@ export const startQueryCache = () => {
     queryClient.clear();
     if (!owner) {
       removeOutgoingFiles();
-      return AsyncStorage.removeItem(CACHE_KEY);
+      // Where this fails, the next owner's `buster` discards it.
+      return AsyncStorage.removeItem(CACHE_KEY).catch(() => {});
     }
     const [stop, restored] = persistFor(owner);
     stopPersisting = stop;

@@ -21,6 +21,9 @@ const SIGNED_OUT = {
   lostStoreName: null,
 };
 
+// What cannot be read at launch costs a sign-in, not the launch. Android loses its keystore in some updates.
+const orNothing = (reading) => reading.catch(() => null);
+
 const findStore = (user, storeId) => user?.stores.find((store) => store.id === storeId) ?? null;
 const storeIdFor = (user, preferredId) => (findStore(user, preferredId) ?? user.stores[0])?.id ?? null;
 
@@ -41,12 +44,9 @@ export const useSessionStore = create((set, get) => {
 
     /** Starts from what the phone remembers and asks the server nothing, so it works offline. */
     restore: async () => {
-      const [chosenServer, rememberedJson, tokens] = await Promise.all([
-        AsyncStorage.getItem(SERVER_KEY),
-        AsyncStorage.getItem(SESSION_KEY),
-        // Android cannot decrypt its keystore after some system updates; signing in again mends that.
-        loadTokens().catch(() => null),
-      ]);
+      const [chosenServer, rememberedJson, tokens] = await Promise.all(
+        [AsyncStorage.getItem(SERVER_KEY), AsyncStorage.getItem(SESSION_KEY), loadTokens()].map(orNothing),
+      );
       const preset = presetServerAddress();
       const serverUrl = preset ? new URL(preset).origin : chosenServer;
       const { user, storeId, serverUrl: rememberedServer } = JSON.parse(rememberedJson) ?? {};

@@ -81,3 +81,10 @@ test('signing out destroys the tokens and the user, and keeps drafts', async () 
     `kept|${SERVER}|${user.id}|${store.id}|shift-draft|2027-03-04`,
   ]);
 });
+
+test('storage that cannot be read leads to Sign-in rather than a launch that never ends', async () => {
+  await signIn();
+  AsyncStorage.getItem.mockRejectedValueOnce(new Error('disk')).mockRejectedValueOnce(new Error('disk'));
+  await relaunch();
+  expect(session()).toMatchObject({ status: 'signedOut', user: null });
+});

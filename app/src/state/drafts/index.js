@@ -8,7 +8,7 @@ import { keeperFor, syncAfterPause } from './keepers';
 import { isClosed, shownField } from './logic/draft';
 import { readText } from './logic/kinds';
 
-export { reportKey, startDraftSync } from './keepers';
+export { startDraftSync } from './keepers';
 export { SHIFT_REPORT, STORE_REPORT } from './logic/kinds';
 
 const thenSync =

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { queryClient } from '../../data/queryClient';
+import { reportKey } from '../../data/reports';
 import { storeApi } from '../../data/storeScope';
 import { onReconnect } from '../../utils/connection';
 import { onStoredByOtherTab } from '../../utils/otherTabs';
@@ -14,9 +15,6 @@ const keepers = new Map();
 
 onStoredByOtherTab((key, record) => keepers.forEach((keeper) => keeper.noteStored(key, record)));
 
-/** Where a report lives in the query cache. Drafts put each of the server's replies there. */
-export const reportKey = (api, kind, date) => api.key('days', date, kind.name);
-
 const isSignedIn = ({ serverUrl, userId }) =>
   currentScope().serverUrl === serverUrl && currentScope().userId === userId;
 
@@ -25,7 +23,7 @@ export const keeperFor = (scope) => {
   if (!keepers.has(keyPrefix)) {
     const api = storeApi(scope);
     const onReport = (kind, date, report) => {
-      if (isSignedIn(scope)) queryClient.setQueryData(reportKey(api, kind, date), report);
+      if (isSignedIn(scope)) queryClient.setQueryData(reportKey(api, kind.name, date), report);
     };
     keepers.set(keyPrefix, createDraftKeeper({ storage: AsyncStorage, keyPrefix, api, onReport }));
   }

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import Button from '../../../components/atoms/Button/Button';
 import Row from '../../../components/atoms/Row/Row';
 import Notice from '../../../components/molecules/Notice/Notice';
-import { useSaveDraft } from '../../../data/shifts';
+import { useSaveDraft } from '../../../data/reports';
 import { useDraftState } from '../../../state/drafts';
 import { isSynced } from '../../../state/drafts/logic/draft';
 import { showToast } from '../../../utils/toast';

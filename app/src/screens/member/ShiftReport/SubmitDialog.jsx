@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import Text from '../../../components/atoms/Text/Text';
 import Dialog from '../../../components/molecules/Dialog/Dialog';
 import Notice from '../../../components/molecules/Notice/Notice';
-import { useSubmitShift } from '../../../data/shifts';
+import { useSubmitDraft } from '../../../data/reports';
 import { useDraftState } from '../../../state/drafts';
 import { conflictsOf, isClosed, shownField } from '../../../state/drafts/logic/draft';
 import { NOTE } from '../../../state/drafts/logic/kinds';
@@ -29,7 +29,7 @@ const SubmitDialog = ({ draft, machines, report, onClose }) => {
     isBlocked: fieldsToFix(state.draft, machines).length + conflictsOf(state.draft).length > 0,
     isOver: isClosed(state.draft),
   }));
-  const submit = useSubmitShift(draft);
+  const submit = useSubmitDraft(draft);
   const pendingCents = report?.cashouts.pendingCents;
 
   // A new machine, a conflict, a lock and the submitted report are all explained by the form beneath.

@@ -1,6 +1,6 @@
 import { storeSubmitSchema } from '@store-staff/core/schemas/reports';
 import { useState } from 'react';
-import { useSubmitStoreReport } from '../../../data/days';
+import { useSubmitDraft } from '../../../data/reports';
 import { describeMove } from '../shared/day/findings';
 import { BANK_START, FIELD_ORDER } from './figures';
 
@@ -20,7 +20,7 @@ const describeSurprise = ({ data: submitted, variables: seen }) =>
     : undefined;
 
 export const useSubmit = ({ draft, chain, report, typed, totals }) => {
-  const submission = useSubmitStoreReport(draft);
+  const submission = useSubmitDraft(draft);
   const [wasTried, setTried] = useState(false);
 
   const submit = () => {
