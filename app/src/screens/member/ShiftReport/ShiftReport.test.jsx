@@ -11,11 +11,12 @@ import { proposedToday } from './proposedToday';
 // Every label, figure and field on the screen goes through these two, so they tell what was redrawn.
 const mockDrawn = [];
 jest.mock('../../../components/atoms/Text/Text', () => {
-  const Text = jest.requireActual('../../../components/atoms/Text/Text').default;
-  return (props) => {
+  const actual = jest.requireActual('../../../components/atoms/Text/Text');
+  const Text = (props) => {
     mockDrawn.push(...[props.children].flat().filter((child) => typeof child === 'string'));
-    return Text(props);
+    return actual.default(props);
   };
+  return { ...actual, __esModule: true, default: Text };
 });
 jest.mock('../../../components/atoms/Input/Input', () => {
   const Input = jest.requireActual('../../../components/atoms/Input/Input').default;
