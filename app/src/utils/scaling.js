@@ -3,7 +3,7 @@ import { Dimensions, useWindowDimensions } from 'react-native';
 import { sizes } from '../theme';
 
 const NARROW_BELOW_DP = 360;
-const CROWDED_BELOW_DP = 280;
+const CROWDED_BELOW_DP = 300;
 
 const textWidthOf = ({ width, fontScale }) => width / Math.max(fontScale, 1);
 
