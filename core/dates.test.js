@@ -11,6 +11,14 @@ test('the business date is the date in the store', () => {
   );
 });
 
+test('the date turns at the very millisecond, forwards and back, whatever was asked before', () => {
+  const [before, after] = ['2027-03-04T18:14:59.999Z', '2027-03-04T18:15:00.000Z'];
+  const asked = [before, after, before].flatMap((instant) =>
+    ['Asia/Kathmandu', 'UTC'].map((zone) => businessDateAt(instant, zone).slice(8)),
+  );
+  assert.deepEqual(asked, ['04', '04', '05', '04', '04', '04']);
+});
+
 test('days of 23 and 25 hours appear once among the shift dates', () => {
   assert.deepEqual(
     shiftDates('2027-03-16').map((date) => date.slice(8)),

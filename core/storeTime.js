@@ -1,27 +1,30 @@
 // Instants in a store's timezone. The server's business: Hermes gets some timezones wrong.
 import { formatNearDate, HOUR_MS, MINUTE_MS } from './dates.js';
 
-const formatterFor = (locale, options) => {
+// Formatting is slow and nearly every call is for the present, so each timezone keeps its last minute's text.
+const formatterFor = (options) => {
   const byTimezone = new Map();
-  return (timeZone) => {
-    if (!byTimezone.has(timeZone)) {
-      byTimezone.set(timeZone, new Intl.DateTimeFormat(locale, { ...options, timeZone }));
-    }
-    return byTimezone.get(timeZone);
+  return (instant, timeZone) => {
+    if (!byTimezone.has(timeZone))
+      byTimezone.set(timeZone, { formatter: new Intl.DateTimeFormat('en-US', { ...options, timeZone }) });
+    const kept = byTimezone.get(timeZone);
+    const date = new Date(instant);
+    const minute = Math.floor(date / MINUTE_MS);
+    if (kept.minute !== minute) Object.assign(kept, { minute, text: kept.formatter.format(date) });
+    return kept.text;
   };
 };
 
-const dateFormatter = formatterFor('en-US', { year: 'numeric', month: '2-digit', day: '2-digit' });
-const timeFormatter = formatterFor('en-US', { hour: 'numeric', minute: '2-digit' });
+const formatSlashedDate = formatterFor({ year: 'numeric', month: '2-digit', day: '2-digit' });
 
 /** An instant is a Date, epoch milliseconds or ISO text. */
 export const businessDateAt = (instant, timezone) => {
-  const [month, day, year] = dateFormatter(timezone).format(new Date(instant)).split('/');
+  const [month, day, year] = formatSlashedDate(instant, timezone).split('/');
   return `${year}-${month}-${day}`;
 };
 
-/** `6:42 PM`. */
-export const formatStoreTime = (instant, timezone) => timeFormatter(timezone).format(new Date(instant));
+/** `6:42 PM`, for an instant and a timezone. */
+export const formatStoreTime = formatterFor({ hour: 'numeric', minute: '2-digit' });
 
 /** `6:42 PM` when it is `today` in the store, else `Mar 4, 6:42 PM`. Null stays null. */
 export const formatStoreMoment = (instant, { timezone, today }) => {
