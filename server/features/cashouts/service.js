@@ -8,7 +8,7 @@ import { orNotFound } from '#server/http/errors.js';
 import { recordEvent } from '../audit/queries.js';
 import { findCustomer, markPaidToday } from '../customers/queries.js';
 import { refuseIfLocked } from '../days/locks.js';
-import { refreshPayout } from '../shifts/payout.js';
+import { followCashout } from '../shifts/payout.js';
 import { markRedeemed } from '../vouchers/queries.js';
 import { countIfWrongCode, findRedeemable } from '../vouchers/service.js';
 import { presentCashout } from './present.js';
@@ -65,7 +65,7 @@ const payOut = async (tx, { form, customer, voucher }) => {
   await insertCashout(tx, cashout);
   if (voucher) await markRedeemed(tx, voucher.id, cashout.id);
   if ((customer.lastCashoutDate ?? '') < tx.today) await markPaidToday(tx, customer.id);
-  await refreshPayout(tx, cashout);
+  await followCashout(tx, cashout);
   return presentCashout(tx, {
     ...cashout,
     ...UNDECIDED,
@@ -146,7 +146,8 @@ export const decideCashout = (scope, id, decision, reason = null) =>
     if (cashout.status !== decisions[decision].from) throw refusalToDecide(tx, cashout);
 
     await recordDecision(tx, id, { status: decisions[decision].to, decision, decisionReason: reason });
-    await refreshPayout(tx, cashout);
+    const decided = await findCashout(tx, id);
+    await followCashout(tx, decided, cashout);
     await recordEvent(tx, `cashout_${decision}`, {
       businessDate,
       subjectId: id,
@@ -154,5 +155,5 @@ export const decideCashout = (scope, id, decision, reason = null) =>
       reason,
       amountCents,
     });
-    return presentCashout(tx, await findCashout(tx, id));
+    return presentCashout(tx, decided);
   });

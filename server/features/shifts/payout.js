@@ -1,13 +1,18 @@
 import { shiftTotals } from '#core/formulas';
 import { sumCompleted } from '../cashouts/totals.js';
-import { findShift, updateShiftTotals } from './queries.js';
+import { addToPayout } from './queries.js';
 
 /** A report's Payout and Final, from its figures and the cashouts on record. */
 export const currentTotals = async (scope, shift) =>
   shiftTotals({ ...shift, cashoutsCents: await sumCompleted(scope, shift.staffId, shift.businessDate) });
 
-/** Keeps a saved report, submitted or not, in step with a cashout that was just made or decided. */
-export const refreshPayout = async (tx, { staffId, businessDate }) => {
-  const shift = await findShift(tx, staffId, businessDate);
-  if (shift) await updateShiftTotals(tx, shift.id, await currentTotals(tx, shift));
+const countedCents = (cashout) => (cashout?.status === 'completed' ? cashout.amountCents : 0);
+
+/**
+ * Keeps a saved report, submitted or not, in step with a cashout that was just made, or decided from `before`.
+ * It adds the difference, so the day's thousandth cashout takes no longer than its first.
+ */
+export const followCashout = async (tx, cashout, before) => {
+  const cents = countedCents(cashout) - countedCents(before);
+  if (cents !== 0) await addToPayout(tx, cashout, cents);
 };

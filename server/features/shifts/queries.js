@@ -58,13 +58,20 @@ export const saveShift = ({ db }, shift) =>
     .onConflict((conflict) => conflict.column('id').doUpdateSet(shift))
     .execute();
 
-const setTotals = prepared((db, $) =>
+const shiftPayout = prepared((db, $) =>
   db
     .updateTable('shift_reports')
-    .set({ payoutCents: $.payoutCents, finalCents: $.finalCents })
-    .where('id', '=', $.id),
+    .set((eb) => ({
+      payoutCents: eb('payoutCents', '+', $.cents),
+      finalCents: eb('finalCents', '-', $.cents),
+    }))
+    .where('storeId', '=', $.storeId)
+    .where('businessDate', '=', $.businessDate)
+    .where('staffId', '=', $.staffId),
 );
-export const updateShiftTotals = ({ db }, id, totals) => setTotals(db, { id, ...totals });
+/** Does nothing where that person has saved no report for the date. */
+export const addToPayout = ({ db, storeId }, { staffId, businessDate }, cents) =>
+  shiftPayout(db, { storeId, staffId, businessDate, cents });
 
 export const returnShiftToDraft = ({ db }, { id, revision }) =>
   db
