@@ -4,6 +4,7 @@ import accounts from './migrations/001-accounts.js';
 import records from './migrations/002-records.js';
 import guards from './migrations/003-guards.js';
 import customerSearch from './migrations/004-customer-search.js';
+import speed from './migrations/005-speed.js';
 import { dialectOf } from './prepared.js';
 
 // A released migration never changes. Add the next number instead.
@@ -12,6 +13,7 @@ const statementsOf = {
   '002-records': records,
   '003-guards': guards,
   '004-customer-search': customerSearch,
+  '005-speed': speed,
 };
 
 export const MIGRATION_NAMES = Object.keys(statementsOf);

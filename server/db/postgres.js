@@ -1,6 +1,7 @@
 import { PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { statementNames } from './prepared.js';
+import { rowMakerFor } from './rows.js';
 
 // Cents and their sums arrive as text by default. They stay far below 2^53, so a number holds them exactly.
 const types = new pg.TypeOverrides();
@@ -18,9 +19,10 @@ class PlanKeepingClient extends pg.Client {
     super({ ...options, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
   }
 
-  query(text, values, callback) {
-    const name = statementNames.get(text);
-    return name ? super.query({ name, text, values }) : super.query(text, values, callback);
+  async query(text, values) {
+    const result = await super.query({ name: statementNames.get(text), text, values, rowMode: 'array' });
+    result.rows = result.rows.map(rowMakerFor(result.fields));
+    return result;
   }
 }
 

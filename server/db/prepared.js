@@ -17,11 +17,12 @@ const placeholders = new Proxy({}, { get: (_, name) => sql.val(new Placeholder(n
  * A query on a busy path, built once instead of at every request, which costs more than running it.
  * `build(db, $)` writes `$.name` for each value; the result is called as `(db, values)` and gives the rows.
  */
-export const prepared = (build) => {
+export const prepared = (build, { keepPlan = true } = {}) => {
   const compiledFor = {};
   const compile = (db) => {
     const compiled = build(db, placeholders).compile();
-    if (!statementNames.has(compiled.sql)) statementNames.set(compiled.sql, `s${statementNames.size}`);
+    if (keepPlan && !statementNames.has(compiled.sql))
+      statementNames.set(compiled.sql, `s${statementNames.size}`);
     return compiled;
   };
   return async (db, values) => {

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
 import { statementNames } from './prepared.js';
+import { rowMakerFor } from './rows.js';
 
 export const sqliteFileIn = (dataDir) => join(dataDir, 'store-staff.sqlite');
 
@@ -34,12 +35,9 @@ const watchForLoss = (database) => {
   };
 };
 
-// The library's own row objects cost more to make than the query does to run. An object literal is three
-// times quicker, and the names in it come from our SQL, never from input.
 const withQuickRows = (statement) => {
   if (!statement.reader) return statement;
-  const fields = statement.columns().map(({ name }, index) => `${JSON.stringify(name)}: values[${index}]`);
-  const toRow = new Function('values', `return { ${fields} }`);
+  const toRow = rowMakerFor(statement.columns());
   statement.raw();
   return { reader: true, all: (parameters) => statement.all(parameters).map(toRow) };
 };

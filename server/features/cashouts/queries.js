@@ -2,18 +2,20 @@ import { sql } from 'kysely';
 import { PAGE_PROBE } from '#server/db/paging.js';
 import { prepared, preparedRow } from '#server/db/prepared.js';
 
-const nameOf = (table, nameColumn, idColumn) => (eb) =>
-  eb.selectFrom(table).select(nameColumn).whereRef(`${table}.id`, '=', `cashouts.${idColumn}`);
+const nameOf = (db, table, nameColumn, id) => db.selectFrom(table).select(nameColumn).where('id', '=', id);
 
-const withNames = (db) =>
-  db
+/** Given the `customerId` that all rows share, the database looks that name up once. */
+const withNames = (db, customerId = sql.ref('cashouts.customerId')) => {
+  const staffName = (column) => nameOf(db, 'users', 'displayName', sql.ref(`cashouts.${column}`));
+  return db
     .selectFrom('cashouts')
     .selectAll()
-    .select((eb) => [
-      nameOf('customers', 'name', 'customerId')(eb).as('customerName'),
-      nameOf('users', 'displayName', 'staffId')(eb).as('staffName'),
-      nameOf('users', 'displayName', 'decidedBy')(eb).as('decidedByName'),
+    .select([
+      nameOf(db, 'customers', 'name', customerId).as('customerName'),
+      staffName('staffId').as('staffName'),
+      sql`case when "decidedBy" is not null then ${staffName('decidedBy')} end`.as('decidedByName'),
     ]);
+};
 
 // The `|| ''` keeps the planner off the store's index where another condition is far narrower.
 const inStoreUnindexed = ($) => sql`"storeId" || '' = ${$.storeId}`;
@@ -27,7 +29,9 @@ export const findCashout = findBy('id');
 export const findCashoutOfRequest = findBy('clientRequestId');
 
 const conditions = {
-  customerId: ($) => sql`"customerId" = ${$.customerId}`,
+  // A cashout is in its customer's store, by a foreign key.
+  customerId: ($) =>
+    sql`"customerId" = (select id from customers where id = ${$.customerId} and "storeId" = ${$.storeId})`,
   businessDate: ($) => sql`"businessDate" = ${$.businessDate}`,
   fromDate: ($) => sql`"businessDate" >= ${$.fromDate}`,
   staffId: ($) => sql`"staffId" = ${$.staffId}`,
@@ -39,15 +43,21 @@ const conditions = {
   afterSeq: ($) => sql`("businessDate", seq) < (${$.afterDate}, ${$.afterSeq})`,
 };
 
+// PostgreSQL expects a customer to have less than a page of cashouts, and would read and sort all of a regular's
+// thousands. With a limit that it cannot see, it walks the index and stops.
+const UNSEEN_PAGE_PROBE = sql`(select ${sql.lit(PAGE_PROBE)})`;
+
 const buildList = (names) =>
   prepared((db, $) => {
-    const narrow = names.includes('customerId') || names.includes('receiptId');
-    return withNames(db)
-      .where(narrow ? inStoreUnindexed($) : sql`"storeId" = ${$.storeId}`)
+    const list = names.includes('customerId')
+      ? withNames(db, $.customerId).limit(UNSEEN_PAGE_PROBE)
+      : withNames(db)
+          .where(names.includes('receiptId') ? inStoreUnindexed($) : sql`"storeId" = ${$.storeId}`)
+          .limit(sql.lit(PAGE_PROBE));
+    return list
       .where((eb) => eb.and(names.map((name) => conditions[name]($))))
       .orderBy('businessDate', 'desc')
-      .orderBy('seq', 'desc')
-      .limit(sql.lit(PAGE_PROBE));
+      .orderBy('seq', 'desc');
   });
 
 const listFor = new Map();

@@ -83,18 +83,21 @@ const containingOnSqlite = async (db, values) => {
 const anywhere = (text) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 
 // Planned afresh each time: PostgreSQL chooses between its indexes by how common the term is.
-const containingOnPostgres = (db, values) =>
-  page(db, values)
-    .where('storeId', '=', values.storeId)
-    .where(notStartingWith(values))
-    .where((eb) =>
-      eb.or([
-        eb('foldedName', 'like', anywhere(values.name)),
-        ...(values.digits ? [eb('phone', 'like', anywhere(values.digits))] : []),
-        ...values.nationalForms.map((form) => eb('phone', '=', form)),
-      ]),
-    )
-    .execute();
+const postgresSearchBy = (matches) =>
+  prepared(
+    (db, $) => page(db, $).where('storeId', '=', $.storeId).where(notStartingWith($)).where(matches($)),
+    { keepPlan: false },
+  );
+
+const postgresByName = postgresSearchBy(($) => sql`"foldedName" like ${$.inName}`);
+const postgresByNameOrPhone = postgresSearchBy(
+  ($) => sql`("foldedName" like ${$.inName} or phone like ${$.inPhone} or phone = any(${$.nationalForms}))`,
+);
+
+const containingOnPostgres = (db, values) => {
+  const search = values.digits ? postgresByNameOrPhone : postgresByName;
+  return search(db, { ...values, inName: anywhere(values.name), inPhone: anywhere(values.digits) });
+};
 
 const containing = { sqlite: containingOnSqlite, postgres: containingOnPostgres };
 
