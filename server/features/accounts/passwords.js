@@ -10,8 +10,17 @@ const WINDOW_MS = 5 * MINUTE_MS;
 // Keyboards differ in how they encode an accented letter.
 const normalized = (password) => password.normalize('NFKC');
 
+let lastTurn = Promise.resolve();
+
+// Each hash holds 19 MB while it runs, and four side by side would add half again to the server's memory.
+const inTurn = (work) => {
+  const turn = lastTurn.then(work);
+  lastTurn = turn.catch(() => {});
+  return turn;
+};
+
 /** Takes tens of milliseconds, so never call it inside a transaction. */
-export const hashPassword = (password) => hash(normalized(password), COST);
+export const hashPassword = (password) => inTurn(() => hash(normalized(password), COST));
 
 let decoyHash;
 
@@ -24,6 +33,7 @@ const guessLimits = (email, caller) => [
 
 /** A throttled check, which takes as long for an e-mail with no `passwordHash` as for one that has it. */
 export const isRightPassword = (scope, { email, passwordHash }, password) =>
-  limitingGuesses(scope, guessLimits(email, scope.userId ?? scope.address), async () =>
-    verify(passwordHash ?? (await (decoyHash ??= hashPassword(randomToken()))), normalized(password)),
-  );
+  limitingGuesses(scope, guessLimits(email, scope.userId ?? scope.address), async () => {
+    const expected = passwordHash ?? (await (decoyHash ??= hashPassword(randomToken())));
+    return inTurn(() => verify(expected, normalized(password)));
+  });
