@@ -6,10 +6,12 @@ const byAuthor = [
   'create index customers_by_creator on customers ("createdBy", "storeId")',
 ];
 
+const rejected = `create index rejected_cashouts on cashouts ("storeId", "businessDate", seq) where status = 'rejected'`;
+
 // By default new entries wait in an unsorted list of up to 4 MB, which every search reads whole.
 const trigramsAtOnce = [
   'alter index customer_trigrams set (fastupdate = off)',
   `select gin_clean_pending_list('customer_trigrams')`,
 ];
 
-export default ({ dialect }) => [...byAuthor, ...(dialect === 'postgres' ? trigramsAtOnce : [])];
+export default ({ dialect }) => [...byAuthor, rejected, ...(dialect === 'postgres' ? trigramsAtOnce : [])];

@@ -40,8 +40,11 @@ test('the ledger filters, and its subtotals add up to Home and to each Payout le
   });
   assert.equal((await sam.put(shiftPath('2027-03-05'), { bonusCents: 7 })).payoutCents, 327);
 
+  await manager.post(`/cashouts/${receipt.id}/reverse`, { reason: 'Wrong customer' });
+  assert.deepEqual(amountsOf((await sam.get('/cashouts?status=rejected')).items), [20]);
+
   const stranger = (await openStore()).manager;
-  for (const query of Object.keys(filters))
+  for (const query of [...Object.keys(filters), 'status=rejected'])
     assert.deepEqual((await stranger.get(`/cashouts?${query}`)).items, []);
   await assertRefused(stranger.attempt.get(`/customers/${dana.id}/recent-cashouts`), 404, 'not_found');
   await assertRefused(stranger.attempt.get(`/cashouts/${receipt.id}`), 404, 'not_found');

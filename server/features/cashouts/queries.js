@@ -37,8 +37,9 @@ const conditions = {
   staffId: ($) => sql`"staffId" = ${$.staffId}`,
   type: ($) => sql`type = ${$.type}`,
   status: ($) => sql`status = ${$.status}`,
-  // Written out, so that the planner can use the index of pending cashouts.
+  // Written out, so that the planner can use the index that each of these rare statuses has.
   pending: () => sql`status = 'pending_approval'`,
+  rejected: () => sql`status = 'rejected'`,
   receiptId: ($) => sql`id > ${$.receiptId} and id < ${$.receiptId} || '.'`,
   afterSeq: ($) => sql`("businessDate", seq) < (${$.afterDate}, ${$.afterSeq})`,
 };
@@ -65,7 +66,8 @@ const listFor = new Map();
 /** A page, newest first. */
 export const selectCashouts = ({ db, storeId }, filter, after) => {
   const pending = filter.status === 'pending_approval';
-  const values = { ...filter, storeId, pending, afterDate: after?.key, afterSeq: after?.seq };
+  const rejected = filter.status === 'rejected';
+  const values = { ...filter, storeId, pending, rejected, afterDate: after?.key, afterSeq: after?.seq };
   const names = Object.keys(conditions).filter((name) => values[name]);
   const key = names.join();
   if (!listFor.has(key)) listFor.set(key, buildList(names));
