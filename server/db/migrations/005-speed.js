@@ -8,10 +8,12 @@ const byAuthor = [
 
 const rejected = `create index rejected_cashouts on cashouts ("storeId", "businessDate", seq) where status = 'rejected'`;
 
-// By default new entries wait in an unsorted list of up to 4 MB, which every search reads whole.
-const trigramsAtOnce = [
+const postgresTuning = [
+  // By default new entries wait in an unsorted list of up to 4 MB, which every search reads whole.
   'alter index customer_trigrams set (fastupdate = off)',
   `select gin_clean_pending_list('customer_trigrams')`,
+  // With room on its page, a new `lastCashoutDate` is written without touching any index.
+  'alter table customers set (fillfactor = 85)',
 ];
 
-export default ({ dialect }) => [...byAuthor, rejected, ...(dialect === 'postgres' ? trigramsAtOnce : [])];
+export default ({ dialect }) => [...byAuthor, rejected, ...(dialect === 'postgres' ? postgresTuning : [])];
