@@ -16,6 +16,9 @@ test('Payout leaves a pending cashout out, and follows its approval after Submit
   await phone.open(staff, '/shift');
   const shift = new ShiftReportScreen(phone.page);
 
+  await expect(shift.payout).toHaveText('Payout $30.00');
+  await expect(shift.final).toHaveText('Final —');
+  await shift.fill({ Start: '0' });
   await expect(shift.final).toHaveText('Final −\u2060$30.00');
   await expect(shift.text('Final is negative')).toBeVisible();
   await shift.fillMachine('Machine 1', ['100', '50', '20', '10']);

@@ -1,9 +1,11 @@
 import { useDraftState } from '../../../state/drafts';
+import { syncStateOf } from '../../../state/drafts/logic/draft';
 import { figuresOf, firstUnreadableFigure } from '../../../state/drafts/logic/shiftForm';
 
 /**
  * The report's terms and totals: live while it is a draft, and the server's once it is not. A total is null
  * while it cannot be right, because of the `unreadable` field or because the cashouts have never loaded.
+ * A report with nothing typed has no Final yet: it would be minus the Payout, and read as a shortage.
  */
 export const useFigures = (draft, machines, report) =>
   useDraftState(draft, (state) => {
@@ -14,6 +16,6 @@ export const useFigures = (draft, machines, report) =>
       ...figures,
       unreadable,
       payoutCents: report && figures.bonusCents !== undefined ? figures.payoutCents : null,
-      finalCents: report && !unreadable ? figures.finalCents : null,
+      finalCents: report && !unreadable && syncStateOf(state.draft) !== 'empty' ? figures.finalCents : null,
     };
   });

@@ -49,6 +49,13 @@ const Summary = memo(function Summary({ flow, isSaving }) {
       <Text variant="display" align="center">
         {formatMoney(amountCents)}
       </Text>
+      {/* Warnings come before the details, so that large text cannot push them out of sight. */}
+      {repeat ? (
+        <Notice tone="waiting" icon="warning-outline" title="Paid already?" message={repeat} />
+      ) : null}
+      {unusual ? (
+        <Notice tone="waiting" icon="warning-outline" title="Unusual amount" message={unusual} />
+      ) : null}
       <Divider />
       <Line label="Customer" value={customer.name} />
       <Line label="Phone" value={`ends ${customer.phone.slice(-4)}`} />
@@ -57,12 +64,6 @@ const Summary = memo(function Summary({ flow, isSaving }) {
       {request.type === 'without_proof' && (
         <Notice message="It counts in your Payout once a manager approves it." />
       )}
-      {repeat ? (
-        <Notice tone="waiting" icon="warning-outline" title="Paid already?" message={repeat} />
-      ) : null}
-      {unusual ? (
-        <Notice tone="waiting" icon="warning-outline" title="Unusual amount" message={unusual} />
-      ) : null}
       {!isCurrent && !isChecking && (
         <Text variant="caption" tone="muted" align="center">
           This customer’s latest cashouts could not be checked.
