@@ -39,3 +39,19 @@ export const preparedRow = (build) => {
   const rows = prepared(build);
   return async (db, values) => (await rows(db, values))[0];
 };
+
+/**
+ * As `prepared`, within a transaction, for writes to different tables that do not read each other's result.
+ * PostgreSQL gets them as one statement, since a round trip costs more than a small write does.
+ */
+export const preparedWrites = (builds) => {
+  const inTurn = builds.map((build) => prepared(build));
+  const atOnce = prepared((db, $) =>
+    builds
+      .reduce((query, build, index) => query.with(`write${index}`, () => build(db, $)), db)
+      .selectNoFrom(sql.lit(1).as('done')),
+  );
+  return async (db, values) => {
+    for (const write of dialectOf(db) === 'postgres' ? [atOnce] : inTurn) await write(db, values);
+  };
+};

@@ -39,7 +39,7 @@ export const BUGS = {
       `export const writeInStore = (scope, work) => work(atPresent(scope));\n(scope, work) =>`,
     ],
   ],
-  'decision-leaves-payout': [[CASHOUTS, '    await followCashout(tx, decided, cashout);\n', '']],
+  'decision-leaves-payout': [[CASHOUTS, '    await followDecision(tx, cashout, decided);\n', '']],
   'decision-on-locked-day': [[CASHOUTS, '    await refuseIfLocked(tx, businessDate);\n', ''], NO_TRIGGERS],
   'draft-counts-in-store-report': [
     ['server/features/days/storeTotals.js', 'shifts.filter(({ submittedAt }) => submittedAt)', 'shifts'],

@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 import { PAGE_PROBE } from '#server/db/paging.js';
-import { prepared, preparedRow } from '#server/db/prepared.js';
+import { prepared, preparedRow, preparedWrites } from '#server/db/prepared.js';
+import { advanceLastCashoutDate } from '../customers/queries.js';
+import { movePayout } from '../shifts/queries.js';
 
 const nameOf = (db, table, nameColumn, id) => db.selectFrom(table).select(nameColumn).where('id', '=', id);
 
@@ -110,6 +112,18 @@ const latest = prepared((db, $) =>
 );
 export const selectLatestCashouts = ({ db, storeId }, limit) => latest(db, { storeId, limit });
 
+const counter = preparedRow((db, $) => {
+  const inStore = (table) => db.selectFrom(table).where('storeId', '=', $.storeId);
+  return db.selectNoFrom([
+    inStore('day_locks').select('lockedAt').where('businessDate', '=', $.today).as('lockedAt'),
+    inStore('customers').select('name').where('id', '=', $.customerId).as('customerName'),
+  ]);
+});
+
+/** When today was locked, and the customer's name, in one round trip. Each is null where there is none. */
+export const findLockAndCustomer = ({ db, storeId, today }, customerId) =>
+  counter(db, { storeId, today, customerId });
+
 const claim = preparedRow((db, $) =>
   db
     .insertInto('cashout_requests')
@@ -141,12 +155,15 @@ const NEW_CASHOUT_COLUMNS = [
   'localTime',
   'clientRequestId',
 ];
-const insert = prepared((db, $) =>
+const insert = (db, $) =>
   db
     .insertInto('cashouts')
-    .values(Object.fromEntries(NEW_CASHOUT_COLUMNS.map((column) => [column, $[column]]))),
-);
-export const insertCashout = ({ db }, cashout) => insert(db, cashout);
+    .values(Object.fromEntries(NEW_CASHOUT_COLUMNS.map((column) => [column, $[column]])));
+
+const record = preparedWrites([insert, advanceLastCashoutDate, movePayout]);
+
+/** Saves a cashout, dates its customer, and adds `cents` to the Payout of its person's saved report. */
+export const recordCashout = ({ db }, cashout, cents) => record(db, { ...cashout, cents });
 
 export const recordDecision = ({ db, userId, now }, id, outcome) =>
   db

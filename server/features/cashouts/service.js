@@ -6,9 +6,8 @@ import { formatStoreTime } from '#core/storeTime';
 import { writeInStore } from '#server/db/transactions.js';
 import { orNotFound } from '#server/http/errors.js';
 import { recordEvent } from '../audit/queries.js';
-import { findCustomer, markPaidToday } from '../customers/queries.js';
-import { refuseIfLocked } from '../days/locks.js';
-import { followCashout } from '../shifts/payout.js';
+import { dayLocked, refuseIfLocked } from '../days/locks.js';
+import { countedCents, followDecision } from '../shifts/payout.js';
 import { markRedeemed } from '../vouchers/queries.js';
 import { countIfWrongCode, findRedeemable } from '../vouchers/service.js';
 import { presentCashout } from './present.js';
@@ -16,8 +15,9 @@ import {
   claimRequest,
   findCashout,
   findCashoutOfRequest,
+  findLockAndCustomer,
   findRequest,
-  insertCashout,
+  recordCashout,
   recordDecision,
 } from './queries.js';
 
@@ -39,17 +39,18 @@ const outcomeOf = async (tx, clientRequestId, lockRefusal) => {
 /** What the cashout is made from. Throws the reason why it cannot be paid, and writes nothing. */
 const examine = async (tx, body) => {
   const form = parseOrThrow(newCashoutSchema, body);
-  await refuseIfLocked(tx, tx.today);
-  const customer = orNotFound(await findCustomer(tx, form.customerId));
+  const { lockedAt, customerName } = await findLockAndCustomer(tx, form.customerId);
+  if (lockedAt) throw dayLocked(tx.today);
+  if (customerName === null) throw new AppError('not_found');
   const voucher = form.type === 'voucher' ? await findRedeemable(tx, form.voucherCode) : null;
-  return { form, customer, voucher };
+  return { form, customerName, voucher };
 };
 
-const payOut = async (tx, { form, customer, voucher }) => {
+const payOut = async (tx, { form, customerName, voucher }) => {
   const cashout = {
     id: randomUUID(),
     storeId: tx.storeId,
-    customerId: customer.id,
+    customerId: form.customerId,
     staffId: tx.userId,
     type: form.type,
     amountCents: (voucher ?? form).amountCents,
@@ -62,16 +63,9 @@ const payOut = async (tx, { form, customer, voucher }) => {
     localTime: formatStoreTime(tx.now, tx.timezone),
     clientRequestId: form.clientRequestId,
   };
-  await insertCashout(tx, cashout);
+  await recordCashout(tx, cashout, countedCents(cashout));
   if (voucher) await markRedeemed(tx, voucher.id, cashout.id);
-  if ((customer.lastCashoutDate ?? '') < tx.today) await markPaidToday(tx, customer.id);
-  await followCashout(tx, cashout);
-  return presentCashout(tx, {
-    ...cashout,
-    ...UNDECIDED,
-    customerName: customer.name,
-    staffName: tx.userName,
-  });
+  return presentCashout(tx, { ...cashout, ...UNDECIDED, customerName, staffName: tx.userName });
 };
 
 const asRefusal = (error) => {
@@ -147,7 +141,7 @@ export const decideCashout = (scope, id, decision, reason = null) =>
 
     await recordDecision(tx, id, { status: decisions[decision].to, decision, decisionReason: reason });
     const decided = await findCashout(tx, id);
-    await followCashout(tx, decided, cashout);
+    await followDecision(tx, cashout, decided);
     await recordEvent(tx, `cashout_${decision}`, {
       businessDate,
       subjectId: id,

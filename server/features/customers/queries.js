@@ -1,4 +1,5 @@
-import { prepared, preparedRow } from '#server/db/prepared.js';
+import { sql } from 'kysely';
+import { preparedRow } from '#server/db/prepared.js';
 
 export const CUSTOMER_COLUMNS = [
   'id',
@@ -44,9 +45,11 @@ export const insertCustomer = async ({ db }, customer) =>
 export const updateCustomer = ({ db }, id, changes) =>
   db.updateTable('customers').set(changes).where('id', '=', id).execute();
 
-const setLastCashoutDate = prepared((db, $) =>
-  db.updateTable('customers').set({ lastCashoutDate: $.today }).where('id', '=', $.id),
-);
-export const markPaidToday = ({ db, today }, id) => setLastCashoutDate(db, { id, today });
+export const advanceLastCashoutDate = (db, $) =>
+  db
+    .updateTable('customers')
+    .set({ lastCashoutDate: $.businessDate })
+    .where('id', '=', $.customerId)
+    .where(sql`coalesce("lastCashoutDate", '')`, '<', $.businessDate);
 
 export const deleteCustomer = ({ db }, id) => db.deleteFrom('customers').where('id', '=', id).execute();

@@ -13,7 +13,7 @@ const ofDate = preparedRow((db, $) =>
 );
 export const findLock = ({ db, storeId }, date) => ofDate(db, { storeId, date });
 
-const dayLocked = (businessDate) =>
+export const dayLocked = (businessDate) =>
   new AppError('day_locked', { message: `${formatDate(businessDate)} is locked`, businessDate });
 
 export const refuseIfLocked = async (scope, businessDate) => {

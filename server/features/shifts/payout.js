@@ -6,13 +6,9 @@ import { addToPayout } from './queries.js';
 export const currentTotals = async (scope, shift) =>
   shiftTotals({ ...shift, cashoutsCents: await sumCompleted(scope, shift.staffId, shift.businessDate) });
 
-const countedCents = (cashout) => (cashout?.status === 'completed' ? cashout.amountCents : 0);
+/** A cashout's share of Payout. A saved report follows by adding this, so no cashout has to sum its whole day. */
+export const countedCents = ({ status, amountCents }) => (status === 'completed' ? amountCents : 0);
 
-/**
- * Keeps a saved report, submitted or not, in step with a cashout that was just made, or decided from `before`.
- * It adds the difference, so the day's thousandth cashout takes no longer than its first.
- */
-export const followCashout = async (tx, cashout, before) => {
-  const cents = countedCents(cashout) - countedCents(before);
-  if (cents !== 0) await addToPayout(tx, cashout, cents);
-};
+/** Keeps a saved report, submitted or not, in step with a cashout that was just decided. */
+export const followDecision = (tx, before, after) =>
+  addToPayout(tx, after, countedCents(after) - countedCents(before));

@@ -58,7 +58,8 @@ export const saveShift = ({ db }, shift) =>
     .onConflict((conflict) => conflict.column('id').doUpdateSet(shift))
     .execute();
 
-const shiftPayout = prepared((db, $) =>
+/** Changes nothing where that person has saved no report for the date. */
+export const movePayout = (db, $) =>
   db
     .updateTable('shift_reports')
     .set((eb) => ({
@@ -67,11 +68,11 @@ const shiftPayout = prepared((db, $) =>
     }))
     .where('storeId', '=', $.storeId)
     .where('businessDate', '=', $.businessDate)
-    .where('staffId', '=', $.staffId),
-);
-/** Does nothing where that person has saved no report for the date. */
+    .where('staffId', '=', $.staffId);
+
+const payoutMove = prepared(movePayout);
 export const addToPayout = ({ db, storeId }, { staffId, businessDate }, cents) =>
-  shiftPayout(db, { storeId, staffId, businessDate, cents });
+  payoutMove(db, { storeId, staffId, businessDate, cents });
 
 export const returnShiftToDraft = ({ db }, { id, revision }) =>
   db
