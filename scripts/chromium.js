@@ -16,3 +16,27 @@ export const findChromium = async () => {
   const onPath = COMMANDS.flatMap((command) => folders.map((folder) => path.join(folder, command)));
   return [...onPath, ...USUAL_PLACES, chromium.executablePath()].find((file) => fs.existsSync(file));
 };
+
+const DISABLED_FEATURES = [
+  // Each new window would spend a second of CPU on an address bar that nobody sees.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's own, so it repeats those that reach the network or that contexts rely on.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
+/** What Playwright launches that browser with, `flags` included. */
+export const launchOptionsWith = async (flags = []) => ({
+  executablePath: await findChromium(),
+  args: [`--disable-features=${DISABLED_FEATURES.join()}`, ...flags],
+});

@@ -11,7 +11,7 @@ import { FakeCamera, fakeCameraFlags } from '../e2e/fixtures/camera.js';
 import { Phone } from '../e2e/fixtures/phone.js';
 import { CashoutScreen } from '../e2e/page-models/CashoutScreen.js';
 import { ScannerScreen } from '../e2e/page-models/ScannerScreen.js';
-import { findChromium } from './chromium.js';
+import { launchOptionsWith } from './chromium.js';
 import { rootDir, webDir } from './paths.js';
 import { buildWeb } from './webBuild.js';
 
@@ -52,10 +52,7 @@ await buildWeb();
 const scratchDir = await fs.mkdtemp(path.join(os.tmpdir(), 'store-staff-screenshots-'));
 const videoFile = path.join(scratchDir, 'view.y4m');
 const server = await startTestServer({ webRoot: webDir });
-const browser = await chromium.launch({
-  executablePath: await findChromium(),
-  args: await fakeCameraFlags(videoFile),
-});
+const browser = await chromium.launch(await launchOptionsWith(await fakeCameraFlags(videoFile)));
 try {
   const signIn = async ({ email, password }) => {
     const session = bodyOrThrow(await server.call('POST', '/auth/sign-in', { body: { email, password } }));
