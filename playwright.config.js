@@ -21,6 +21,7 @@ export default defineConfig({
     timezoneId: 'Asia/Tokyo',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: await launchOptionsWith(),
+    // Without a graphics card, emulating one only costs CPU.
+    launchOptions: await launchOptionsWith(['--disable-gpu']),
   },
 });
