@@ -28,8 +28,8 @@ await installMissing().catch(exitWith);
 
 if (onlyStep) await runInTurn(onlyStep);
 else {
-  // Lint and the bundles hold their output back, so they can fill the cores that the tests leave idle.
-  await Promise.all([runInTurn('bundles', 'lint'), runInTurn('server', 'app')]);
+  // Lint and the builds hold their output back, so they can fill the cores that the tests leave idle.
+  await Promise.all([runInTurn('bundles', 'web', 'lint'), runInTurn('server', 'app')]);
   await runInTurn('browser');
 }
 

@@ -5,6 +5,7 @@ import { findChromium } from './chromium.js';
 import { appDir, rootDir } from './paths.js';
 import { checkPhoneBundles } from './phoneBundles.js';
 import { run, runTool } from './run.js';
+import { buildWeb } from './webBuild.js';
 
 const NO_CHROMIUM = `No Chromium or Chrome was found for the browser tests. Do one of these:
   Debian:    sudo apt-get install chromium
@@ -40,6 +41,7 @@ const runBrowserTests = async (args) => {
 export const steps = {
   lint: (args) => runTool('eslint', ['--max-warnings', '0', ...args], { quiet: true }),
   bundles: checkPhoneBundles,
+  web: () => buildWeb({ quiet: true }),
   server: runNodeTests,
   app: (args) => runTool('jest', args, { cwd: appDir }),
   browser: runBrowserTests,

@@ -30,12 +30,12 @@ const compress = async (file) => {
 };
 
 /** Builds the web app into app/dist, unless the build there was made from the same sources. */
-export const buildWeb = async ({ precompress = false } = {}) => {
+export const buildWeb = async ({ precompress = false, quiet = false } = {}) => {
   const stampFile = path.join(webDir, '.fingerprint');
   const sources = sourceFingerprint();
   if (!isStamped(stampFile, sources)) {
-    console.log('Building the web app. The first build takes a minute or two.');
-    await runTool('expo', ['export', '--platform', 'web', '--output-dir', webDir], { cwd: appDir });
+    if (!quiet) console.log('Building the web app. The first build takes a minute or two.');
+    await runTool('expo', ['export', '--platform', 'web', '--output-dir', webDir], { cwd: appDir, quiet });
     fs.writeFileSync(stampFile, sources);
   }
   if (!precompress) return;
