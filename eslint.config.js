@@ -1,9 +1,11 @@
+import { readdirSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 import js from '@eslint/js';
-import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
 
-const APP_TESTS = ['app/**/*.test.{js,jsx}', 'app/testing/**'];
+const APP_TESTS = ['app/**/*.test.{js,jsx}', 'app/src/testing/**'];
 
 const refuse = (regex, message) => ({ regex, message });
 
@@ -11,21 +13,68 @@ const NO_SERVER = refuse(
   '(^#|\\./)server/|^node:',
   'The app shares code with the server only through core/.',
 );
+const NO_APP = refuse('/app/src/', 'The server shares code with the app only through core/.');
 const NO_ICON_BARREL = refuse('^@expo/vector-icons$', 'Import one icon set: the index ships every font.');
-const NO_AXIOS = refuse('^axios$', 'Requests go through utils/http.');
-const NO_HTTP = refuse('/utils/http$', 'Screens and components reach the server through data/.');
-const NO_SCREENS = refuse('/screens/', 'Imports run one way: screens, components, data, http.');
-const NO_COMPONENTS = refuse('/components/', 'Imports run one way: screens, components, data, http.');
-const ONLY_SESSION = refuse('/state/(?!session$)', 'Drafts and the open cashout are built on data/.');
-const NO_DATA = refuse('\\./data/', 'Imports run one way: screens, components, data, http.');
+const NO_CLIMBING = refuse('^\\.\\./\\.\\./(?!package\\.json$)', 'Import from another folder through @/.');
+const NO_AXIOS = refuse('^axios$', 'Requests go through http/client.');
+const NO_HTTP = refuse('^@/http/client$', 'Screens and features reach the server through data/.');
+
+// In each list a folder imports only from those after it, so no two import each other.
+const APP_LAYERS = ['screens', 'features', 'components', 'data', 'http', 'session', 'device', 'hooks'];
+const APP_FEATURES = ['payout', 'day', 'shift', 'drafts', 'vouchers', 'cashouts', 'customers'];
+const SERVER_FEATURES = `
+  health housekeeping backups check exports home days cashouts shifts vouchers customers machines
+  accounts staff erasure invitations profile stores sessions users totals locks audit throttle`
+  .trim()
+  .split(/\s+/);
+
+const noneBefore = (folders, folder, prefix) => {
+  if (!folders.includes(folder)) throw new Error(`Give "${folder}" a place among: ${folders.join(', ')}`);
+  const before = folders.slice(0, folders.indexOf(folder));
+  return refuse(`^${prefix}(${before.join('|')})/`, `Imports run one way: ${folders.join(', ')}.`);
+};
+const foldersIn = (path) => readdirSync(new URL(path, import.meta.url));
 
 const restrictImports = (files, patterns) => ({
   files,
   ignores: [...APP_TESTS, '**/*.test.js'],
   rules: { 'no-restricted-imports': ['error', { patterns }] },
 });
-const appLayer = (folder, ...patterns) =>
-  restrictImports([`app/src/${folder}/**/*.{js,jsx}`], [NO_SERVER, NO_ICON_BARREL, ...patterns]);
+
+const ALSO_REFUSED_IN = {
+  screens: [NO_HTTP],
+  features: [NO_HTTP],
+  components: [refuse('^@/(data|http|session)/', 'Components know nothing of the server or the session.')],
+};
+const appFolder = (layer, subfolder = '', ...patterns) =>
+  restrictImports(
+    [`app/src/${layer}/${subfolder}**/*.{js,jsx}`],
+    [
+      NO_SERVER,
+      NO_ICON_BARREL,
+      NO_CLIMBING,
+      noneBefore(APP_LAYERS, layer, '(@|\\.\\.)/'),
+      ...(layer === 'http' ? [] : [NO_AXIOS]),
+      ...(ALSO_REFUSED_IN[layer] ?? []),
+      ...patterns,
+    ],
+  );
+const appFeature = (name) =>
+  appFolder('features', `${name}/`, noneBefore(APP_FEATURES, name, '(@/features|\\.\\.)/'));
+
+const serverFeature = (name) => {
+  const restrict = (file, ...patterns) =>
+    restrictImports(
+      [`server/features/${name}/**/${file}`],
+      [NO_APP, noneBefore(SERVER_FEATURES, name, '(#server/features/|(\\.\\./)+)'), ...patterns],
+    );
+  const oneWay = 'Imports run one way: route, service, queries.';
+  return [
+    restrict('*.js'),
+    restrict('service.js', refuse('/routes\\.js$|^fastify$', oneWay)),
+    restrict('queries.js', refuse('/(routes|service)\\.js$', oneWay)),
+  ];
+};
 
 export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'app/android/', 'app/ios/', 'playwright-report/', 'test-results/']),
@@ -33,6 +82,12 @@ export default defineConfig([
   {
     files: ['app/**/*.{js,jsx}'],
     extends: [expo],
+    // Only to resolve the @/ alias: nothing checks types.
+    settings: {
+      'import/resolver': {
+        typescript: { project: fileURLToPath(new URL('app/jsconfig.json', import.meta.url)) },
+      },
+    },
     rules: {
       // These parse every imported package, and the bundle exports prove the same.
       'import/namespace': 'off',
@@ -61,21 +116,8 @@ export default defineConfig([
   { files: ['app/src/**/*.{js,jsx}'], ignores: APP_TESTS, rules: { 'no-console': 'error' } },
 
   restrictImports(['core/**/*.js'], [refuse('^(?!zod$|\\.\\.?/)', 'The core is pure: it imports only zod.')]),
-  restrictImports(
-    ['server/**/*.js'],
-    [refuse('/app/src/', 'The server shares code with the app only through core/.')],
-  ),
-  restrictImports(
-    ['server/features/**/service.js'],
-    [refuse('/routes\\.js$|^fastify$', 'Imports run one way: route, service, queries.')],
-  ),
-  restrictImports(
-    ['server/features/**/queries.js'],
-    [refuse('/(routes|service)\\.js$', 'Imports run one way: route, service, queries.')],
-  ),
-  appLayer('screens', NO_AXIOS, NO_HTTP),
-  appLayer('components', NO_AXIOS, NO_HTTP, NO_SCREENS),
-  appLayer('data', NO_AXIOS, ONLY_SESSION, NO_SCREENS, NO_COMPONENTS),
-  appLayer('state', NO_AXIOS, NO_SCREENS, NO_COMPONENTS),
-  appLayer('utils', NO_SCREENS, NO_COMPONENTS, NO_DATA),
+  restrictImports(['server/**/*.js'], [NO_APP]),
+  ...foldersIn('server/features').flatMap(serverFeature),
+  ...APP_LAYERS.map((layer) => appFolder(layer)),
+  ...foldersIn('app/src/features').map(appFeature),
 ]);

@@ -13,8 +13,8 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
   testMatch: ['<rootDir>/src/**/*.test.{js,jsx}'],
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/nativeModules.js'],
-  setupFilesAfterEnv: ['<rootDir>/testing/eachTest.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/src/testing/nativeModules.js'],
+  setupFilesAfterEnv: ['<rootDir>/src/testing/eachTest.js'],
   transformIgnorePatterns: [`/node_modules/(?!${PUBLISHED_UNCOMPILED.join('|')})`],
   // Jest has no XMLHttpRequest, so requests leave through axios's Node build.
   moduleNameMapper: { '^axios$': require.resolve('axios') },

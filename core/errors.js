@@ -68,3 +68,8 @@ export const parseOrThrow = (schema, input) => {
   for (const issue of result.error.issues) fields[issue.path.join('.') || 'body'] ??= issue.message;
   throw invalidFields(fields);
 };
+
+export const orNotFound = (record) => {
+  if (!record) throw new AppError('not_found');
+  return record;
+};

@@ -45,6 +45,9 @@ export const storeTotals = ({
   return { profitCents, finalCents: orZero(bankStartCents) + profitCents };
 };
 
+/** Without a Bank Start there is no Final to show. */
+export const storeFinalOf = ({ bankStartCents, finalCents }) => (bankStartCents === null ? null : finalCents);
+
 const isEntered = (cents) => cents !== null && cents !== undefined;
 
 export const isReadingComplete = (reading) => READING_FIELDS.every((field) => isEntered(reading?.[field]));

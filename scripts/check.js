@@ -1,10 +1,10 @@
-// `npm test`, or with a step's name and its arguments, that step alone.
+// `npm test`. With `quick`, the steps that need no build; with a step's name and its arguments, that step alone.
 import { installMissing } from './dependencies.js';
 import { exitWith } from './run.js';
 import { steps } from './steps.js';
 
 const [onlyStep, ...stepArgs] = process.argv.slice(2);
-if (onlyStep && !Object.hasOwn(steps, onlyStep))
+if (onlyStep && onlyStep !== 'quick' && !Object.hasOwn(steps, onlyStep))
   exitWith(new Error(`There is no step "${onlyStep}". The steps are ${Object.keys(steps).join(', ')}.`));
 
 const results = [];
@@ -26,10 +26,14 @@ const runInTurn = async (...names) => {
 
 await installMissing().catch(exitWith);
 
-if (onlyStep) await runInTurn(onlyStep);
+if (onlyStep === 'quick') await Promise.all([runInTurn('lint', 'format'), runInTurn('server')]);
+else if (onlyStep) await runInTurn(onlyStep);
 else {
   // Lint and the builds hold their output back, so they can fill the cores that the tests leave idle.
-  await Promise.all([runInTurn('bundles', 'web', 'lint'), runInTurn('server', 'app')]);
+  await Promise.all([
+    runInTurn('bundles', 'web', 'lint', 'format'),
+    runInTurn('server', 'simulation', 'app'),
+  ]);
   await runInTurn('browser');
 }
 

@@ -12,25 +12,25 @@ const NO_CHROMIUM = `No Chromium or Chrome was found for the browser tests. Do o
   Anywhere:  npx playwright install chromium
   Or name the browser's executable in CHROMIUM_PATH.`;
 
-// The app's tests are Jest's. Node 20 takes no globs, and later versions take no folders.
-const nodeTestFiles = (dir) =>
-  fs.readdirSync(dir, { withFileTypes: true }).flatMap((entry) => {
-    const entryPath = path.join(dir, entry.name);
-    if (entryPath === appDir || /^(node_modules$|\.)/.test(entry.name)) return [];
-    if (entry.isDirectory()) return nodeTestFiles(entryPath);
-    return entry.name.endsWith('.test.js') ? [path.relative(rootDir, entryPath)] : [];
-  });
+// Node 20 takes no globs, and later versions take no folders.
+const testFilesIn = (folder) =>
+  fs
+    .readdirSync(path.join(rootDir, folder), { recursive: true })
+    .filter((name) => name.endsWith('.test.js'))
+    .map((name) => path.join(folder, name));
 
-const runNodeTests = (args) => {
-  const flags = args.filter((arg) => arg.startsWith('-'));
-  const words = args.filter((arg) => !arg.startsWith('-'));
-  const files = nodeTestFiles(rootDir).filter(
-    (file) => !words.length || words.some((word) => file.includes(word)),
-  );
-  if (!files.length) throw new Error(`No test file matches ${words.join(' ')}`);
-  const concurrency = `--test-concurrency=${os.availableParallelism()}`;
-  return run(process.execPath, ['--test', '--test-reporter=spec', concurrency, ...flags, ...files]);
-};
+const nodeTestsIn =
+  (...folders) =>
+  (args) => {
+    const flags = args.filter((arg) => arg.startsWith('-'));
+    const words = args.filter((arg) => !arg.startsWith('-'));
+    const files = folders
+      .flatMap(testFilesIn)
+      .filter((file) => !words.length || words.some((word) => file.includes(word)));
+    if (!files.length) throw new Error(`No test file matches ${words.join(' ')}`);
+    const concurrency = `--test-concurrency=${os.availableParallelism()}`;
+    return run(process.execPath, ['--test', '--test-reporter=spec', concurrency, ...flags, ...files]);
+  };
 
 const runBrowserTests = async (args) => {
   if (!(await findChromium())) throw new Error(NO_CHROMIUM);
@@ -39,10 +39,17 @@ const runBrowserTests = async (args) => {
 
 /** The steps of `npm test`. Each takes further arguments for its tool, and resolves to output it held back. */
 export const steps = {
-  lint: (args) => runTool('eslint', ['--max-warnings', '0', ...args], { quiet: true }),
+  lint: (args) =>
+    runTool(
+      'eslint',
+      ['--max-warnings', '0', '--cache', '--cache-location', 'node_modules/.cache/eslint/', ...args],
+      { quiet: true },
+    ),
+  format: () => runTool('prettier', ['--check', '--cache', '.'], { quiet: true }),
   bundles: checkPhoneBundles,
   web: () => buildWeb({ quiet: true }),
-  server: runNodeTests,
+  server: nodeTestsIn('core', 'scripts', 'server'),
+  simulation: nodeTestsIn('simulation'),
   app: (args) => runTool('jest', args, { cwd: appDir }),
   browser: runBrowserTests,
 };

@@ -1,18 +1,18 @@
 import { AppError } from '#core/errors';
 import { seededRandom } from '#server/demo/random.js';
+import { createInterruptions } from './environment/interruptions.js';
+import { createNetwork } from './environment/network.js';
+import { startServer } from './environment/server.js';
 import { createJournal, operationsIn } from './journal.js';
-import { createAudit } from './model/audit.js';
 import { createBooks } from './model/books.js';
 import { CLOCK_CHANGES, dateAt, DAY_MS } from './model/calendar.js';
+import { createDatabaseCheck } from './model/databaseCheck.js';
 import { createReceipts } from './model/receipts.js';
-import { createReferee } from './model/referee.js';
+import { createReplyChecker } from './model/replyChecker.js';
 import { createTyping } from './model/typing.js';
 import { Refusal } from './phone/api.js';
 import { createPhone } from './phone/phone.js';
 import { createScheduler } from './scheduler.js';
-import { createMishaps } from './world/mishaps.js';
-import { createNetwork } from './world/network.js';
-import { startServer } from './world/server.js';
 
 const TEAM = [
   { name: 'alex', role: 'manager', phoneCount: 2 },
@@ -24,7 +24,7 @@ const TEAM = [
 // Longer than any outage, sign-out or late request.
 const CALM_MS = 150_000;
 
-const createWorld = async (seed, dataRoot) => {
+const createEnvironment = async (seed, dataRoot) => {
   const random = seededRandom(seed);
   const zone = random.pick(CLOCK_CHANGES);
   const scheduler = createScheduler(zone.changeMs - random.between(0, 3 * DAY_MS));
@@ -33,7 +33,7 @@ const createWorld = async (seed, dataRoot) => {
   const server = await startServer({ dataRoot, clock, timezone: zone.timezone, team: TEAM });
   let idCount = 0;
 
-  const world = {
+  const environment = {
     random,
     zone,
     scheduler,
@@ -59,29 +59,29 @@ const createWorld = async (seed, dataRoot) => {
         if (!(error instanceof Refusal || error instanceof AppError)) journal.fail('no-crash', error.stack);
       }),
   };
-  world.receipts = createReceipts(world);
-  world.typing = createTyping(world);
-  world.referee = createReferee(world);
-  world.audit = createAudit({ ...world, databaseFile: server.databaseFile });
-  world.network = createNetwork(world);
+  environment.receipts = createReceipts(environment);
+  environment.typing = createTyping(environment);
+  environment.replyChecker = createReplyChecker(environment);
+  environment.databaseCheck = createDatabaseCheck({ ...environment, databaseFile: server.databaseFile });
+  environment.network = createNetwork(environment);
   for (const user of server.users)
     for (let number = 1; number <= user.phoneCount; number++)
-      world.phones.push(await createPhone(world, user, `${user.name}-${number}`));
-  return world;
+      environment.phones.push(await createPhone(environment, user, `${user.name}-${number}`));
+  return environment;
 };
 
-const work = async (world, operations) => {
-  const { random, scheduler, journal, phones } = world;
-  const allowMishaps = createMishaps(world);
+const work = async (environment, operations) => {
+  const { random, scheduler, journal, phones } = environment;
+  const maybeInterrupt = createInterruptions(environment);
   const isDone = () => operationsIn(journal.counts) >= operations;
   let phone = phones[0];
 
   const next = async () => {
-    await allowMishaps();
+    await maybeInterrupt();
     // People work in bursts, which is when their own requests overlap.
     if (random.chance(0.5)) phone = random.pick(phones);
     if (phone.isUsable()) phone.act();
-    cancelNext = scheduler.after(random.between(1, world.longestPauseMs), next);
+    cancelNext = scheduler.after(random.between(1, environment.longestPauseMs), next);
   };
   let cancelNext = scheduler.after(0, next);
   await scheduler.runUntil(() => isDone() || journal.failure);
@@ -89,7 +89,7 @@ const work = async (world, operations) => {
 };
 
 /** The faults stop, and what must hold in the end is checked. */
-const comeToRest = async ({ scheduler, journal, network, odds, phones, receipts, audit }) => {
+const comeToRest = async ({ scheduler, journal, network, odds, phones, receipts, databaseCheck }) => {
   const wait = () => {
     const untilMs = scheduler.elapsedMs() + CALM_MS;
     return scheduler.runUntil(() => scheduler.elapsedMs() >= untilMs || journal.failure);
@@ -106,16 +106,16 @@ const comeToRest = async ({ scheduler, journal, network, odds, phones, receipts,
   }
   await wait();
   receipts.checkAllShown();
-  audit.checkAll();
+  databaseCheck.checkAll();
 };
 
 /** A new store, `operations` operations in it, and its end. The result depends on nothing but the arguments. */
 export const runEpisode = async ({ seed, operations, dataRoot }) => {
-  const world = await createWorld(seed, dataRoot);
-  const { journal, server } = world;
+  const environment = await createEnvironment(seed, dataRoot);
+  const { journal, server } = environment;
   try {
-    await work(world, operations);
-    await comeToRest(world);
+    await work(environment, operations);
+    await comeToRest(environment);
   } catch (error) {
     journal.fail('no-crash', error.stack);
   } finally {

@@ -2,7 +2,7 @@
 import { InvalidArgumentError, program } from 'commander';
 import { describeCounts, describeFailure, formatCount } from './describe.js';
 import { operationsIn } from './journal.js';
-import { huntPlantedBugs } from './planted/hunt.js';
+import { runPlantedBugs } from './planted/run.js';
 import { simulate } from './simulate.js';
 
 const positive = (text) => {
@@ -46,6 +46,6 @@ const runPlain = async () => {
 };
 
 const hasPassed = planted
-  ? await huntPlantedBugs({ seed, operations, workers, onlyName: planted === true ? null : planted })
+  ? await runPlantedBugs({ seed, operations, workers, onlyName: planted === true ? null : planted })
   : await runPlain();
 process.exitCode = hasPassed ? 0 : 1;

@@ -10,13 +10,13 @@ import Toasts from './components/molecules/Toasts/Toasts';
 import { useCurrentUser } from './data/account';
 import { startQueryCache } from './data/queryCache';
 import { queryClient } from './data/queryClient';
+import { startCrashReports } from './device/crashReports';
+import { startDraftSync } from './features/drafts/useDraft';
+import { watchConnection } from './http/connection';
 import CrashBoundary from './screens/CrashBoundary';
 import Navigator from './screens/Navigator';
-import { startDraftSync } from './state/drafts';
-import { useSessionStore } from './state/session';
+import { useSessionStore } from './session/store';
 import { fontAssets } from './theme';
-import { watchConnection } from './utils/connection';
-import { startCrashReports } from './utils/crashReports';
 
 const styles = StyleSheet.create({ root: { flex: 1 } });
 

@@ -4,10 +4,10 @@ import { COPY_RETENTION_DAYS } from '#core/limits';
 import { formatMoney } from '#core/money';
 import { businessDateAt } from '#core/storeTime';
 import { countOf } from '#core/text';
-import { anyUserExists } from '../features/accounts/queries.js';
 import { writeBackup } from '../features/backups/backup.js';
 import { restoreBackup } from '../features/backups/restore.js';
 import { checkRecords } from '../features/check/service.js';
+import { anyUserExists } from '../features/users/queries.js';
 import { makePrivateFolder } from '../files.js';
 import { locate, refuseDemo, refuseWithoutDatabase, withDatabase } from './location.js';
 

@@ -2,13 +2,13 @@ import { parseOrThrow } from '#core/errors';
 import { INVITATION_DAYS, RESET_CODE_MINUTES } from '#core/limits';
 import { email as emailSchema } from '#core/schemas/fields';
 import { enterStore, writeAccounts } from '../db/transactions.js';
-import { linkTo } from '../features/accounts/codes.js';
-import { selectUserByEmail } from '../features/accounts/queries.js';
 import { issueResetCode } from '../features/accounts/recovery.js';
 import { createInvitation } from '../features/invitations/service.js';
 import { countActiveManagers, selectMember } from '../features/staff/queries.js';
 import { changeMembership } from '../features/staff/service.js';
 import { selectStores } from '../features/stores/queries.js';
+import { linkTo } from '../features/users/codes.js';
+import { selectUserByEmail } from '../features/users/queries.js';
 import { lastServedAddress, locate, withDatabase } from './location.js';
 
 const printLink = (options, screen, code) =>

@@ -23,8 +23,3 @@ export const answerError = (error, request, reply) => {
   if (answer.details.retryAfterSeconds) reply.header('retry-after', answer.details.retryAfterSeconds);
   return reply.code(answer.status).send(answer.toJSON());
 };
-
-export const orNotFound = (record) => {
-  if (!record) throw new AppError('not_found');
-  return record;
-};

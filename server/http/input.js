@@ -1,37 +1,39 @@
-import { AppError, parseOrThrow } from '#core/errors';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { AppError, invalidFields } from '#core/errors';
 import { body, businessDate, id } from '#core/schemas/fields';
 
-// `?status=` means no filter, as an HTML form would send it.
-const withoutBlanks = (query) =>
-  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+// Path parameters mean the same in every route: `date` is a business date, and any other is a record's ID.
+const describePath = ({ url, schema }) => {
+  const names = url.match(/(?<=:)\w+/g);
+  if (names)
+    schema.params = body(
+      Object.fromEntries(names.map((name) => [name, name === 'date' ? businessDate : id])),
+    );
+};
 
-const validatorCompiler =
-  ({ schema, httpPart }) =>
-  (input) => {
-    try {
-      return {
-        value: parseOrThrow(schema, httpPart === 'querystring' ? withoutBlanks(input) : (input ?? {})),
-      };
-    } catch (error) {
-      return { error };
-    }
-  };
+// `?status=` means no filter, as an HTML form would send it, and no body means an empty one.
+const fillBlanks = async (request) => {
+  const { schema } = request.routeOptions;
+  if (schema?.body) request.body ??= {};
+  if (schema?.querystring)
+    request.query = Object.fromEntries(Object.entries(request.query).filter(([, value]) => value !== ''));
+};
 
-const dateParameter = body({ date: businessDate });
-
-// Path parameters mean the same in every route: `date` is a business date, and `id` or `staffId` a record.
-const checkPathParameters = async ({ params }) => {
-  if ('date' in params) parseOrThrow(dateParameter, params);
-  for (const name of ['id', 'staffId'].filter((key) => key in params)) {
-    params[name] = id.safeParse(params[name]).data;
-    if (!params[name]) throw new AppError('not_found');
-  }
+const toRefusal = (problems, part) => {
+  const fields = {};
+  for (const { instancePath, message } of problems)
+    fields[instancePath.slice(1).replaceAll('/', '.') || 'body'] ??= message;
+  return part === 'params' && !fields.date ? new AppError('not_found') : invalidFields(fields);
 };
 
 /** Validates requests with the core's schemas. */
 export const acceptInput = (api) => {
   api.setValidatorCompiler(validatorCompiler);
-  api.addHook('preValidation', checkPathParameters);
+  api.setSchemaErrorFormatter(toRefusal);
+  // The tests hold answers to their schemas. Doing so here would turn a saved cashout into a 500.
+  api.setSerializerCompiler(() => JSON.stringify);
+  api.addHook('onRoute', describePath);
+  api.addHook('preValidation', fillBlanks);
 
   // Many clients name JSON as the content type of an action that has no body.
   const parseJson = api.getDefaultJsonParser('error', 'error');

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { buildOpenApi, OPENAPI_FILE } from './document.js';
 
 test('docs/openapi.json is what the routes and schemas give (else: npm run openapi)', async () => {
-  const document = JSON.stringify(await buildOpenApi());
+  const document = await buildOpenApi();
   assert.deepEqual(JSON.parse(readFileSync(OPENAPI_FILE)), JSON.parse(document));
 
   const { components } = JSON.parse(document);

@@ -1,5 +1,5 @@
 // Holds what the phones tell their users about cashouts against the books.
-import { firstDifference } from './referee.js';
+import { firstDifference } from './replyChecker.js';
 
 export const createReceipts = ({ books, journal }) => {
   const reportedUnsaved = new Set();

@@ -1,4 +1,4 @@
-// Stands in for the app's utils/http and data/storeScope, which need React Native: one shared refresh after a
+// Stands in for the app's http/client and data/storeScope, which need React Native: one shared refresh after a
 // 401, sign-out only when that is refused, and errors with `status` and `code`.
 export class Refusal extends Error {
   constructor({ status, body }) {

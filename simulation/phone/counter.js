@@ -1,5 +1,5 @@
 // The app's real cashier, used as the Cashout, Scanner and Receipt screens and the AttemptWatcher use it.
-import { createCashier } from '../../app/src/state/cashier.js';
+import { createCashier } from '../../app/src/features/payout/cashier.js';
 import { someCents } from './amounts.js';
 
 const ATTEMPT_KEY = 'cashout-attempt';
@@ -7,8 +7,8 @@ const SETTLE_EVERY_MS = 5000;
 const SETTLE_TIMEOUT_MS = 8000;
 const UNKNOWN_CODE = 'ZZZZZZZZZZZZ';
 
-export const openCounter = (world, phone, { storage, api, every }) => {
-  const { random, scheduler, journal, receipts, books, server } = world;
+export const openCounter = (environment, phone, { storage, api, every }) => {
+  const { random, scheduler, journal, receipts, books, server } = environment;
   // The request that Save would send.
   let form = null;
   let onScreen = { status: 'idle' };
@@ -37,7 +37,7 @@ export const openCounter = (world, phone, { storage, api, every }) => {
       create: (body) => api.post('/cashouts', body),
       settle: (clientRequestId) => api.post('/cashouts/settle', { clientRequestId }, SETTLE_TIMEOUT_MS),
     },
-    newId: () => (latestId = world.newId()),
+    newId: () => (latestId = environment.newId()),
     onChange: show,
     hasNetwork: () => phone.isOnline,
     now: scheduler.nowMs,
@@ -58,7 +58,7 @@ export const openCounter = (world, phone, { storage, api, every }) => {
 
   const nextVisit = (fields) => ({
     customerId: random.pick(server.customers).id,
-    note: `visit ${(world.visitCount += 1)}`,
+    note: `visit ${(environment.visitCount += 1)}`,
     ...fields,
   });
 

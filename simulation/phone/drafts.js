@@ -1,6 +1,6 @@
-// The app's real draft keeper, wired as state/drafts wires it, with every state that it shows put to the model.
-import { syncStateOf, unsyncedOf, valuesOf } from '../../app/src/state/drafts/logic/draft.js';
-import { createDraftKeeper } from '../../app/src/state/drafts/logic/keeper.js';
+// The app's real stored drafts, wired as features/drafts wires them, with every state that it shows put to the model.
+import { syncStateOf, unsyncedOf, valuesOf } from '../../app/src/features/drafts/logic/draft.js';
+import { createStoredDrafts } from '../../app/src/features/drafts/logic/storedDrafts.js';
 
 const TYPING_PAUSE_MS = 1200;
 const RETRY_EVERY_MS = 15_000;
@@ -9,13 +9,13 @@ export const openDrafts = ({ journal, books, typing }, phone, app) => {
   const cacheKey = (kind, date) => `${date}/${kind.name}`;
   const reportOf = ({ kind, date }) => books.report(kind.name, date, phone.user.id);
   const cache = (kind, date, report) => phone.cachedReports.set(cacheKey(kind, date), report);
-  const keeper = createDraftKeeper({
+  const storedDrafts = createStoredDrafts({
     storage: app.storage,
     keyPrefix: 'draft',
     api: app.api,
     onReport: cache,
   });
-  const entries = () => Object.values(keeper.store.getState().byKey);
+  const entries = () => Object.values(storedDrafts.store.getState().byKey);
   let cancelPause = () => {};
 
   const check = (entry, earlier) => {
@@ -32,19 +32,19 @@ export const openDrafts = ({ journal, books, typing }, phone, app) => {
       typing.checkSynced(phone.name, valuesOf(draft), report.versions.get(draft.version).values);
   };
 
-  keeper.store.subscribe(({ byKey }, before) => {
+  storedDrafts.store.subscribe(({ byKey }, before) => {
     for (const key in byKey)
       if (byKey[key].draft !== before.byKey[key]?.draft) check(byKey[key], before.byKey[key]);
   });
-  keeper.ready.then(() => {
+  storedDrafts.ready.then(() => {
     const restored = entries().map(reportOf);
     for (const report of typing.reportsOf(phone.name))
       if (!restored.includes(report)) typing.checkKept(phone.name, report, {});
   });
-  app.every(RETRY_EVERY_MS, keeper.syncAll);
+  app.every(RETRY_EVERY_MS, storedDrafts.syncAll);
 
   return {
-    keeper,
+    storedDrafts,
     entries,
     reportOf,
     cached: ({ kind, date }) => phone.cachedReports.get(cacheKey(kind, date)),
@@ -59,11 +59,11 @@ export const openDrafts = ({ journal, books, typing }, phone, app) => {
 
     syncAfterPause: () => {
       cancelPause();
-      cancelPause = app.after(TYPING_PAUSE_MS, () => phone.tokens && keeper.syncAll());
+      cancelPause = app.after(TYPING_PAUSE_MS, () => phone.tokens && storedDrafts.syncAll());
     },
 
     noteKill: () => {
-      const unstored = Object.entries(keeper.store.getState().byKey).filter(([key]) =>
+      const unstored = Object.entries(storedDrafts.store.getState().byKey).filter(([key]) =>
         phone.staleKeys.has(key),
       );
       typing.killed(

@@ -1,16 +1,16 @@
 import { createApi } from './api.js';
 import { openCounter } from './counter.js';
-import { officeActions } from './office.js';
+import { managerActions } from './manager.js';
 import { openReports } from './reports.js';
 import { createStorage } from './storage.js';
 
 /** One launch of the app. After a kill nothing that it waits for ever comes. */
-const launchApp = (world, phone) => {
+const launchApp = (environment, phone) => {
   const app = {
     isAlive: true,
     // Returns nothing to the scheduler, which would wait for a promise that only a later event can settle.
     after: (delayMs, run) =>
-      world.scheduler.after(delayMs, () => {
+      environment.scheduler.after(delayMs, () => {
         if (app.isAlive) run();
       }),
     every: (intervalMs, run) =>
@@ -19,14 +19,14 @@ const launchApp = (world, phone) => {
         if (phone.tokens) run();
       }),
   };
-  app.storage = createStorage(world, phone, app);
-  app.api = createApi(world, phone, app);
-  app.counter = openCounter(world, phone, app);
-  app.reports = openReports(world, phone, app);
+  app.storage = createStorage(environment, phone, app);
+  app.api = createApi(environment, phone, app);
+  app.counter = openCounter(environment, phone, app);
+  app.reports = openReports(environment, phone, app);
   app.actions = [
     ...app.counter.actions,
     ...app.reports.actions,
-    ...(phone.user.role === 'manager' ? officeActions(world, app) : []),
+    ...(phone.user.role === 'manager' ? managerActions(environment, app) : []),
   ];
   return app;
 };
@@ -37,8 +37,8 @@ const pickByWeight = (random, choices) => {
 };
 
 /** A phone and its user. An action is `{ name, weight, when, run }`. */
-export const createPhone = async (world, user, name) => {
-  const { random, scheduler, journal, server } = world;
+export const createPhone = async (environment, user, name) => {
+  const { random, scheduler, journal, server } = environment;
   let app;
 
   const catchUp = () => {
@@ -49,7 +49,7 @@ export const createPhone = async (world, user, name) => {
 
   const launch = () => {
     journal.note(`${name}: launches`);
-    app = launchApp(world, phone);
+    app = launchApp(environment, phone);
     catchUp();
   };
 
@@ -107,7 +107,7 @@ export const createPhone = async (world, user, name) => {
       journal.count('run: actions');
       journal.count(`action: ${action.name}`);
       journal.note(`${name}: ${action.name}`);
-      world.watch(action.run());
+      environment.watch(action.run());
     },
   };
   launch();

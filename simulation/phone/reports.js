@@ -1,8 +1,13 @@
 // What a user does on the Shift Report and Store Report screens.
 import { STORE_FIELDS } from '#core/formulas';
-import * as logic from '../../app/src/state/drafts/logic/draft.js';
-import { fieldsOfMachine, NOTE, SHIFT_REPORT, STORE_REPORT } from '../../app/src/state/drafts/logic/kinds.js';
-import * as shiftForm from '../../app/src/state/drafts/logic/shiftForm.js';
+import * as logic from '../../app/src/features/drafts/logic/draft.js';
+import {
+  fieldsOfMachine,
+  NOTE,
+  SHIFT_REPORT,
+  STORE_REPORT,
+} from '../../app/src/features/drafts/logic/kinds.js';
+import * as shiftForm from '../../app/src/features/drafts/logic/shiftForm.js';
 import { plusDays } from '../model/calendar.js';
 import { asTyped, someCents, UNREADABLE } from './amounts.js';
 import { openDrafts } from './drafts.js';
@@ -10,10 +15,10 @@ import { openDrafts } from './drafts.js';
 // Tomorrow is what a phone proposes offline when its clock is wrong.
 const DAYS_FROM_TODAY = [0, 0, 0, 0, 0, 0, 0, 0, -1, -1, -1, -1, -2, -7, 1];
 
-export const openReports = (world, phone, app) => {
-  const { random, journal, typing, server } = world;
-  const drafts = openDrafts(world, phone, app);
-  const { keeper, reportOf } = drafts;
+export const openReports = (environment, phone, app) => {
+  const { random, journal, typing, server } = environment;
+  const drafts = openDrafts(environment, phone, app);
+  const { storedDrafts, reportOf } = drafts;
   let live = null;
   let isSubmitting = false;
   let isMoving = false;
@@ -35,7 +40,7 @@ export const openReports = (world, phone, app) => {
 
   const open = (kind, date) => {
     journal.note(`${phone.name}: opens ${date}/${kind.name}`);
-    live = keeper.open(kind, date);
+    live = storedDrafts.open(kind, date);
     if (drafts.cached(live)) live.receive(drafts.cached(live));
     return drafts.refetch(live);
   };
@@ -43,7 +48,7 @@ export const openReports = (world, phone, app) => {
   const openAny = () => {
     const isStore = phone.user.role === 'manager' && random.chance(0.65);
     const daysAgo = random.pick(DAYS_FROM_TODAY);
-    return open(isStore ? STORE_REPORT : SHIFT_REPORT, plusDays(world.today(), daysAgo));
+    return open(isStore ? STORE_REPORT : SHIFT_REPORT, plusDays(environment.today(), daysAgo));
   };
 
   const noteTyped = (target, name, entry) => {
@@ -107,7 +112,7 @@ export const openReports = (world, phone, app) => {
   // Each figure must end up stored under one of the two dates.
   const moveFigures = async () => {
     const source = live;
-    const target = keeper.open(SHIFT_REPORT, plusDays(world.today(), -random.between(0, 2)));
+    const target = storedDrafts.open(SHIFT_REPORT, plusDays(environment.today(), -random.between(0, 2)));
     if (target === source) return;
     const figures = logic.unsyncedOf(current()).filter(({ value }) => value !== null);
     for (const { name, value } of figures) typing.saw(phone.name, reportOf(target), name, value);
@@ -139,21 +144,21 @@ export const openReports = (world, phone, app) => {
     const { kind, date, draft } = entry;
     if (logic.syncStateOf(draft) === 'waiting')
       journal.fail('comes-to-rest', `${date}/${kind.name} on ${phone.name} is still waiting to sync`);
-    const target = keeper.open(kind, date);
+    const target = storedDrafts.open(kind, date);
     await drafts.refetch(target);
     const refreshed = target.getState().draft;
     if (logic.isSynced(refreshed))
       typing.checkSynced(phone.name, logic.valuesOf(refreshed), reportOf(entry).values);
   };
 
-  const isReady = () => keeper.store.getState().isReady;
+  const isReady = () => storedDrafts.store.getState().isReady;
   const hasGaps = () => isEditable() && gaps().length > 0;
 
   return {
-    catchUp: keeper.syncAll,
+    catchUp: storedDrafts.syncAll,
     isMoving: () => isMoving,
     noteKill: drafts.noteKill,
-    checkAtRest: () => drafts.entries().forEach((entry) => world.watch(checkAtRest(entry))),
+    checkAtRest: () => drafts.entries().forEach((entry) => environment.watch(checkAtRest(entry))),
 
     /** The store report that the user is looking at, if any. */
     storeReport: () => (live && !isShift() ? drafts.cached(live) : undefined),

@@ -5,9 +5,9 @@ const SHIFTS = 'server/features/shifts/service.js';
 const DAYS = 'server/features/days/service.js';
 const RECORDS = 'server/db/migrations/002-records.js';
 const GUARDS = 'server/db/migrations/003-guards.js';
-const CASHIER = 'app/src/state/cashier.js';
-const DRAFT = 'app/src/state/drafts/logic/draft.js';
-const LIVE_DRAFT = 'app/src/state/drafts/logic/liveDraft.js';
+const CASHIER = 'app/src/features/payout/cashier.js';
+const DRAFT = 'app/src/features/drafts/logic/draft.js';
+const LIVE_DRAFT = 'app/src/features/drafts/logic/liveDraft.js';
 
 // The database would stop some of these by itself, so they take its guards down too.
 const NO_TRIGGERS = [
@@ -42,7 +42,7 @@ export const BUGS = {
   'decision-leaves-payout': [[CASHOUTS, '    await followDecision(tx, cashout, decided);\n', '']],
   'decision-on-locked-day': [[CASHOUTS, '    await refuseIfLocked(tx, businessDate);\n', ''], NO_TRIGGERS],
   'draft-counts-in-store-report': [
-    ['server/features/days/storeTotals.js', 'shifts.filter(({ submittedAt }) => submittedAt)', 'shifts'],
+    ['server/features/totals/storeReport.js', 'shifts.filter(({ submittedAt }) => submittedAt)', 'shifts'],
   ],
   'date-ignores-daylight-saving': [
     [
@@ -51,7 +51,9 @@ export const BUGS = {
       "today: businessDateAt(now, scope.timezone.replace('Europe/London', 'UTC').replace('America/New_York', 'Etc/GMT+5'))",
     ],
   ],
-  'stale-shift-save-accepted': [[SHIFTS, 'version && version !== String(shift.revision)', 'false']],
+  'stale-shift-save-accepted': [
+    [SHIFTS, 'refuseIfEditedSince(shift, version,', 'refuseIfEditedSince(shift, null,'],
+  ],
   'stale-store-submit-accepted': [
     [DAYS, '    refuseIfEditedSince(report, version);\n    const next', '    const next'],
   ],

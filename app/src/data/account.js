@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useSessionStore, useUser } from '../state/session';
-import http from '../utils/http';
-import { apiUrl } from '../utils/transport';
+import http from '@/http/client';
+import { apiUrl } from '@/http/transport';
+import { useSessionStore, useUser } from '@/session/store';
 
 // Signing out must work at once on a phone that cannot reach the server.
 const SIGN_OUT_TIMEOUT_MS = 3000;

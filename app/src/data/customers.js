@@ -1,6 +1,6 @@
 import { collapseSpaces } from '@store-staff/core/text';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useDebounced } from '../utils/useDebounced';
+import { useDebounced } from '@/hooks/useDebounced';
 import { queryClient } from './queryClient';
 import { usePagedList, useStoreApi } from './storeScope';
 

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { shareFile } from '../utils/sharing';
+import { shareFile } from '@/device/sharing';
 import { useStoreApi } from './storeScope';
 
 // Years of cashouts are many megabytes, and nobody waits in a queue for them.

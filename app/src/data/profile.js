@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useSessionStore } from '../state/session';
-import http from '../utils/http';
-import { preparePhoto, toDataUri } from '../utils/photo';
+import { preparePhoto, toDataUri } from '@/device/photo';
+import http from '@/http/client';
+import { useSessionStore } from '@/session/store';
 import { queryClient } from './queryClient';
 
 const session = () => useSessionStore.getState();

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { removeOutgoingFiles } from '@/device/sharing';
+import { onReconnect } from '@/http/connection';
+import { useSessionStore } from '@/session/store';
 import { version } from '../../package.json';
-import { useSessionStore } from '../state/session';
-import { onReconnect } from '../utils/connection';
-import { removeOutgoingFiles } from '../utils/sharing';
 import { PERSISTED_FOR_MS, queryClient } from './queryClient';
 import { storeIdOfKey } from './storeScope';
 

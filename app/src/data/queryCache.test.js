@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { signIn, store, userWith } from '../../testing/session';
-import { currentScope, useSessionStore } from '../state/session';
-import { outgoingFile } from '../utils/sharing';
+import { outgoingFile } from '@/device/sharing';
+import { currentScope, useSessionStore } from '@/session/store';
+import { signIn, store, userWith } from '@/testing/session';
 import { startQueryCache } from './queryCache';
 import { queryClient } from './queryClient';
 import { storeApi } from './storeScope';

@@ -1,5 +1,5 @@
 import { QueryClient } from '@tanstack/react-query';
-import { hasNetwork } from '../utils/connection';
+import { hasNetwork } from '@/http/connection';
 
 /** How long a query with `meta: { persist: true }` is kept unrefreshed: the days that a report can be for. */
 export const PERSISTED_FOR_MS = 8 * 24 * 60 * 60 * 1000;

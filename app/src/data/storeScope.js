@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useScope } from '../state/session';
-import http from '../utils/http';
+import http from '@/http/client';
+import { useScope } from '@/session/store';
 import { queryClient } from './queryClient';
 
 const KEY_ROOT = 'store';

@@ -1,7 +1,7 @@
 import { invalidFields } from '@store-staff/core/errors';
 import { useMutation } from '@tanstack/react-query';
-import { useSessionStore } from '../state/session';
-import http from '../utils/http';
+import http from '@/http/client';
+import { useSessionStore } from '@/session/store';
 import { lookUpInvitation } from './account';
 import { reloadUser } from './profile';
 import { useStoreApi } from './storeScope';

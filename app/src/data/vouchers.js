@@ -1,8 +1,8 @@
 // A code is as good as cash, so no query here is kept on the phone and no code goes into a key or a URL.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { scopedStorageKey } from '../state/session';
-import { randomUUID } from '../utils/ids';
+import { randomUUID } from '@/device/ids';
+import { scopedStorageKey } from '@/session/store';
 import { queryClient } from './queryClient';
 import { usePagedList, useStoreApi } from './storeScope';
 

@@ -1,7 +1,7 @@
 import { Component } from 'react';
-import { queryClient } from '../data/queryClient';
-import { hasNetwork } from '../utils/connection';
-import { reportCrash } from '../utils/crashReports';
+import { queryClient } from '@/data/queryClient';
+import { reportCrash } from '@/device/crashReports';
+import { hasNetwork } from '@/http/connection';
 import Crashed from './Crashed';
 import { forgetLinks } from './links';
 

@@ -1,8 +1,8 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { useState } from 'react';
 import { enableScreens } from 'react-native-screens';
-import { useScope } from '../state/session';
-import { colors } from '../theme';
+import { useScope } from '@/session/store';
+import { colors } from '@/theme';
 import GuestNavigator, { guestLinks } from './guest/Navigator';
 import { linkingProps } from './links';
 import MemberNavigator, { memberLinks, openTabFromAbove, storelessLinks } from './member/Navigator';

@@ -1,9 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { Providers } from '../../testing/render';
-import { startScriptedServer } from '../../testing/scriptedServer';
-import { signIn } from '../../testing/session';
-import { useSessionStore } from '../state/session';
+import { useSessionStore } from '@/session/store';
+import { Providers } from '@/testing/render';
+import { startScriptedServer } from '@/testing/scriptedServer';
+import { signIn } from '@/testing/session';
 import Navigator from './Navigator';
 
 jest.mock('expo-linking', () => ({ createURL: () => 'storestaff://' }));

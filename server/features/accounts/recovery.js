@@ -2,14 +2,14 @@ import { MINUTE_MS } from '#core/dates';
 import { AppError, invalidFields } from '#core/errors';
 import { RESET_CODE_MINUTES } from '#core/limits';
 import { writeAccounts } from '#server/db/transactions.js';
-import { passwordResetMail } from '#server/mail/letters.js';
+import { passwordResetMail } from '#server/mail/templates.js';
 import { codeDigest, randomCode } from '#server/secrets.js';
 import { fromNow } from '#server/time.js';
 import { deleteSessionsOf } from '../sessions/queries.js';
 import { hasSamePassword } from '../sessions/service.js';
 import { emailKey, forgetAttemptsOn, spendAttempt } from '../throttle/service.js';
-import { findByCode, linkTo, wrongCode } from './codes.js';
-import { hashPassword, isRightPassword } from './passwords.js';
+import { findByCode, linkTo, wrongCode } from '../users/codes.js';
+import { hashPassword, isRightPassword } from '../users/passwords.js';
 import {
   deleteResetsOf,
   insertReset,
@@ -17,7 +17,7 @@ import {
   selectUser,
   selectUserByEmail,
   updateUser,
-} from './queries.js';
+} from '../users/queries.js';
 
 const MAIL_WINDOW_MS = 15 * MINUTE_MS;
 

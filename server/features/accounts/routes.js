@@ -4,20 +4,25 @@ import {
   resetPasswordSchema,
   setupSchema,
 } from '#core/schemas/accounts';
+import { created, NO_CONTENT, object, text } from '#server/http/replyShapes.js';
 import { forAnyone, forUsers } from '#server/http/routeOptions.js';
+import { Session } from '../sessions/replies.js';
 import { changePassword, requestPasswordReset, resetPassword } from './recovery.js';
 import { setUp } from './setup.js';
 
 export const accountRoutes = async (api) => {
   api.post(
     '/auth/setup',
-    forAnyone('Create the first store and its manager', { body: setupSchema }),
+    forAnyone('Create the first store and its manager', { body: setupSchema, response: created(Session) }),
     async ({ scope, body }, reply) => reply.code(201).send(await setUp(scope, body)),
   );
 
   api.post(
     '/auth/forgot-password',
-    forAnyone('Ask for a password-reset mail', { body: forgotPasswordSchema }),
+    forAnyone('Ask for a password-reset mail', {
+      body: forgotPasswordSchema,
+      response: { 202: object({ message: text }) },
+    }),
     async ({ scope, body }, reply) => {
       await requestPasswordReset(scope, api.context, body);
       return reply.code(202).send({ message: 'If this e-mail has an account, a code is on its way' });
@@ -26,7 +31,7 @@ export const accountRoutes = async (api) => {
 
   api.post(
     '/auth/reset-password',
-    forAnyone('Choose a new password with a reset code', { body: resetPasswordSchema }),
+    forAnyone('Choose a new password with a reset code', { body: resetPasswordSchema, response: NO_CONTENT }),
     async ({ scope, body }, reply) => {
       await resetPassword(scope, body);
       return reply.code(204).send();
@@ -35,7 +40,10 @@ export const accountRoutes = async (api) => {
 
   api.post(
     '/me/password',
-    forUsers('Change your password, which ends your other sessions', { body: changePasswordSchema }),
+    forUsers('Change your password, which ends your other sessions', {
+      body: changePasswordSchema,
+      response: NO_CONTENT,
+    }),
     async ({ scope, body }, reply) => {
       await changePassword(scope, body);
       return reply.code(204).send();

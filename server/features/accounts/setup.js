@@ -3,9 +3,15 @@ import { writeAccounts } from '#server/db/transactions.js';
 import { codeDigest, randomCode } from '#server/secrets.js';
 import { startSession } from '../sessions/service.js';
 import { createStore } from '../stores/service.js';
-import { findByCode, wrongCode } from './codes.js';
-import { hashPassword } from './passwords.js';
-import { anyUserExists, deleteSetupCodes, insertSetupCode, insertUser, selectSetupCode } from './queries.js';
+import { findByCode, wrongCode } from '../users/codes.js';
+import { hashPassword } from '../users/passwords.js';
+import {
+  anyUserExists,
+  deleteSetupCodes,
+  insertSetupCode,
+  insertUser,
+  selectSetupCode,
+} from '../users/queries.js';
 
 const wrongSetupCode = wrongCode('This is not the set-up code. Open the link that the server printed');
 

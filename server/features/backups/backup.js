@@ -18,7 +18,7 @@ import {
   writePrivateFile,
 } from '#server/files.js';
 import { fromNow } from '#server/time.js';
-import { anyUserExists } from '../accounts/queries.js';
+import { anyUserExists } from '../users/queries.js';
 import { copyToSqlite } from './tables.js';
 
 const DAILY_NAME = 'daily.sqlite';

@@ -1,14 +1,14 @@
 import { summarizeCashouts } from '#core/cashoutTotals';
 import { MINUTE_MS } from '#core/dates';
+import { orNotFound } from '#core/errors';
 import { REPEAT_WARNING_MINUTES } from '#core/limits';
 import { businessDateAt } from '#core/storeTime';
 import { readCursor, toPage, wholeList } from '#server/db/paging.js';
-import { orNotFound } from '#server/http/errors.js';
 import { findCustomer } from '../customers/queries.js';
-import { findLock } from '../days/locks.js';
+import { findLock } from '../locks/dayLocks.js';
+import { selectDayGroups } from '../totals/cashouts.js';
 import { presentCashout } from './present.js';
 import { findCashout, selectCashouts } from './queries.js';
-import { selectDayGroups } from './totals.js';
 
 export const listCashouts = async (scope, { cursor, ...filter }) =>
   toPage(

@@ -1,12 +1,11 @@
 // The money path: each function is one transaction, and so one commit.
 import { randomUUID } from 'node:crypto';
-import { AppError, parseOrThrow } from '#core/errors';
+import { AppError, orNotFound, parseOrThrow } from '#core/errors';
 import { cashoutRequestSchema, newCashoutSchema } from '#core/schemas/cashouts';
 import { formatStoreTime } from '#core/storeTime';
 import { writeInStore } from '#server/db/transactions.js';
-import { orNotFound } from '#server/http/errors.js';
 import { recordEvent } from '../audit/queries.js';
-import { dayLocked, refuseIfLocked } from '../days/locks.js';
+import { dayLocked, refuseIfLocked } from '../locks/dayLocks.js';
 import { countedCents, followDecision } from '../shifts/payout.js';
 import { markRedeemed } from '../vouchers/queries.js';
 import { countIfWrongCode, findRedeemable } from '../vouchers/service.js';

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { summarizeCashouts } from '#core/cashoutTotals';
-import { AppError } from '#core/errors';
+import { AppError, orNotFound } from '#core/errors';
 import { foldName } from '#core/text';
 import { readCursor, toPage } from '#server/db/paging.js';
 import { readSnapshot, writeInStore } from '#server/db/transactions.js';
-import { orNotFound } from '#server/http/errors.js';
-import { selectCustomerGroups } from '../cashouts/totals.js';
+import { selectCustomerGroups } from '../totals/cashouts.js';
 import {
   deleteCustomer,
   findCustomer,

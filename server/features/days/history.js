@@ -1,16 +1,17 @@
 import { addDays, datesFromTo } from '#core/dates';
 import { parseOrThrow } from '#core/errors';
-import { STORE_FIELDS } from '#core/formulas';
+import { STORE_FIELDS, storeFinalOf } from '#core/formulas';
 import { body, businessDate } from '#core/schemas/fields';
 import { PAGE_PROBE, readCursor, toPage } from '#server/db/paging.js';
 import { readSnapshot } from '#server/db/transactions.js';
-import { hasCashouts } from '../cashouts/totals.js';
+import { refuseFutureDate } from '../locks/dayLocks.js';
 import { selectMachines } from '../machines/queries.js';
 import { selectShifts } from '../shifts/queries.js';
-import { refuseFutureDate } from './locks.js';
+import { hasCashouts } from '../totals/cashouts.js';
+import { selectStoreReports } from '../totals/queries.js';
+import { emptyStoreReport, withTotals } from '../totals/storeReport.js';
 import { machineBreakdown } from './machines.js';
-import { findFirstDate, selectReportDates, selectStoreReports } from './queries.js';
-import { emptyStoreReport, withTotals } from './storeTotals.js';
+import { findFirstDate, selectReportDates } from './queries.js';
 
 const SUMMARY_FIGURES = [...STORE_FIELDS, 'totalInCents', 'totalOutCents', 'profitCents'];
 
@@ -21,7 +22,7 @@ const summarizeDay = async (scope, date, saved, shifts) => {
     businessDate: date,
     status: hasActivity ? report.status : 'none',
     ...Object.fromEntries(SUMMARY_FIGURES.map((name) => [name, report[name]])),
-    finalCents: report.bankStartCents === null ? null : report.finalCents,
+    finalCents: storeFinalOf(report),
     submittedShifts: shifts.filter(({ submittedAt }) => submittedAt).length,
   };
 };

@@ -6,8 +6,10 @@ import {
   storeSubmitSchema,
   trendSchema,
 } from '#core/schemas/reports';
+import { listOf, ok } from '#server/http/replyShapes.js';
 import { forManagers } from '#server/http/routeOptions.js';
 import { countUnlockedDays, getTrends, listDays } from './history.js';
+import { DaySummary, StoreReport, Trends, UnlockedDays } from './replies.js';
 import { lockDay, reopenReports, saveStoreDraft, submitStoreReport } from './service.js';
 import { getStoreReport } from './view.js';
 
@@ -19,43 +21,55 @@ const onDate =
 export const dayRoutes = async (store) => {
   store.get(
     '/days',
-    forManagers('List days, newest first', { querystring: pageSchema }),
+    forManagers('List days, newest first', { querystring: pageSchema, response: ok(listOf(DaySummary)) }),
     ({ scope, query }) => listDays(scope, query),
   );
 
-  store.get('/unlocked-days', forManagers('Count the past days that still need a lock'), ({ scope }) =>
-    countUnlockedDays(scope),
+  store.get(
+    '/unlocked-days',
+    forManagers('Count the past days that still need a lock', { response: ok(UnlockedDays) }),
+    ({ scope }) => countUnlockedDays(scope),
   );
 
   store.get(
     '/trends',
-    forManagers('Read Profit by day and machines ranked by net', { querystring: trendSchema }),
+    forManagers('Read Profit by day and machines ranked by net', {
+      querystring: trendSchema,
+      response: ok(Trends),
+    }),
     ({ scope, query }) => getTrends(scope, query),
   );
 
   store.get(
     '/days/:date/store-report',
-    forManagers('Read the store report with its parts'),
+    forManagers('Read the store report with its parts', { response: ok(StoreReport) }),
     onDate(getStoreReport),
   );
 
   store.put(
     '/days/:date/store-report',
-    forManagers('Save figures into the store report’s draft', { body: storeDraftSchema }),
+    forManagers('Save figures into the store report’s draft', {
+      body: storeDraftSchema,
+      response: ok(StoreReport),
+    }),
     onDate(saveStoreDraft),
   );
 
   store.post(
     '/days/:date/store-report/submit',
-    forManagers('Submit the store report', { body: storeSubmitSchema }),
+    forManagers('Submit the store report', { body: storeSubmitSchema, response: ok(StoreReport) }),
     onDate(submitStoreReport),
   );
 
   store.post(
     '/days/:date/reopen',
-    forManagers('Return reports to draft', { body: reopenSchema }),
+    forManagers('Return reports to draft', { body: reopenSchema, response: ok(StoreReport) }),
     onDate(reopenReports),
   );
 
-  store.post('/days/:date/lock', forManagers('Lock the day for good', { body: lockSchema }), onDate(lockDay));
+  store.post(
+    '/days/:date/lock',
+    forManagers('Lock the day for good', { body: lockSchema, response: ok(StoreReport) }),
+    onDate(lockDay),
+  );
 };

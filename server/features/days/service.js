@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { AppError } from '#core/errors';
+import { AppError, orNotFound } from '#core/errors';
 import { STORE_FIELDS } from '#core/formulas';
+import { refuseIfEditedSince } from '#core/versions';
 import { writeInStore } from '#server/db/transactions.js';
-import { orNotFound } from '#server/http/errors.js';
 import { recordEvent } from '../audit/queries.js';
+import { insertLock, refuseFutureDate, refuseIfLocked } from '../locks/dayLocks.js';
 import { returnShiftToDraft, selectShifts } from '../shifts/queries.js';
-import { insertLock, refuseFutureDate, refuseIfLocked } from './locks.js';
-import { findStoreReport, saveStoreReport } from './queries.js';
-import { emptyStoreReport, refreshStoreTotals, withTotals } from './storeTotals.js';
-import { describeDay, revisionIn } from './view.js';
+import { refreshStoreTotals } from '../shifts/storeTotals.js';
+import { findStoreReport, saveStoreReport } from '../totals/queries.js';
+import { emptyStoreReport, withTotals } from '../totals/storeReport.js';
+import { describeDay } from './view.js';
 
 /** Runs `change(tx, report)` on a date that still takes writes, and answers with the day as it then stands. */
 const changeDay = (scope, date, change) =>
@@ -24,11 +25,6 @@ const nextRevision = async (tx, report, changes) =>
     { ...report, ...changes, id: report.id ?? randomUUID(), revision: report.revision + 1 },
     await selectShifts(tx, report.businessDate),
   );
-
-// Only another edit of the report's own figures, or a reopen, is a clash. A cashout paid meanwhile is not.
-const refuseIfEditedSince = (report, version) => {
-  if (version && revisionIn(version) !== String(report.revision)) throw new AppError('stale_version');
-};
 
 export const saveStoreDraft = (scope, date, { version, ...figures }) =>
   changeDay(scope, date, async (tx, report) => {

@@ -6,14 +6,15 @@ import { businessDateAt, formatStoreMoment, formatStoreTime, minutesUntilNextDat
 import { readSnapshot } from '#server/db/transactions.js';
 import { presentCashout } from '../cashouts/present.js';
 import { selectNotableCashouts } from '../cashouts/queries.js';
-import { selectDayGroups } from '../cashouts/totals.js';
+import { findLock, refuseFutureDate } from '../locks/dayLocks.js';
 import { selectMachines } from '../machines/queries.js';
 import { selectShifts } from '../shifts/queries.js';
-import { findLock, refuseFutureDate } from './locks.js';
+import { selectDayGroups } from '../totals/cashouts.js';
+import { findStoreReport } from '../totals/queries.js';
+import { emptyStoreReport, withTotals } from '../totals/storeReport.js';
 import { findDuplicateReadings, machineBreakdown } from './machines.js';
 import { describePeople } from './people.js';
-import { findStoreReport, findUserName } from './queries.js';
-import { emptyStoreReport, withTotals } from './storeTotals.js';
+import { findUserName } from './queries.js';
 
 /**
  * The report's own revision, then a digest of everything else on the date. Revisions only rise and a cashout's
@@ -26,8 +27,6 @@ const versionOf = (revision, shifts, cashoutGroups) => {
   ];
   return `${revision}.${createHash('sha256').update(JSON.stringify(state)).digest('hex').slice(0, 16)}`;
 };
-
-export const revisionIn = (version) => version.split('.')[0];
 
 const totalsAtSubmit = ({
   totalInAtSubmitCents: totalInCents,

@@ -4,12 +4,12 @@ import { dropOldRowVersions } from '#server/db/scrub.js';
 import { enterStore, writeAccounts } from '#server/db/transactions.js';
 import { removeMailTo } from '#server/mail/outbox.js';
 import { fromNow } from '#server/time.js';
-import { deleteResetsOf, selectStoresOf, selectUser, updateUser } from '../accounts/queries.js';
 import { recordEvent } from '../audit/queries.js';
 import { deleteInvitations } from '../invitations/queries.js';
 import { deletePhotoOf } from '../profile/queries.js';
 import { deleteSessionsOf } from '../sessions/queries.js';
 import { forgetAttemptsOn } from '../throttle/service.js';
+import { deleteResetsOf, selectStoresOf, selectUser, updateUser } from '../users/queries.js';
 import { countErased, deactivateEverywhere, selectRequestedBy } from './queries.js';
 
 /** Within `writeAccounts`. Records hold only the user's id, so from here on they show the stand-in name. */

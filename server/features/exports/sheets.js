@@ -6,10 +6,10 @@ import { SHIFT_FIELDS, STORE_FIELDS } from '#core/formulas';
 import { cashoutStatusLabels, cashoutTypeLabels, figureLabels, reportStatusLabels } from '#core/messages';
 import { readSnapshot } from '#server/db/transactions.js';
 import { selectCashoutsAfter } from '../cashouts/queries.js';
-import { selectDayGroups } from '../cashouts/totals.js';
 import { summarizeDays } from '../days/history.js';
-import { findLock } from '../days/locks.js';
+import { findLock } from '../locks/dayLocks.js';
 import { selectShifts } from '../shifts/queries.js';
+import { selectDayGroups } from '../totals/cashouts.js';
 
 const CASHOUTS_PER_BATCH = 250;
 

@@ -1,10 +1,10 @@
 import { summarizeCashouts } from '#core/cashoutTotals';
 import { addDays } from '#core/dates';
 import { minutesUntilNextDate } from '#core/storeTime';
-import { countPending, selectDayGroups, sumCompleted } from '../cashouts/totals.js';
 import { summarizeDays } from '../days/history.js';
-import { findLock } from '../days/locks.js';
+import { findLock } from '../locks/dayLocks.js';
 import { findShift, selectOwnDraftDates } from '../shifts/queries.js';
+import { countPending, selectDayGroups, sumCompleted } from '../totals/cashouts.js';
 import { countDeletionRequests, countMachinesRead } from './queries.js';
 
 const shiftProgress = async (scope, businessDate, locked) => {

@@ -1,23 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '#core/dates';
-import { AppError, parseOrThrow } from '#core/errors';
+import { AppError, orNotFound, parseOrThrow } from '#core/errors';
 import { INVITATION_DAYS } from '#core/limits';
 import { acceptInviteSchema } from '#core/schemas/accounts';
 import { formatStoreMoment } from '#core/storeTime';
 import { readCursor, toPage } from '#server/db/paging.js';
 import { enterStore, writeAccounts } from '#server/db/transactions.js';
-import { orNotFound } from '#server/http/errors.js';
-import { invitationMail } from '#server/mail/letters.js';
+import { invitationMail } from '#server/mail/templates.js';
 import { codeDigest, randomCode } from '#server/secrets.js';
 import { fromNow } from '#server/time.js';
-import { findByCode, linkTo, wrongCode } from '../accounts/codes.js';
-import { hashPassword, isRightPassword } from '../accounts/passwords.js';
-import { insertUser, selectUserByEmail } from '../accounts/queries.js';
 import { recordEvent } from '../audit/queries.js';
 import { endSessionsIfDeactivated, startSession } from '../sessions/service.js';
-import { writeAsManager } from '../staff/asManager.js';
+import { writeAsManager } from '../stores/asManager.js';
 import { insertMembership } from '../stores/queries.js';
 import { spendAttempt } from '../throttle/service.js';
+import { findByCode, linkTo, wrongCode } from '../users/codes.js';
+import { hashPassword, isRightPassword } from '../users/passwords.js';
+import { insertUser, selectUserByEmail } from '../users/queries.js';
 import {
   deleteInvitations,
   insertInvitation,

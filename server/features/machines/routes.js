@@ -1,17 +1,21 @@
 import { machineChangeSchema, newMachineBatchSchema, newMachineSchema } from '#core/schemas/machines';
 import { wholeList } from '#server/db/paging.js';
+import { created, listOf, ok } from '#server/http/replyShapes.js';
 import { forManagers, forMembers } from '#server/http/routeOptions.js';
 import { selectMachines } from './queries.js';
+import { Machine } from './replies.js';
 import { addMachines, changeMachine } from './service.js';
 
 export const machineRoutes = async (store) => {
-  store.get('/machines', forMembers('List all machines in natural order'), async ({ scope }) =>
-    wholeList(await selectMachines(scope)),
+  store.get(
+    '/machines',
+    forMembers('List all machines in natural order', { response: ok(listOf(Machine)) }),
+    async ({ scope }) => wholeList(await selectMachines(scope)),
   );
 
   store.post(
     '/machines',
-    forManagers('Add a machine', { body: newMachineSchema }),
+    forManagers('Add a machine', { body: newMachineSchema, response: created(Machine) }),
     async ({ scope, body }, reply) => {
       const [machine] = await addMachines(scope, [body]);
       return reply.code(201).send(machine);
@@ -20,7 +24,10 @@ export const machineRoutes = async (store) => {
 
   store.post(
     '/machines/batch',
-    forManagers('Add several machines, all or none', { body: newMachineBatchSchema }),
+    forManagers('Add several machines, all or none', {
+      body: newMachineBatchSchema,
+      response: created(listOf(Machine)),
+    }),
     async ({ scope, body }, reply) => {
       const machines = await addMachines(
         scope,
@@ -32,7 +39,10 @@ export const machineRoutes = async (store) => {
 
   store.patch(
     '/machines/:id',
-    forManagers('Rename, deactivate or reactivate a machine', { body: machineChangeSchema }),
+    forManagers('Rename, deactivate or reactivate a machine', {
+      body: machineChangeSchema,
+      response: ok(Machine),
+    }),
     ({ scope, params, body }) => changeMachine(scope, params.id, body),
   );
 };

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { AppError } from '#core/errors';
+import { AppError, orNotFound } from '#core/errors';
 import { MAX_MACHINES } from '#core/limits';
 import { foldName } from '#core/text';
 import { writeInStore } from '#server/db/transactions.js';
-import { orNotFound } from '#server/http/errors.js';
 import { insertMachines, selectMachines, updateMachine } from './queries.js';
 
 // Two active machines of one name could not be told apart on a report. It also makes a repeated add harmless.

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { AppError, invalidFields } from '#core/errors';
+import { AppError, invalidFields, orNotFound } from '#core/errors';
 import { writeAccounts } from '#server/db/transactions.js';
-import { orNotFound } from '#server/http/errors.js';
-import { selectUser, updateUser } from '../accounts/queries.js';
-import { photoUrlOf, readUser } from '../accounts/user.js';
+import { selectUser, updateUser } from '../users/queries.js';
+import { photoUrlOf, readUser } from '../users/user.js';
 import { deletePhotoOf, insertPhoto, selectVisiblePhoto } from './queries.js';
 
 const PHOTO_TYPES = ['image/jpeg', 'image/png', 'image/webp'];

@@ -4,9 +4,9 @@ import { AppError } from '#core/errors';
 import { writeAccounts } from '#server/db/transactions.js';
 import { digest, randomToken } from '#server/secrets.js';
 import { fromNow } from '#server/time.js';
-import { isRightPassword } from '../accounts/passwords.js';
-import { selectStoresOf, selectUser, selectUserByEmail } from '../accounts/queries.js';
-import { isDeactivated, readUser } from '../accounts/user.js';
+import { isRightPassword } from '../users/passwords.js';
+import { selectStoresOf, selectUser, selectUserByEmail } from '../users/queries.js';
+import { isDeactivated, readUser } from '../users/user.js';
 import {
   deleteSession,
   deleteSessionsOf,

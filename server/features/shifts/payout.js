@@ -1,5 +1,5 @@
 import { shiftTotals } from '#core/formulas';
-import { sumCompleted } from '../cashouts/totals.js';
+import { sumCompleted } from '../totals/cashouts.js';
 import { addToPayout } from './queries.js';
 
 /** A report's Payout and Final, from its figures and the cashouts on record. */

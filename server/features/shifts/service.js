@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { AppError } from '#core/errors';
 import { machinesMissingReadings, readingsTotals, SHIFT_FIELDS } from '#core/formulas';
+import { refuseIfEditedSince } from '#core/versions';
 import { writeInStore } from '#server/db/transactions.js';
 import { recordEvent } from '../audit/queries.js';
-import { refuseIfLocked } from '../days/locks.js';
-import { refreshStoreTotals } from '../days/storeTotals.js';
+import { refuseIfLocked } from '../locks/dayLocks.js';
 import { selectMachines } from '../machines/queries.js';
 import { currentTotals } from './payout.js';
 import { saveShift, selectReadings } from './queries.js';
@@ -15,6 +15,7 @@ import {
   refuseUnknownMachines,
   replaceReadings,
 } from './readings.js';
+import { refreshStoreTotals } from './storeTotals.js';
 import { describeShift, ownShift } from './view.js';
 
 const openForWriting = async (tx, date, sentReadings) => {
@@ -25,11 +26,8 @@ const openForWriting = async (tx, date, sentReadings) => {
   return { shift, machines, saved: await selectReadings(tx, shift) };
 };
 
-const refuseIfStale = (shift, version) => {
-  if (version && version !== String(shift.revision)) {
-    throw new AppError('stale_version', { message: 'This report was changed on another phone' });
-  }
-};
+const refuseIfStale = (shift, version) =>
+  refuseIfEditedSince(shift, version, 'This report was changed on another phone');
 
 const nextRevision = async (tx, shift, figures, readings) => {
   const next = { ...shift, ...figures, ...readingsTotals(readings), id: shift.id ?? randomUUID() };

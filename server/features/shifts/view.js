@@ -1,14 +1,13 @@
 import { summarizeCashouts } from '#core/cashoutTotals';
 import { addDays, shiftDates } from '#core/dates';
-import { invalidFields } from '#core/errors';
+import { invalidFields, orNotFound } from '#core/errors';
 import { shiftTotals } from '#core/formulas';
 import { SHIFT_LOOKBACK_DAYS } from '#core/limits';
 import { formatStoreMoment } from '#core/storeTime';
 import { readSnapshot } from '#server/db/transactions.js';
-import { orNotFound } from '#server/http/errors.js';
-import { selectDayGroups, sumCompleted } from '../cashouts/totals.js';
-import { findLock, refuseFutureDate } from '../days/locks.js';
+import { findLock, refuseFutureDate } from '../locks/dayLocks.js';
 import { selectMachines } from '../machines/queries.js';
+import { selectDayGroups, sumCompleted } from '../totals/cashouts.js';
 import { findAuthor, findShift, selectReadings } from './queries.js';
 import { inMachineOrder } from './readings.js';
 

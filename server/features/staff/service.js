@@ -1,15 +1,14 @@
 import { addDays } from '#core/dates';
-import { AppError } from '#core/errors';
+import { AppError, orNotFound } from '#core/errors';
 import { wholeList } from '#server/db/paging.js';
 import { readSnapshot } from '#server/db/transactions.js';
-import { orNotFound } from '#server/http/errors.js';
-import { selectStoresLedOnlyBy } from '../accounts/queries.js';
-import { presentPerson } from '../accounts/user.js';
 import { recordEvent } from '../audit/queries.js';
 import { eraseUser, removeCopies } from '../erasure/service.js';
 import { deleteInvitations } from '../invitations/queries.js';
 import { endSessionsIfDeactivated } from '../sessions/service.js';
-import { writeAsManager } from './asManager.js';
+import { writeAsManager } from '../stores/asManager.js';
+import { selectStoresLedOnlyBy } from '../users/queries.js';
+import { presentPerson } from '../users/user.js';
 import {
   countActiveManagers,
   deleteMembership,

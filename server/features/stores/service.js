@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { AppError, invalidFields } from '#core/errors';
 import { writeAccounts, writeInStore } from '#server/db/transactions.js';
-import { selectStoresOf } from '../accounts/queries.js';
+import { selectStoresOf } from '../users/queries.js';
 import { insertMembership, insertStore, selectStore, updateStoreName } from './queries.js';
 
 const knownTimezone = (timeZone) => {

@@ -1,13 +1,12 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { codeFromBytes, parseVoucherCode, VOUCHER_CODE_LENGTH } from '#core/codes';
 import { MINUTE_MS } from '#core/dates';
-import { AppError } from '#core/errors';
+import { AppError, orNotFound } from '#core/errors';
 import { FAILED_LOOKUPS_PER_MINUTE } from '#core/limits';
 import { messages } from '#core/messages';
 import { businessDateAt, formatStoreMoment } from '#core/storeTime';
 import { readCursor, toPage } from '#server/db/paging.js';
 import { readSnapshot, writeInStore } from '#server/db/transactions.js';
-import { orNotFound } from '#server/http/errors.js';
 import { recordEvent } from '../audit/queries.js';
 import { recordFailure, refuseIfThrottled } from '../throttle/service.js';
 import {

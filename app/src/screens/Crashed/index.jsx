@@ -1,5 +1,5 @@
-import EmptyState from '../../components/molecules/EmptyState/EmptyState';
-import Screen from '../../components/molecules/Screen/Screen';
+import EmptyState from '@/components/molecules/EmptyState/EmptyState';
+import Screen from '@/components/molecules/Screen/Screen';
 
 const Crashed = ({ onRestart }) => (
   <Screen title="Store Staff" narrow>

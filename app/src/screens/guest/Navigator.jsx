@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useSessionStore } from '../../state/session';
+import { useSessionStore } from '@/session/store';
 import AcceptInvite from './AcceptInvite';
 import ForgotPassword from './ForgotPassword';
 import ResetPassword from './ResetPassword';

@@ -1,9 +1,9 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { Providers } from '../../../testing/render';
-import { startScriptedServer } from '../../../testing/scriptedServer';
-import { useSessionStore } from '../../state/session';
-import Navigator from '../Navigator';
+import Navigator from '@/screens/Navigator';
+import { useSessionStore } from '@/session/store';
+import { Providers } from '@/testing/render';
+import { startScriptedServer } from '@/testing/scriptedServer';
 
 jest.mock('expo-linking', () => ({ createURL: () => 'storestaff://' }));
 

@@ -2,12 +2,12 @@ import { BottomTabBarHeightContext, createBottomTabNavigator } from '@react-navi
 import { useNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
-import TabBar from '../../components/molecules/TabBar/TabBar';
-import { useIsManager, useSessionStore, useStore } from '../../state/session';
+import TabBar from '@/components/molecules/TabBar/TabBar';
+import AttemptWatcher from '@/features/payout/AttemptWatcher';
+import { useIsManager, useSessionStore, useStore } from '@/session/store';
 import AccessDenied from './AccessDenied';
 import NoStore from './NoStore';
 import { routes } from './routes';
-import AttemptWatcher from './shared/PayFlow/AttemptWatcher';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();

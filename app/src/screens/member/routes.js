@@ -44,6 +44,6 @@ export const routes = [
   { name: 'NewStore', path: 'manage/stores/new', load: () => require('./NewStore'), managerOnly: true },
   { name: 'ProfilePhoto', path: 'profile/photo', load: () => require('./ProfilePhoto'), withoutStore: true },
   { name: 'JoinStore', path: 'invite', load: () => require('./JoinStore'), withoutStore: true },
-  { name: 'ResetPassword', path: 'reset-password', load: () => require('../guest/ResetPassword'), withoutStore: true },
+  { name: 'ResetPassword', path: 'reset-password', load: () => require('@/screens/guest/ResetPassword'), withoutStore: true },
   { name: 'AccessDenied', path: 'access-denied', load: () => require('./AccessDenied') },
 ];

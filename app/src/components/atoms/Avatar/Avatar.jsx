@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { View } from 'react-native';
-import Gradient from '../Gradient/Gradient';
-import Text from '../Text/Text';
+import Gradient from '@/components/atoms/Gradient/Gradient';
+import Text from '@/components/atoms/Text/Text';
 import { styles } from './styles';
 
 const initialsOf = (name) => {

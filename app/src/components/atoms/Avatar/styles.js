@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { radius, sizes } from '../../../theme';
+import { radius, sizes } from '@/theme';
 
 export const styles = StyleSheet.create({
   avatar: {

@@ -1,9 +1,9 @@
 import { ActivityIndicator } from 'react-native';
-import { colors, maxScale } from '../../../theme';
-import Gradient from '../Gradient/Gradient';
-import Icon from '../Icon/Icon';
-import Text from '../Text/Text';
-import Touchable from '../Touchable/Touchable';
+import Gradient from '@/components/atoms/Gradient/Gradient';
+import Icon from '@/components/atoms/Icon/Icon';
+import Text from '@/components/atoms/Text/Text';
+import Touchable from '@/components/atoms/Touchable/Touchable';
+import { colors, maxScale } from '@/theme';
 import { styles, surfaces } from './styles';
 
 const INKS = {

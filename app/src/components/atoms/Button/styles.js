@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, disabledLook, radius, sizes, space } from '../../../theme';
+import { colors, disabledLook, radius, sizes, space } from '@/theme';
 
 export const surfaces = StyleSheet.create({
   primary: { backgroundColor: colors.brand },

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Touchable from '../Touchable/Touchable';
+import Touchable from '@/components/atoms/Touchable/Touchable';
 import { styles } from './styles';
 
 const Card = ({ invalid, flush, onPress, style, ...props }) => {

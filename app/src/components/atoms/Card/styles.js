@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, shadow, space } from '../../../theme';
+import { colors, radius, shadow, space } from '@/theme';
 
 export const styles = StyleSheet.create({
   card: { backgroundColor: colors.surface, borderRadius: radius.card, padding: 14, gap: space.sm, ...shadow },

@@ -1,7 +1,7 @@
-import { maxScale } from '../../../theme';
-import Icon from '../Icon/Icon';
-import Text from '../Text/Text';
-import Touchable from '../Touchable/Touchable';
+import Icon from '@/components/atoms/Icon/Icon';
+import Text from '@/components/atoms/Text/Text';
+import Touchable from '@/components/atoms/Touchable/Touchable';
+import { maxScale } from '@/theme';
 import { styles } from './styles';
 
 const Chip = ({ label, icon, selected, disabled, style, ...props }) => {

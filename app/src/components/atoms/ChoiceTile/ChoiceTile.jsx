@@ -1,6 +1,6 @@
-import Icon from '../Icon/Icon';
-import Text from '../Text/Text';
-import Touchable from '../Touchable/Touchable';
+import Icon from '@/components/atoms/Icon/Icon';
+import Text from '@/components/atoms/Text/Text';
+import Touchable from '@/components/atoms/Touchable/Touchable';
 import { styles } from './styles';
 
 const ChoiceTile = ({ label, icon, selected, style, ...props }) => {

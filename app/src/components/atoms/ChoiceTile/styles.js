@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, space } from '../../../theme';
+import { colors, radius, space } from '@/theme';
 
 export const styles = StyleSheet.create({
   tile: {

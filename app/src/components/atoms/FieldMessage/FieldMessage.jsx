@@ -1,4 +1,4 @@
-import Text from '../Text/Text';
+import Text from '@/components/atoms/Text/Text';
 
 /** The line under a field: its error if it has one, otherwise its hint. */
 const FieldMessage = ({ id, error, hint }) => {

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { gradients } from '../../../theme';
+import { gradients } from '@/theme';
 
 const LEFT = { x: 0, y: 0.5 };
 const RIGHT = { x: 1, y: 0.5 };

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { gradients } from '../../../theme';
+import { gradients } from '@/theme';
 
 // On the web, expo-linear-gradient measures every gradient and draws it again, to find an angle that is fixed here.
 const styles = StyleSheet.create(

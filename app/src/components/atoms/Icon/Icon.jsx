@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { colors, tones } from '../../../theme';
+import { colors, tones } from '@/theme';
 
 /** Decoration only: the control or the text beside it carries the meaning. */
 const Icon = ({ name, size = 20, tone = 'text', style }) => (

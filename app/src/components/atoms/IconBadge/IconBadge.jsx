@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { tints } from '../../../theme';
-import Icon from '../Icon/Icon';
+import Icon from '@/components/atoms/Icon/Icon';
+import { tints } from '@/theme';
 import { styles } from './styles';
 
 const IconBadge = ({ name, tone = 'info', large }) => (

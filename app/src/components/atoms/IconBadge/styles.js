@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { radius } from '../../../theme';
+import { radius } from '@/theme';
 
 export const styles = StyleSheet.create({
   badge: {

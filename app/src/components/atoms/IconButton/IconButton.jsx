@@ -1,5 +1,5 @@
-import Icon from '../Icon/Icon';
-import Touchable from '../Touchable/Touchable';
+import Icon from '@/components/atoms/Icon/Icon';
+import Touchable from '@/components/atoms/Touchable/Touchable';
 import { styles } from './styles';
 
 /** `tone="inverse"` is the round glass button for the header and the camera. */

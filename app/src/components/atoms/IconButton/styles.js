@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, disabledLook, radius, sizes } from '../../../theme';
+import { colors, disabledLook, radius, sizes } from '@/theme';
 
 export const styles = StyleSheet.create({
   button: {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Platform, TextInput } from 'react-native';
-import { colors, maxScale } from '../../../theme';
+import { colors, maxScale } from '@/theme';
 import { styles } from './styles';
 
 // react-native-web selects on a timer, which a quick first digit beats: the second would then replace it.

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, fonts, radius, space } from '../../../theme';
+import { colors, fonts, radius, space } from '@/theme';
 
 export const styles = StyleSheet.create({
   input: {

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { maxScale, tints, tones } from '../../../theme';
-import Icon from '../Icon/Icon';
-import Text from '../Text/Text';
+import Icon from '@/components/atoms/Icon/Icon';
+import Text from '@/components/atoms/Text/Text';
+import { maxScale, tints, tones } from '@/theme';
 import { styles } from './styles';
 
 const Pill = ({ label, tone = 'neutral', icon = tones[tone].icon, style, ...props }) => (

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { space } from '../../../theme';
+import { space } from '@/theme';
 
 export const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import { Text as NativeText } from 'react-native';
-import { maxScale } from '../../../theme';
+import { maxScale } from '@/theme';
 import { alignments, inks, styles, variants, weights } from './styles';
 
 // "$99,999.99" is the longest figure that fits a 320 dp card at full display size.

@@ -1,5 +1,5 @@
 import { Platform, StyleSheet } from 'react-native';
-import { colors, fonts, tabular, type } from '../../../theme';
+import { colors, fonts, tabular, type } from '@/theme';
 
 // A phone breaks a word that is wider than its box, where a browser would let it stick out.
 const WITHIN_BOX = Platform.select({ web: { minWidth: 0, maxWidth: '100%', flexShrink: 0 } });

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import Icon from '../../atoms/Icon/Icon';
-import Text from '../../atoms/Text/Text';
-import Touchable from '../../atoms/Touchable/Touchable';
+import Icon from '@/components/atoms/Icon/Icon';
+import Text from '@/components/atoms/Text/Text';
+import Touchable from '@/components/atoms/Touchable/Touchable';
 import { styles } from './styles';
 
 const MARKS = { checkbox: ['square-outline', 'checkbox'], radio: ['radio-button-off', 'radio-button-on'] };

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { disabledLook, sizes, space } from '../../../theme';
+import { disabledLook, sizes, space } from '@/theme';
 
 export const styles = StyleSheet.create({
   row: {

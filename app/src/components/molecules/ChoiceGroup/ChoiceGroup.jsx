@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { useLayout } from '../../../utils/scaling';
-import ChoiceTile from '../../atoms/ChoiceTile/ChoiceTile';
+import ChoiceTile from '@/components/atoms/ChoiceTile/ChoiceTile';
+import { useLayout } from '@/hooks/scaling';
 import { styles } from './styles';
 
 const TWO_BY_TWO_FROM_FONT_SCALE = 1.25;

@@ -1,6 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { colors } from '../../../theme';
-import { useLayout } from '../../../utils/scaling';
+import { useLayout } from '@/hooks/scaling';
+import { colors } from '@/theme';
 import { atLocalNoon, localDateOf } from './localNoon';
 import { styles } from './styles';
 

@@ -2,7 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { datesFromTo } from '@store-staff/core/dates';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { Providers } from '../../../../testing/render';
+import { Providers } from '@/testing/render';
 import DatePicker from './DatePicker';
 import { atLocalNoon, localDateOf } from './localNoon';
 

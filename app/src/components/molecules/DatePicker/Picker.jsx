@@ -1,7 +1,7 @@
 import { formatDate } from '@store-staff/core/dates';
 import { businessDate } from '@store-staff/core/schemas/fields';
 import { useState } from 'react';
-import Dialog from '../Dialog/Dialog';
+import Dialog from '@/components/molecules/Dialog/Dialog';
 import Calendar from './Calendar';
 
 const problemWith = (date, min, max) => {

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, fonts, radius, sizes, space } from '../../../theme';
+import { colors, fonts, radius, sizes, space } from '@/theme';
 
 export const styles = StyleSheet.create({
   calendar: { alignSelf: 'center' },

@@ -2,14 +2,14 @@ import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useEffect, useSyncExternalStore } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { maxScale } from '../../../theme';
-import { useIsCrowded } from '../../../utils/scaling';
-import { handToastBack } from '../../../utils/toast';
-import Button from '../../atoms/Button/Button';
-import Gradient from '../../atoms/Gradient/Gradient';
-import Text, { ScaleLimit } from '../../atoms/Text/Text';
-import Notice from '../Notice/Notice';
-import Toasts from '../Toasts/Toasts';
+import Button from '@/components/atoms/Button/Button';
+import Gradient from '@/components/atoms/Gradient/Gradient';
+import Text, { ScaleLimit } from '@/components/atoms/Text/Text';
+import Notice from '@/components/molecules/Notice/Notice';
+import { handToastBack } from '@/components/molecules/Toasts/showToast';
+import Toasts from '@/components/molecules/Toasts/Toasts';
+import { useIsCrowded } from '@/hooks/scaling';
+import { maxScale } from '@/theme';
 import { clearOf, styles } from './styles';
 
 /** Like `useIsFocused`, but also usable outside any screen. */

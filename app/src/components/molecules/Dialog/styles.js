@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, sizes, space } from '../../../theme';
+import { colors, radius, sizes, space } from '@/theme';
 
 export const clearOf = (insets) => ({
   paddingTop: insets.top + space.md,

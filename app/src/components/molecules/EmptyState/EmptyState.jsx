@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import Button from '../../atoms/Button/Button';
-import IconBadge from '../../atoms/IconBadge/IconBadge';
-import Text from '../../atoms/Text/Text';
+import Button from '@/components/atoms/Button/Button';
+import IconBadge from '@/components/atoms/IconBadge/IconBadge';
+import Text from '@/components/atoms/Text/Text';
 import { styles } from './styles';
 
 const EmptyState = ({ icon, tone = 'info', title, message, action, children, ...props }) => (

@@ -1,5 +1,5 @@
-import Chip from '../../atoms/Chip/Chip';
-import Row from '../../atoms/Row/Row';
+import Chip from '@/components/atoms/Chip/Chip';
+import Row from '@/components/atoms/Row/Row';
 
 /** A few chips, one of them chosen. `options` are `{ value, label, icon }`. */
 const FilterChips = ({ label, options, value, onChange }) => (

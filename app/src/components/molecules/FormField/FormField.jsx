@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import TextField from '../TextField/TextField';
+import TextField from '@/components/molecules/TextField/TextField';
 
 /** Binds a TextField, or the field given in `as`, to react-hook-form, which can then focus it on an error. */
 const FormField = ({ control, name, as: Field = TextField, ...props }) => {

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { maxScale } from '../../../theme';
-import Gradient from '../../atoms/Gradient/Gradient';
-import Icon from '../../atoms/Icon/Icon';
-import IconButton from '../../atoms/IconButton/IconButton';
-import Text, { ScaleLimit } from '../../atoms/Text/Text';
-import Touchable from '../../atoms/Touchable/Touchable';
+import Gradient from '@/components/atoms/Gradient/Gradient';
+import Icon from '@/components/atoms/Icon/Icon';
+import IconButton from '@/components/atoms/IconButton/IconButton';
+import Text, { ScaleLimit } from '@/components/atoms/Text/Text';
+import Touchable from '@/components/atoms/Touchable/Touchable';
+import { maxScale } from '@/theme';
 import { clearOf, styles } from './styles';
 
 const Header = ({ title, subtitle, onSubtitlePress, subtitleLabel, onBack, right }) => {

@@ -1,4 +1,4 @@
-import Gradient from '../../atoms/Gradient/Gradient';
+import Gradient from '@/components/atoms/Gradient/Gradient';
 import { styles } from './styles';
 
 const HeroCard = ({ style, ...props }) => <Gradient style={[styles.hero, style]} {...props} />;

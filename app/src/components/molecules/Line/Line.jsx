@@ -1,9 +1,9 @@
 import { formatMoney } from '@store-staff/core/money';
 import { View } from 'react-native';
-import { useIsCrowded } from '../../../utils/scaling';
-import Icon from '../../atoms/Icon/Icon';
-import Text from '../../atoms/Text/Text';
-import Touchable from '../../atoms/Touchable/Touchable';
+import Icon from '@/components/atoms/Icon/Icon';
+import Text from '@/components/atoms/Text/Text';
+import Touchable from '@/components/atoms/Touchable/Touchable';
+import { useIsCrowded } from '@/hooks/scaling';
 import { styles } from './styles';
 
 // A longer value, such as a name or a note, wraps beside its label.

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, sizes, space } from '../../../theme';
+import { colors, sizes, space } from '@/theme';
 
 export const styles = StyleSheet.create({
   line: {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import Card from '../../atoms/Card/Card';
-import RowContent from '../RowContent/RowContent';
+import Card from '@/components/atoms/Card/Card';
+import RowContent from '@/components/molecules/RowContent/RowContent';
 import { stripes, styles } from './styles';
 
 const ListCard = ({

@@ -1,9 +1,9 @@
 import { useId } from 'react';
 import { View } from 'react-native';
-import { maxScale } from '../../../theme';
-import FieldMessage from '../../atoms/FieldMessage/FieldMessage';
-import Input from '../../atoms/Input/Input';
-import Text from '../../atoms/Text/Text';
+import FieldMessage from '@/components/atoms/FieldMessage/FieldMessage';
+import Input from '@/components/atoms/Input/Input';
+import Text from '@/components/atoms/Text/Text';
+import { maxScale } from '@/theme';
 import { inputs, shrunkInputs, styles } from './styles';
 
 // Longer text takes a smaller size, so that no digit ever scrolls out of sight.

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { fonts, sizes, space, tabular } from '../../../theme';
+import { fonts, sizes, space, tabular } from '@/theme';
 
 export const inputs = StyleSheet.create({
   large: { height: 64, paddingLeft: 36, paddingVertical: 0, fontFamily: fonts.bold, fontSize: 36 },

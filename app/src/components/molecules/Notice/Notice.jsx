@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
-import { tints, tones } from '../../../theme';
-import Button from '../../atoms/Button/Button';
-import Icon from '../../atoms/Icon/Icon';
-import Text from '../../atoms/Text/Text';
+import Button from '@/components/atoms/Button/Button';
+import Icon from '@/components/atoms/Icon/Icon';
+import Text from '@/components/atoms/Text/Text';
+import { tints, tones } from '@/theme';
 import { styles } from './styles';
 
 const Notice = ({

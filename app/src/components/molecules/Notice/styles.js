@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { radius, space } from '../../../theme';
+import { radius, space } from '@/theme';
 
 export const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: 10, padding: space.md, borderRadius: radius.control },

@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { ActivityIndicator, View } from 'react-native';
-import { colors } from '../../../theme';
-import { useLayout } from '../../../utils/scaling';
-import { usePullToRefresh } from '../../../utils/usePullToRefresh';
-import Button from '../../atoms/Button/Button';
-import QueryState from '../QueryState/QueryState';
-import StaleNotice from '../StaleNotice/StaleNotice';
+import Button from '@/components/atoms/Button/Button';
+import QueryState from '@/components/molecules/QueryState/QueryState';
+import StaleNotice from '@/components/molecules/StaleNotice/StaleNotice';
+import { useLayout } from '@/hooks/scaling';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { colors } from '@/theme';
 import { styles } from './styles';
 
 const keyById = (item) => item.id;

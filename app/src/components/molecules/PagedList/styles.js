@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { space } from '../../../theme';
+import { space } from '@/theme';
 
 // Cells carry half of each gap, since the list has no gap of its own between rows or columns.
 export const styles = StyleSheet.create({

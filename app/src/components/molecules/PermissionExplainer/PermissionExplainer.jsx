@@ -1,5 +1,5 @@
-import { canOpenSettings, openSettings } from '../../../utils/settings';
-import EmptyState from '../EmptyState/EmptyState';
+import EmptyState from '@/components/molecules/EmptyState/EmptyState';
+import { canOpenSettings, openSettings } from '@/device/systemSettings';
 
 const WAY_BACK = canOpenSettings
   ? 'Allow it in the phone’s settings.'

@@ -1,11 +1,11 @@
 import { roleLabels } from '@store-staff/core/messages';
 import { View } from 'react-native';
-import { useIsCrowded } from '../../../utils/scaling';
-import Avatar from '../../atoms/Avatar/Avatar';
-import Card from '../../atoms/Card/Card';
-import Pill from '../../atoms/Pill/Pill';
-import Row from '../../atoms/Row/Row';
-import Text from '../../atoms/Text/Text';
+import Avatar from '@/components/atoms/Avatar/Avatar';
+import Card from '@/components/atoms/Card/Card';
+import Pill from '@/components/atoms/Pill/Pill';
+import Row from '@/components/atoms/Row/Row';
+import Text from '@/components/atoms/Text/Text';
+import { useIsCrowded } from '@/hooks/scaling';
 import { styles } from './styles';
 
 const PersonCard = ({ person, role, photoUri, children }) => (

@@ -1,7 +1,7 @@
 import { ActivityIndicator, View } from 'react-native';
-import { colors } from '../../../theme';
-import EmptyState from '../EmptyState/EmptyState';
-import StaleNotice, { isOffline } from '../StaleNotice/StaleNotice';
+import EmptyState from '@/components/molecules/EmptyState/EmptyState';
+import StaleNotice, { isOffline } from '@/components/molecules/StaleNotice/StaleNotice';
+import { colors } from '@/theme';
 import { styles } from './styles';
 
 /** Loading, failure and data of a react-query result. Cached data outlives a failed refetch, and says so. */

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { useIsCrowded } from '../../../utils/scaling';
-import Avatar from '../../atoms/Avatar/Avatar';
-import Icon from '../../atoms/Icon/Icon';
-import IconBadge from '../../atoms/IconBadge/IconBadge';
-import Text from '../../atoms/Text/Text';
+import Avatar from '@/components/atoms/Avatar/Avatar';
+import Icon from '@/components/atoms/Icon/Icon';
+import IconBadge from '@/components/atoms/IconBadge/IconBadge';
+import Text from '@/components/atoms/Text/Text';
+import { useIsCrowded } from '@/hooks/scaling';
 import { styles } from './styles';
 
 /** What every kind of list row shows. Under large text the picture gives its room to the words. */

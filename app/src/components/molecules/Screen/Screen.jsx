@@ -3,10 +3,10 @@ import { NavigationContext, NavigationRouteContext } from '@react-navigation/nat
 import { useContext } from 'react';
 import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { maxScale } from '../../../theme';
-import { usePullToRefresh } from '../../../utils/usePullToRefresh';
-import { ScaleLimit } from '../../atoms/Text/Text';
-import Header from '../Header/Header';
+import { ScaleLimit } from '@/components/atoms/Text/Text';
+import Header from '@/components/molecules/Header/Header';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { maxScale } from '@/theme';
 import { clearOfBottom, clearOfSides, styles } from './styles';
 
 // In a browser, the keyboard can scroll a page that has no control only by focusing the page itself.

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { maxScale } from '../../../theme';
-import Icon from '../../atoms/Icon/Icon';
-import IconButton from '../../atoms/IconButton/IconButton';
-import Input from '../../atoms/Input/Input';
+import Icon from '@/components/atoms/Icon/Icon';
+import IconButton from '@/components/atoms/IconButton/IconButton';
+import Input from '@/components/atoms/Input/Input';
+import { maxScale } from '@/theme';
 import { styles } from './styles';
 
 const SearchField = ({ label, value, onChangeText, style, ...props }) => (

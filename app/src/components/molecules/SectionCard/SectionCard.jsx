@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import Card from '../../atoms/Card/Card';
-import Gradient from '../../atoms/Gradient/Gradient';
-import Text from '../../atoms/Text/Text';
+import Card from '@/components/atoms/Card/Card';
+import Gradient from '@/components/atoms/Gradient/Gradient';
+import Text from '@/components/atoms/Text/Text';
 import { styles } from './styles';
 
 const SectionCard = ({ title, right, flush, style, children, ...props }) => (

@@ -1,5 +1,5 @@
-import Row from '../../atoms/Row/Row';
-import Text from '../../atoms/Text/Text';
+import Row from '@/components/atoms/Row/Row';
+import Text from '@/components/atoms/Text/Text';
 
 const SectionLabel = ({ title, right, style }) => (
   <Row between wrap style={style}>

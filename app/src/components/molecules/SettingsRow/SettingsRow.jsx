@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import Touchable from '../../atoms/Touchable/Touchable';
-import RowContent from '../RowContent/RowContent';
+import Touchable from '@/components/atoms/Touchable/Touchable';
+import RowContent from '@/components/molecules/RowContent/RowContent';
 import { styles } from './styles';
 
 /** A row of a `flush` card. Each draws the line above itself, and the card clips the first one. */

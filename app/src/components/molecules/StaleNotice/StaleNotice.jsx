@@ -1,4 +1,4 @@
-import Notice from '../Notice/Notice';
+import Notice from '@/components/molecules/Notice/Notice';
 
 export const isOffline = (query) => query.isPaused || query.error?.code === 'no_connection';
 

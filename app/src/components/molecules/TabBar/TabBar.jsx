@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Icon from '../../atoms/Icon/Icon';
-import Text from '../../atoms/Text/Text';
-import Touchable from '../../atoms/Touchable/Touchable';
+import Icon from '@/components/atoms/Icon/Icon';
+import Text from '@/components/atoms/Text/Text';
+import Touchable from '@/components/atoms/Touchable/Touchable';
 import { clearOf, styles } from './styles';
 
 const TabBar = ({ tabs, activeName, onSelect }) => (

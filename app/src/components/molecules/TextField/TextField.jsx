@@ -1,9 +1,9 @@
 import { useId, useState } from 'react';
 import { View } from 'react-native';
-import FieldMessage from '../../atoms/FieldMessage/FieldMessage';
-import IconButton from '../../atoms/IconButton/IconButton';
-import Input from '../../atoms/Input/Input';
-import Text from '../../atoms/Text/Text';
+import FieldMessage from '@/components/atoms/FieldMessage/FieldMessage';
+import IconButton from '@/components/atoms/IconButton/IconButton';
+import Input from '@/components/atoms/Input/Input';
+import Text from '@/components/atoms/Text/Text';
 import { styles } from './styles';
 
 const PASSWORD_PROPS = { autoCapitalize: 'none', autoCorrect: false };

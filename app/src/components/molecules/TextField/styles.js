@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { sizes, space } from '../../../theme';
+import { sizes, space } from '@/theme';
 
 export const styles = StyleSheet.create({
   field: { gap: space.xs },

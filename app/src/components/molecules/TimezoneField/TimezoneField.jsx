@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import FieldMessage from '../../atoms/FieldMessage/FieldMessage';
-import Icon from '../../atoms/Icon/Icon';
-import Text from '../../atoms/Text/Text';
-import Touchable from '../../atoms/Touchable/Touchable';
-import CheckRow from '../CheckRow/CheckRow';
-import Dialog from '../Dialog/Dialog';
-import SearchField from '../SearchField/SearchField';
+import FieldMessage from '@/components/atoms/FieldMessage/FieldMessage';
+import Icon from '@/components/atoms/Icon/Icon';
+import Text from '@/components/atoms/Text/Text';
+import Touchable from '@/components/atoms/Touchable/Touchable';
+import CheckRow from '@/components/molecules/CheckRow/CheckRow';
+import Dialog from '@/components/molecules/Dialog/Dialog';
+import SearchField from '@/components/molecules/SearchField/SearchField';
 import { styles } from './styles';
 import { describeTimezone, findTimezones } from './timezones';
 

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { sizes, space } from '../../../theme';
-import Notice from '../Notice/Notice';
+import Notice from '@/components/molecules/Notice/Notice';
+import { sizes, space } from '@/theme';
 import { styles } from './styles';
 
 const toastOf = (tone) =>

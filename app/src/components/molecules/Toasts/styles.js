@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { shadow, sizes, space } from '../../../theme';
+import { shadow, sizes, space } from '@/theme';
 
 export const styles = StyleSheet.create({
   // Taps go through a toast, so it never holds up the next customer.

@@ -1,10 +1,10 @@
 import { inviteCodeSchema } from '@store-staff/core/schemas/accounts';
-import FormField from '../../../components/molecules/FormField/FormField';
-import Notice from '../../../components/molecules/Notice/Notice';
-import { lookUpInvitation } from '../../../data/account';
-import { codeField } from '../shared/fields';
-import GuestForm from '../shared/GuestForm/GuestForm';
-import { useGuestForm } from '../shared/useGuestForm';
+import FormField from '@/components/molecules/FormField/FormField';
+import Notice from '@/components/molecules/Notice/Notice';
+import { lookUpInvitation } from '@/data/account';
+import { codeField } from '@/screens/guest/shared/fields';
+import GuestForm from '@/screens/guest/shared/GuestForm/GuestForm';
+import { useGuestForm } from '@/screens/guest/shared/useGuestForm';
 
 const CodeForm = ({ title, linkProblem, onFound }) => {
   const form = useGuestForm({

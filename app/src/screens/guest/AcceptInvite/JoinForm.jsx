@@ -1,12 +1,12 @@
 import { roleLabels } from '@store-staff/core/messages';
 import { acceptInviteSchema, joinStoreSchema } from '@store-staff/core/schemas/accounts';
-import FormField from '../../../components/molecules/FormField/FormField';
-import ListCard from '../../../components/molecules/ListCard/ListCard';
-import TextField from '../../../components/molecules/TextField/TextField';
-import { useAcceptInvite } from '../../../data/account';
-import { emailField, nameField, newPasswordField, passwordField } from '../shared/fields';
-import GuestForm from '../shared/GuestForm/GuestForm';
-import { useGuestForm } from '../shared/useGuestForm';
+import FormField from '@/components/molecules/FormField/FormField';
+import ListCard from '@/components/molecules/ListCard/ListCard';
+import TextField from '@/components/molecules/TextField/TextField';
+import { useAcceptInvite } from '@/data/account';
+import { emailField, nameField, newPasswordField, passwordField } from '@/screens/guest/shared/fields';
+import GuestForm from '@/screens/guest/shared/GuestForm/GuestForm';
+import { useGuestForm } from '@/screens/guest/shared/useGuestForm';
 
 const JoinForm = ({ title, invitation: { code, storeId, storeName, email, role, hasAccount } }) => {
   const accept = useAcceptInvite(storeId);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import QueryState from '../../../components/molecules/QueryState/QueryState';
-import Screen from '../../../components/molecules/Screen/Screen';
-import { useInvitation } from '../../../data/account';
+import QueryState from '@/components/molecules/QueryState/QueryState';
+import Screen from '@/components/molecules/Screen/Screen';
+import { useInvitation } from '@/data/account';
 import CodeForm from './CodeForm';
 import JoinForm from './JoinForm';
 

@@ -1,9 +1,9 @@
 import { forgotPasswordSchema } from '@store-staff/core/schemas/accounts';
-import FormField from '../../../components/molecules/FormField/FormField';
-import { useForgotPassword } from '../../../data/account';
-import { emailField } from '../shared/fields';
-import GuestForm from '../shared/GuestForm/GuestForm';
-import { useGuestForm } from '../shared/useGuestForm';
+import FormField from '@/components/molecules/FormField/FormField';
+import { useForgotPassword } from '@/data/account';
+import { emailField } from '@/screens/guest/shared/fields';
+import GuestForm from '@/screens/guest/shared/GuestForm/GuestForm';
+import { useGuestForm } from '@/screens/guest/shared/useGuestForm';
 
 const ForgotPassword = ({ navigation }) => {
   const askForCode = useForgotPassword().mutateAsync;

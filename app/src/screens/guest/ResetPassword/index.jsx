@@ -1,13 +1,13 @@
 import { RESET_CODE_MINUTES } from '@store-staff/core/limits';
 import { resetPasswordSchema } from '@store-staff/core/schemas/accounts';
-import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
-import FormField from '../../../components/molecules/FormField/FormField';
-import Screen from '../../../components/molecules/Screen/Screen';
-import { signOut, useResetPassword } from '../../../data/account';
-import { useUser } from '../../../state/session';
-import { codeField, newPasswordField } from '../shared/fields';
-import GuestForm from '../shared/GuestForm/GuestForm';
-import { useGuestForm } from '../shared/useGuestForm';
+import EmptyState from '@/components/molecules/EmptyState/EmptyState';
+import FormField from '@/components/molecules/FormField/FormField';
+import Screen from '@/components/molecules/Screen/Screen';
+import { signOut, useResetPassword } from '@/data/account';
+import { codeField, newPasswordField } from '@/screens/guest/shared/fields';
+import GuestForm from '@/screens/guest/shared/GuestForm/GuestForm';
+import { useGuestForm } from '@/screens/guest/shared/useGuestForm';
+import { useUser } from '@/session/store';
 
 const TITLE = 'Reset password';
 

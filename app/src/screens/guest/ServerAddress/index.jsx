@@ -1,10 +1,10 @@
 import * as z from 'zod';
-import FormField from '../../../components/molecules/FormField/FormField';
-import { useChooseServer } from '../../../data/account';
-import { useSessionStore } from '../../../state/session';
-import { serverAddressSchema } from '../../../utils/serverAddress';
-import GuestForm from '../shared/GuestForm/GuestForm';
-import { useGuestForm } from '../shared/useGuestForm';
+import FormField from '@/components/molecules/FormField/FormField';
+import { useChooseServer } from '@/data/account';
+import { serverAddressSchema } from '@/http/serverAddress';
+import GuestForm from '@/screens/guest/shared/GuestForm/GuestForm';
+import { useGuestForm } from '@/screens/guest/shared/useGuestForm';
+import { useSessionStore } from '@/session/store';
 
 const schema = z.object({ address: serverAddressSchema });
 

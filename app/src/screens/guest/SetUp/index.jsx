@@ -1,11 +1,11 @@
 import { setupSchema } from '@store-staff/core/schemas/accounts';
-import Divider from '../../../components/atoms/Divider/Divider';
-import FormField from '../../../components/molecules/FormField/FormField';
-import TimezoneField from '../../../components/molecules/TimezoneField/TimezoneField';
-import { useSetUp } from '../../../data/account';
-import { codeField, emailField, nameField, newPasswordField } from '../shared/fields';
-import GuestForm from '../shared/GuestForm/GuestForm';
-import { useGuestForm } from '../shared/useGuestForm';
+import Divider from '@/components/atoms/Divider/Divider';
+import FormField from '@/components/molecules/FormField/FormField';
+import TimezoneField from '@/components/molecules/TimezoneField/TimezoneField';
+import { useSetUp } from '@/data/account';
+import { codeField, emailField, nameField, newPasswordField } from '@/screens/guest/shared/fields';
+import GuestForm from '@/screens/guest/shared/GuestForm/GuestForm';
+import { useGuestForm } from '@/screens/guest/shared/useGuestForm';
 
 const SetUp = ({ route }) => {
   const form = useGuestForm({

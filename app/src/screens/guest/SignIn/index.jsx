@@ -1,17 +1,17 @@
 import { signInSchema } from '@store-staff/core/schemas/accounts';
 import { Image } from 'expo-image';
 import { View } from 'react-native';
-import logo from '../../../assets/splash-icon.png';
-import Text from '../../../components/atoms/Text/Text';
-import FormField from '../../../components/molecules/FormField/FormField';
-import HeroCard from '../../../components/molecules/HeroCard/HeroCard';
-import Notice from '../../../components/molecules/Notice/Notice';
-import { useSignIn } from '../../../data/account';
-import { useSessionStore } from '../../../state/session';
-import { presetServerAddress } from '../../../utils/presetServer';
-import { emailField, passwordField } from '../shared/fields';
-import GuestForm from '../shared/GuestForm/GuestForm';
-import { useGuestForm } from '../shared/useGuestForm';
+import logo from '@/assets/splash-icon.png';
+import Text from '@/components/atoms/Text/Text';
+import FormField from '@/components/molecules/FormField/FormField';
+import HeroCard from '@/components/molecules/HeroCard/HeroCard';
+import Notice from '@/components/molecules/Notice/Notice';
+import { useSignIn } from '@/data/account';
+import { presetServerAddress } from '@/device/presetServer';
+import { emailField, passwordField } from '@/screens/guest/shared/fields';
+import GuestForm from '@/screens/guest/shared/GuestForm/GuestForm';
+import { useGuestForm } from '@/screens/guest/shared/useGuestForm';
+import { useSessionStore } from '@/session/store';
 import { styles } from './styles';
 
 const Welcome = () => {

@@ -1,4 +1,4 @@
-import { useServerForm } from '../../../utils/useServerForm';
+import { useServerForm } from '@/hooks/useServerForm';
 
 /** `useServerForm`, with each field's place in the keyboard's order. */
 export const useGuestForm = (options) => {

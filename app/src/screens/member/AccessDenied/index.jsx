@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
-import Screen from '../../../components/molecules/Screen/Screen';
-import { useStore } from '../../../state/session';
+import EmptyState from '@/components/molecules/EmptyState/EmptyState';
+import Screen from '@/components/molecules/Screen/Screen';
+import { useStore } from '@/session/store';
 
 const AccessDenied = () => {
   const navigation = useNavigation();

@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import Text from '../../../components/atoms/Text/Text';
-import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
-import PagedList from '../../../components/molecules/PagedList/PagedList';
-import Screen from '../../../components/molecules/Screen/Screen';
-import { useCashouts } from '../../../data/cashouts';
-import { useStore } from '../../../state/session';
-import DecisionCard from '../shared/DecisionCard/DecisionCard';
+import Text from '@/components/atoms/Text/Text';
+import EmptyState from '@/components/molecules/EmptyState/EmptyState';
+import PagedList from '@/components/molecules/PagedList/PagedList';
+import Screen from '@/components/molecules/Screen/Screen';
+import { useCashouts } from '@/data/cashouts';
+import DecisionCard from '@/features/cashouts/DecisionCard/DecisionCard';
+import { useStore } from '@/session/store';
 
 const Approvals = () => {
   const store = useStore();

@@ -1,12 +1,12 @@
 import { formatDate } from '@store-staff/core/dates';
-import Card from '../../../components/atoms/Card/Card';
-import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
-import PagedList from '../../../components/molecules/PagedList/PagedList';
-import Screen from '../../../components/molecules/Screen/Screen';
-import { useAuditTrail } from '../../../data/audit';
-import { useStore } from '../../../state/session';
-import { useRefetchOnFocus } from '../../../utils/useRefetchOnFocus';
-import EventRow from '../shared/day/EventRow';
+import Card from '@/components/atoms/Card/Card';
+import EmptyState from '@/components/molecules/EmptyState/EmptyState';
+import PagedList from '@/components/molecules/PagedList/PagedList';
+import Screen from '@/components/molecules/Screen/Screen';
+import { useAuditTrail } from '@/data/audit';
+import EventRow from '@/features/day/EventRow';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
+import { useStore } from '@/session/store';
 
 const AuditTrail = ({ route }) => {
   const date = route.params?.date;

@@ -1,12 +1,12 @@
 import { formatDecimal, formatMoneyShort, parseMoney } from '@store-staff/core/money';
 import { useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import Chip from '../../../components/atoms/Chip/Chip';
-import Row from '../../../components/atoms/Row/Row';
-import FormField from '../../../components/molecules/FormField/FormField';
-import MoneyField from '../../../components/molecules/MoneyField/MoneyField';
-import SectionCard from '../../../components/molecules/SectionCard/SectionCard';
-import { useSteadySuggestions } from '../shared/useSteadySuggestions';
+import Chip from '@/components/atoms/Chip/Chip';
+import Row from '@/components/atoms/Row/Row';
+import FormField from '@/components/molecules/FormField/FormField';
+import MoneyField from '@/components/molecules/MoneyField/MoneyField';
+import SectionCard from '@/components/molecules/SectionCard/SectionCard';
+import { useSteadySuggestions } from '@/features/customers/useSteadySuggestions';
 
 const AmountCard = ({ control, needsReason, onSubmit }) => {
   const {

@@ -2,12 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Providers } from '../../../../testing/render';
-import { startScriptedServer } from '../../../../testing/scriptedServer';
-import { signIn } from '../../../../testing/session';
-import Receipt from '../Receipt';
-import AttemptWatcher from '../shared/PayFlow/AttemptWatcher';
-import Cashout from './index';
+import AttemptWatcher from '@/features/payout/AttemptWatcher';
+import Receipt from '@/screens/member/Receipt';
+import { Providers } from '@/testing/render';
+import { startScriptedServer } from '@/testing/scriptedServer';
+import { signIn } from '@/testing/session';
+import Cashout from './';
 
 const Stack = createNativeStackNavigator();
 

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import Card from '../../../components/atoms/Card/Card';
-import SectionLabel from '../../../components/molecules/SectionLabel/SectionLabel';
-import { useRecentCashouts } from '../../../data/cashouts';
-import CashoutLine from '../shared/CashoutRow/CashoutLine';
+import Card from '@/components/atoms/Card/Card';
+import SectionLabel from '@/components/molecules/SectionLabel/SectionLabel';
+import { useRecentCashouts } from '@/data/cashouts';
+import CashoutLine from '@/features/cashouts/CashoutRow/CashoutLine';
 
 /** What this customer has had today, from any phone. Asking now also readies the summary's repeat warning. */
 const CustomerToday = ({ customer }) => {

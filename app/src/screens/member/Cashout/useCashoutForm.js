@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
-import { useCustomer } from '../../../data/customers';
-import { useAttempt } from '../../../state/cashoutAttempt';
+import { useCustomer } from '@/data/customers';
+import { useAttempt } from '@/features/payout/cashoutAttempt';
 import { BLANK_FORM, formOf, formSchema } from './formSchema';
 
 /** The form, filled from a link's `customerId` or from an unsaved attempt that outlived the app. */

@@ -1,7 +1,7 @@
 import { messages } from '@store-staff/core/messages';
-import Dialog from '../../../components/molecules/Dialog/Dialog';
-import { useDeleteCustomer } from '../../../data/customers';
-import { showToast } from '../../../utils/toast';
+import Dialog from '@/components/molecules/Dialog/Dialog';
+import { showToast } from '@/components/molecules/Toasts/showToast';
+import { useDeleteCustomer } from '@/data/customers';
 
 const DeleteDialog = ({ customer, onDeleted, onClose }) => {
   const deletion = useDeleteCustomer(customer.id);

@@ -1,13 +1,13 @@
 import { formatPhone } from '@store-staff/core/text';
 import { View } from 'react-native';
-import Avatar from '../../../components/atoms/Avatar/Avatar';
-import Card from '../../../components/atoms/Card/Card';
-import Row from '../../../components/atoms/Row/Row';
-import Text from '../../../components/atoms/Text/Text';
-import Line from '../../../components/molecules/Line/Line';
-import SectionCard from '../../../components/molecules/SectionCard/SectionCard';
-import { useIsCrowded } from '../../../utils/scaling';
-import { TypeLines, UnpaidLines } from '../shared/CashoutRow/TotalLines';
+import Avatar from '@/components/atoms/Avatar/Avatar';
+import Card from '@/components/atoms/Card/Card';
+import Row from '@/components/atoms/Row/Row';
+import Text from '@/components/atoms/Text/Text';
+import Line from '@/components/molecules/Line/Line';
+import SectionCard from '@/components/molecules/SectionCard/SectionCard';
+import { TypeLines, UnpaidLines } from '@/features/cashouts/CashoutRow/TotalLines';
+import { useIsCrowded } from '@/hooks/scaling';
 import { styles } from './styles';
 
 const Summary = ({ customer: { name, phone, sharesPhoneWith, totals } }) => (

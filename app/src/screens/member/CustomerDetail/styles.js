@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { space } from '../../../theme';
+import { space } from '@/theme';
 
 export const styles = StyleSheet.create({
   person: { gap: space.md },

@@ -2,16 +2,16 @@ import { useIsFocused } from '@react-navigation/native';
 import { messages } from '@store-staff/core/messages';
 import { collapseSpaces } from '@store-staff/core/text';
 import { useState } from 'react';
-import Button from '../../../components/atoms/Button/Button';
-import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
-import ListCard from '../../../components/molecules/ListCard/ListCard';
-import PagedList from '../../../components/molecules/PagedList/PagedList';
-import Screen from '../../../components/molecules/Screen/Screen';
-import SearchField from '../../../components/molecules/SearchField/SearchField';
-import { useCustomerSearch } from '../../../data/customers';
-import { useStore } from '../../../state/session';
-import CustomerDialog from '../shared/CustomerDialog/CustomerDialog';
-import { useCustomerLine } from '../shared/useCustomerLine';
+import Button from '@/components/atoms/Button/Button';
+import EmptyState from '@/components/molecules/EmptyState/EmptyState';
+import ListCard from '@/components/molecules/ListCard/ListCard';
+import PagedList from '@/components/molecules/PagedList/PagedList';
+import Screen from '@/components/molecules/Screen/Screen';
+import SearchField from '@/components/molecules/SearchField/SearchField';
+import { useCustomerSearch } from '@/data/customers';
+import CustomerDialog from '@/features/customers/CustomerDialog/CustomerDialog';
+import { useCustomerLine } from '@/features/customers/useCustomerLine';
+import { useStore } from '@/session/store';
 
 const Customers = ({ navigation }) => {
   const store = useStore();

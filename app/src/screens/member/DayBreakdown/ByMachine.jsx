@@ -1,7 +1,7 @@
 import { countOf } from '@store-staff/core/text';
-import SectionCard from '../../../components/molecules/SectionCard/SectionCard';
-import { machineLabel } from '../shared/day/labels';
-import NetRow from '../shared/day/NetRow';
+import SectionCard from '@/components/molecules/SectionCard/SectionCard';
+import { machineLabel } from '@/features/day/labels';
+import NetRow from '@/features/day/NetRow';
 import NothingCounted from './NothingCounted';
 
 const ByMachine = ({ report: { machines, totalInCents, totalOutCents } }) =>

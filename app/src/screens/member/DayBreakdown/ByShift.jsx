@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import SectionCard from '../../../components/molecules/SectionCard/SectionCard';
-import { isCounted } from '../shared/day/labels';
-import NetRow from '../shared/day/NetRow';
-import ShiftRow from '../shared/day/ShiftRow';
+import SectionCard from '@/components/molecules/SectionCard/SectionCard';
+import { isCounted } from '@/features/day/labels';
+import NetRow from '@/features/day/NetRow';
+import ShiftRow from '@/features/day/ShiftRow';
 import NothingCounted from './NothingCounted';
 
 const ByShift = ({ report }) => {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { cashoutStatusLabels, cashoutTypeLabels } from '@store-staff/core/messages';
-import Text from '../../../components/atoms/Text/Text';
-import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
-import Line from '../../../components/molecules/Line/Line';
-import SectionCard from '../../../components/molecules/SectionCard/SectionCard';
+import Text from '@/components/atoms/Text/Text';
+import EmptyState from '@/components/molecules/EmptyState/EmptyState';
+import Line from '@/components/molecules/Line/Line';
+import SectionCard from '@/components/molecules/SectionCard/SectionCard';
 
 const Cashouts = ({ report: { businessDate: date, cashouts, shifts } }) => {
   const navigation = useNavigation();

@@ -1,4 +1,4 @@
-import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
+import EmptyState from '@/components/molecules/EmptyState/EmptyState';
 
 const NothingCounted = () => (
   <EmptyState

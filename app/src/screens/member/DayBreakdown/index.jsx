@@ -1,8 +1,8 @@
-import FilterChips from '../../../components/molecules/FilterChips/FilterChips';
-import QueryState from '../../../components/molecules/QueryState/QueryState';
-import Screen from '../../../components/molecules/Screen/Screen';
-import { dayTitle } from '../shared/day/labels';
-import { useOpenDay } from '../shared/day/useOpenDay';
+import FilterChips from '@/components/molecules/FilterChips/FilterChips';
+import QueryState from '@/components/molecules/QueryState/QueryState';
+import Screen from '@/components/molecules/Screen/Screen';
+import { dayTitle } from '@/features/day/labels';
+import { useOpenDay } from '@/features/day/useOpenDay';
 import ByMachine from './ByMachine';
 import ByShift from './ByShift';
 import Cashouts from './Cashouts';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import Pill from '../../../components/atoms/Pill/Pill';
-import Row from '../../../components/atoms/Row/Row';
-import Text from '../../../components/atoms/Text/Text';
-import ListCard from '../../../components/molecules/ListCard/ListCard';
-import { dayPills, dayTitle, moneyOrDash } from '../shared/day/labels';
-import { hasActivity, isUnlocked } from '../shared/day/trend';
+import Pill from '@/components/atoms/Pill/Pill';
+import Row from '@/components/atoms/Row/Row';
+import Text from '@/components/atoms/Text/Text';
+import ListCard from '@/components/molecules/ListCard/ListCard';
+import { dayPills, dayTitle, moneyOrDash } from '@/features/day/labels';
+import { hasActivity, isUnlocked } from '@/features/day/trend';
 import { styles } from './styles';
 
 const Figure = ({ label, cents }) => (

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import Button from '../../../components/atoms/Button/Button';
-import SectionCard from '../../../components/molecules/SectionCard/SectionCard';
-import { machineLabel } from '../shared/day/labels';
-import NetRow from '../shared/day/NetRow';
+import Button from '@/components/atoms/Button/Button';
+import SectionCard from '@/components/molecules/SectionCard/SectionCard';
+import { machineLabel } from '@/features/day/labels';
+import NetRow from '@/features/day/NetRow';
 
 const Ranking = ({ machines }) => {
   const [isWhole, setWhole] = useState(false);

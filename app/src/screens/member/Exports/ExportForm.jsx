@@ -1,18 +1,18 @@
 import { formatDate } from '@store-staff/core/dates';
 import { dateRangeSchema } from '@store-staff/core/schemas/reports';
 import { useState } from 'react';
-import Button from '../../../components/atoms/Button/Button';
-import Chip from '../../../components/atoms/Chip/Chip';
-import Row from '../../../components/atoms/Row/Row';
-import Text from '../../../components/atoms/Text/Text';
-import ChoiceGroup from '../../../components/molecules/ChoiceGroup/ChoiceGroup';
-import DatePicker from '../../../components/molecules/DatePicker/DatePicker';
-import Line from '../../../components/molecules/Line/Line';
-import Notice from '../../../components/molecules/Notice/Notice';
-import Screen from '../../../components/molecules/Screen/Screen';
-import SectionCard from '../../../components/molecules/SectionCard/SectionCard';
-import { useShareCsv } from '../../../data/exports';
-import { useStore } from '../../../state/session';
+import Button from '@/components/atoms/Button/Button';
+import Chip from '@/components/atoms/Chip/Chip';
+import Row from '@/components/atoms/Row/Row';
+import Text from '@/components/atoms/Text/Text';
+import ChoiceGroup from '@/components/molecules/ChoiceGroup/ChoiceGroup';
+import DatePicker from '@/components/molecules/DatePicker/DatePicker';
+import Line from '@/components/molecules/Line/Line';
+import Notice from '@/components/molecules/Notice/Notice';
+import Screen from '@/components/molecules/Screen/Screen';
+import SectionCard from '@/components/molecules/SectionCard/SectionCard';
+import { useShareCsv } from '@/data/exports';
+import { useStore } from '@/session/store';
 import { usualRanges } from './ranges';
 
 const SHEETS = [

@@ -1,6 +1,6 @@
-import QueryState from '../../../components/molecules/QueryState/QueryState';
-import Screen from '../../../components/molecules/Screen/Screen';
-import { useHome } from '../../../data/home';
+import QueryState from '@/components/molecules/QueryState/QueryState';
+import Screen from '@/components/molecules/Screen/Screen';
+import { useHome } from '@/data/home';
 import ExportForm from './ExportForm';
 
 const Exports = ({ route }) => {

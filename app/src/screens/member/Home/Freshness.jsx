@@ -1,6 +1,6 @@
-import Notice from '../../../components/molecules/Notice/Notice';
-import StaleNotice from '../../../components/molecules/StaleNotice/StaleNotice';
-import { useSessionStore } from '../../../state/session';
+import Notice from '@/components/molecules/Notice/Notice';
+import StaleNotice from '@/components/molecules/StaleNotice/StaleNotice';
+import { useSessionStore } from '@/session/store';
 
 /** Says why Home may not be what the user expects: another store, old figures or none. */
 const Freshness = ({ query }) => {

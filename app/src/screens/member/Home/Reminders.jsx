@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { countOf } from '@store-staff/core/text';
-import ListCard from '../../../components/molecules/ListCard/ListCard';
-import { useIsManager } from '../../../state/session';
+import ListCard from '@/components/molecules/ListCard/ListCard';
+import { useIsManager } from '@/session/store';
 
 /** What waits for a manager. */
 const Reminders = ({ home }) => {

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatRelativeDate } from '@store-staff/core/dates';
-import Pill from '../../../components/atoms/Pill/Pill';
-import ListCard from '../../../components/molecules/ListCard/ListCard';
-import { SHIFT_REPORT, STORE_REPORT, useDrafts } from '../../../state/drafts';
-import { isSynced, refusalOf } from '../../../state/drafts/logic/draft';
-import { useIsManager } from '../../../state/session';
-import { SYNC_LOOKS } from '../shared/drafts/syncLooks';
+import Pill from '@/components/atoms/Pill/Pill';
+import ListCard from '@/components/molecules/ListCard/ListCard';
+import { isSynced, refusalOf } from '@/features/drafts/logic/draft';
+import { SYNC_LOOKS } from '@/features/drafts/syncLooks';
+import { SHIFT_REPORT, STORE_REPORT, useDrafts } from '@/features/drafts/useDraft';
+import { useIsManager } from '@/session/store';
 import ShiftCard from './ShiftCard';
 
 const useDatesOf = (wantedKind, test) =>

@@ -2,14 +2,14 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { formatRelativeDate } from '@store-staff/core/dates';
 import { countOf } from '@store-staff/core/text';
 import { useEffect } from 'react';
-import Pill from '../../../components/atoms/Pill/Pill';
-import ListCard from '../../../components/molecules/ListCard/ListCard';
-import { useLastKnownMachines, useShiftReport } from '../../../data/shifts';
-import { SHIFT_REPORT, useDraft, useDraftState } from '../../../state/drafts';
-import { isSynced, refusalOf } from '../../../state/drafts/logic/draft';
-import { progressOf } from '../../../state/drafts/logic/shiftForm';
-import { lookNameOf, SYNC_LOOKS } from '../shared/drafts/syncLooks';
-import { STATUS_LOOKS } from '../shared/shift/statusLooks';
+import Pill from '@/components/atoms/Pill/Pill';
+import ListCard from '@/components/molecules/ListCard/ListCard';
+import { useLastKnownMachines, useShiftReport } from '@/data/shifts';
+import { isSynced, refusalOf } from '@/features/drafts/logic/draft';
+import { progressOf } from '@/features/drafts/logic/shiftForm';
+import { lookNameOf, SYNC_LOOKS } from '@/features/drafts/syncLooks';
+import { SHIFT_REPORT, useDraft, useDraftState } from '@/features/drafts/useDraft';
+import { STATUS_LOOKS } from '@/features/shift/statusLooks';
 
 const DRAFT_LOOKS = ['synced', 'syncing', 'waiting', 'unreadable'];
 

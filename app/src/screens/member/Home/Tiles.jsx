@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import Card from '../../../components/atoms/Card/Card';
-import IconBadge from '../../../components/atoms/IconBadge/IconBadge';
-import Pill from '../../../components/atoms/Pill/Pill';
-import Row from '../../../components/atoms/Row/Row';
-import Text from '../../../components/atoms/Text/Text';
-import { useIsManager } from '../../../state/session';
-import { useIsCrowded, useLayout } from '../../../utils/scaling';
+import Card from '@/components/atoms/Card/Card';
+import IconBadge from '@/components/atoms/IconBadge/IconBadge';
+import Pill from '@/components/atoms/Pill/Pill';
+import Row from '@/components/atoms/Row/Row';
+import Text from '@/components/atoms/Text/Text';
+import { useIsCrowded, useLayout } from '@/hooks/scaling';
+import { useIsManager } from '@/session/store';
 import { styles } from './styles';
 
 const Tile = ({ label, icon, screen, flag }) => {

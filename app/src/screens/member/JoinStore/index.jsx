@@ -1,12 +1,12 @@
 import { joinStoreSchema } from '@store-staff/core/schemas/accounts';
-import Button from '../../../components/atoms/Button/Button';
-import Card from '../../../components/atoms/Card/Card';
-import FormField from '../../../components/molecules/FormField/FormField';
-import Notice from '../../../components/molecules/Notice/Notice';
-import Screen from '../../../components/molecules/Screen/Screen';
-import { useJoinStore } from '../../../data/stores';
-import { useUser } from '../../../state/session';
-import { useServerForm } from '../../../utils/useServerForm';
+import Button from '@/components/atoms/Button/Button';
+import Card from '@/components/atoms/Card/Card';
+import FormField from '@/components/molecules/FormField/FormField';
+import Notice from '@/components/molecules/Notice/Notice';
+import Screen from '@/components/molecules/Screen/Screen';
+import { useJoinStore } from '@/data/stores';
+import { useServerForm } from '@/hooks/useServerForm';
+import { useUser } from '@/session/store';
 
 const JoinStore = ({ navigation, route }) => {
   const join = useJoinStore();

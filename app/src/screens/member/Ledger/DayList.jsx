@@ -1,13 +1,13 @@
 import { summarizeCashouts } from '@store-staff/core/cashoutTotals';
 import { countOf } from '@store-staff/core/text';
-import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
-import PagedList from '../../../components/molecules/PagedList/PagedList';
-import SectionLabel from '../../../components/molecules/SectionLabel/SectionLabel';
-import StaleNotice from '../../../components/molecules/StaleNotice/StaleNotice';
-import { useCashouts, useCashoutTotals } from '../../../data/cashouts';
-import { usePullToRefresh } from '../../../utils/usePullToRefresh';
-import { useRefetchOnFocus } from '../../../utils/useRefetchOnFocus';
-import CashoutRow from '../shared/CashoutRow/CashoutRow';
+import EmptyState from '@/components/molecules/EmptyState/EmptyState';
+import PagedList from '@/components/molecules/PagedList/PagedList';
+import SectionLabel from '@/components/molecules/SectionLabel/SectionLabel';
+import StaleNotice from '@/components/molecules/StaleNotice/StaleNotice';
+import { useCashouts, useCashoutTotals } from '@/data/cashouts';
+import CashoutRow from '@/features/cashouts/CashoutRow/CashoutRow';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import Filters from './Filters';
 import Subtotals from './Subtotals';
 

@@ -1,10 +1,10 @@
 import { cashoutStatusLabels, cashoutTypeLabels } from '@store-staff/core/messages';
 import { useState } from 'react';
 import { View } from 'react-native';
-import Chip from '../../../components/atoms/Chip/Chip';
-import Row from '../../../components/atoms/Row/Row';
-import CheckRow from '../../../components/molecules/CheckRow/CheckRow';
-import Dialog from '../../../components/molecules/Dialog/Dialog';
+import Chip from '@/components/atoms/Chip/Chip';
+import Row from '@/components/atoms/Row/Row';
+import CheckRow from '@/components/molecules/CheckRow/CheckRow';
+import Dialog from '@/components/molecules/Dialog/Dialog';
 
 const optionsOf = (labels) => Object.entries(labels).map(([value, label]) => ({ value, label }));
 

@@ -1,11 +1,11 @@
 import { parseReceiptId } from '@store-staff/core/codes';
 import { useState } from 'react';
-import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
-import PagedList from '../../../components/molecules/PagedList/PagedList';
-import Screen from '../../../components/molecules/Screen/Screen';
-import SearchField from '../../../components/molecules/SearchField/SearchField';
-import { useCashouts } from '../../../data/cashouts';
-import CashoutRow from '../shared/CashoutRow/CashoutRow';
+import EmptyState from '@/components/molecules/EmptyState/EmptyState';
+import PagedList from '@/components/molecules/PagedList/PagedList';
+import Screen from '@/components/molecules/Screen/Screen';
+import SearchField from '@/components/molecules/SearchField/SearchField';
+import { useCashouts } from '@/data/cashouts';
+import CashoutRow from '@/features/cashouts/CashoutRow/CashoutRow';
 
 const FindById = ({ onClose }) => {
   const [text, setText] = useState('');

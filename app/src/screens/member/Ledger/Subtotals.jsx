@@ -1,8 +1,8 @@
 import { summarizeCashouts } from '@store-staff/core/cashoutTotals';
-import Divider from '../../../components/atoms/Divider/Divider';
-import Line from '../../../components/molecules/Line/Line';
-import SectionCard from '../../../components/molecules/SectionCard/SectionCard';
-import { TypeLines, UnpaidLines } from '../shared/CashoutRow/TotalLines';
+import Divider from '@/components/atoms/Divider/Divider';
+import Line from '@/components/molecules/Line/Line';
+import SectionCard from '@/components/molecules/SectionCard/SectionCard';
+import { TypeLines, UnpaidLines } from '@/features/cashouts/CashoutRow/TotalLines';
 import { styles } from './styles';
 
 /** Two ways to the same total: by type, and by who paid. A person's line is their Payout less its shift Bonus. */

@@ -1,11 +1,11 @@
 import { formatDate } from '@store-staff/core/dates';
 import { cashoutFilterSchema } from '@store-staff/core/schemas/cashouts';
 import { useState } from 'react';
-import IconButton from '../../../components/atoms/IconButton/IconButton';
-import DatePicker from '../../../components/molecules/DatePicker/DatePicker';
-import QueryState from '../../../components/molecules/QueryState/QueryState';
-import Screen from '../../../components/molecules/Screen/Screen';
-import { useHome } from '../../../data/home';
+import IconButton from '@/components/atoms/IconButton/IconButton';
+import DatePicker from '@/components/molecules/DatePicker/DatePicker';
+import QueryState from '@/components/molecules/QueryState/QueryState';
+import Screen from '@/components/molecules/Screen/Screen';
+import { useHome } from '@/data/home';
 import DayList from './DayList';
 import FindById from './FindById';
 

@@ -1,12 +1,12 @@
 import { countOf } from '@store-staff/core/text';
 import { View } from 'react-native';
-import FormField from '../../../components/molecules/FormField/FormField';
-import SectionCard from '../../../components/molecules/SectionCard/SectionCard';
-import SettingsRow from '../../../components/molecules/SettingsRow/SettingsRow';
-import { shiftsLeftOut } from '../shared/day/findings';
-import { isCounted } from '../shared/day/labels';
-import ShiftRow from '../shared/day/ShiftRow';
-import DecisionCard from '../shared/DecisionCard/DecisionCard';
+import FormField from '@/components/molecules/FormField/FormField';
+import SectionCard from '@/components/molecules/SectionCard/SectionCard';
+import SettingsRow from '@/components/molecules/SettingsRow/SettingsRow';
+import DecisionCard from '@/features/cashouts/DecisionCard/DecisionCard';
+import { shiftsLeftOut } from '@/features/day/findings';
+import { isCounted } from '@/features/day/labels';
+import ShiftRow from '@/features/day/ShiftRow';
 import { styles } from './styles';
 
 const DONE = { icon: 'checkmark-circle', iconTone: 'good' };

@@ -2,12 +2,12 @@ import { formatDate } from '@store-staff/core/dates';
 import { figureLabels } from '@store-staff/core/messages';
 import { useState } from 'react';
 import { View } from 'react-native';
-import CheckRow from '../../../components/molecules/CheckRow/CheckRow';
-import Dialog from '../../../components/molecules/Dialog/Dialog';
-import Line from '../../../components/molecules/Line/Line';
-import Notice from '../../../components/molecules/Notice/Notice';
-import { useHasElapsed } from '../../../utils/useHasElapsed';
-import { shiftsLeftOut } from '../shared/day/findings';
+import CheckRow from '@/components/molecules/CheckRow/CheckRow';
+import Dialog from '@/components/molecules/Dialog/Dialog';
+import Line from '@/components/molecules/Line/Line';
+import Notice from '@/components/molecules/Notice/Notice';
+import { shiftsLeftOut } from '@/features/day/findings';
+import { useHasElapsed } from '@/hooks/useHasElapsed';
 import { styles } from './styles';
 import { formatTimeLeft } from './timeLeft';
 

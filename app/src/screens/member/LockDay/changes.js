@@ -1,7 +1,7 @@
 import { STORE_FIELDS } from '@store-staff/core/formulas';
 import { figureLabels } from '@store-staff/core/messages';
-import { describeMove } from '../shared/day/findings';
-import { isCounted } from '../shared/day/labels';
+import { describeMove } from '@/features/day/findings';
+import { isCounted } from '@/features/day/labels';
 
 const FIGURES = [
   ['Machines IN', (report) => report.totalInCents],

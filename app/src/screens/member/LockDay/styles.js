@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, space } from '../../../theme';
+import { colors, space } from '@/theme';
 
 export const styles = StyleSheet.create({
   figures: { gap: space.sm },

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useLockDay } from '../../../data/days';
+import { useLockDay } from '@/data/days';
 
 const UNKNOWN_OUTCOME = 'No connection. The day may or may not be locked. Trying again is safe.';
 

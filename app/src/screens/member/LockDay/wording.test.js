@@ -1,4 +1,4 @@
-import { shiftWith, storeReportWith } from '../../../../testing/storeReport';
+import { shiftWith, storeReportWith } from '@/testing/storeReport';
 import { changesBetween } from './changes';
 import { formatTimeLeft } from './timeLeft';
 

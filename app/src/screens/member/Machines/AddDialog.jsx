@@ -1,14 +1,14 @@
 import { machineRunSchema } from '@store-staff/core/schemas/machines';
 import { countOf } from '@store-staff/core/text';
 import { useWatch } from 'react-hook-form';
-import Row from '../../../components/atoms/Row/Row';
-import Text from '../../../components/atoms/Text/Text';
-import CheckRow from '../../../components/molecules/CheckRow/CheckRow';
-import Dialog from '../../../components/molecules/Dialog/Dialog';
-import FormField from '../../../components/molecules/FormField/FormField';
-import { useAddMachines } from '../../../data/machines';
-import { showToast } from '../../../utils/toast';
-import { useServerForm } from '../../../utils/useServerForm';
+import Row from '@/components/atoms/Row/Row';
+import Text from '@/components/atoms/Text/Text';
+import CheckRow from '@/components/molecules/CheckRow/CheckRow';
+import Dialog from '@/components/molecules/Dialog/Dialog';
+import FormField from '@/components/molecules/FormField/FormField';
+import { showToast } from '@/components/molecules/Toasts/showToast';
+import { useAddMachines } from '@/data/machines';
+import { useServerForm } from '@/hooks/useServerForm';
 
 const AddDialog = ({ onClose }) => {
   const add = useAddMachines();

@@ -1,10 +1,10 @@
 import { machineChangeSchema } from '@store-staff/core/schemas/machines';
 import { Controller } from 'react-hook-form';
-import CheckRow from '../../../components/molecules/CheckRow/CheckRow';
-import Dialog from '../../../components/molecules/Dialog/Dialog';
-import FormField from '../../../components/molecules/FormField/FormField';
-import { useChangeMachine } from '../../../data/machines';
-import { useServerForm } from '../../../utils/useServerForm';
+import CheckRow from '@/components/molecules/CheckRow/CheckRow';
+import Dialog from '@/components/molecules/Dialog/Dialog';
+import FormField from '@/components/molecules/FormField/FormField';
+import { useChangeMachine } from '@/data/machines';
+import { useServerForm } from '@/hooks/useServerForm';
 
 const EditDialog = ({ machine, onClose }) => {
   const change = useChangeMachine();

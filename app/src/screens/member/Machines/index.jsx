@@ -1,14 +1,14 @@
 import { countOf } from '@store-staff/core/text';
 import { useState } from 'react';
-import Button from '../../../components/atoms/Button/Button';
-import Pill from '../../../components/atoms/Pill/Pill';
-import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
-import ListCard from '../../../components/molecules/ListCard/ListCard';
-import PagedList from '../../../components/molecules/PagedList/PagedList';
-import Screen from '../../../components/molecules/Screen/Screen';
-import SectionLabel from '../../../components/molecules/SectionLabel/SectionLabel';
-import { useMachines } from '../../../data/machines';
-import { useStore } from '../../../state/session';
+import Button from '@/components/atoms/Button/Button';
+import Pill from '@/components/atoms/Pill/Pill';
+import EmptyState from '@/components/molecules/EmptyState/EmptyState';
+import ListCard from '@/components/molecules/ListCard/ListCard';
+import PagedList from '@/components/molecules/PagedList/PagedList';
+import Screen from '@/components/molecules/Screen/Screen';
+import SectionLabel from '@/components/molecules/SectionLabel/SectionLabel';
+import { useMachines } from '@/data/machines';
+import { useStore } from '@/session/store';
 import AddDialog from './AddDialog';
 import EditDialog from './EditDialog';
 

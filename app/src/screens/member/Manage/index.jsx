@@ -1,11 +1,11 @@
 import { countOf } from '@store-staff/core/text';
-import Pill from '../../../components/atoms/Pill/Pill';
-import Screen from '../../../components/molecules/Screen/Screen';
-import SectionCard from '../../../components/molecules/SectionCard/SectionCard';
-import SettingsRow from '../../../components/molecules/SettingsRow/SettingsRow';
-import { useHome } from '../../../data/home';
-import { useStore } from '../../../state/session';
-import { useRefetchOnFocus } from '../../../utils/useRefetchOnFocus';
+import Pill from '@/components/atoms/Pill/Pill';
+import Screen from '@/components/molecules/Screen/Screen';
+import SectionCard from '@/components/molecules/SectionCard/SectionCard';
+import SettingsRow from '@/components/molecules/SettingsRow/SettingsRow';
+import { useHome } from '@/data/home';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
+import { useStore } from '@/session/store';
 
 const Manage = ({ navigation }) => {
   const store = useStore();

@@ -1,15 +1,15 @@
 import { storeSchema } from '@store-staff/core/schemas/accounts';
 import { useState } from 'react';
-import Button from '../../../components/atoms/Button/Button';
-import Card from '../../../components/atoms/Card/Card';
-import FormField from '../../../components/molecules/FormField/FormField';
-import Notice from '../../../components/molecules/Notice/Notice';
-import Screen from '../../../components/molecules/Screen/Screen';
-import TimezoneField from '../../../components/molecules/TimezoneField/TimezoneField';
-import { useAddStore } from '../../../data/stores';
-import { useStore } from '../../../state/session';
-import { randomUUID } from '../../../utils/ids';
-import { useServerForm } from '../../../utils/useServerForm';
+import Button from '@/components/atoms/Button/Button';
+import Card from '@/components/atoms/Card/Card';
+import FormField from '@/components/molecules/FormField/FormField';
+import Notice from '@/components/molecules/Notice/Notice';
+import Screen from '@/components/molecules/Screen/Screen';
+import TimezoneField from '@/components/molecules/TimezoneField/TimezoneField';
+import { useAddStore } from '@/data/stores';
+import { randomUUID } from '@/device/ids';
+import { useServerForm } from '@/hooks/useServerForm';
+import { useStore } from '@/session/store';
 
 const NewStore = () => {
   const [id] = useState(() => randomUUID());

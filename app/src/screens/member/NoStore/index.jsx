@@ -1,9 +1,9 @@
 import { messages } from '@store-staff/core/messages';
-import Button from '../../../components/atoms/Button/Button';
-import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
-import Screen from '../../../components/molecules/Screen/Screen';
-import { useCurrentUser, useSignOut } from '../../../data/account';
-import { useUser } from '../../../state/session';
+import Button from '@/components/atoms/Button/Button';
+import EmptyState from '@/components/molecules/EmptyState/EmptyState';
+import Screen from '@/components/molecules/Screen/Screen';
+import { useCurrentUser, useSignOut } from '@/data/account';
+import { useUser } from '@/session/store';
 
 const NoStore = ({ navigation }) => {
   const user = useUser();

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { roleLabels } from '@store-staff/core/messages';
 import { useState } from 'react';
 import { View } from 'react-native';
-import CheckRow from '../../../components/molecules/CheckRow/CheckRow';
-import Dialog from '../../../components/molecules/Dialog/Dialog';
-import SectionCard from '../../../components/molecules/SectionCard/SectionCard';
-import SettingsRow from '../../../components/molecules/SettingsRow/SettingsRow';
-import { useSignOut } from '../../../data/account';
-import { useSessionStore, useStore, useUser } from '../../../state/session';
+import CheckRow from '@/components/molecules/CheckRow/CheckRow';
+import Dialog from '@/components/molecules/Dialog/Dialog';
+import SectionCard from '@/components/molecules/SectionCard/SectionCard';
+import SettingsRow from '@/components/molecules/SettingsRow/SettingsRow';
+import { useSignOut } from '@/data/account';
+import { useSessionStore, useStore, useUser } from '@/session/store';
 import PasswordDialog from './PasswordDialog';
 
 const Account = () => {

@@ -1,12 +1,12 @@
 import { formatDate } from '@store-staff/core/dates';
 import { ERASURE_AFTER_DAYS } from '@store-staff/core/limits';
 import { useState } from 'react';
-import Card from '../../../components/atoms/Card/Card';
-import Dialog from '../../../components/molecules/Dialog/Dialog';
-import Notice from '../../../components/molecules/Notice/Notice';
-import SettingsRow from '../../../components/molecules/SettingsRow/SettingsRow';
-import { useRequestDeletion, useWithdrawDeletion } from '../../../data/profile';
-import { useUser } from '../../../state/session';
+import Card from '@/components/atoms/Card/Card';
+import Dialog from '@/components/molecules/Dialog/Dialog';
+import Notice from '@/components/molecules/Notice/Notice';
+import SettingsRow from '@/components/molecules/SettingsRow/SettingsRow';
+import { useRequestDeletion, useWithdrawDeletion } from '@/data/profile';
+import { useUser } from '@/session/store';
 
 const RequestDialog = ({ onClose }) => {
   const { stores } = useUser();

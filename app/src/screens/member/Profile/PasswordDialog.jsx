@@ -1,10 +1,10 @@
 import { PASSWORD_LENGTH } from '@store-staff/core/limits';
 import { changePasswordSchema } from '@store-staff/core/schemas/accounts';
-import Dialog from '../../../components/molecules/Dialog/Dialog';
-import FormField from '../../../components/molecules/FormField/FormField';
-import { useChangePassword } from '../../../data/profile';
-import { showToast } from '../../../utils/toast';
-import { useServerForm } from '../../../utils/useServerForm';
+import Dialog from '@/components/molecules/Dialog/Dialog';
+import FormField from '@/components/molecules/FormField/FormField';
+import { showToast } from '@/components/molecules/Toasts/showToast';
+import { useChangePassword } from '@/data/profile';
+import { useServerForm } from '@/hooks/useServerForm';
 
 const PasswordDialog = ({ onClose }) => {
   const change = useChangePassword();

@@ -1,15 +1,15 @@
 import { profileSchema } from '@store-staff/core/schemas/accounts';
-import Button from '../../../components/atoms/Button/Button';
-import FormField from '../../../components/molecules/FormField/FormField';
-import Notice from '../../../components/molecules/Notice/Notice';
-import PersonCard from '../../../components/molecules/PersonCard/PersonCard';
-import Screen from '../../../components/molecules/Screen/Screen';
-import SectionCard from '../../../components/molecules/SectionCard/SectionCard';
-import { useCurrentUser } from '../../../data/account';
-import { usePhotoUri, useSaveProfile } from '../../../data/profile';
-import { useStore, useUser } from '../../../state/session';
-import { showToast } from '../../../utils/toast';
-import { useServerForm } from '../../../utils/useServerForm';
+import Button from '@/components/atoms/Button/Button';
+import FormField from '@/components/molecules/FormField/FormField';
+import Notice from '@/components/molecules/Notice/Notice';
+import PersonCard from '@/components/molecules/PersonCard/PersonCard';
+import Screen from '@/components/molecules/Screen/Screen';
+import SectionCard from '@/components/molecules/SectionCard/SectionCard';
+import { showToast } from '@/components/molecules/Toasts/showToast';
+import { useCurrentUser } from '@/data/account';
+import { usePhotoUri, useSaveProfile } from '@/data/profile';
+import { useServerForm } from '@/hooks/useServerForm';
+import { useStore, useUser } from '@/session/store';
 import Account from './Account';
 import Deletion from './Deletion';
 

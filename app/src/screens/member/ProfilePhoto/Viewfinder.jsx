@@ -1,9 +1,9 @@
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import { useEffect, useRef, useState } from 'react';
 import { AppState, View } from 'react-native';
-import Button from '../../../components/atoms/Button/Button';
-import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
-import PermissionExplainer from '../../../components/molecules/PermissionExplainer/PermissionExplainer';
+import Button from '@/components/atoms/Button/Button';
+import EmptyState from '@/components/molecules/EmptyState/EmptyState';
+import PermissionExplainer from '@/components/molecules/PermissionExplainer/PermissionExplainer';
 import { styles } from './styles';
 
 /** The front camera behind its permission. `otherWay` is offered wherever the camera cannot be used. */

@@ -1,14 +1,14 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { View } from 'react-native';
-import Button from '../../../components/atoms/Button/Button';
-import Icon from '../../../components/atoms/Icon/Icon';
-import Notice from '../../../components/molecules/Notice/Notice';
-import Screen from '../../../components/molecules/Screen/Screen';
-import { usePhotoUri, useRemovePhoto, useSavePhoto } from '../../../data/profile';
-import { useUser } from '../../../state/session';
-import { pickFromGallery } from '../../../utils/photo';
-import { showToast } from '../../../utils/toast';
+import Button from '@/components/atoms/Button/Button';
+import Icon from '@/components/atoms/Icon/Icon';
+import Notice from '@/components/molecules/Notice/Notice';
+import Screen from '@/components/molecules/Screen/Screen';
+import { showToast } from '@/components/molecules/Toasts/showToast';
+import { usePhotoUri, useRemovePhoto, useSavePhoto } from '@/data/profile';
+import { pickFromGallery } from '@/device/photo';
+import { useUser } from '@/session/store';
 import { styles } from './styles';
 import Viewfinder from './Viewfinder';
 

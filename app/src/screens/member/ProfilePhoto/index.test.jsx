@@ -4,11 +4,11 @@ import { picture } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import { AppState } from 'react-native';
-import { renderScreen } from '../../../../testing/render';
-import { startScriptedServer } from '../../../../testing/scriptedServer';
-import { signIn } from '../../../../testing/session';
-import { useSessionStore } from '../../../state/session';
-import ProfilePhoto from './index';
+import { useSessionStore } from '@/session/store';
+import { renderScreen } from '@/testing/render';
+import { startScriptedServer } from '@/testing/scriptedServer';
+import { signIn } from '@/testing/session';
+import ProfilePhoto from './';
 
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));

@@ -1,11 +1,11 @@
 import { useDeferredValue, useState } from 'react';
-import Button from '../../../components/atoms/Button/Button';
-import Row from '../../../components/atoms/Row/Row';
-import { useIsManager, useStore } from '../../../state/session';
-import { printHtml } from '../../../utils/printing';
-import { shareText } from '../../../utils/sharing';
-import { showToast } from '../../../utils/toast';
-import DecisionDialog from '../shared/DecisionCard/DecisionDialog';
+import Button from '@/components/atoms/Button/Button';
+import Row from '@/components/atoms/Row/Row';
+import { showToast } from '@/components/molecules/Toasts/showToast';
+import { printHtml } from '@/device/printing';
+import { shareText } from '@/device/sharing';
+import DecisionDialog from '@/features/cashouts/DecisionCard/DecisionDialog';
+import { useIsManager, useStore } from '@/session/store';
 import { ticketHtml, ticketText } from './ticket';
 
 const Actions = ({ cashout, isCopy }) => {

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import Text from '../../../components/atoms/Text/Text';
-import SectionLabel from '../../../components/molecules/SectionLabel/SectionLabel';
-import { useCashouts } from '../../../data/cashouts';
-import { tints } from '../../../theme';
-import CashoutLine from '../shared/CashoutRow/CashoutLine';
+import Text from '@/components/atoms/Text/Text';
+import SectionLabel from '@/components/molecules/SectionLabel/SectionLabel';
+import { useCashouts } from '@/data/cashouts';
+import CashoutLine from '@/features/cashouts/CashoutRow/CashoutLine';
+import { tints } from '@/theme';
 import { styles } from './styles';
 
 const RECHECK_MS = 5000;

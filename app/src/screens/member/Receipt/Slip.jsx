@@ -2,12 +2,12 @@ import { messages } from '@store-staff/core/messages';
 import { formatMoney } from '@store-staff/core/money';
 import { Children } from 'react';
 import { View } from 'react-native';
-import Card from '../../../components/atoms/Card/Card';
-import Icon from '../../../components/atoms/Icon/Icon';
-import Pill from '../../../components/atoms/Pill/Pill';
-import Text from '../../../components/atoms/Text/Text';
-import Line from '../../../components/molecules/Line/Line';
-import { describeDecision, statusPill } from '../shared/cashoutLooks';
+import Card from '@/components/atoms/Card/Card';
+import Icon from '@/components/atoms/Icon/Icon';
+import Pill from '@/components/atoms/Pill/Pill';
+import Text from '@/components/atoms/Text/Text';
+import Line from '@/components/molecules/Line/Line';
+import { describeDecision, statusPill } from '@/features/cashouts/cashoutLooks';
 import { detailsOf } from './details';
 import { seals, styles } from './styles';
 

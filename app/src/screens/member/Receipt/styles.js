@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, space, tones } from '../../../theme';
+import { colors, radius, space, tones } from '@/theme';
 
 export const seals = StyleSheet.create({
   good: { backgroundColor: colors.good },

@@ -1,8 +1,8 @@
 import { formatReceiptId } from '@store-staff/core/codes';
 import { messages } from '@store-staff/core/messages';
 import { formatMoney } from '@store-staff/core/money';
-import { html } from '../../../utils/html';
-import { describeDecision, statusPill } from '../shared/cashoutLooks';
+import { html } from '@/device/html';
+import { describeDecision, statusPill } from '@/features/cashouts/cashoutLooks';
 import { detailsOf } from './details';
 
 // It leaves with the customer, so not even the first one tells anybody to pay.

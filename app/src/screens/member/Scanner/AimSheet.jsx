@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import Button from '../../../components/atoms/Button/Button';
-import Text from '../../../components/atoms/Text/Text';
-import PayNotice from '../shared/PayFlow/PayNotice';
+import Button from '@/components/atoms/Button/Button';
+import Text from '@/components/atoms/Text/Text';
+import PayNotice from '@/features/payout/PayNotice';
 import Sheet from './Sheet';
 import { styles } from './styles';
 

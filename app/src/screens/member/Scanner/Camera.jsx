@@ -1,8 +1,8 @@
 import { CameraView } from 'expo-camera';
 import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import { claimNextStream } from '../../../utils/camera';
-import { useLayout } from '../../../utils/scaling';
+import { claimNextStream } from '@/device/camera';
+import { useLayout } from '@/hooks/scaling';
 import { movedDown } from './styles';
 
 const QR_ONLY = { barcodeTypes: ['qr'] };

@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { voucherCodeForm } from '@store-staff/core/schemas/vouchers';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import Button from '../../../components/atoms/Button/Button';
-import Row from '../../../components/atoms/Row/Row';
-import FormField from '../../../components/molecules/FormField/FormField';
-import PayNotice from '../shared/PayFlow/PayNotice';
+import Button from '@/components/atoms/Button/Button';
+import Row from '@/components/atoms/Row/Row';
+import FormField from '@/components/molecules/FormField/FormField';
+import PayNotice from '@/features/payout/PayNotice';
 import Sheet from './Sheet';
 
 /** Without `onCancel` it is the only way in, and leaves the keyboard down so that the reason can be read. */

@@ -1,10 +1,10 @@
 import { ActivityIndicator, ScrollView, View } from 'react-native';
-import Button from '../../../components/atoms/Button/Button';
-import Card from '../../../components/atoms/Card/Card';
-import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
-import PermissionExplainer from '../../../components/molecules/PermissionExplainer/PermissionExplainer';
-import { colors } from '../../../theme';
-import { canOpenSettings } from '../../../utils/settings';
+import Button from '@/components/atoms/Button/Button';
+import Card from '@/components/atoms/Card/Card';
+import EmptyState from '@/components/molecules/EmptyState/EmptyState';
+import PermissionExplainer from '@/components/molecules/PermissionExplainer/PermissionExplainer';
+import { canOpenSettings } from '@/device/systemSettings';
+import { colors } from '@/theme';
 import { styles } from './styles';
 
 const Reason = ({ camera }) => {

@@ -4,11 +4,11 @@ import { messages } from '@store-staff/core/messages';
 import { formatMoney } from '@store-staff/core/money';
 import { useEffect } from 'react';
 import { AccessibilityInfo, ActivityIndicator, Platform, View } from 'react-native';
-import Button from '../../../components/atoms/Button/Button';
-import Icon from '../../../components/atoms/Icon/Icon';
-import Row from '../../../components/atoms/Row/Row';
-import Text from '../../../components/atoms/Text/Text';
-import { colors, tints } from '../../../theme';
+import Button from '@/components/atoms/Button/Button';
+import Icon from '@/components/atoms/Icon/Icon';
+import Row from '@/components/atoms/Row/Row';
+import Text from '@/components/atoms/Text/Text';
+import { colors, tints } from '@/theme';
 import Sheet from './Sheet';
 import { styles } from './styles';
 

@@ -3,9 +3,9 @@ import { Camera } from 'expo-camera';
 import * as Haptics from 'expo-haptics';
 import * as Linking from 'expo-linking';
 import { AppState } from 'react-native';
-import { renderScreen } from '../../../../testing/render';
-import { startScriptedServer } from '../../../../testing/scriptedServer';
-import { signIn } from '../../../../testing/session';
+import { renderScreen } from '@/testing/render';
+import { startScriptedServer } from '@/testing/scriptedServer';
+import { signIn } from '@/testing/session';
 import Scanner from '.';
 
 jest.mock('expo-camera', () => {
@@ -199,7 +199,7 @@ describe('the latch', () => {
       if (code === FIFTY) await gate;
       return answerLookUp(code);
     });
-    const lookUps = jest.spyOn(require('../../../data/vouchers'), 'lookUpVoucher');
+    const lookUps = jest.spyOn(require('@/data/vouchers'), 'lookUpVoucher');
     await see(FIFTY);
     await tap('Scan next');
     await see(NINETY);

@@ -1,8 +1,8 @@
 import { createContext, useContext } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ScaleLimit } from '../../../components/atoms/Text/Text';
-import { maxScale } from '../../../theme';
+import { ScaleLimit } from '@/components/atoms/Text/Text';
+import { maxScale } from '@/theme';
 import { clearOfBottom, styles } from './styles';
 
 /** True while the keyboard leaves a small phone too little room to pin anything. */

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import IconButton from '../../../components/atoms/IconButton/IconButton';
-import Text from '../../../components/atoms/Text/Text';
+import IconButton from '@/components/atoms/IconButton/IconButton';
+import Text from '@/components/atoms/Text/Text';
 import { clearOfTop, styles } from './styles';
 
 const TopBar = ({ hasTorch, isTorchOn, onTorch, onType }) => {

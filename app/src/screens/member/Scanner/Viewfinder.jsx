@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import Notice from '../../../components/molecules/Notice/Notice';
+import Notice from '@/components/molecules/Notice/Notice';
 import { frames, squareOf, styles } from './styles';
 
 const SIDE_DP = { min: 96, max: 240 };

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useCamera } from '../../../utils/useCamera';
-import PayDialog from '../shared/PayFlow/PayDialog';
+import { useCamera } from '@/device/useCamera';
+import PayDialog from '@/features/payout/PayDialog';
 import AimSheet from './AimSheet';
 import Camera from './Camera';
 import CodeSheet from './CodeSheet';

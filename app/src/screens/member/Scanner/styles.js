@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, sizes, space } from '../../../theme';
+import { colors, radius, sizes, space } from '@/theme';
 
 export const clearOfTop = (insets) => ({
   paddingTop: insets.top,

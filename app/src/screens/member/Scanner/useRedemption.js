@@ -1,10 +1,10 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useCustomer } from '../../../data/customers';
-import { useStoreApi } from '../../../data/storeScope';
-import { lookUpVoucher } from '../../../data/vouchers';
-import { useAttempt, useCashier } from '../../../state/cashoutAttempt';
-import { usePayFlow } from '../shared/PayFlow/usePayFlow';
+import { useCustomer } from '@/data/customers';
+import { useStoreApi } from '@/data/storeScope';
+import { lookUpVoucher } from '@/data/vouchers';
+import { useAttempt, useCashier } from '@/features/payout/cashoutAttempt';
+import { usePayFlow } from '@/features/payout/usePayFlow';
 import { isVerdict, useScan } from './useScan';
 
 const UNFINISHED = ['unknown', 'retired'];

@@ -1,6 +1,6 @@
 import { parseVoucherCode } from '@store-staff/core/codes';
 import { useEffect, useRef, useState } from 'react';
-import { buzzAccepted, buzzRead, buzzRefused } from '../../../utils/haptics';
+import { buzzAccepted, buzzRead, buzzRefused } from '@/device/haptics';
 
 /** After Scan next, the voucher that is still in view gets this long to be put down before it is read again. */
 const PUT_DOWN_MS = 2000;

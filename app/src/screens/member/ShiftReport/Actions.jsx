@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
-import Button from '../../../components/atoms/Button/Button';
-import Row from '../../../components/atoms/Row/Row';
-import Notice from '../../../components/molecules/Notice/Notice';
-import { useSaveDraft } from '../../../data/reports';
-import { useDraftState } from '../../../state/drafts';
-import { isSynced } from '../../../state/drafts/logic/draft';
-import { showToast } from '../../../utils/toast';
-import { lookNameOf } from '../shared/drafts/syncLooks';
+import Button from '@/components/atoms/Button/Button';
+import Row from '@/components/atoms/Row/Row';
+import Notice from '@/components/molecules/Notice/Notice';
+import { showToast } from '@/components/molecules/Toasts/showToast';
+import { useSaveDraft } from '@/data/reports';
+import { isSynced } from '@/features/drafts/logic/draft';
+import { lookNameOf } from '@/features/drafts/syncLooks';
+import { useDraftState } from '@/features/drafts/useDraft';
 import { styles } from './styles';
 
 const SAVED = { synced: 'Draft saved and synced', empty: 'Nothing to save yet' };

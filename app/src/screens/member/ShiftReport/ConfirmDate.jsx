@@ -1,7 +1,7 @@
 import { formatDate } from '@store-staff/core/dates';
 import { useState } from 'react';
-import Button from '../../../components/atoms/Button/Button';
-import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
+import Button from '@/components/atoms/Button/Button';
+import EmptyState from '@/components/molecules/EmptyState/EmptyState';
 import ReportDatePicker from './ReportDatePicker';
 import { useProposedToday } from './useProposedToday';
 

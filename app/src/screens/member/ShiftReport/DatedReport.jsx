@@ -1,19 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
 import { formatDate, formatRelativeDate, MINUTE_MS } from '@store-staff/core/dates';
 import { useState } from 'react';
-import Button from '../../../components/atoms/Button/Button';
-import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
-import Screen from '../../../components/molecules/Screen/Screen';
-import { useLastKnownMachines, useShiftReport } from '../../../data/shifts';
-import { SHIFT_REPORT, useDraft, useDraftState } from '../../../state/drafts';
-import { refusalOf, syncStateOf } from '../../../state/drafts/logic/draft';
-import { useRefetchOnFocus } from '../../../utils/useRefetchOnFocus';
-import DraftNotices from '../shared/drafts/DraftNotices';
-import SyncBadge from '../shared/drafts/SyncBadge';
+import Button from '@/components/atoms/Button/Button';
+import EmptyState from '@/components/molecules/EmptyState/EmptyState';
+import Screen from '@/components/molecules/Screen/Screen';
+import { useLastKnownMachines, useShiftReport } from '@/data/shifts';
+import DraftNotices from '@/features/drafts/DraftNotices';
+import { refusalOf, syncStateOf } from '@/features/drafts/logic/draft';
+import SyncBadge from '@/features/drafts/SyncBadge';
+import { SHIFT_REPORT, useDraft, useDraftState } from '@/features/drafts/useDraft';
+import { useServerAnswer } from '@/features/drafts/useServerAnswer';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import ConfirmDate from './ConfirmDate';
 import Form from './Form';
 import ReportDatePicker from './ReportDatePicker';
-import { useServerAnswer } from '../shared/drafts/useServerAnswer';
 import Waiting from './Waiting';
 
 const subtitleOf = (date, today) => {

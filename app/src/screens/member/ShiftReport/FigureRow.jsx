@@ -1,10 +1,10 @@
 import { figureLabels } from '@store-staff/core/messages';
 import { View } from 'react-native';
-import FieldMessage from '../../../components/atoms/FieldMessage/FieldMessage';
-import { useDraftFields } from '../../../state/drafts';
-import { readText, splitField, writeText } from '../../../state/drafts/logic/kinds';
-import { useLayout } from '../../../utils/scaling';
-import DraftMoneyField from '../shared/drafts/DraftMoneyField';
+import FieldMessage from '@/components/atoms/FieldMessage/FieldMessage';
+import DraftMoneyField from '@/features/drafts/DraftMoneyField';
+import { readText, splitField, writeText } from '@/features/drafts/logic/kinds';
+import { useDraftFields } from '@/features/drafts/useDraft';
+import { useLayout } from '@/hooks/scaling';
 import { styles } from './styles';
 
 const CHARACTERS_IN_A_SLIM_FIELD = 7;

@@ -1,12 +1,12 @@
 import { machinesMissingReadings } from '@store-staff/core/formulas';
 import { memo } from 'react';
 import { View } from 'react-native';
-import Card from '../../../components/atoms/Card/Card';
-import Pill from '../../../components/atoms/Pill/Pill';
-import Text from '../../../components/atoms/Text/Text';
-import { useDraftFields } from '../../../state/drafts';
-import { fieldsOfMachine } from '../../../state/drafts/logic/kinds';
-import { toReading } from '../../../state/drafts/logic/shiftForm';
+import Card from '@/components/atoms/Card/Card';
+import Pill from '@/components/atoms/Pill/Pill';
+import Text from '@/components/atoms/Text/Text';
+import { fieldsOfMachine } from '@/features/drafts/logic/kinds';
+import { toReading } from '@/features/drafts/logic/shiftForm';
+import { useDraftFields } from '@/features/drafts/useDraft';
 import FigureRow from './FigureRow';
 import MachineFoot from './MachineFoot';
 import { styles } from './styles';

@@ -1,10 +1,10 @@
 import { isReadingBlank, machineTotals } from '@store-staff/core/formulas';
 import { View } from 'react-native';
-import Button from '../../../components/atoms/Button/Button';
-import Text from '../../../components/atoms/Text/Text';
-import { useDraftFields, useIsReadOnly } from '../../../state/drafts';
-import { fieldsOfMachine } from '../../../state/drafts/logic/kinds';
-import { toReading } from '../../../state/drafts/logic/shiftForm';
+import Button from '@/components/atoms/Button/Button';
+import Text from '@/components/atoms/Text/Text';
+import { fieldsOfMachine } from '@/features/drafts/logic/kinds';
+import { toReading } from '@/features/drafts/logic/shiftForm';
+import { useDraftFields, useIsReadOnly } from '@/features/drafts/useDraft';
 import Amount from './Amount';
 import { styles } from './styles';
 

@@ -1,10 +1,10 @@
 import { SHIFT_FIELDS } from '@store-staff/core/formulas';
 import { formatMoney } from '@store-staff/core/money';
 import { shiftSubmitSchema } from '@store-staff/core/schemas/reports';
-import FieldMessage from '../../../components/atoms/FieldMessage/FieldMessage';
-import SectionCard from '../../../components/molecules/SectionCard/SectionCard';
-import { useDraftState } from '../../../state/drafts';
-import { shownField } from '../../../state/drafts/logic/draft';
+import FieldMessage from '@/components/atoms/FieldMessage/FieldMessage';
+import SectionCard from '@/components/molecules/SectionCard/SectionCard';
+import { shownField } from '@/features/drafts/logic/draft';
+import { useDraftState } from '@/features/drafts/useDraft';
 import FigureRow from './FigureRow';
 
 const START_REQUIRED = shiftSubmitSchema.shape.startCents.safeParse(null).error.issues[0].message;

@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import Card from '../../../components/atoms/Card/Card';
-import TextField from '../../../components/molecules/TextField/TextField';
-import { useIsReadOnly } from '../../../state/drafts';
-import { NOTE } from '../../../state/drafts/logic/kinds';
-import { useDraftInput } from '../shared/drafts/useDraftInput';
+import Card from '@/components/atoms/Card/Card';
+import TextField from '@/components/molecules/TextField/TextField';
+import { NOTE } from '@/features/drafts/logic/kinds';
+import { useIsReadOnly } from '@/features/drafts/useDraft';
+import { useDraftInput } from '@/features/drafts/useDraftInput';
 
 const NoteField = ({ draft, chain }) => {
   const { problem, inputProps } = useDraftInput(draft, chain, NOTE);

@@ -1,13 +1,13 @@
 import { addDays, formatDate } from '@store-staff/core/dates';
 import { useEffect } from 'react';
-import Button from '../../../components/atoms/Button/Button';
-import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
-import Screen from '../../../components/molecules/Screen/Screen';
-import { useHome } from '../../../data/home';
-import { SHIFT_REPORT, useDrafts } from '../../../state/drafts';
-import { needsSync } from '../../../state/drafts/logic/draft';
+import Button from '@/components/atoms/Button/Button';
+import EmptyState from '@/components/molecules/EmptyState/EmptyState';
+import Screen from '@/components/molecules/Screen/Screen';
+import { useHome } from '@/data/home';
+import { needsSync } from '@/features/drafts/logic/draft';
+import { SHIFT_REPORT, useDrafts } from '@/features/drafts/useDraft';
+import { useServerAnswer } from '@/features/drafts/useServerAnswer';
 import ConfirmDate from './ConfirmDate';
-import { useServerAnswer } from '../shared/drafts/useServerAnswer';
 import Waiting from './Waiting';
 
 /** Opens today's report, unless yesterday's is unfinished or the server cannot say what today is. */

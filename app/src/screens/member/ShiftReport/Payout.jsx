@@ -1,11 +1,11 @@
 import { formatMoney } from '@store-staff/core/money';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
-import Icon from '../../../components/atoms/Icon/Icon';
-import Text from '../../../components/atoms/Text/Text';
-import Touchable from '../../../components/atoms/Touchable/Touchable';
-import Dialog from '../../../components/molecules/Dialog/Dialog';
-import PayoutTerms from '../shared/shift/PayoutTerms';
+import Icon from '@/components/atoms/Icon/Icon';
+import Text from '@/components/atoms/Text/Text';
+import Touchable from '@/components/atoms/Touchable/Touchable';
+import Dialog from '@/components/molecules/Dialog/Dialog';
+import PayoutTerms from '@/features/shift/PayoutTerms';
 import Amount from './Amount';
 import { styles } from './styles';
 

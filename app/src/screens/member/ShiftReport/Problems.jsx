@@ -1,8 +1,8 @@
 import { countOf } from '@store-staff/core/text';
-import Notice from '../../../components/molecules/Notice/Notice';
-import { useDraftState } from '../../../state/drafts';
-import { conflictsOf, shownField, unsyncedOf } from '../../../state/drafts/logic/draft';
-import { missingMachines } from '../../../state/drafts/logic/shiftForm';
+import Notice from '@/components/molecules/Notice/Notice';
+import { conflictsOf, shownField, unsyncedOf } from '@/features/drafts/logic/draft';
+import { missingMachines } from '@/features/drafts/logic/shiftForm';
+import { useDraftState } from '@/features/drafts/useDraft';
 import { styles } from './styles';
 
 const wordProblems = (draft, machines) => {

@@ -1,7 +1,7 @@
-import Button from '../../../components/atoms/Button/Button';
-import Pill from '../../../components/atoms/Pill/Pill';
-import { useDraftState, useIsReadOnly } from '../../../state/drafts';
-import { nextGap, progressOf } from '../../../state/drafts/logic/shiftForm';
+import Button from '@/components/atoms/Button/Button';
+import Pill from '@/components/atoms/Pill/Pill';
+import { nextGap, progressOf } from '@/features/drafts/logic/shiftForm';
+import { useDraftState, useIsReadOnly } from '@/features/drafts/useDraft';
 
 /** `31 of 40`. A tap goes to the next figure that is missing. */
 const Progress = ({ draft, chain, machines }) => {

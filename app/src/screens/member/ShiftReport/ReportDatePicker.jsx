@@ -1,6 +1,6 @@
 import { addDays } from '@store-staff/core/dates';
 import { SHIFT_LOOKBACK_DAYS } from '@store-staff/core/limits';
-import DatePicker from '../../../components/molecules/DatePicker/DatePicker';
+import DatePicker from '@/components/molecules/DatePicker/DatePicker';
 import { useProposedToday } from './useProposedToday';
 
 const clamp = (date, min, max) => [min, date, max].sort()[1];

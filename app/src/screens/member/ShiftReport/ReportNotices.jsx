@@ -1,8 +1,8 @@
 import { formatDate } from '@store-staff/core/dates';
-import Notice from '../../../components/molecules/Notice/Notice';
-import StaleNotice, { isOffline } from '../../../components/molecules/StaleNotice/StaleNotice';
-import AfterMidnight from '../shared/shift/AfterMidnight';
-import SinceSubmit from '../shared/shift/SinceSubmit';
+import Notice from '@/components/molecules/Notice/Notice';
+import StaleNotice, { isOffline } from '@/components/molecules/StaleNotice/StaleNotice';
+import AfterMidnight from '@/features/shift/AfterMidnight';
+import SinceSubmit from '@/features/shift/SinceSubmit';
 
 const WhyReadOnly = ({ report }) => {
   if (report.status === 'submitted') {

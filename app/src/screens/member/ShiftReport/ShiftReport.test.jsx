@@ -2,24 +2,24 @@ import { summarizeCashouts } from '@store-staff/core/cashoutTotals';
 import { HOUR_MS } from '@store-staff/core/dates';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform, TextInput } from 'react-native';
-import { renderScreen } from '../../../../testing/render';
-import { startScriptedServer } from '../../../../testing/scriptedServer';
-import { signIn } from '../../../../testing/session';
+import { renderScreen } from '@/testing/render';
+import { startScriptedServer } from '@/testing/scriptedServer';
+import { signIn } from '@/testing/session';
 import ShiftReport from '.';
 import { proposedToday } from './proposedToday';
 
 // Every label, figure and field on the screen goes through these two, so they tell what was redrawn.
 const mockDrawn = [];
-jest.mock('../../../components/atoms/Text/Text', () => {
-  const actual = jest.requireActual('../../../components/atoms/Text/Text');
+jest.mock('@/components/atoms/Text/Text', () => {
+  const actual = jest.requireActual('@/components/atoms/Text/Text');
   const Text = (props) => {
     mockDrawn.push(...[props.children].flat().filter((child) => typeof child === 'string'));
     return actual.default(props);
   };
   return { ...actual, __esModule: true, default: Text };
 });
-jest.mock('../../../components/atoms/Input/Input', () => {
-  const Input = jest.requireActual('../../../components/atoms/Input/Input').default;
+jest.mock('@/components/atoms/Input/Input', () => {
+  const Input = jest.requireActual('@/components/atoms/Input/Input').default;
   return (props) => {
     mockDrawn.push(props['aria-label']);
     return Input(props);

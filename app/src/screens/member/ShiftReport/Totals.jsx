@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import Icon from '../../../components/atoms/Icon/Icon';
-import Text from '../../../components/atoms/Text/Text';
-import Touchable from '../../../components/atoms/Touchable/Touchable';
-import { fieldLabel } from '../shared/drafts/wording';
-import { NEGATIVE_FINAL } from '../shared/shift/FinalTerms';
+import Icon from '@/components/atoms/Icon/Icon';
+import Text from '@/components/atoms/Text/Text';
+import Touchable from '@/components/atoms/Touchable/Touchable';
+import { fieldLabel } from '@/features/drafts/wording';
+import { NEGATIVE_FINAL } from '@/features/shift/FinalTerms';
 import Amount from './Amount';
 import Payout from './Payout';
 import { styles } from './styles';

@@ -1,5 +1,5 @@
 import { Platform, StyleSheet } from 'react-native';
-import { sizes, space } from '../../../theme';
+import { sizes, space } from '@/theme';
 
 // Links keep a full touch target while their row takes only the height of its text.
 const FOOT_HEIGHT = 22;

@@ -1,6 +1,6 @@
-import { useDraftState } from '../../../state/drafts';
-import { syncStateOf } from '../../../state/drafts/logic/draft';
-import { figuresOf, firstUnreadableFigure } from '../../../state/drafts/logic/shiftForm';
+import { syncStateOf } from '@/features/drafts/logic/draft';
+import { figuresOf, firstUnreadableFigure } from '@/features/drafts/logic/shiftForm';
+import { useDraftState } from '@/features/drafts/useDraft';
 
 /**
  * The report's terms and totals: live while it is a draft, and the server's once it is not. A total is null

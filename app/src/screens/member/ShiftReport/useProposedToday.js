@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useHome } from '../../../data/home';
+import { useHome } from '@/data/home';
 import { proposedToday } from './proposedToday';
 
 /** The store's date as last heard and as it probably is by now. Both are undefined if it was never heard. */

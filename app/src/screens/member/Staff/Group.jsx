@@ -1,7 +1,7 @@
 import { Children } from 'react';
 import { View } from 'react-native';
-import SectionLabel from '../../../components/molecules/SectionLabel/SectionLabel';
-import { useLayout } from '../../../utils/scaling';
+import SectionLabel from '@/components/molecules/SectionLabel/SectionLabel';
+import { useLayout } from '@/hooks/scaling';
 import { styles } from './styles';
 
 /** Cards under a heading and their count, in two columns on a tablet. Without cards it draws nothing. */

@@ -1,9 +1,9 @@
 import { roleLabels } from '@store-staff/core/messages';
 import { useState } from 'react';
-import Button from '../../../components/atoms/Button/Button';
-import Dialog from '../../../components/molecules/Dialog/Dialog';
-import ListCard from '../../../components/molecules/ListCard/ListCard';
-import { useRevokeInvitation } from '../../../data/staff';
+import Button from '@/components/atoms/Button/Button';
+import Dialog from '@/components/molecules/Dialog/Dialog';
+import ListCard from '@/components/molecules/ListCard/ListCard';
+import { useRevokeInvitation } from '@/data/staff';
 import Group from './Group';
 
 const RevokeDialog = ({ invitation, onClose }) => {

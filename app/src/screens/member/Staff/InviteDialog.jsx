@@ -2,16 +2,16 @@ import { formatCode } from '@store-staff/core/codes';
 import { roleLabels } from '@store-staff/core/messages';
 import { inviteSchema } from '@store-staff/core/schemas/accounts';
 import { Controller } from 'react-hook-form';
-import Text from '../../../components/atoms/Text/Text';
-import ChoiceGroup from '../../../components/molecules/ChoiceGroup/ChoiceGroup';
-import Dialog from '../../../components/molecules/Dialog/Dialog';
-import FormField from '../../../components/molecules/FormField/FormField';
-import Notice from '../../../components/molecules/Notice/Notice';
-import { useInvite } from '../../../data/staff';
-import { useStore } from '../../../state/session';
-import { shareText } from '../../../utils/sharing';
-import { showToast } from '../../../utils/toast';
-import { useServerForm } from '../../../utils/useServerForm';
+import Text from '@/components/atoms/Text/Text';
+import ChoiceGroup from '@/components/molecules/ChoiceGroup/ChoiceGroup';
+import Dialog from '@/components/molecules/Dialog/Dialog';
+import FormField from '@/components/molecules/FormField/FormField';
+import Notice from '@/components/molecules/Notice/Notice';
+import { showToast } from '@/components/molecules/Toasts/showToast';
+import { useInvite } from '@/data/staff';
+import { shareText } from '@/device/sharing';
+import { useServerForm } from '@/hooks/useServerForm';
+import { useStore } from '@/session/store';
 
 const ROLES = [
   { value: 'staff', label: roleLabels.staff, icon: 'person-outline' },

@@ -1,12 +1,12 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { Providers } from '../../../../testing/render';
-import { startScriptedServer } from '../../../../testing/scriptedServer';
-import { signIn } from '../../../../testing/session';
-import { showToast } from '../../../utils/toast';
+import { showToast } from '@/components/molecules/Toasts/showToast';
+import { Providers } from '@/testing/render';
+import { startScriptedServer } from '@/testing/scriptedServer';
+import { signIn } from '@/testing/session';
 import InviteDialog from './InviteDialog';
 
-jest.mock('../../../utils/toast');
+jest.mock('@/components/molecules/Toasts/showToast');
 
 const PATIENTLY = { timeout: 15_000 };
 const INVITATION = {

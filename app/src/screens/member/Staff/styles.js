@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { space } from '../../../theme';
+import { space } from '@/theme';
 
 export const styles = StyleSheet.create({
   cards: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },

@@ -1,17 +1,17 @@
 import { formatDate } from '@store-staff/core/dates';
 import { useState } from 'react';
-import Card from '../../../components/atoms/Card/Card';
-import Dialog from '../../../components/molecules/Dialog/Dialog';
-import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
-import Line from '../../../components/molecules/Line/Line';
-import Notice from '../../../components/molecules/Notice/Notice';
-import PersonCard from '../../../components/molecules/PersonCard/PersonCard';
-import QueryState from '../../../components/molecules/QueryState/QueryState';
-import Screen from '../../../components/molecules/Screen/Screen';
-import SettingsRow from '../../../components/molecules/SettingsRow/SettingsRow';
-import { usePhotoUri } from '../../../data/profile';
-import { useStaff, useStaffAction } from '../../../data/staff';
-import { useStore, useUser } from '../../../state/session';
+import Card from '@/components/atoms/Card/Card';
+import Dialog from '@/components/molecules/Dialog/Dialog';
+import EmptyState from '@/components/molecules/EmptyState/EmptyState';
+import Line from '@/components/molecules/Line/Line';
+import Notice from '@/components/molecules/Notice/Notice';
+import PersonCard from '@/components/molecules/PersonCard/PersonCard';
+import QueryState from '@/components/molecules/QueryState/QueryState';
+import Screen from '@/components/molecules/Screen/Screen';
+import SettingsRow from '@/components/molecules/SettingsRow/SettingsRow';
+import { usePhotoUri } from '@/data/profile';
+import { useStaff, useStaffAction } from '@/data/staff';
+import { useStore, useUser } from '@/session/store';
 import { actionsFor } from './actions';
 
 const ActionDialog = ({ action, staffId, onDone, onClose }) => {

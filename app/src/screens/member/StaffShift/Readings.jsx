@@ -2,10 +2,10 @@ import { machineTotals } from '@store-staff/core/formulas';
 import { formatMoney } from '@store-staff/core/money';
 import { countOf } from '@store-staff/core/text';
 import { View } from 'react-native';
-import Text from '../../../components/atoms/Text/Text';
-import Line from '../../../components/molecules/Line/Line';
-import SectionCard from '../../../components/molecules/SectionCard/SectionCard';
-import { valueLabel } from '../shared/drafts/wording';
+import Text from '@/components/atoms/Text/Text';
+import Line from '@/components/molecules/Line/Line';
+import SectionCard from '@/components/molecules/SectionCard/SectionCard';
+import { valueLabel } from '@/features/drafts/wording';
 import { styles } from './styles';
 
 const Readings = ({ report }) => {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import Button from '../../../components/atoms/Button/Button';
-import Row from '../../../components/atoms/Row/Row';
+import Button from '@/components/atoms/Button/Button';
+import Row from '@/components/atoms/Row/Row';
 
 const Actions = ({ date, status, submission, onReopen, onPrint }) => {
   const navigation = useNavigation();

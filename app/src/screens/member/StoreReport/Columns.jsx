@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useLayout } from '../../../utils/scaling';
+import { useLayout } from '@/hooks/scaling';
 import { styles } from './styles';
 
 /** Two stacks of cards: side by side on a tablet, and one under the other on a phone. */

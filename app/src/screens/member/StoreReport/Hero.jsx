@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import Icon from '../../../components/atoms/Icon/Icon';
-import Pill from '../../../components/atoms/Pill/Pill';
-import Row from '../../../components/atoms/Row/Row';
-import Text from '../../../components/atoms/Text/Text';
-import Touchable from '../../../components/atoms/Touchable/Touchable';
-import HeroCard from '../../../components/molecules/HeroCard/HeroCard';
-import ProfitBars from '../../../components/molecules/ProfitBars/ProfitBars';
-import { useTrends } from '../../../data/days';
-import { moneyOrDash } from '../shared/day/labels';
-import { describeTrend, hasActivity } from '../shared/day/trend';
+import Icon from '@/components/atoms/Icon/Icon';
+import Pill from '@/components/atoms/Pill/Pill';
+import Row from '@/components/atoms/Row/Row';
+import Text from '@/components/atoms/Text/Text';
+import Touchable from '@/components/atoms/Touchable/Touchable';
+import HeroCard from '@/components/molecules/HeroCard/HeroCard';
+import ProfitBars from '@/components/molecules/ProfitBars/ProfitBars';
+import { useTrends } from '@/data/days';
+import { moneyOrDash } from '@/features/day/labels';
+import { describeTrend, hasActivity } from '@/features/day/trend';
 import { BARS_HEIGHT, styles } from './styles';
 
 const RECENT_DAYS = 14;

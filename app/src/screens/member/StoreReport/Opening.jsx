@@ -1,12 +1,12 @@
 import { formatDate } from '@store-staff/core/dates';
 import { useEffect, useState } from 'react';
-import Button from '../../../components/atoms/Button/Button';
-import DatePicker from '../../../components/molecules/DatePicker/DatePicker';
-import EmptyState from '../../../components/molecules/EmptyState/EmptyState';
-import QueryState from '../../../components/molecules/QueryState/QueryState';
-import Screen from '../../../components/molecules/Screen/Screen';
-import { useHome } from '../../../data/home';
-import { useServerAnswer } from '../shared/drafts/useServerAnswer';
+import Button from '@/components/atoms/Button/Button';
+import DatePicker from '@/components/molecules/DatePicker/DatePicker';
+import EmptyState from '@/components/molecules/EmptyState/EmptyState';
+import QueryState from '@/components/molecules/QueryState/QueryState';
+import Screen from '@/components/molecules/Screen/Screen';
+import { useHome } from '@/data/home';
+import { useServerAnswer } from '@/features/drafts/useServerAnswer';
 
 /** Asks the server which day is due. Without an answer the last known one is only proposed. */
 const Opening = ({ onOpen }) => {

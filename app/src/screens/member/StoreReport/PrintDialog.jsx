@@ -1,13 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import Button from '../../../components/atoms/Button/Button';
-import Row from '../../../components/atoms/Row/Row';
-import Text from '../../../components/atoms/Text/Text';
-import ChoiceGroup from '../../../components/molecules/ChoiceGroup/ChoiceGroup';
-import Dialog from '../../../components/molecules/Dialog/Dialog';
-import Notice from '../../../components/molecules/Notice/Notice';
-import { useStore } from '../../../state/session';
-import { printHtml, sharePdf } from '../../../utils/printing';
+import Button from '@/components/atoms/Button/Button';
+import Row from '@/components/atoms/Row/Row';
+import Text from '@/components/atoms/Text/Text';
+import ChoiceGroup from '@/components/molecules/ChoiceGroup/ChoiceGroup';
+import Dialog from '@/components/molecules/Dialog/Dialog';
+import Notice from '@/components/molecules/Notice/Notice';
+import { printHtml, sharePdf } from '@/device/printing';
+import { useStore } from '@/session/store';
 import { detailedSheet, shortSheet } from './sheets';
 
 const KINDS = [

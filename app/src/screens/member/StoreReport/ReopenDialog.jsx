@@ -1,5 +1,5 @@
-import Dialog from '../../../components/molecules/Dialog/Dialog';
-import { useReopen } from '../../../data/days';
+import Dialog from '@/components/molecules/Dialog/Dialog';
+import { useReopen } from '@/data/days';
 
 const ReopenDialog = ({ date, version, onClose }) => {
   const reopen = useReopen(date);

@@ -1,6 +1,6 @@
-import Text from '../../../components/atoms/Text/Text';
-import { useLayout } from '../../../utils/scaling';
-import { moneyOrDash } from '../shared/day/labels';
+import Text from '@/components/atoms/Text/Text';
+import { moneyOrDash } from '@/features/day/labels';
+import { useLayout } from '@/hooks/scaling';
 
 // "−$99,999.99", with its word joiner, is the most that fits between the keys at 320 dp.
 const MOST_CHARS_WHEN_NARROW = 12;

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import Button from '../../../components/atoms/Button/Button';
-import Text from '../../../components/atoms/Text/Text';
-import SectionCard from '../../../components/molecules/SectionCard/SectionCard';
-import { isCounted } from '../shared/day/labels';
-import ShiftRow from '../shared/day/ShiftRow';
+import Button from '@/components/atoms/Button/Button';
+import Text from '@/components/atoms/Text/Text';
+import SectionCard from '@/components/molecules/SectionCard/SectionCard';
+import { isCounted } from '@/features/day/labels';
+import ShiftRow from '@/features/day/ShiftRow';
 
 // A large team must not push the figures to type off the screen.
 const FOLDED_ROWS = 3;

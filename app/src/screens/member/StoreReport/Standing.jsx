@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { countOf } from '@store-staff/core/text';
-import ListCard from '../../../components/molecules/ListCard/ListCard';
-import Notice from '../../../components/molecules/Notice/Notice';
-import { describeChangeSinceSubmit, findingsOf, shiftsLeftOut } from '../shared/day/findings';
-import { describeLock } from '../shared/day/labels';
+import ListCard from '@/components/molecules/ListCard/ListCard';
+import Notice from '@/components/molecules/Notice/Notice';
+import { describeChangeSinceSubmit, findingsOf, shiftsLeftOut } from '@/features/day/findings';
+import { describeLock } from '@/features/day/labels';
 
 /** What has happened to the day, and what it still waits for. */
 const Standing = ({ report }) => {

@@ -2,11 +2,11 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
-import { renderScreen } from '../../../../testing/render';
-import { startScriptedServer } from '../../../../testing/scriptedServer';
-import { signIn } from '../../../../testing/session';
-import { shiftWith, storeReportWith } from '../../../../testing/storeReport';
-import Exports from '../Exports';
+import Exports from '@/screens/member/Exports';
+import { renderScreen } from '@/testing/render';
+import { startScriptedServer } from '@/testing/scriptedServer';
+import { signIn } from '@/testing/session';
+import { shiftWith, storeReportWith } from '@/testing/storeReport';
 import StoreReport from '.';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { addDays, formatDate } from '@store-staff/core/dates';
 import { figureLabels } from '@store-staff/core/messages';
 import { formatMoney } from '@store-staff/core/money';
-import Divider from '../../../components/atoms/Divider/Divider';
-import Line from '../../../components/molecules/Line/Line';
-import SectionCard from '../../../components/molecules/SectionCard/SectionCard';
-import DraftMoneyField from '../shared/drafts/DraftMoneyField';
+import Divider from '@/components/atoms/Divider/Divider';
+import Line from '@/components/molecules/Line/Line';
+import SectionCard from '@/components/molecules/SectionCard/SectionCard';
+import DraftMoneyField from '@/features/drafts/DraftMoneyField';
 import { BANK_START, EXPENSE_FIELDS } from './figures';
 
 const KnownLine = ({ cents, ...props }) => <Line cents={cents} value="—" {...props} />;

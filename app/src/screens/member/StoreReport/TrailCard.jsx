@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import Button from '../../../components/atoms/Button/Button';
-import SectionCard from '../../../components/molecules/SectionCard/SectionCard';
-import { useAuditTrail } from '../../../data/audit';
-import EventRow from '../shared/day/EventRow';
+import Button from '@/components/atoms/Button/Button';
+import SectionCard from '@/components/molecules/SectionCard/SectionCard';
+import { useAuditTrail } from '@/data/audit';
+import EventRow from '@/features/day/EventRow';
 
 const LATEST_EVENTS = 5;
 

@@ -1,5 +1,4 @@
-import { STORE_FIELDS, storeTotals } from '@store-staff/core/formulas';
-import { finalOf } from '../shared/day/labels';
+import { STORE_FIELDS, storeFinalOf, storeTotals } from '@store-staff/core/formulas';
 
 export const BANK_START = 'bankStartCents';
 export const EXPENSE_FIELDS = STORE_FIELDS.filter((field) => field !== BANK_START);
@@ -18,5 +17,5 @@ export const shownTotals = (report, typed) => {
   if (report.submittedAt) return { profitCents: report.profitCents, finalCents: report.finalCents };
   if (EXPENSE_FIELDS.some((field) => typed[field] === undefined)) return UNKNOWN;
   const { profitCents, finalCents } = storeTotals({ ...report, ...typed });
-  return { profitCents, finalCents: finalOf({ bankStartCents: typed[BANK_START] ?? null, finalCents }) };
+  return { profitCents, finalCents: storeFinalOf({ bankStartCents: typed[BANK_START] ?? null, finalCents }) };
 };

@@ -1,4 +1,4 @@
-import { html } from '../../../utils/html';
+import { html } from '@/device/html';
 
 // Black on white with rules for emphasis, since printers drop backgrounds and receipt printers have no colour.
 const shared = html`<style>

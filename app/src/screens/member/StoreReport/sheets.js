@@ -1,8 +1,9 @@
 import { formatDate } from '@store-staff/core/dates';
+import { storeFinalOf } from '@store-staff/core/formulas';
 import { cashoutStatusLabels, cashoutTypeLabels, figureLabels } from '@store-staff/core/messages';
-import { html } from '../../../utils/html';
-import { findingsOf } from '../shared/day/findings';
-import { describeLock, finalOf, isCounted, machineLabel, moneyOrDash, shiftPill } from '../shared/day/labels';
+import { html } from '@/device/html';
+import { findingsOf } from '@/features/day/findings';
+import { describeLock, isCounted, machineLabel, moneyOrDash, shiftPill } from '@/features/day/labels';
 import { EXPENSE_FIELDS } from './figures';
 import { pageStyles, ticketStyles } from './sheetStyles';
 
@@ -54,7 +55,8 @@ const summary = (report) =>
       ${row('Machines IN', [report.totalInCents])} ${row('Machines OUT', [-report.totalOutCents])}
       ${EXPENSE_FIELDS.map((field) => row(figureLabels[field], [-(report[field] ?? 0)]))}
       ${row('Profit', [report.profitCents], 'total')}
-      ${row(figureLabels.bankStartCents, [report.bankStartCents])} ${row('Final', [finalOf(report)], 'total')}
+      ${row(figureLabels.bankStartCents, [report.bankStartCents])}
+      ${row('Final', [storeFinalOf(report)], 'total')}
     </table>`;
 
 const cashouts = ({ byType, completedCents, pendingCents, rejectedCents }) =>

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { sizes, space } from '../../../theme';
+import { sizes, space } from '@/theme';
 
 export const BARS_HEIGHT = 36;
 

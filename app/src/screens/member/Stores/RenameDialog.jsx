@@ -1,8 +1,8 @@
 import { storeNameSchema } from '@store-staff/core/schemas/accounts';
-import Dialog from '../../../components/molecules/Dialog/Dialog';
-import FormField from '../../../components/molecules/FormField/FormField';
-import { useRenameStore } from '../../../data/stores';
-import { useServerForm } from '../../../utils/useServerForm';
+import Dialog from '@/components/molecules/Dialog/Dialog';
+import FormField from '@/components/molecules/FormField/FormField';
+import { useRenameStore } from '@/data/stores';
+import { useServerForm } from '@/hooks/useServerForm';
 
 const RenameDialog = ({ store, onClose }) => {
   const rename = useRenameStore();

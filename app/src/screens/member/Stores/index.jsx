@@ -1,12 +1,12 @@
 import { roleLabels } from '@store-staff/core/messages';
 import { useState } from 'react';
-import Button from '../../../components/atoms/Button/Button';
-import IconButton from '../../../components/atoms/IconButton/IconButton';
-import Pill from '../../../components/atoms/Pill/Pill';
-import Text from '../../../components/atoms/Text/Text';
-import ListCard from '../../../components/molecules/ListCard/ListCard';
-import Screen from '../../../components/molecules/Screen/Screen';
-import { useSessionStore, useStore, useUser } from '../../../state/session';
+import Button from '@/components/atoms/Button/Button';
+import IconButton from '@/components/atoms/IconButton/IconButton';
+import Pill from '@/components/atoms/Pill/Pill';
+import Text from '@/components/atoms/Text/Text';
+import ListCard from '@/components/molecules/ListCard/ListCard';
+import Screen from '@/components/molecules/Screen/Screen';
+import { useSessionStore, useStore, useUser } from '@/session/store';
 import RenameDialog from './RenameDialog';
 
 const Stores = ({ navigation }) => {

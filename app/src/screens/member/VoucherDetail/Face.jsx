@@ -2,9 +2,9 @@ import { formatCode } from '@store-staff/core/codes';
 import { formatMoney } from '@store-staff/core/money';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import Card from '../../../components/atoms/Card/Card';
-import Text from '../../../components/atoms/Text/Text';
-import VoucherStatus from '../shared/VoucherStatus/VoucherStatus';
+import Card from '@/components/atoms/Card/Card';
+import Text from '@/components/atoms/Text/Text';
+import VoucherStatus from '@/features/vouchers/VoucherStatus';
 import { styles } from './styles';
 import { QR_CORRECTION } from './template';
 

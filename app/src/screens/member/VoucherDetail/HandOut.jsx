@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import Button from '../../../components/atoms/Button/Button';
-import Row from '../../../components/atoms/Row/Row';
-import Notice from '../../../components/molecules/Notice/Notice';
-import { useStore } from '../../../state/session';
-import { printHtml, sharePdf } from '../../../utils/printing';
+import Button from '@/components/atoms/Button/Button';
+import Row from '@/components/atoms/Row/Row';
+import Notice from '@/components/molecules/Notice/Notice';
+import { printHtml, sharePdf } from '@/device/printing';
+import { useStore } from '@/session/store';
 import { TICKET_SIZE_PT, voucherSheet, voucherTicket } from './template';
 
 /** Share and Print: one voucher as a ticket, several as a sheet. */

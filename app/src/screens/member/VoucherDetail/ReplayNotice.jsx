@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import Notice from '../../../components/molecules/Notice/Notice';
+import Notice from '@/components/molecules/Notice/Notice';
 
 /** The amount and count on screen are those of the first request, whatever was typed for the second. */
 const ReplayNotice = () =>

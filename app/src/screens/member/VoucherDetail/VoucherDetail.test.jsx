@@ -3,10 +3,10 @@ import { File, Paths } from 'expo-file-system';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
 import { RefreshControl } from 'react-native';
-import { renderScreen } from '../../../../testing/render';
-import { startScriptedServer } from '../../../../testing/scriptedServer';
-import { signIn } from '../../../../testing/session';
-import VoucherBatch from '../VoucherBatch';
+import VoucherBatch from '@/screens/member/VoucherBatch';
+import { renderScreen } from '@/testing/render';
+import { startScriptedServer } from '@/testing/scriptedServer';
+import { signIn } from '@/testing/session';
 import VoucherDetail from '.';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));

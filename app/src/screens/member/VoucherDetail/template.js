@@ -2,7 +2,7 @@ import { formatCode } from '@store-staff/core/codes';
 import { formatDate } from '@store-staff/core/dates';
 import { formatMoney } from '@store-staff/core/money';
 import { create as encodeQr } from 'qrcode';
-import { html } from '../../../utils/html';
+import { html } from '@/device/html';
 
 // The strongest correction at which 12 characters still fit the smallest QR, whose modules print largest.
 export const QR_CORRECTION = 'Q';

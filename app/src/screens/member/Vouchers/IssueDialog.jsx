@@ -4,11 +4,11 @@ import { formatDecimal } from '@store-staff/core/money';
 import { voucherIssueForm } from '@store-staff/core/schemas/vouchers';
 import { useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import Dialog from '../../../components/molecules/Dialog/Dialog';
-import FormField from '../../../components/molecules/FormField/FormField';
-import Line from '../../../components/molecules/Line/Line';
-import MoneyField from '../../../components/molecules/MoneyField/MoneyField';
-import { useIssueVouchers } from '../../../data/vouchers';
+import Dialog from '@/components/molecules/Dialog/Dialog';
+import FormField from '@/components/molecules/FormField/FormField';
+import Line from '@/components/molecules/Line/Line';
+import MoneyField from '@/components/molecules/MoneyField/MoneyField';
+import { useIssueVouchers } from '@/data/vouchers';
 import { describeVouchers } from './wording';
 
 const NOT_CONFIRMED = 'No connection — not confirmed. Issue again: it cannot issue twice';

@@ -3,9 +3,9 @@ import { formatCode } from '@store-staff/core/codes';
 import { formatDate } from '@store-staff/core/dates';
 import { formatMoney } from '@store-staff/core/money';
 import { View } from 'react-native';
-import Text from '../../../components/atoms/Text/Text';
-import ListCard from '../../../components/molecules/ListCard/ListCard';
-import VoucherStatus, { voucherTones } from '../shared/VoucherStatus/VoucherStatus';
+import Text from '@/components/atoms/Text/Text';
+import ListCard from '@/components/molecules/ListCard/ListCard';
+import VoucherStatus, { voucherTones } from '@/features/vouchers/VoucherStatus';
 import { styles } from './styles';
 
 const VoucherRow = ({ voucher }) => {

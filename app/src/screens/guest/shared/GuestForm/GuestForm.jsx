@@ -1,8 +1,8 @@
-import Button from '../../../../components/atoms/Button/Button';
-import Card from '../../../../components/atoms/Card/Card';
-import Text from '../../../../components/atoms/Text/Text';
-import Notice from '../../../../components/molecules/Notice/Notice';
-import Screen from '../../../../components/molecules/Screen/Screen';
+import Button from '@/components/atoms/Button/Button';
+import Card from '@/components/atoms/Card/Card';
+import Text from '@/components/atoms/Text/Text';
+import Notice from '@/components/molecules/Notice/Notice';
+import Screen from '@/components/molecules/Screen/Screen';
 import { styles } from './styles';
 
 /** The frame of a `useGuestForm`: `above` and `intro`, the fields, `links` (Button props), and the main action. */

@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import Button from '@/components/atoms/Button/Button';
+import Chip from '@/components/atoms/Chip/Chip';
+import FieldMessage from '@/components/atoms/FieldMessage/FieldMessage';
+import Row from '@/components/atoms/Row/Row';
+import RowContent from '@/components/molecules/RowContent/RowContent';
+import SearchField from '@/components/molecules/SearchField/SearchField';
+import CustomerDialog from '../CustomerDialog/CustomerDialog';
+import { shortName } from '../shortName';
+import { useCustomerLine } from '../useCustomerLine';
+import { useSteadySuggestions } from '../useSteadySuggestions';
+import Matches from './Matches';
+import { styles } from './styles';
+
+const FULL = { recent: 5, matches: 5 };
+const COMPACT = { recent: 2, matches: 3 };
+
+const Chosen = ({ customer, onChange }) => {
+  const lineOf = useCustomerLine();
+  return (
+    <RowContent
+      avatarName={customer.name}
+      title={customer.name}
+      subtitle={lineOf(customer)}
+      right={<Button variant="link" label="Change" aria-label="Change customer" onPress={onChange} />}
+    />
+  );
+};
+
+// Two chips with one name would be a coin toss.
+const chipLabel = ({ id, name, phone }, all) => {
+  const label = shortName(name);
+  return all.some((other) => other.id !== id && shortName(other.name) === label)
+    ? `${label} · ${phone.slice(-4)}`
+    : label;
+};
+
+/**
+ * Recent customers, search, and adding in place. `value` is the chosen customer or null, and `onChange` gets
+ * the same. `compact` keeps to about one row of chips, for a bottom sheet.
+ */
+const CustomerPicker = ({ value, onChange, error, compact, searchRef }) => {
+  const [text, setText] = useState('');
+  const [isAdding, setAdding] = useState(false);
+  const recent = useSteadySuggestions()?.recentCustomers ?? [];
+  const limits = compact ? COMPACT : FULL;
+
+  if (value) return <Chosen customer={value} onChange={() => onChange(null)} />;
+
+  const choose = (customer) => {
+    Keyboard.dismiss();
+    setAdding(false);
+    setText('');
+    onChange(customer);
+  };
+
+  return (
+    <View style={styles.picker}>
+      <SearchField
+        ref={searchRef}
+        label="Name or phone"
+        value={text}
+        onChangeText={setText}
+        maxLength={200}
+        invalid={Boolean(error) && !text}
+      />
+      {text.trim() ? (
+        <Matches text={text} limit={limits.matches} onChoose={choose} onAdd={() => setAdding(true)} />
+      ) : (
+        <Row wrap role="group" aria-label="Recent customers">
+          {recent.slice(0, limits.recent).map((customer) => (
+            <Chip key={customer.id} label={chipLabel(customer, recent)} onPress={() => choose(customer)} />
+          ))}
+          <Chip
+            icon="add"
+            label={recent.length > 0 ? 'Add' : 'Add customer'}
+            aria-label="Add customer"
+            onPress={() => setAdding(true)}
+          />
+        </Row>
+      )}
+      <FieldMessage error={!text && error} />
+      {isAdding && <CustomerDialog typed={text} onDone={choose} onClose={() => setAdding(false)} />}
+    </View>
+  );
+};
+
+export default CustomerPicker;

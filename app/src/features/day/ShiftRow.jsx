@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatMoney } from '@store-staff/core/money';
+import { View } from 'react-native';
+import Icon from '@/components/atoms/Icon/Icon';
+import Pill from '@/components/atoms/Pill/Pill';
+import Row from '@/components/atoms/Row/Row';
+import Text from '@/components/atoms/Text/Text';
+import Touchable from '@/components/atoms/Touchable/Touchable';
+import { moneyOrDash, shiftPill } from './labels';
+import { styles } from './styles';
+
+/** One person's day, as a row of a `flush` card. It opens their report. */
+const ShiftRow = ({ shift }) => {
+  const navigation = useNavigation();
+  const { businessDate: date, staffId, staffName, payoutCents, finalCents } = shift;
+  const isShort = finalCents < 0;
+  return (
+    <Touchable onPress={() => navigation.navigate('StaffShift', { date, staffId })} style={styles.row}>
+      <View style={styles.words}>
+        <Row between wrap style={styles.tight}>
+          <Text variant="strong" style={styles.shrink}>
+            {staffName}
+          </Text>
+          <Pill {...shiftPill(shift)} />
+        </Row>
+        <Row wrap style={styles.tight}>
+          <Text variant="caption" tone="muted" numeric>
+            Payout {formatMoney(payoutCents)}
+          </Text>
+          <Text variant="caption" tone={isShort ? 'bad' : 'muted'} weight={isShort && 'bold'} numeric>
+            Final {moneyOrDash(finalCents)}
+          </Text>
+        </Row>
+      </View>
+      <Icon name="chevron-forward" tone="muted" size={18} />
+    </Touchable>
+  );
+};
+
+export default ShiftRow;

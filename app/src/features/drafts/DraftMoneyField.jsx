@@ -1,0 +1,45 @@
+import { memo } from 'react';
+import { Platform } from 'react-native';
+import MoneyField from '@/components/molecules/MoneyField/MoneyField';
+import { shownField } from './logic/draft';
+import { writeText } from './logic/kinds';
+import { useIsReadOnly } from './useDraft';
+import { useDraftInput } from './useDraftInput';
+
+// Given a return key, iOS would stack a toolbar of its own on the Next bar.
+const RETURN_KEY = Platform.select({
+  ios: { submitBehavior: 'submit' },
+  android: { submitBehavior: 'submit', enterKeyHint: 'next' },
+  web: { blurOnSubmit: false, enterKeyHint: 'next' },
+});
+
+/**
+ * A MoneyField that types into a draft. `whenBlank` is its error while it is empty. With `outlineOnly`, errors
+ * mark the field and the caller words them.
+ */
+const DraftMoneyField = ({ draft, chain, name, whenBlank, outlineOnly, ...props }) => {
+  const { problem, inputProps } = useDraftInput(draft, chain, name);
+  const isReadOnly = useIsReadOnly(draft);
+  const error = problem ?? (inputProps.value.trim() === '' && whenBlank);
+
+  // Leaving `1,234` turns it into `1234.00`, which shows how it was read.
+  const tidy = () => {
+    const { text, value } = shownField(draft.getState().draft, name);
+    if (value !== undefined && text !== writeText(name, value))
+      draft.edit({ [name]: writeText(name, value) });
+  };
+
+  return (
+    <MoneyField
+      {...inputProps}
+      {...RETURN_KEY}
+      readOnly={isReadOnly}
+      error={outlineOnly ? Boolean(error) : error}
+      onSubmitEditing={chain.next}
+      onBlur={tidy}
+      {...props}
+    />
+  );
+};
+
+export default memo(DraftMoneyField);

@@ -1,0 +1,83 @@
+import { cashoutTypeLabels } from '@store-staff/core/messages';
+import { formatMoney } from '@store-staff/core/money';
+import { memo, useDeferredValue } from 'react';
+import Divider from '@/components/atoms/Divider/Divider';
+import Text from '@/components/atoms/Text/Text';
+import Dialog from '@/components/molecules/Dialog/Dialog';
+import Line from '@/components/molecules/Line/Line';
+import Notice from '@/components/molecules/Notice/Notice';
+import { useRecentCashouts, useSuggestions } from '@/data/cashouts';
+import { useHasElapsed } from '@/hooks/useHasElapsed';
+import { useUser } from '@/session/store';
+import { useAttempt } from './cashoutAttempt';
+import { repeatWarning, unusualWarning } from './warnings';
+
+// Save waits for the repeat check, which a working network answers before a thumb gets there, but no longer.
+const CHECK_PATIENCE_MS = 1200;
+const RECHECK_MS = 5000;
+
+const titleOf = (type) =>
+  type === 'without_proof' ? 'Cashout without proof' : `${cashoutTypeLabels[type]} cashout`;
+
+const Summary = memo(function Summary({ flow, isSaving }) {
+  const { request, shown } = flow.review;
+  const { customer, amountCents } = shown;
+  const userId = useUser()?.id;
+  const suggestions = useSuggestions().data;
+  const recent = useRecentCashouts(customer.id, { refetchInterval: !isSaving && RECHECK_MS });
+  const isOutOfPatience = useHasElapsed(CHECK_PATIENCE_MS);
+
+  const isCurrent = recent.isFetchedAfterMount && recent.isSuccess;
+  const isChecking = !recent.isFetchedAfterMount && !isOutOfPatience;
+  const repeat = repeatWarning(recent.data?.items ?? [], { amountCents, userId, isCurrent });
+  // A voucher's amount was set by a manager, not typed here.
+  const unusual = request.type !== 'voucher' && unusualWarning(suggestions, amountCents);
+
+  return (
+    <Dialog
+      title={titleOf(request.type)}
+      closeLabel="Back"
+      onClose={flow.back}
+      confirm={{
+        label: 'Save',
+        busyLabel: 'Saving…',
+        busy: isSaving,
+        disabled: isChecking,
+        onPress: flow.save,
+      }}
+    >
+      <Text variant="display" align="center">
+        {formatMoney(amountCents)}
+      </Text>
+      {/* Warnings come before the details, so that large text cannot push them out of sight. */}
+      {repeat ? (
+        <Notice tone="waiting" icon="warning-outline" title="Paid already?" message={repeat} />
+      ) : null}
+      {unusual ? (
+        <Notice tone="waiting" icon="warning-outline" title="Unusual amount" message={unusual} />
+      ) : null}
+      <Divider />
+      <Line label="Customer" value={customer.name} />
+      <Line label="Phone" value={`ends ${customer.phone.slice(-4)}`} />
+      {request.note ? <Line label="Note" value={request.note} /> : null}
+      {request.reason ? <Line label="Reason" value={request.reason} /> : null}
+      {request.type === 'without_proof' && (
+        <Notice message="It counts in your Payout once a manager approves it." />
+      )}
+      {!isCurrent && !isChecking && (
+        <Text variant="caption" tone="muted" align="center">
+          This customer’s latest cashouts could not be checked.
+        </Text>
+      )}
+    </Dialog>
+  );
+});
+
+/** The summary between Confirm and Save. */
+const PayDialog = ({ flow }) => {
+  // Deferred, so that the request leaves before "Saving…" is drawn.
+  const isSaving = useDeferredValue(useAttempt((state) => state.isSaving));
+  return flow.review ? <Summary flow={flow} isSaving={isSaving} /> : null;
+};
+
+export default PayDialog;

@@ -1,0 +1,26 @@
+import { formatMoney } from '@store-staff/core/money';
+import Line from '@/components/molecules/Line/Line';
+import Notice from '@/components/molecules/Notice/Notice';
+
+export const NEGATIVE_FINAL = 'Final is negative';
+
+const FinalTerms = ({ figures }) => (
+  <>
+    <Line label="Start" cents={figures.startCents ?? 0} />
+    <Line label="Extra" sign="+" cents={figures.extraCents ?? 0} />
+    <Line label="Machines IN" sign="+" cents={figures.totalInCents} />
+    <Line label="Machines OUT" sign="-" cents={figures.totalOutCents} />
+    <Line
+      label="Payout"
+      hint={figures.bonusCents ? `With ${formatMoney(figures.bonusCents)} of Bonus` : undefined}
+      sign="-"
+      cents={figures.payoutCents}
+    />
+    <Line total label="Final" cents={figures.finalCents} />
+    {figures.finalCents < 0 && (
+      <Notice tone="bad" title={NEGATIVE_FINAL} message="More went out than Start, Extra and IN together." />
+    )}
+  </>
+);
+
+export default FinalTerms;

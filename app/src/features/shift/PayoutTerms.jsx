@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { cashoutTypeLabels } from '@store-staff/core/messages';
+import Line from '@/components/molecules/Line/Line';
+
+/** Payout as the sum it is. Each kind of cashout opens the ledger; `onLeave` is called first. */
+const PayoutTerms = ({ report, bonusCents, payoutCents, onLeave }) => {
+  const navigation = useNavigation();
+  const { businessDate: date, staffId, cashouts } = report;
+  const openLedger = (filter) => () => {
+    onLeave?.();
+    navigation.navigate('Ledger', { date, staffId, ...filter });
+  };
+  const paidTypes = Object.entries(cashouts.byType).filter(([, cents]) => cents > 0);
+
+  return (
+    <>
+      {paidTypes.length === 0 && <Line label="Cashouts" cents={0} onPress={openLedger()} />}
+      {paidTypes.map(([type, cents]) => (
+        <Line
+          key={type}
+          label={`${cashoutTypeLabels[type]} cashouts`}
+          cents={cents}
+          onPress={openLedger({ type, status: 'completed' })}
+        />
+      ))}
+      <Line
+        label="Shift Bonus"
+        {...(bonusCents === undefined ? { value: '—' } : { cents: bonusCents ?? 0 })}
+      />
+      <Line total label="Payout" {...(payoutCents === null ? { value: '—' } : { cents: payoutCents })} />
+      {cashouts.pendingCents > 0 && (
+        <Line
+          label="Pending"
+          hint="Not in Payout until approved"
+          tone="waiting"
+          cents={cashouts.pendingCents}
+          onPress={openLedger({ status: 'pending_approval' })}
+        />
+      )}
+      {cashouts.rejectedCents > 0 && (
+        <Line
+          label="Rejected"
+          hint="Not in Payout, though the cash may have left the drawer"
+          tone="bad"
+          cents={cashouts.rejectedCents}
+          onPress={openLedger({ status: 'rejected' })}
+        />
+      )}
+    </>
+  );
+};
+
+export default PayoutTerms;

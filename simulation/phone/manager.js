@@ -1,0 +1,73 @@
+// What only a manager does. Records are picked from the books in any state, as from a list that is out of date.
+import { someCents } from './amounts.js';
+
+const REASON = 'Checked with the till';
+
+export const managerActions = ({ random, books, newId }, { api, reports }) => {
+  const pending = () => books.cashouts.filter(({ status }) => status === 'pending_approval');
+  const decide = ({ id }, action) => api.post(`/cashouts/${id}/${action}`, { reason: REASON });
+  const hasCashouts = () => books.cashouts.length > 0;
+  const recentCashout = () => random.pick(books.cashouts.slice(-40));
+
+  const reopen = () => {
+    const { businessDate, version, shifts } = reports.storeReport();
+    const staffIds = shifts
+      .filter(({ submittedAt }) => submittedAt && random.chance(0.5))
+      .map((s) => s.staffId);
+    const storeReport = staffIds.length === 0 || random.chance(0.3);
+    const shiftVersions = Object.fromEntries(shifts.map((shift) => [shift.staffId, shift.version]));
+    return api.post(`/days/${businessDate}/reopen`, { staffIds, shiftVersions, storeReport, version });
+  };
+
+  // The Lock day screen reads the day afresh, and the lock carries the version that it showed.
+  const lock = async () => {
+    const { businessDate } = reports.storeReport();
+    const reason = random.chance(0.8) ? REASON : undefined;
+    const { version } = await api.get(`/days/${businessDate}/store-report`);
+    await api.post(`/days/${businessDate}/lock`, { version, reason });
+  };
+
+  const canReopen = () => {
+    const report = reports.storeReport();
+    if (!report || report.status === 'locked') return false;
+    return [report, ...report.shifts].some(({ submittedAt }) => submittedAt);
+  };
+
+  return [
+    {
+      name: 'issue a voucher',
+      weight: 5,
+      run: () => api.post('/vouchers', { clientRequestId: newId(), amountCents: someCents(random) }),
+    },
+    {
+      name: 'void a voucher',
+      weight: 1.5,
+      when: () => books.vouchers.length > 0,
+      run: () => api.post(`/vouchers/${random.pick(books.vouchers.slice(-3)).id}/void`, {}),
+    },
+    {
+      name: 'decide a pending cashout',
+      weight: 20,
+      when: () => pending().length > 0,
+      run: () => decide(pending()[0], random.pickOften(['approve', 'reject'])),
+    },
+    {
+      name: 'reverse a cashout',
+      weight: 2,
+      when: hasCashouts,
+      run: () => decide(recentCashout(), 'reverse'),
+    },
+    { name: 'reopen reports', weight: 8, when: canReopen, run: reopen },
+    {
+      name: 'lock the day',
+      weight: 12,
+      when: () => reports.storeReport()?.status === 'submitted',
+      run: lock,
+    },
+    {
+      name: 'switch a machine on or off',
+      weight: 0.5,
+      run: () => api.patch(`/machines/${random.pick(books.machines).id}`, { active: random.chance(0.5) }),
+    },
+  ];
+};
