@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { ACTIONS, describeEvent } from './auditSentences';
 
-const SERVER_DIR = path.join(__dirname, '../../../../../../server');
+const SERVER_DIR = path.join(__dirname, '../../../../server');
 
 const recordedActions = () =>
   readdirSync(SERVER_DIR, { recursive: true })
