@@ -1,8 +1,5 @@
 // A code is as good as cash, so no query here is kept on the phone and no code goes into a key or a URL.
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { randomUUID } from '@/device/ids';
-import { scopedStorageKey } from '@/session/store';
 import { queryClient } from './queryClient';
 import { usePagedList, useStoreApi } from './storeScope';
 
@@ -25,23 +22,6 @@ export const useVoucher = (voucherId) => {
   });
 };
 
-const openIssueKey = (api) => scopedStorageKey(api.scope, 'voucher-issue');
-const readOpenIssue = async (api) => JSON.parse(await AsyncStorage.getItem(openIssueKey(api)));
-const closeOpenIssue = async (api) => {
-  await AsyncStorage.removeItem(openIssueKey(api));
-  api.invalidate('vouchers', 'open-issue');
-};
-
-/** `openIssue` is the `{ amountCents, count }` of a request to issue that the server never answered. */
-export const useOpenIssue = () => {
-  const api = useStoreApi();
-  const { data } = useQuery({
-    queryKey: api.key('vouchers', 'open-issue'),
-    queryFn: () => readOpenIssue(api),
-  });
-  return { openIssue: data, dismiss: () => closeOpenIssue(api) };
-};
-
 /** The vouchers that were issued together. `batchId` is their `clientRequestId`. */
 export const useVoucherBatch = (batchId) => {
   const api = useStoreApi();
@@ -49,22 +29,9 @@ export const useVoucherBatch = (batchId) => {
     queryKey: api.key('vouchers', 'batch', batchId),
     queryFn: async ({ signal }) => {
       const { items } = await api.get(`/vouchers/batch/${encodeURIComponent(batchId)}`, { signal });
-      // Once opened they may be handed out, so the next request must not bring them back as new.
-      if ((await readOpenIssue(api))?.clientRequestId === batchId) await closeOpenIssue(api);
       return items;
     },
   });
-};
-
-// The id is kept until it is answered, even through a changed amount or a restart. So a lost reply can never
-// leave live vouchers that nobody has seen: the next request brings them back, marked `replayed`.
-const issueVouchers = async (api, form) => {
-  const clientRequestId = (await readOpenIssue(api))?.clientRequestId ?? randomUUID();
-  const request = { ...form, clientRequestId };
-  await AsyncStorage.setItem(openIssueKey(api), JSON.stringify(request));
-  const batch = await api.post('/vouchers/batch', request);
-  await closeOpenIssue(api);
-  return batch;
 };
 
 const useVoucherChange = (change, onSuccess) => {
@@ -81,11 +48,12 @@ const useVoucherChange = (change, onSuccess) => {
 const rememberVoucher = (api, voucher) =>
   queryClient.setQueryData(api.key('vouchers', 'one', voucher.id), voucher);
 
-export const useIssueVouchers = () =>
-  useVoucherChange(issueVouchers, (api, { items }) => {
-    rememberVoucher(api, items[0]);
-    queryClient.setQueryData(api.key('vouchers', 'batch', items[0].clientRequestId), items);
-  });
+/** Lets the screen of vouchers that were just issued open without a request. */
+export const noteVouchersIssued = (api, vouchers) => {
+  api.invalidate('vouchers');
+  rememberVoucher(api, vouchers[0]);
+  queryClient.setQueryData(api.key('vouchers', 'batch', vouchers[0].clientRequestId), vouchers);
+};
 
 const voidVoucher = (api, voucherId) => api.post(`/vouchers/${voucherId}/void`);
 

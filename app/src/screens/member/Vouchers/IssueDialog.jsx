@@ -8,7 +8,7 @@ import Dialog from '@/components/molecules/Dialog/Dialog';
 import FormField from '@/components/molecules/FormField/FormField';
 import Line from '@/components/molecules/Line/Line';
 import MoneyField from '@/components/molecules/MoneyField/MoneyField';
-import { useIssueVouchers } from '@/data/vouchers';
+import { useIssueVouchers } from '@/data/voucherIssue';
 import { describeVouchers } from './wording';
 
 const NOT_CONFIRMED = 'No connection — not confirmed. Issue again: it cannot issue twice';
