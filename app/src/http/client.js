@@ -28,6 +28,10 @@ const sharingOneRun = (task) => {
   };
 };
 
+// An erasure destroys the session, so the server's refusal can no longer say that this was its cause.
+const hasLostAccount = (refusal) =>
+  Boolean(refusal.details.deactivated || session().user?.deletionRequestedAt);
+
 const refreshSession = sharingOneRun((refusedAccessToken, userId) =>
   withTokenLock(async () => {
     const { accessToken, refreshToken } = tokensOf(userId);
@@ -39,7 +43,7 @@ const refreshSession = sharingOneRun((refusedAccessToken, userId) =>
       await saveTokens({ userId, accessToken: data.accessToken, refreshToken: data.refreshToken });
       await session().setUser(data.user);
     } catch (error) {
-      if (error.status === 401 && isSameSession()) await session().end(error.message);
+      if (error.status === 401 && isSameSession()) await session().end(error.message, hasLostAccount(error));
       throw error;
     }
   }),

@@ -19,6 +19,7 @@ const SIGNED_OUT = {
   storeId: null,
   accessDenied: false,
   lostStoreName: null,
+  hasLeft: false,
 };
 
 // What cannot be read at launch costs a sign-in, not the launch. Android loses its keystore in some updates.
@@ -72,9 +73,9 @@ export const useSessionStore = create((set, get) => {
       set({ ...SIGNED_OUT, status: 'signedIn', user, storeId, signOutReason: null });
     },
 
-    /** Forgets the user and their tokens. Drafts and an open cashout attempt stay. */
-    end: async (signOutReason = null) => {
-      set({ ...SIGNED_OUT, signOutReason });
+    /** Forgets the user and their tokens. `hasLeft` is false when the session has only expired. */
+    end: async (signOutReason = null, hasLeft = signOutReason === null) => {
+      set({ ...SIGNED_OUT, signOutReason, hasLeft });
       await Promise.all([AsyncStorage.removeItem(SESSION_KEY), clearTokens()]);
     },
 
@@ -125,3 +126,11 @@ export const currentScope = () => scopeOf(useSessionStore.getState());
 /** Where to keep a draft or attempt: `scopedStorageKey(scope, 'shift-draft', date)`. Outlives sign-out. */
 export const scopedStorageKey = ({ serverUrl, userId, storeId }, ...names) =>
   ['kept', serverUrl, userId, storeId, ...names].join('|');
+
+/** Each scope in which the phone keeps something for this user. */
+export const storedScopesOf = async (serverUrl, userId) => {
+  const prefix = scopedStorageKey({ serverUrl, userId, storeId: '' });
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  const storeIds = new Set(keys.map((key) => key.slice(prefix.length).split('|')[0]));
+  return [...storeIds].map((storeId) => ({ serverUrl, userId, storeId }));
+};

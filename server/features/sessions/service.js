@@ -21,7 +21,10 @@ const ACCESS_TOKEN_MS = 15 * MINUTE_MS;
 const REFRESH_TOKEN_MS = 30 * DAY_MS;
 
 const deactivated = () =>
-  new AppError('unauthorized', { message: 'Your account is deactivated. Ask your manager' });
+  new AppError('unauthorized', {
+    message: 'Your account is deactivated. Ask your manager',
+    deactivated: true,
+  });
 
 const wrongSignIn = () => new AppError('unauthorized', { message: 'Wrong e-mail or password' });
 

@@ -4,7 +4,7 @@ import { reportKey } from '@/data/reports';
 import { storeApi } from '@/data/storeScope';
 import { onStoredByOtherTab } from '@/device/otherTabs';
 import { onReconnect } from '@/http/connection';
-import { currentScope, scopedStorageKey, useSessionStore } from '@/session/store';
+import { currentScope, scopedStorageKey, storedScopesOf, useSessionStore } from '@/session/store';
 import { createStoredDrafts } from './logic/storedDrafts';
 
 const TYPING_PAUSE_MS = 1200;
@@ -37,6 +37,20 @@ const syncOwnDrafts = () => {
   user?.stores.forEach(({ id }) => storedDraftsFor({ serverUrl, userId: user.id, storeId: id }).syncAll());
 };
 
+// What cannot be removed now is tried again at this user's next sign-in or sign-out.
+const removeSyncedDrafts = (serverUrl, userId, keptStores) =>
+  storedScopesOf(serverUrl, userId)
+    .then((scopes) => scopes.filter(({ storeId }) => !keptStores.some(({ id }) => id === storeId)))
+    .then((lost) => Promise.all(lost.map((scope) => storedDraftsFor(scope).removeSynced())))
+    .catch(() => {});
+
+// A store's figures leave a personal phone when its owner signs out or loses the store.
+const removeDraftsOfLostStores = ({ serverUrl, user, hasLeft }, before) => {
+  if (user === before.user) return;
+  if (user) removeSyncedDrafts(serverUrl, user.id, user.stores);
+  else if (hasLeft) removeSyncedDrafts(serverUrl, before.user.id, []);
+};
+
 let pauseTimer;
 
 export const syncAfterPause = () => {
@@ -49,6 +63,7 @@ export const startDraftSync = () => {
   const retryTimer = setInterval(syncOwnDrafts, RETRY_EVERY_MS);
   const stops = [
     onReconnect(syncOwnDrafts),
+    useSessionStore.subscribe(removeDraftsOfLostStores),
     useSessionStore.subscribe((state, before) => state.user?.id !== before.user?.id && syncOwnDrafts()),
   ];
   syncOwnDrafts();

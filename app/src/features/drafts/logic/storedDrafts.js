@@ -101,7 +101,14 @@ export const createStoredDrafts = ({ storage, keyPrefix, api, onReport = () => {
       if (stored && isAheadOf(get().draft, stored.draft)) await persist();
     };
 
-    return { ...live, store, select, getState: get, takeFromOtherTab };
+    const removeIfSynced = async () => {
+      if (get().isSyncing) await live.sync();
+      if (!isSynced(get().draft) || !storedKeys.delete(key)) return;
+      set({ draft: { ...get().draft, edits: {} } });
+      await storage.removeItem(key);
+    };
+
+    return { ...live, store, select, getState: get, takeFromOtherTab, removeIfSynced };
   };
 
   const open = (kind, date) => {
@@ -140,6 +147,13 @@ export const createStoredDrafts = ({ storage, keyPrefix, api, onReport = () => {
     await Promise.all(waiting.map(({ kind, date }) => open(kind, date).sync()));
   };
 
+  /** Removes from the phone every draft that the server holds whole. */
+  const removeSynced = async () => {
+    await ready;
+    const all = Object.values(store.getState().byKey);
+    await Promise.all(all.map(({ kind, date }) => open(kind, date).removeIfSynced()));
+  };
+
   /** Hears that another browser tab stored `record` under `key`, or removed it (null). */
   const noteStored = async (key, record) => {
     await ready;
@@ -148,5 +162,5 @@ export const createStoredDrafts = ({ storage, keyPrefix, api, onReport = () => {
     if (kind && key === keyOf(kind, date)) await open(kind, date).takeFromOtherTab(record);
   };
 
-  return { store, ready, open, syncAll, noteStored };
+  return { store, ready, open, syncAll, removeSynced, noteStored };
 };

@@ -55,7 +55,7 @@ const Account = () => {
       <Dialog
         visible={dialog === 'signOut'}
         title="Sign out?"
-        message="Your report drafts stay on this phone, and nobody else who signs in sees them."
+        message="The store’s figures leave this phone. A draft that has not synced stays, and only you see it."
         onClose={close}
         confirm={{ label: 'Sign out', busy: signOut.isPending, onPress: () => signOut.mutate() }}
       />

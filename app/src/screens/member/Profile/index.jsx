@@ -8,30 +8,21 @@ import SectionCard from '@/components/molecules/SectionCard/SectionCard';
 import { showToast } from '@/components/molecules/Toasts/showToast';
 import { useCurrentUser } from '@/data/account';
 import { usePhotoUri, useSaveProfile } from '@/data/profile';
-import { useServerForm } from '@/hooks/useServerForm';
+import { useEditForm } from '@/hooks/useEditForm';
 import { useStore, useUser } from '@/session/store';
 import Account from './Account';
 import Deletion from './Deletion';
-
-const contactOf = ({ phone, address }) => ({ phone: phone ?? '', address: address ?? '' });
 
 const Profile = ({ navigation }) => {
   const user = useUser();
   const store = useStore();
   const { refetch } = useCurrentUser();
   const save = useSaveProfile();
-  const { control, formState, reset, submit, isSubmitting, problem } = useServerForm({
+  const { control, hasChanges, submit, isSubmitting, problem } = useEditForm({
     schema: profileSchema,
-    values: contactOf(user),
-    // The user is read again in the background, which must not wipe what is being typed.
-    resetOptions: { keepDirtyValues: true },
-    send: async (contact) => {
-      await save.mutateAsync(contact);
-      reset(contactOf(contact), { keepDirtyValues: false });
-      showToast('Profile saved');
-    },
+    values: { phone: user.phone ?? '', address: user.address ?? '' },
+    send: (changes) => save.mutateAsync(changes).then(() => showToast('Profile saved')),
   });
-  const hasChanges = Object.keys(formState.dirtyFields).length > 0;
 
   return (
     <Screen
