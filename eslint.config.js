@@ -24,7 +24,7 @@ const APP_LAYERS = ['screens', 'features', 'components', 'data', 'http', 'sessio
 const APP_FEATURES = ['payout', 'day', 'shift', 'drafts', 'vouchers', 'cashouts', 'customers'];
 const SERVER_FEATURES = `
   health housekeeping backups check exports home days cashouts shifts vouchers customers machines
-  accounts staff erasure invitations profile stores sessions users totals locks audit throttle`
+  accounts staff erasure invitations profile settings stores sessions users totals locks audit throttle`
   .trim()
   .split(/\s+/);
 

@@ -46,3 +46,6 @@ export const formatNearDate = (date, today) =>
 /** `today`, `yesterday` or `Mar 4`. */
 export const formatRelativeDate = (date, today) =>
   ['today', 'yesterday'][daysBetween(date, today)] ?? formatNearDate(date, today);
+
+/** A store's `dayEndsAtHour`: `midnight` or `6 AM`. */
+export const formatDayEnd = (hour) => (hour === 0 ? 'midnight' : `${hour} AM`);

@@ -6,7 +6,7 @@ import { businessDateAt, formatStoreMoment, minutesUntilNextDate } from './store
 test('the business date is the date in the store', () => {
   const zones = ['Europe/London', 'UTC', 'America/Los_Angeles', 'Pacific/Kiritimati'];
   assert.deepEqual(
-    zones.map((zone) => businessDateAt('2027-07-04T23:30Z', zone)),
+    zones.map((zone) => businessDateAt('2027-07-04T23:30Z', { timezone: zone })),
     ['2027-07-05', '2027-07-04', '2027-07-04', '2027-07-05'],
   );
 });
@@ -14,7 +14,7 @@ test('the business date is the date in the store', () => {
 test('the date turns at the very millisecond, forwards and back, whatever was asked before', () => {
   const [before, after] = ['2027-03-04T18:14:59.999Z', '2027-03-04T18:15:00.000Z'];
   const asked = [before, after, before].flatMap((instant) =>
-    ['Asia/Kathmandu', 'UTC'].map((zone) => businessDateAt(instant, zone).slice(8)),
+    ['Asia/Kathmandu', 'UTC'].map((zone) => businessDateAt(instant, { timezone: zone }).slice(8)),
   );
   assert.deepEqual(asked, ['04', '04', '05', '04', '04', '04']);
 });
@@ -31,7 +31,7 @@ test('days of 23 and 25 hours appear once among the shift dates', () => {
 });
 
 test('the time left today follows a change of the clocks', () => {
-  const minutesFrom = (instant) => minutesUntilNextDate(new Date(instant), 'America/New_York');
+  const minutesFrom = (instant) => minutesUntilNextDate(instant, { timezone: 'America/New_York' });
   assert.equal(minutesFrom('2027-03-14T05:00Z'), 23 * 60);
   assert.equal(minutesFrom('2027-11-07T04:00Z'), 25 * 60);
   assert.equal(minutesFrom('2027-03-05T04:59:30Z'), 1);

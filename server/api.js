@@ -11,6 +11,7 @@ import { invitationRoutes, inviteeRoutes } from './features/invitations/routes.j
 import { machineRoutes } from './features/machines/routes.js';
 import { photoRoutes, profileRoutes } from './features/profile/routes.js';
 import { sessionRoutes } from './features/sessions/routes.js';
+import { settingsRoutes } from './features/settings/routes.js';
 import { shiftRoutes } from './features/shifts/routes.js';
 import { staffRoutes } from './features/staff/routes.js';
 import { newStoreRoutes, storeNameRoutes } from './features/stores/routes.js';
@@ -30,6 +31,7 @@ const serverRoutes = [
 ];
 const storeRoutes = [
   homeRoutes,
+  settingsRoutes,
   customerRoutes,
   cashoutRoutes,
   voucherRoutes,

@@ -11,6 +11,7 @@ import {
   phoneAsTyped,
   requiredLine,
   role,
+  timezone,
 } from './fields.js';
 
 const code = requiredLine('Enter the code', 100);
@@ -18,8 +19,6 @@ const currentPassword = z
   .string('Enter your password')
   .min(1, 'Enter your password')
   .max(PASSWORD_LENGTH.max, 'This is longer than any password');
-// Whether the name is a real timezone is the server's check, since the phone's list may be short.
-const timezone = requiredLine('Choose a timezone', 64);
 
 export const setupSchema = body({
   code,

@@ -58,6 +58,9 @@ export const role = z.enum(['staff', 'manager'], 'Choose staff or manager');
 
 export const flag = z.boolean('Use true or false');
 
+// Whether the name is a real timezone is the server's check, since the phone's list may be short.
+export const timezone = requiredLine('Choose a timezone', 64);
+
 export const businessDate = z.iso
   .date('Use a date like 2027-03-04')
   .refine((date) => date >= '2000-01-01', 'Use a date from the year 2000 on');

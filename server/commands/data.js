@@ -2,7 +2,7 @@ import { statSync } from 'node:fs';
 import { dirname, join, resolve } from 'node:path';
 import { COPY_RETENTION_DAYS } from '#core/limits';
 import { formatMoney } from '#core/money';
-import { businessDateAt } from '#core/storeTime';
+import { calendarDateAt } from '#core/storeTime';
 import { countOf } from '#core/text';
 import { writeBackup } from '../features/backups/backup.js';
 import { restoreBackup } from '../features/backups/restore.js';
@@ -51,7 +51,7 @@ const describeVoided = (vouchers) => [
   `Voided ${countOf(vouchers.length, 'voucher')} that may have been paid since the backup. Reissue any that was not:`,
   ...vouchers.map(
     ({ code, amountCents, createdAt, store }) =>
-      `  ${code}  ${formatMoney(amountCents)}  issued ${businessDateAt(createdAt, store.timezone)}  ${store.name}`,
+      `  ${code}  ${formatMoney(amountCents)}  issued ${calendarDateAt(createdAt, store.timezone)}  ${store.name}`,
   ),
 ];
 

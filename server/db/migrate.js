@@ -5,6 +5,7 @@ import records from './migrations/002-records.js';
 import guards from './migrations/003-guards.js';
 import customerSearch from './migrations/004-customer-search.js';
 import speed from './migrations/005-speed.js';
+import settings from './migrations/009-settings.js';
 import { dialectOf } from './prepared.js';
 
 // A released migration never changes. Add the next number instead.
@@ -14,6 +15,7 @@ const statementsOf = {
   '003-guards': guards,
   '004-customer-search': customerSearch,
   '005-speed': speed,
+  '009-settings': settings,
 };
 
 export const MIGRATION_NAMES = Object.keys(statementsOf);

@@ -1,29 +1,36 @@
 import { sql } from 'kysely';
-import { businessDateAt } from '#core/storeTime';
-import { dialectOf, prepared } from './prepared.js';
+import { todayAt } from '#core/storeTime';
+import { dialectOf, preparedRow } from './prepared.js';
+import { STORE_RULE_COLUMNS, storeRulesOf } from './storeRules.js';
 
 /**
- * A scope is who acts, where and when: `{ db, clock, userId, storeId, timezone }`, to which this adds
- * `now` (ISO text) and `today` (the store's business date). Services and queries take it as their first argument.
+ * A scope is who acts, where and when: `{ db, clock, userId, storeId }`, to which this adds the store's rules
+ * (`settings` among them), `now` (ISO text) and `today` (the store's business date). Services and queries take it
+ * as their first argument.
  */
-export const atPresent = (scope) => {
+export const atPresent = (scope, storeRow) => {
   const now = scope.clock();
-  return { ...scope, now: now.toISOString(), today: businessDateAt(now, scope.timezone) };
+  const rules = storeRulesOf(storeRow);
+  return { ...scope, ...rules, now: now.toISOString(), today: todayAt(now, rules) };
 };
 
-const lockStoreRow = prepared((db, $) =>
-  db.selectFrom('stores').select('id').where('id', '=', $.storeId).forNoKeyUpdate(),
+// PostgreSQL gives the row as it stands once the lock is won. SQLite's transaction holds its lock already.
+const lockStoreRow = preparedRow((db, $) =>
+  db
+    .selectFrom('stores')
+    .select(STORE_RULE_COLUMNS)
+    .where('id', '=', $.storeId)
+    .$if(dialectOf(db) === 'postgres', (query) => query.forNoKeyUpdate()),
 );
 
+const lockStore = async (scope) => atPresent(scope, await lockStoreRow(scope.db, scope));
+
 /**
- * One transaction that first locks the store, then reads the clock. In that order, a write that waited
- * across midnight or behind a day's lock cannot land on the date it started in.
+ * One transaction that first locks the store, then reads its settings and the clock. In that order, a write that
+ * waited across the day's end, behind a day's lock or behind a change of settings cannot act on what it started with.
  */
 export const writeInStore = (scope, work) =>
-  scope.db.transaction().execute(async (db) => {
-    if (dialectOf(db) === 'postgres') await lockStoreRow(db, scope);
-    return work(atPresent({ ...scope, db }));
-  });
+  scope.db.transaction().execute(async (db) => work(await lockStore({ ...scope, db })));
 
 /** Several reads that see one moment, so that totals agree with their parts. */
 export const readSnapshot = (scope, work) =>
@@ -46,8 +53,4 @@ export const writeAccounts = (scope, work) =>
   });
 
 /** Within `writeAccounts`: locks a store too, as `writeInStore` does, and gives the scope for acting in it. */
-export const enterStore = async (scope, store) => {
-  const inStore = { ...scope, storeId: store.id, storeName: store.name, timezone: store.timezone };
-  if (dialectOf(scope.db) === 'postgres') await lockStoreRow(scope.db, inStore);
-  return atPresent(inStore);
-};
+export const enterStore = (scope, store) => lockStore({ ...scope, storeId: store.id, storeName: store.name });

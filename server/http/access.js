@@ -13,14 +13,14 @@ const scopeOf = async ({ db, clock }, request) => {
   const inStore = 'storeId' in request.params;
   const storeId = (inStore && id.safeParse(request.params.storeId).data) || '';
   const caller = await authenticate({ db, clock }, bearerToken(request.headers), storeId);
-  const { userId, userName, role, storeName, timezone } = caller;
+  const { userId, userName, role, storeName } = caller;
   if (!inStore) {
     const scope = { db, clock, userId, userName, sessionId: caller.sessionId };
     if (access === 'manager') await requireManagedStores(scope);
     return scope;
   }
   if (!role || (access === 'manager' && role !== 'manager')) throw new AppError('forbidden');
-  return atPresent({ db, clock, userId, userName, role, storeId, storeName, timezone });
+  return atPresent({ db, clock, userId, userName, role, storeId, storeName }, caller);
 };
 
 /** Sets `request.scope`, or refuses the caller before the body is read. */

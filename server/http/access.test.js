@@ -34,6 +34,7 @@ const EXPECTED = {
   anyManager: ['POST /stores'],
   ownStaff: inStore(`
     GET /home
+    GET /settings
     GET /customers
     POST /customers
     GET /customers/:id
@@ -84,6 +85,7 @@ const EXPECTED = {
     POST /invites
     DELETE /invites/:id
     PUT /name
+    PATCH /settings
     GET /audit`),
 };
 

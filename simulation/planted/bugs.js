@@ -36,7 +36,7 @@ export const BUGS = {
     [
       'server/db/transactions.js',
       'export const writeInStore = (scope, work) =>',
-      `export const writeInStore = (scope, work) => work(atPresent(scope));\n(scope, work) =>`,
+      `export const writeInStore = async (scope, work) => work(await lockStore(scope));\n(scope, work) =>`,
     ],
   ],
   'decision-leaves-payout': [[CASHOUTS, '    await followDecision(tx, cashout, decided);\n', '']],
@@ -47,8 +47,8 @@ export const BUGS = {
   'date-ignores-daylight-saving': [
     [
       'server/db/transactions.js',
-      'today: businessDateAt(now, scope.timezone)',
-      "today: businessDateAt(now, scope.timezone.replace('Europe/London', 'UTC').replace('America/New_York', 'Etc/GMT+5'))",
+      'today: todayAt(now, rules)',
+      "today: todayAt(now, { ...rules, timezone: rules.timezone.replace('Europe/London', 'UTC').replace('America/New_York', 'Etc/GMT+5') })",
     ],
   ],
   'stale-shift-save-accepted': [

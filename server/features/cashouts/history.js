@@ -22,11 +22,11 @@ export const getCashout = async (scope, id) => {
   return { ...cashout, dayLocked: Boolean(await findLock(scope, cashout.businessDate)) };
 };
 
-/** A customer's cashouts of today, and of yesterday while the repeat warning still reaches across midnight. */
+/** A customer's cashouts of today, and of yesterday while the repeat warning still reaches across the day's end. */
 export const listRecentCashouts = async (scope, customerId) => {
   orNotFound(await findCustomer(scope, customerId));
   const nowMs = Date.parse(scope.now);
-  const fromDate = businessDateAt(nowMs - REPEAT_WARNING_MINUTES * MINUTE_MS, scope.timezone);
+  const fromDate = businessDateAt(nowMs - REPEAT_WARNING_MINUTES * MINUTE_MS, scope);
   const rows = await selectCashouts(scope, { customerId, fromDate });
   const withAge = (row) => ({ ...presentCashout(scope, row), ageMs: nowMs - Date.parse(row.createdAt) });
   return { ...wholeList(rows.map(withAge)), today: scope.today };

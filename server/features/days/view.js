@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { summarizeCashouts } from '#core/cashoutTotals';
 import { addDays } from '#core/dates';
 import { storeTotals } from '#core/formulas';
-import { businessDateAt, formatStoreMoment, formatStoreTime, minutesUntilNextDate } from '#core/storeTime';
+import { calendarDateAt, formatStoreMoment, formatStoreTime, minutesUntilNextDate } from '#core/storeTime';
 import { readSnapshot } from '#server/db/transactions.js';
 import { presentCashout } from '../cashouts/present.js';
 import { selectNotableCashouts } from '../cashouts/queries.js';
@@ -42,7 +42,7 @@ const describeLock = (scope, lock) =>
     ? {
         ...lock,
         lockedAtLabel: formatStoreMoment(lock.lockedAt, scope),
-        localDate: businessDateAt(lock.lockedAt, scope.timezone),
+        localDate: calendarDateAt(lock.lockedAt, scope.timezone),
         localTime: formatStoreTime(lock.lockedAt, scope.timezone),
       }
     : null;
@@ -76,7 +76,7 @@ export const describeDay = async (scope, date) => {
     duplicateReadings: await findDuplicateReadings(scope, machines, date),
     today: scope.today,
     localTime: formatStoreTime(scope.now, scope.timezone),
-    minutesLeftToday: date === scope.today ? minutesUntilNextDate(new Date(scope.now), scope.timezone) : null,
+    minutesLeftToday: date === scope.today ? minutesUntilNextDate(scope.now, scope) : null,
   };
 };
 

@@ -1,5 +1,6 @@
 import { date, each, flag, int, record, text } from '#server/http/replyShapes.js';
 import { DatedStatus } from '../days/replies.js';
+import { Settings } from '../settings/replies.js';
 
 const shiftProgress = DatedStatus.extend({ machineCount: int, machinesRead: int });
 
@@ -7,6 +8,7 @@ export const Home = record('Home', {
   businessDate: date,
   storeName: text,
   locked: flag,
+  settings: Settings,
   ...each(['paidTodayCents', 'myPaidCents', 'pendingCents', 'pendingCount', 'minutesLeftToday'], int),
   shift: shiftProgress,
   unfinishedShift: shiftProgress.nullable(),

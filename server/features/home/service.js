@@ -40,9 +40,10 @@ export const getHome = async (scope) => {
   const unfinished = await unfinishedDate(scope, yesterday);
   return {
     businessDate: today,
-    minutesLeftToday: minutesUntilNextDate(new Date(scope.now), scope.timezone),
+    minutesLeftToday: minutesUntilNextDate(scope.now, scope),
     storeName,
     role,
+    settings: scope.settings,
     locked,
     paidTodayCents: completedCents,
     myPaidCents: summarizeCashouts(groups, { staffId: userId }).completedCents,

@@ -1,4 +1,5 @@
 import { preparedRow } from '#server/db/prepared.js';
+import { STORE_RULE_COLUMNS } from '#server/db/storeRules.js';
 
 /** Runs at every request. `role` is null unless the user is active in that store. */
 export const selectCaller = preparedRow((db, $) =>
@@ -19,7 +20,7 @@ export const selectCaller = preparedRow((db, $) =>
       'users.displayName as userName',
       'member.role',
       'stores.name as storeName',
-      'stores.timezone',
+      ...STORE_RULE_COLUMNS,
       query
         .selectFrom('memberships')
         .select(({ fn }) => fn.max('active').as('active'))

@@ -1,24 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { AppError, invalidFields } from '#core/errors';
+import { AppError } from '#core/errors';
 import { writeAccounts, writeInStore } from '#server/db/transactions.js';
 import { selectStoresOf } from '../users/queries.js';
 import { insertMembership, insertStore, selectStore, updateStoreName } from './queries.js';
-
-const knownTimezone = (timeZone) => {
-  try {
-    return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
-  } catch {
-    return null;
-  }
-};
-
-const checkedTimezone = (typed) => {
-  // Intl also takes abbreviations, and not as people mean them: BST is Bangladesh, and EST has no summer time.
-  const known = /\/|^(UTC|GMT)$/i.test(typed) && knownTimezone(typed);
-  if (!known) throw invalidFields({ timezone: 'Choose a timezone like America/New_York' });
-  // It swaps some names for their old spelling (Kolkata for Calcutta), so take only its letter case.
-  return known.toLowerCase() === typed.toLowerCase() ? known : typed;
-};
+import { checkedTimezone } from './timezone.js';
 
 /** Within `writeAccounts`. The scope's user becomes the store's manager. */
 export const createStore = async (scope, { id = randomUUID(), name, timezone }) => {

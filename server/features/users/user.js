@@ -1,6 +1,6 @@
 import { DAY_MS } from '#core/dates';
 import { ERASURE_AFTER_DAYS } from '#core/limits';
-import { businessDateAt } from '#core/storeTime';
+import { calendarDateAt } from '#core/storeTime';
 import { selectStoresLedOnlyBy, selectStoresOf, selectUser } from './queries.js';
 
 export const photoUrlOf = (photoId) => photoId && `/api/v1/photos/${photoId}`;
@@ -19,7 +19,7 @@ export const presentPerson = (user, timezone) => ({
   deletionRequestedAt: user.deletionRequestedAt,
   deletionDueDate:
     user.deletionRequestedAt &&
-    businessDateAt(Date.parse(user.deletionRequestedAt) + ERASURE_AFTER_DAYS * DAY_MS, timezone),
+    calendarDateAt(Date.parse(user.deletionRequestedAt) + ERASURE_AFTER_DAYS * DAY_MS, timezone),
 });
 
 export const readUser = async (scope, userId = scope.userId) => {

@@ -4,7 +4,7 @@ import { MINUTE_MS } from '#core/dates';
 import { AppError, orNotFound } from '#core/errors';
 import { FAILED_LOOKUPS_PER_MINUTE } from '#core/limits';
 import { messages } from '#core/messages';
-import { businessDateAt, formatStoreMoment } from '#core/storeTime';
+import { calendarDateAt, formatStoreMoment } from '#core/storeTime';
 import { readCursor, toPage } from '#server/db/paging.js';
 import { readSnapshot, writeInStore } from '#server/db/transactions.js';
 import { recordEvent } from '../audit/queries.js';
@@ -21,7 +21,7 @@ import {
 
 const presentVoucher = (scope, { seq, batchIndex, ...voucher }) => ({
   ...voucher,
-  issuedDate: businessDateAt(voucher.createdAt, scope.timezone),
+  issuedDate: calendarDateAt(voucher.createdAt, scope.timezone),
   redeemedAtLabel: formatStoreMoment(voucher.redeemedAt, scope),
 });
 

@@ -1,6 +1,7 @@
 import { roleLabels } from '@store-staff/core/messages';
 import { formatMoney } from '@store-staff/core/money';
 import { countOf } from '@store-staff/core/text';
+import { describeChanges } from './settingChanges';
 
 const whose = ({ actorId, staffId, staffName }) => (actorId === staffId ? 'their own' : `${staffName}’s`);
 
@@ -41,6 +42,11 @@ export const ACTIONS = {
   ],
   store_report_reopened: ['refresh-outline', 'waiting', () => 'reopened the store report'],
   day_locked: ['lock-closed', 'good', ({ details }) => `locked the day: ${dayFigures(details)}`],
+  settings_changed: [
+    'options-outline',
+    'info',
+    ({ details }) => `changed the settings: ${describeChanges(details)}`,
+  ],
   role_changed: [
     'swap-horizontal-outline',
     'info',

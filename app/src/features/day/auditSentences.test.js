@@ -25,6 +25,11 @@ const DETAILS = {
   role: 'staff',
 };
 
+const SETTINGS_CHANGE = {
+  from: { dayEndsAtHour: 0, countsDrawer: false },
+  to: { dayEndsAtHour: 6, countsDrawer: true },
+};
+
 const sentenceOf = (action, fields) =>
   describeEvent({
     action,
@@ -32,7 +37,7 @@ const sentenceOf = (action, fields) =>
     actorName: 'Alex',
     staffId: 's',
     staffName: 'Sam',
-    details: DETAILS,
+    details: action === 'settings_changed' ? SETTINGS_CHANGE : DETAILS,
     ...fields,
   }).sentence;
 
@@ -52,6 +57,7 @@ test('each sentence says who did what', () => {
     'Alex submitted the store report: Profit $400.00, Final $900.00',
     'Alex reopened the store report',
     'Alex locked the day: Profit $400.00, Final $900.00',
+    'Alex changed the settings: Day’s end from midnight to 6 AM; Drawer count from no to yes',
     'Alex changed Sam’s role from staff to manager',
     'Alex joined the store as staff',
     'Alex deactivated Sam’s account',

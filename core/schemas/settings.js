@@ -1,0 +1,12 @@
+import * as z from 'zod';
+import { LATEST_DAY_END_HOUR, YES_NO_SETTINGS } from '../settings.js';
+import { body, entryCents, flag, timezone } from './fields.js';
+
+const wholeHour = `Choose a whole hour from 0 (midnight) to ${LATEST_DAY_END_HOUR}`;
+
+export const settingsChangeSchema = body({
+  timezone,
+  dayEndsAtHour: z.int(wholeHour).min(0, wholeHour).max(LATEST_DAY_END_HOUR, wholeHour),
+  ...Object.fromEntries(YES_NO_SETTINGS.map((name) => [name, flag])),
+  toleranceCents: entryCents(),
+}).partial();
