@@ -1,3 +1,4 @@
+import { MAX_FIELD_PATH_LENGTH, MAX_PROBLEMS_LISTED } from './limits.js';
 import { messages } from './messages.js';
 
 /** Every error code, with its HTTP status and default message. */
@@ -14,6 +15,7 @@ export const errorCatalog = {
   already_submitted: [409, 'This report was already submitted'],
   author_inactive: [409, 'Its author is no longer active, so nobody could submit it again'],
   account_erased: [409, 'This account was erased'],
+  clock_wrong: [409, 'The server’s clock is wrong. Tell whoever runs it'],
   customer_has_transactions: [409, messages.customerHasTransactions],
   day_locked: [409, 'This day is locked'],
   has_records: [409, 'This person has records in the store. Deactivate them instead'],
@@ -56,9 +58,16 @@ export class AppError extends Error {
   }
 }
 
-/** `fields` maps each field's path to its problem. The first problem doubles as the message. */
-export const invalidFields = (fields) =>
-  new AppError('invalid', { message: Object.values(fields)[0], fields });
+/**
+ * `fields` maps each field's path to its problem. The first problem doubles as the message. The sender chooses how
+ * many fields there are and may choose their names, so both are cut short.
+ */
+export const invalidFields = (fields) => {
+  const problems = Object.entries(fields)
+    .slice(0, MAX_PROBLEMS_LISTED)
+    .map(([path, problem]) => [path.slice(0, MAX_FIELD_PATH_LENGTH), problem]);
+  return new AppError('invalid', { message: problems[0][1], fields: Object.fromEntries(problems) });
+};
 
 /** Returns the schema's clean value, or throws `invalid` with every field's first problem. */
 export const parseOrThrow = (schema, input) => {

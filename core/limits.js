@@ -10,6 +10,8 @@ export const PASSWORD_LENGTH = { min: 8, max: 200 };
 
 export const PAGE_SIZE = 50;
 export const MAX_BODY_BYTES = 512 * 1024;
+export const MAX_PROBLEMS_LISTED = 20;
+export const MAX_FIELD_PATH_LENGTH = 80;
 export const MAX_MACHINES = 1000;
 export const MAX_VOUCHER_BATCH = 100;
 export const MAX_RANGE_DAYS = 1100;

@@ -7,6 +7,8 @@ export const messages = {
   voucherInvalid: 'Voucher not valid',
   alreadyRedeemed: (time) => `Already redeemed at ${time}`,
   pendingApproval: 'Pending approval',
+  clockWrong: (serverTime, phoneTime) =>
+    `The server’s clock is wrong. It says ${serverTime}, but this phone says ${phoneTime}. Tell whoever runs the server`,
   receiptCopy: 'Copy — do not pay again',
 };
 

@@ -3,6 +3,7 @@ import { parseReceiptId } from '../codes.js';
 import { MAX_NOTE_LENGTH } from '../limits.js';
 import { cashoutStatusLabels, cashoutTypeLabels } from '../messages.js';
 import { amountCents, body, businessDate, cursor, id, optionalText, reason } from './fields.js';
+import { phoneTime } from './phoneTime.js';
 import { typedVoucherCode } from './vouchers.js';
 
 export const CASHOUT_TYPES = Object.keys(cashoutTypeLabels);
@@ -12,7 +13,7 @@ export const note = optionalText(MAX_NOTE_LENGTH);
 
 export const cashoutRequestSchema = body({ clientRequestId: id });
 
-const forCustomer = cashoutRequestSchema.extend({ customerId: id, note });
+const forCustomer = cashoutRequestSchema.extend({ customerId: id, note, phoneTime });
 
 export const newCashoutSchema = z.discriminatedUnion(
   'type',

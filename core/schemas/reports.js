@@ -3,6 +3,7 @@ import { daysBetween } from '../dates.js';
 import { READING_FIELDS, SHIFT_FIELDS, STORE_FIELDS } from '../formulas.js';
 import { MAX_MACHINES, MAX_RANGE_DAYS, MAX_SHIFT_NOTE_LENGTH } from '../limits.js';
 import { body, businessDate, cursor, entryCents, flag, id, optionalText, reason, version } from './fields.js';
+import { phoneTime } from './phoneTime.js';
 
 // In a draft, null blanks a figure and leaving it out keeps what is saved.
 const draftFigures = (fields) => Object.fromEntries(fields.map((field) => [field, entryCents().nullish()]));
@@ -32,6 +33,7 @@ export const shiftDraftSchema = body({
 });
 
 export const shiftSubmitSchema = body({
+  phoneTime,
   version: version.nullish(),
   startCents: entryCents('Enter Start, even if it is 0'),
   bonusCents: zeroWhenBlank,
@@ -43,6 +45,7 @@ export const shiftSubmitSchema = body({
 export const storeDraftSchema = body({ version: version.nullish(), ...draftFigures(STORE_FIELDS) });
 
 export const storeSubmitSchema = body({
+  phoneTime,
   version: version.nullish(),
   bankStartCents: entryCents('Enter Bank Start, even if it is 0'),
   laborCents: zeroWhenBlank,
@@ -60,7 +63,7 @@ export const reopenSchema = body({
   path: ['staffIds'],
 });
 
-export const lockSchema = body({ version, reason: optionalText(1000).pipe(reason.nullish()) });
+export const lockSchema = body({ phoneTime, version, reason: optionalText(1000).pipe(reason.nullish()) });
 
 export const dateRangeSchema = z
   .object({ from: businessDate, to: businessDate })

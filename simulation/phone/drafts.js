@@ -5,7 +5,7 @@ import { createStoredDrafts } from '../../app/src/features/drafts/logic/storedDr
 const TYPING_PAUSE_MS = 1200;
 const RETRY_EVERY_MS = 15_000;
 
-export const openDrafts = ({ journal, books, typing }, phone, app) => {
+export const openDrafts = ({ journal, books, typing, scheduler }, phone, app) => {
   const cacheKey = (kind, date) => `${date}/${kind.name}`;
   const reportOf = ({ kind, date }) => books.report(kind.name, date, phone.user.id);
   const cache = (kind, date, report) => phone.cachedReports.set(cacheKey(kind, date), report);
@@ -13,6 +13,7 @@ export const openDrafts = ({ journal, books, typing }, phone, app) => {
     storage: app.storage,
     keyPrefix: 'draft',
     api: app.api,
+    clock: () => new Date(scheduler.nowMs()),
     onReport: cache,
   });
   const entries = () => Object.values(storedDrafts.store.getState().byKey);

@@ -29,11 +29,11 @@ export const useTrends = (days, to) => {
   });
 };
 
-const useDayAction = (date, action) => {
+const useDayAction = (date, action, toBody = (fields) => fields) => {
   const api = useStoreApi();
   const queryKey = reportKey(api, STORE_REPORT, date);
   return useMutation({
-    mutationFn: (body) => api.post(`/days/${date}/${action}`, body),
+    mutationFn: (fields) => api.post(`/days/${date}/${action}`, toBody(fields)),
     onSuccess: async (report) => {
       // A read that left before the write would otherwise land on top of its answer.
       await queryClient.cancelQueries({ queryKey });
@@ -52,4 +52,5 @@ const useDayAction = (date, action) => {
 export const useReopen = (date) => useDayAction(date, 'reopen');
 
 /** Takes `{ version, reason }`. */
-export const useLockDay = (date) => useDayAction(date, 'lock');
+export const useLockDay = (date) =>
+  useDayAction(date, 'lock', (fields) => ({ ...fields, phoneTime: new Date().toISOString() }));

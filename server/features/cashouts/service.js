@@ -5,6 +5,7 @@ import { cashoutRequestSchema, newCashoutSchema } from '#core/schemas/cashouts';
 import { formatStoreTime } from '#core/storeTime';
 import { writeInStore } from '#server/db/transactions.js';
 import { recordEvent } from '../audit/queries.js';
+import { checkClock } from '../locks/clock.js';
 import { dayLocked, refuseIfLocked } from '../locks/dayLocks.js';
 import { countedCents, followDecision } from '../shifts/payout.js';
 import { markRedeemed } from '../vouchers/queries.js';
@@ -35,11 +36,12 @@ const outcomeOf = async (tx, clientRequestId, lockRefusal) => {
   return retiredAt ? null : presentCashout(tx, await findCashoutOfRequest(tx, clientRequestId));
 };
 
-/** What the cashout is made from. Throws the reason why it cannot be paid, and writes nothing. */
+/** What the cashout is made from. Throws the reason why it cannot be paid. */
 const examine = async (tx, body) => {
   const form = parseOrThrow(newCashoutSchema, body);
   const { lockedAt, customerName } = await findLockAndCustomer(tx, form.customerId);
   if (lockedAt) throw dayLocked(tx.today);
+  await checkClock(tx, form.phoneTime);
   if (customerName === null) throw new AppError('not_found');
   const voucher = form.type === 'voucher' ? await findRedeemable(tx, form.voucherCode) : null;
   return { form, customerName, voucher };

@@ -4,6 +4,7 @@ import { STORE_FIELDS } from '#core/formulas';
 import { refuseIfEditedSince } from '#core/versions';
 import { writeInStore } from '#server/db/transactions.js';
 import { recordEvent } from '../audit/queries.js';
+import { checkClock } from '../locks/clock.js';
 import { insertLock, refuseFutureDate, refuseIfLocked } from '../locks/dayLocks.js';
 import { returnShiftToDraft, selectShifts } from '../shifts/queries.js';
 import { refreshStoreTotals } from '../shifts/storeTotals.js';
@@ -12,10 +13,11 @@ import { emptyStoreReport, withTotals } from '../totals/storeReport.js';
 import { describeDay } from './view.js';
 
 /** Runs `change(tx, report)` on a date that still takes writes, and answers with the day as it then stands. */
-const changeDay = (scope, date, change) =>
+const changeDay = ({ phoneTime, ...scope }, date, change) =>
   writeInStore(scope, async (tx) => {
-    refuseFutureDate(tx, date);
     await refuseIfLocked(tx, date);
+    await checkClock(tx, phoneTime);
+    refuseFutureDate(tx, date);
     await change(tx, (await findStoreReport(tx, date)) ?? emptyStoreReport(tx, date));
     return describeDay(tx, date);
   });
@@ -33,8 +35,8 @@ export const saveStoreDraft = (scope, date, { version, ...figures }) =>
     await saveStoreReport(tx, await nextRevision(tx, report, figures));
   });
 
-export const submitStoreReport = (scope, date, { version, ...figures }) =>
-  changeDay(scope, date, async (tx, report) => {
+export const submitStoreReport = (scope, date, { version, phoneTime, ...figures }) =>
+  changeDay({ ...scope, phoneTime }, date, async (tx, report) => {
     if (report.submittedAt) {
       if (STORE_FIELDS.every((field) => report[field] === figures[field])) return;
       throw new AppError('already_submitted');
@@ -93,8 +95,8 @@ export const reopenReports = (scope, date, { staffIds, shiftVersions, storeRepor
     }
   });
 
-export const lockDay = (scope, date, { version, reason = null }) =>
-  changeDay(scope, date, async (tx, { id, submittedAt, profitCents, finalCents }) => {
+export const lockDay = (scope, date, { version, phoneTime, reason = null }) =>
+  changeDay({ ...scope, phoneTime }, date, async (tx, { id, submittedAt, profitCents, finalCents }) => {
     if (!submittedAt) throw new AppError('not_submitted');
     const day = await describeDay(tx, date);
     const cashoutIds = day.pendingCashouts.map((cashout) => cashout.id);

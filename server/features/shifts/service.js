@@ -4,6 +4,7 @@ import { machinesMissingReadings, readingsTotals, SHIFT_FIELDS } from '#core/for
 import { refuseIfEditedSince } from '#core/versions';
 import { writeInStore } from '#server/db/transactions.js';
 import { recordEvent } from '../audit/queries.js';
+import { checkClock } from '../locks/clock.js';
 import { refuseIfLocked } from '../locks/dayLocks.js';
 import { selectMachines } from '../machines/queries.js';
 import { currentTotals } from './payout.js';
@@ -18,8 +19,9 @@ import {
 import { refreshStoreTotals } from './storeTotals.js';
 import { describeShift, ownShift } from './view.js';
 
-const openForWriting = async (tx, date, sentReadings) => {
+const openForWriting = async (tx, date, sentReadings, phoneTime) => {
   await refuseIfLocked(tx, date);
+  await checkClock(tx, phoneTime);
   const shift = await ownShift(tx, date);
   const machines = await selectMachines(tx);
   refuseUnknownMachines(machines, sentReadings);
@@ -54,9 +56,9 @@ const isRepeat = (shift, figures, saved, readings) => {
   );
 };
 
-export const submitShift = (scope, date, { version, readings: sent, ...figures }) =>
+export const submitShift = (scope, date, { version, phoneTime, readings: sent, ...figures }) =>
   writeInStore(scope, async (tx) => {
-    const { shift, machines, saved } = await openForWriting(tx, date, sent);
+    const { shift, machines, saved } = await openForWriting(tx, date, sent, phoneTime);
     const readings = readingsToSubmit(machines, saved, sent);
     if (shift.submittedAt) {
       if (isRepeat(shift, figures, saved, readings)) return describeShift(tx, shift);

@@ -25,7 +25,7 @@ const refuseUnreadable = (draft) => {
  * One report's draft, joined to the phone's storage and to the server.
  * `get` and `set` reach its state, and `persist` resolves once that state is stored or has failed to be.
  */
-export const liveDraft = ({ kind, date, api, get, set, persist, onReport, draftOn }) => {
+export const liveDraft = ({ kind, date, api, clock, get, set, persist, onReport, draftOn }) => {
   const path = `/days/${date}/${kind.name}`;
   const current = () => get().draft;
   let lastTurn = Promise.resolve();
@@ -154,7 +154,11 @@ export const liveDraft = ({ kind, date, api, get, set, persist, onReport, draftO
         if (hasMoved && !drafts.isClosed(draft)) throw new AppError('stale_version');
         try {
           return await ask(() =>
-            api.post(`${path}/submit`, { ...kind.bodyOf(reviewed), version: draft.version }),
+            api.post(`${path}/submit`, {
+              ...kind.bodyOf(reviewed),
+              version: draft.version,
+              phoneTime: clock().toISOString(),
+            }),
           );
         } catch (error) {
           // The refusal is the news. The report behind it follows now or with the next read.

@@ -44,7 +44,13 @@ const coalesced = (task) => {
  *
  * Wait for `ready` before touching a draft.
  */
-export const createStoredDrafts = ({ storage, keyPrefix, api, onReport = () => {} }) => {
+export const createStoredDrafts = ({
+  storage,
+  keyPrefix,
+  api,
+  clock = () => new Date(),
+  onReport = () => {},
+}) => {
   const store = createStore(() => ({ isReady: false, byKey: {} }));
   const opened = new Map();
   const storedKeys = new Set();
@@ -84,6 +90,7 @@ export const createStoredDrafts = ({ storage, keyPrefix, api, onReport = () => {
       kind,
       date,
       api,
+      clock,
       get,
       set,
       persist,

@@ -1,0 +1,33 @@
+// A server whose clock is wrong would put money on the wrong date, for good.
+import { clocksAgree, hasClockJumped } from '#core/clockCheck';
+import { AppError } from '#core/errors';
+import { messages } from '#core/messages';
+import { prepared } from '#server/db/prepared.js';
+
+const recordAgreement = prepared((db, $) =>
+  db
+    .insertInto('clock_agreements')
+    .values({ storeId: $.storeId, agreedAt: $.now })
+    .onConflict((conflict) => conflict.column('storeId').doUpdateSet({ agreedAt: $.now })),
+);
+
+const findAgreement = ({ db, storeId }) =>
+  db.selectFrom('clock_agreements').select('agreedAt').where('storeId', '=', storeId).executeTakeFirst();
+
+const clockWrong = ({ now, timezone }, phoneTime) => {
+  const inStore = (time) =>
+    new Date(time).toLocaleString('en-US', { dateStyle: 'medium', timeStyle: 'short', timeZone: timezone });
+  const message = messages.clockWrong(inStore(now), inStore(phoneTime));
+  return new AppError('clock_wrong', { message, serverTime: now, phoneTime });
+};
+
+/**
+ * Refuses when both the phone and the store's last agreed write speak against the server's clock, so that a wrong
+ * phone alone, or a long holiday alone, stops nothing. A phone that agrees becomes the next such write.
+ */
+export const checkClock = async (tx, phoneTime) => {
+  if (!phoneTime) return;
+  if (clocksAgree(tx.now, phoneTime)) return recordAgreement(tx.db, tx);
+  const last = await findAgreement(tx);
+  if (last && hasClockJumped(tx.now, last.agreedAt)) throw clockWrong(tx, phoneTime);
+};
