@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import { hasNetwork } from '@/http/connection';
 
 /** How long a query with `meta: { persist: true }` is kept unrefreshed: the days that a report can be for. */
@@ -14,6 +14,9 @@ class StoreQueryClient extends QueryClient {
     );
   }
 }
+
+// By default a button learns on a timer that its request has started, and a second tap can get in before that.
+notifyManager.setScheduler(queueMicrotask);
 
 // In its default network mode react-query holds work back while offline and sends it later by itself.
 // Here a read fails and says so, and a write is only ever sent by the tap that asked for it.

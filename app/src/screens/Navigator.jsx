@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { useState } from 'react';
 import { enableScreens } from 'react-native-screens';
+import TouchRoot from '@/components/atoms/Touchable/TouchRoot';
 import { useScope } from '@/session/store';
 import { colors } from '@/theme';
 import GuestNavigator, { guestLinks } from './guest/Navigator';
@@ -36,7 +37,11 @@ const Container = ({ isSignedIn, hasStore }) => {
 // The key drops every screen with its half-filled form, so nothing passes to the next user or store.
 const Navigator = () => {
   const { userId, storeId } = useScope();
-  return <Container key={`${userId}|${storeId}`} isSignedIn={userId !== null} hasStore={storeId !== null} />;
+  return (
+    <TouchRoot>
+      <Container key={`${userId}|${storeId}`} isSignedIn={userId !== null} hasStore={storeId !== null} />
+    </TouchRoot>
+  );
 };
 
 export default Navigator;

@@ -39,3 +39,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
 }));
+
+// Methods of real views and inputs that React Native's own mocks leave out.
+Object.assign(require('@react-native/jest-preset/jest/MockNativeMethods').default, {
+  getBoundingClientRect: () => ({ x: 0, y: 0, width: 0, height: 0 }),
+  setSelection: jest.fn(),
+});

@@ -33,6 +33,7 @@ const Button = ({
   const isSmall = compact || isLink || variant === 'soft';
   return (
     <Touchable
+      purpose={label}
       disabled={Boolean(disabled || busy)}
       aria-busy={busy}
       style={[
