@@ -24,6 +24,7 @@ export const FAILED_LOOKUPS_PER_MINUTE = 30;
 
 export const INVITATION_DAYS = 7;
 export const RESET_CODE_MINUTES = 60;
+export const RESET_NOTICE_DAYS = 30;
 // Backups and outbox mail hold a person's details too. Together these two stay under the promised 30 days.
 export const ERASURE_AFTER_DAYS = 21;
 export const COPY_RETENTION_DAYS = 7;

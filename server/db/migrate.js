@@ -5,6 +5,7 @@ import records from './migrations/002-records.js';
 import guards from './migrations/003-guards.js';
 import customerSearch from './migrations/004-customer-search.js';
 import speed from './migrations/005-speed.js';
+import access from './migrations/006-access.js';
 import clockAndStaffIndex from './migrations/007-clock-and-staff-index.js';
 import settings from './migrations/009-settings.js';
 import { dialectOf } from './prepared.js';
@@ -16,6 +17,7 @@ const statementsOf = {
   '003-guards': guards,
   '004-customer-search': customerSearch,
   '005-speed': speed,
+  '006-access': access,
   '007-clock-and-staff-index': clockAndStaffIndex,
   '009-settings': settings,
 };
