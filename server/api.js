@@ -15,6 +15,7 @@ import { settingsRoutes } from './features/settings/routes.js';
 import { shiftRoutes } from './features/shifts/routes.js';
 import { staffRoutes } from './features/staff/routes.js';
 import { newStoreRoutes, storeNameRoutes } from './features/stores/routes.js';
+import { issuingRoutes } from './features/vouchers/issuingRoutes.js';
 import { voucherRoutes } from './features/vouchers/routes.js';
 import { enforceAccess } from './http/access.js';
 import { acceptInput } from './http/input.js';
@@ -35,6 +36,7 @@ const storeRoutes = [
   customerRoutes,
   cashoutRoutes,
   voucherRoutes,
+  issuingRoutes,
   machineRoutes,
   shiftRoutes,
   dayRoutes,

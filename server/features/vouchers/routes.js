@@ -1,13 +1,8 @@
-import {
-  newVoucherBatchSchema,
-  newVoucherSchema,
-  voucherFilterSchema,
-  voucherLookupSchema,
-} from '#core/schemas/vouchers';
-import { int, listOf, ok, repeatable } from '#server/http/replyShapes.js';
-import { createdOrReplayed, forManagers, forMembers } from '#server/http/routeOptions.js';
+import { voucherFilterSchema, voucherLookupSchema } from '#core/schemas/vouchers';
+import { int, listOf, ok } from '#server/http/replyShapes.js';
+import { forManagers, forMembers } from '#server/http/routeOptions.js';
 import { Voucher } from './replies.js';
-import { getBatch, getVoucher, issueVouchers, listVouchers, lookUpVoucher, voidVoucher } from './service.js';
+import { getBatch, getVoucher, listVouchers, lookUpVoucher, voidVoucher } from './service.js';
 
 export const voucherRoutes = async (store) => {
   // A POST, so that the code stays out of URLs and proxy logs.
@@ -24,25 +19,6 @@ export const voucherRoutes = async (store) => {
       response: ok(listOf(Voucher, { outstandingCount: int, outstandingCents: int })),
     }),
     ({ scope, query }) => listVouchers(scope, query),
-  );
-
-  store.post(
-    '/vouchers',
-    forManagers('Issue a voucher', { body: newVoucherSchema, response: repeatable(Voucher) }),
-    async ({ scope, body }, reply) => {
-      const { items, replayed } = await issueVouchers(scope, body);
-      return createdOrReplayed(reply, { ...items[0], replayed });
-    },
-  );
-
-  store.post(
-    '/vouchers/batch',
-    forManagers('Issue a batch of vouchers', {
-      body: newVoucherBatchSchema,
-      response: repeatable(listOf(Voucher)),
-    }),
-    async ({ scope, body }, reply) =>
-      createdOrReplayed(reply, { ...(await issueVouchers(scope, body)), nextCursor: null }),
   );
 
   store.get(

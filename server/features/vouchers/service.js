@@ -1,5 +1,4 @@
-import { randomBytes, randomUUID } from 'node:crypto';
-import { codeFromBytes, parseVoucherCode, VOUCHER_CODE_LENGTH } from '#core/codes';
+import { parseVoucherCode } from '#core/codes';
 import { MINUTE_MS } from '#core/dates';
 import { AppError, orNotFound } from '#core/errors';
 import { FAILED_LOOKUPS_PER_MINUTE } from '#core/limits';
@@ -12,14 +11,13 @@ import { recordFailure, refuseIfThrottled } from '../throttle/service.js';
 import {
   findVoucher,
   findVoucherByCode,
-  insertVouchers,
   markVoid,
   selectBatch,
   selectVouchers,
   sumOutstanding,
 } from './queries.js';
 
-const presentVoucher = (scope, { seq, batchIndex, ...voucher }) => ({
+export const presentVoucher = (scope, { seq, batchIndex, ...voucher }) => ({
   ...voucher,
   issuedDate: calendarDateAt(voucher.createdAt, scope.timezone),
   redeemedAtLabel: formatStoreMoment(voucher.redeemedAt, scope),
@@ -73,29 +71,6 @@ export const listVouchers = (scope, { status, cursor }) =>
   readSnapshot(scope, async (snapshot) => {
     const rows = await selectVouchers(snapshot, { status, after: readCursor(cursor) });
     return { ...toPage(rows, (row) => presentVoucher(scope, row)), ...(await sumOutstanding(snapshot)) };
-  });
-
-export const issueVouchers = (scope, { clientRequestId, amountCents, count = 1 }) =>
-  writeInStore(scope, async (tx) => {
-    const present = (rows) => rows.map((row) => presentVoucher(tx, row));
-    const earlier = await selectBatch(tx, clientRequestId);
-    if (earlier.some(({ storeId, issuedBy }) => storeId !== tx.storeId || issuedBy !== tx.userId)) {
-      throw new AppError('request_conflict');
-    }
-    if (earlier.length > 0) return { items: present(earlier), replayed: true };
-
-    const shared = { storeId: tx.storeId, issuedBy: tx.userId, createdAt: tx.now, status: 'issued' };
-    const vouchers = Array.from({ length: count }, (_, batchIndex) => ({
-      ...shared,
-      id: randomUUID(),
-      code: codeFromBytes(randomBytes(VOUCHER_CODE_LENGTH)),
-      amountCents,
-      clientRequestId,
-      batchIndex,
-    }));
-    await insertVouchers(tx, vouchers);
-    await recordEvent(tx, 'vouchers_issued', { subjectId: vouchers[0].id, amountCents, count });
-    return { items: present(await selectBatch(tx, clientRequestId)) };
   });
 
 export const voidVoucher = (scope, id) =>
