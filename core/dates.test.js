@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays, formatDate, formatRelativeDate, shiftDates } from './dates.js';
-import { businessDateAt, formatStoreMoment, minutesUntilNextDate } from './storeTime.js';
+import { businessDateAt, formatStoreMoment, minutesUntilNextDate, todayAt } from './storeTime.js';
 
 test('the business date is the date in the store', () => {
   const zones = ['Europe/London', 'UTC', 'America/Los_Angeles', 'Pacific/Kiritimati'];
@@ -54,4 +54,35 @@ test('dates and times are written for people', () => {
   );
   const seenOn = (today) => formatStoreMoment('2027-03-04T23:42Z', { timezone: 'America/New_York', today });
   assert.deepEqual([seenOn('2027-03-04'), seenOn('2027-03-05')], ['6:42 PM', 'Mar 4, 6:42 PM']);
+});
+
+test('a day that ends after midnight follows the wall clock through both changes of the clocks', () => {
+  const hoursFrom = (instant, dayEndsAtHour) =>
+    minutesUntilNextDate(instant, { timezone: 'America/New_York', dayEndsAtHour }) / 60;
+  assert.deepEqual(
+    [1, 2, 3, 6].map((hour) => hoursFrom('2027-03-13T20:00-05:00', hour)),
+    [5, 6, 6, 9],
+  );
+  assert.deepEqual(
+    [1, 2, 3, 6].map((hour) => hoursFrom('2027-11-06T20:00-04:00', hour)),
+    [5, 7, 8, 11],
+  );
+});
+
+test('a time in the small hours is written with its real date', () => {
+  const scope = { timezone: 'UTC', dayEndsAtHour: 6, today: '2027-03-04' };
+  assert.deepEqual(
+    ['04T02:00', '04T23:00', '05T02:00'].map((moment) => formatStoreMoment(`2027-03-${moment}Z`, scope)),
+    ['Mar 4, 2:00 AM', '11:00 PM', 'Mar 5, 2:00 AM'],
+  );
+});
+
+test('a date held under a wrong server clock does not outlast its correction', () => {
+  const todayWith = (heldDate) =>
+    todayAt('2027-03-04T12:00Z', { timezone: 'UTC', dayEndsAtHour: 0, heldDate });
+  assert.deepEqual([null, '2027-03-06', '2031-01-01'].map(todayWith), [
+    '2027-03-04',
+    '2027-03-06',
+    '2027-03-04',
+  ]);
 });

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { daysBetween } from '../dates.js';
 import { READING_FIELDS, SHIFT_FIELDS, STORE_FIELDS } from '../formulas.js';
-import { MAX_MACHINES, MAX_RANGE_DAYS, MAX_SHIFT_NOTE_LENGTH } from '../limits.js';
+import { MAX_MACHINES, MAX_RANGE_DAYS, MAX_SHIFT_NOTE_LENGTH, REASON_LENGTH } from '../limits.js';
 import { body, businessDate, cursor, entryCents, flag, id, optionalText, reason, version } from './fields.js';
 import { phoneTime } from './phoneTime.js';
 
@@ -58,6 +58,7 @@ export const reopenSchema = body({
   shiftVersions: z.record(id, version, 'Send a version for each staff ID').default({}),
   storeReport: flag.default(false),
   version: version.nullish(),
+  reason: optionalText(REASON_LENGTH.max),
 }).refine(({ staffIds, storeReport }) => storeReport || staffIds.length > 0, {
   message: 'Choose a report to reopen',
   path: ['staffIds'],

@@ -86,6 +86,7 @@ const EXPECTED = {
     DELETE /invites/:id
     PUT /name
     PATCH /settings
+    DELETE /home/set-up
     GET /audit`),
 };
 

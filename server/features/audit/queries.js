@@ -1,4 +1,5 @@
 import { PAGE_PROBE } from '#server/db/paging.js';
+import { preparedRow } from '#server/db/prepared.js';
 
 /**
  * Appends to the trail, inside the caller's transaction. `subjectId` is the record acted on and `staffId` the
@@ -35,3 +36,17 @@ export const selectEvents = ({ db, storeId }, { businessDate, after }) =>
     .orderBy('event.seq', 'desc')
     .limit(PAGE_PROBE)
     .execute();
+
+const lastReopening = preparedRow((db, $) =>
+  db
+    .selectFrom('audit_events as event')
+    .innerJoin('users', 'users.id', 'event.actorId')
+    .select(['users.displayName as byName', 'event.createdAt as at', 'event.reason'])
+    .where('event.storeId', '=', $.storeId)
+    .where('event.businessDate', '=', $.businessDate)
+    .where('event.subjectId', '=', $.id)
+    .where('event.action', 'in', ['shift_reopened', 'store_report_reopened'])
+    .orderBy('event.seq', 'desc'),
+);
+export const selectLastReopening = ({ db, storeId }, { id, businessDate }) =>
+  lastReopening(db, { storeId, id, businessDate });

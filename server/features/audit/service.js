@@ -1,6 +1,6 @@
 import { formatStoreMoment } from '#core/storeTime';
 import { readCursor, toPage } from '#server/db/paging.js';
-import { selectEvents } from './queries.js';
+import { selectEvents, selectLastReopening } from './queries.js';
 
 export const listEvents = async (scope, { businessDate, cursor }) =>
   toPage(
@@ -12,3 +12,9 @@ export const listEvents = async (scope, { businessDate, cursor }) =>
       details: JSON.parse(details),
     }),
   );
+
+/** Who returned this report to draft, when and why. Null unless it has stayed a draft since. */
+export const findReopening = async (scope, report) => {
+  const event = report.id && !report.submittedAt && (await selectLastReopening(scope, report));
+  return event ? { ...event, atLabel: formatStoreMoment(event.at, scope) } : null;
+};

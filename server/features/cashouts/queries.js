@@ -152,6 +152,7 @@ const NEW_CASHOUT_COLUMNS = [
   'status',
   'businessDate',
   'createdAt',
+  'localDate',
   'localTime',
   'clientRequestId',
 ];

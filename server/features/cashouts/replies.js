@@ -25,6 +25,7 @@ export const Cashout = record('Cashout', {
   ...each(['customerName', 'staffName'], text),
   businessDate: date,
   createdAt: instant,
+  localDate: date.describe('The store’s calendar date when it was saved'),
   localTime: storeTime,
   decision: z.enum(['approved', 'rejected', 'reversed']).nullable(),
   decidedAt: instant.nullable(),

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { AppError, orNotFound, parseOrThrow } from '#core/errors';
 import { cashoutRequestSchema, newCashoutSchema } from '#core/schemas/cashouts';
-import { formatStoreTime } from '#core/storeTime';
+import { calendarDateAt, formatStoreTime } from '#core/storeTime';
 import { writeInStore } from '#server/db/transactions.js';
 import { recordEvent } from '../audit/queries.js';
 import { checkClock } from '../locks/clock.js';
@@ -61,6 +61,7 @@ const payOut = async (tx, { form, customerName, voucher }) => {
     status: form.type === 'without_proof' ? 'pending_approval' : 'completed',
     businessDate: tx.today,
     createdAt: tx.now,
+    localDate: calendarDateAt(tx.now, tx.timezone),
     localTime: formatStoreTime(tx.now, tx.timezone),
     clientRequestId: form.clientRequestId,
   };
@@ -74,7 +75,7 @@ const asRefusal = (error) => {
   return { refusal: error };
 };
 
-// The phone closes its attempt on these, but they rest on records that can change: midnight passes, a customer
+// The phone closes its attempt on these, but they rest on records that can change: the day ends, a customer
 // is added. A delayed copy of the request would then be paid with nobody told. A 400 is the same for every copy.
 const RETIRING_STATUSES = [404, 409];
 

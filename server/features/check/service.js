@@ -91,6 +91,10 @@ const linkRules = [
     `not exists (select 1 from cashout_requests where id = r."clientRequestId" and "retiredAt" is null)`,
     'its request id is missing or retired',
   ),
+  cashoutRule(
+    `r."businessDate" < r."localDate" and (r."localTime" like '%PM' or r."localTime" like '11:%')`,
+    'it was saved after the latest hour at which that day could end',
+  ),
   cashoutRule(`r.status = 'pending_approval' and ${isLocked}`, 'it is pending on a locked day'),
   {
     table: 'customers',

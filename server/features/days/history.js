@@ -17,7 +17,10 @@ const SUMMARY_FIGURES = [...STORE_FIELDS, 'totalInCents', 'totalOutCents', 'prof
 
 const summarizeDay = async (scope, date, saved, shifts) => {
   const report = saved ?? withTotals(emptyStoreReport(scope, date), shifts);
-  const hasActivity = Boolean(saved) || shifts.length > 0 || (await hasCashouts(scope, date));
+  const hasActivity =
+    STORE_FIELDS.some((name) => report[name] !== null) ||
+    shifts.length > 0 ||
+    (await hasCashouts(scope, date));
   return {
     businessDate: date,
     status: hasActivity ? report.status : 'none',

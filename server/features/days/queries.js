@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { READING_FIELDS } from '#core/formulas';
 import { prepared, preparedRow } from '#server/db/prepared.js';
 import { ofDates } from '../totals/queries.js';
+import { DATED_TABLES, writtenRows } from '../totals/writtenRows.js';
 
 export const findUserName = async ({ db }, id) =>
   (await db.selectFrom('users').select('displayName').where('id', '=', id).executeTakeFirst()).displayName;
@@ -25,8 +26,7 @@ const sums = prepared((db, $) =>
 export const sumReadingsByMachine = ({ db, storeId }, from, to) => sums(db, { storeId, from, to });
 
 const reportDates = prepared((db, $) => {
-  const of = (table) =>
-    db.selectFrom(table).select(['businessDate', 'status']).where('storeId', '=', $.storeId);
+  const of = (table) => writtenRows(db, $, table).select(['businessDate', 'status']);
   return of('store_reports').union(of('shift_reports'));
 });
 /** Each date that has a report of either kind, once for each status among them. */
@@ -34,11 +34,9 @@ export const selectReportDates = ({ db, storeId }) => reportDates(db, { storeId 
 
 const firstDates = preparedRow((db, $) =>
   db.selectNoFrom(
-    ['cashouts', 'shift_reports', 'store_reports'].map((table) =>
-      db
-        .selectFrom(table)
+    DATED_TABLES.map((table) =>
+      writtenRows(db, $, table)
         .select(sql`min("businessDate")`.as('date'))
-        .where('storeId', '=', $.storeId)
         .as(table),
     ),
   ),

@@ -60,7 +60,7 @@ export const submitStoreReport = (scope, date, { version, phoneTime, ...figures 
     });
   });
 
-const reopenShift = async (tx, shift, version) => {
+const reopenShift = async (tx, shift, version, reason) => {
   const { id, staffId, staffName, businessDate } = shift;
   if (!shift.submittedAt) return;
   refuseIfEditedSince(shift, version);
@@ -69,7 +69,7 @@ const reopenShift = async (tx, shift, version) => {
     throw new AppError('author_inactive', { message, staffId });
   }
   await returnShiftToDraft(tx, shift);
-  await recordEvent(tx, 'shift_reopened', { businessDate, subjectId: id, staffId });
+  await recordEvent(tx, 'shift_reopened', { businessDate, subjectId: id, staffId, reason });
 };
 
 const UNSUBMITTED = {
@@ -80,16 +80,21 @@ const UNSUBMITTED = {
   totalOutAtSubmitCents: null,
 };
 
-export const reopenReports = (scope, date, { staffIds, shiftVersions, storeReport, version }) =>
+export const reopenReports = (scope, date, { staffIds, shiftVersions, storeReport, version, reason }) =>
   changeDay(scope, date, async (tx, report) => {
     const shifts = await selectShifts(tx, date);
     for (const id of new Set(staffIds))
-      await reopenShift(tx, orNotFound(shifts.find(({ staffId }) => staffId === id)), shiftVersions[id]);
+      await reopenShift(
+        tx,
+        orNotFound(shifts.find(({ staffId }) => staffId === id)),
+        shiftVersions[id],
+        reason,
+      );
 
     if (storeReport && report.submittedAt) {
       refuseIfEditedSince(report, version);
       await saveStoreReport(tx, await nextRevision(tx, report, UNSUBMITTED));
-      await recordEvent(tx, 'store_report_reopened', { businessDate: date, subjectId: report.id });
+      await recordEvent(tx, 'store_report_reopened', { businessDate: date, subjectId: report.id, reason });
     } else {
       await refreshStoreTotals(tx, date);
     }

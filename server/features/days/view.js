@@ -4,6 +4,7 @@ import { addDays } from '#core/dates';
 import { storeTotals } from '#core/formulas';
 import { calendarDateAt, formatStoreMoment, formatStoreTime, minutesUntilNextDate } from '#core/storeTime';
 import { readSnapshot } from '#server/db/transactions.js';
+import { findReopening } from '../audit/service.js';
 import { presentCashout } from '../cashouts/present.js';
 import { selectNotableCashouts } from '../cashouts/queries.js';
 import { findLock, refuseFutureDate } from '../locks/dayLocks.js';
@@ -63,6 +64,7 @@ export const describeDay = async (scope, date) => {
     version: versionOf(revision, shifts, cashoutGroups),
     submittedByName: report.submittedBy && (await findUserName(scope, report.submittedBy)),
     submittedAtLabel: formatStoreMoment(report.submittedAt, scope),
+    reopened: await findReopening(scope, report),
     atSubmit,
     changedSinceSubmit: Object.entries(atSubmit ?? {}).some(([total, cents]) => report[total] !== cents),
     lock: describeLock(scope, await findLock(scope, date)),
@@ -75,6 +77,7 @@ export const describeDay = async (scope, date) => {
     selfApprovals: notable.filter(({ selfApproved }) => selfApproved),
     duplicateReadings: await findDuplicateReadings(scope, machines, date),
     today: scope.today,
+    localDate: calendarDateAt(scope.now, scope.timezone),
     localTime: formatStoreTime(scope.now, scope.timezone),
     minutesLeftToday: date === scope.today ? minutesUntilNextDate(scope.now, scope) : null,
   };

@@ -47,6 +47,7 @@ const cashouts = {
     'Decision reason': field('decisionReason'),
     'Saved at (UTC)': field('createdAt'),
     UUID: field('id'),
+    'Calendar date': (row) => row.localDate ?? row.businessDate,
   },
   async *batches(scope, from, to) {
     let last = { businessDate: from, seq: 0 };

@@ -1,7 +1,8 @@
-import { ok } from '#server/http/replyShapes.js';
-import { forMembers } from '#server/http/routeOptions.js';
+import { NO_CONTENT, ok } from '#server/http/replyShapes.js';
+import { forManagers, forMembers } from '#server/http/routeOptions.js';
 import { Home } from './replies.js';
 import { getHome } from './service.js';
+import { dismissSetUpList } from './setUpList.js';
 
 export const homeRoutes = async (store) => {
   store.get(
@@ -11,5 +12,14 @@ export const homeRoutes = async (store) => {
       ...(await getHome(scope)),
       ...(scope.role === 'manager' && store.context.backups.isFailing && { backupFailing: true }),
     }),
+  );
+
+  store.delete(
+    '/home/set-up',
+    forManagers('Dismiss a new store’s list of first steps', { response: NO_CONTENT }),
+    async ({ scope }, reply) => {
+      await dismissSetUpList(scope);
+      return reply.code(204).send();
+    },
   );
 };

@@ -1,25 +1,46 @@
 import { summarizeCashouts } from '#core/cashoutTotals';
-import { addDays } from '#core/dates';
+import { addDays, shiftDates } from '#core/dates';
 import { minutesUntilNextDate } from '#core/storeTime';
+import { findReopening } from '../audit/service.js';
 import { summarizeDays } from '../days/history.js';
 import { findLock } from '../locks/dayLocks.js';
-import { findShift, selectOwnDraftDates } from '../shifts/queries.js';
-import { countPending, selectDayGroups, sumCompleted } from '../totals/cashouts.js';
-import { countDeletionRequests, countMachinesRead } from './queries.js';
+import { findWrittenShift, selectReadings } from '../shifts/queries.js';
+import { countPending, selectDayGroups } from '../totals/cashouts.js';
+import {
+  countDeletionRequests,
+  countMachinesRead,
+  hasPaidOn,
+  selectFinishedDates,
+  selectOwnPastDrafts,
+} from './queries.js';
+import { getSetUpList } from './setUpList.js';
 
-const shiftProgress = async (scope, businessDate, locked) => {
-  const shift = await findShift(scope, scope.userId, businessDate);
-  const status = locked ? 'locked' : (shift?.status ?? 'none');
-  return { businessDate, status, ...(await countMachinesRead(scope, shift?.id ?? '')) };
+const countMachines = async (scope, shift) => {
+  if (!shift?.submittedAt) return countMachinesRead(scope, shift?.id ?? '');
+  const { length } = await selectReadings(scope, shift);
+  return { machineCount: length, machinesRead: length };
 };
 
-/** Yesterday, where the caller paid out and wrote no report; else their latest draft before today. */
-const unfinishedDate = async (scope, yesterday) => {
-  const owesYesterday =
-    !(await findShift(scope, scope.userId, yesterday)) &&
-    !(await findLock(scope, yesterday)) &&
-    (await sumCompleted(scope, scope.userId, yesterday)) > 0;
-  return owesYesterday ? yesterday : (await selectOwnDraftDates(scope)).find((date) => date < scope.today);
+const shiftProgress = async (scope, businessDate, locked) => {
+  const shift = await findWrittenShift(scope, scope.userId, businessDate);
+  const status = locked ? 'locked' : (shift?.status ?? 'none');
+  const reopened = status === 'draft' && (await findReopening(scope, shift));
+  return { businessDate, status, ...(await countMachines(scope, shift)), ...(reopened && { reopened }) };
+};
+
+const datesOf = (rows) => new Set(rows.map(({ businessDate }) => businessDate));
+
+/** The caller's past drafts, and the dates still open to a report on which they paid out. The latest is first. */
+const listUnfinished = async (scope) => {
+  const unfinished = datesOf(await selectOwnPastDrafts(scope));
+  const recent = shiftDates(scope.today).slice(1);
+  const finished = datesOf(await selectFinishedDates(scope, recent.at(-1), recent[0]));
+  for (const date of recent) {
+    if (!finished.has(date) && !unfinished.has(date) && (await hasPaidOn(scope, date))) unfinished.add(date);
+  }
+  const shifts = [];
+  for (const date of [...unfinished].sort().reverse()) shifts.push(await shiftProgress(scope, date, false));
+  return shifts;
 };
 
 const managerExtras = async (scope, yesterday) => {
@@ -28,6 +49,7 @@ const managerExtras = async (scope, yesterday) => {
     storeReportDate: status === 'none' || status === 'locked' ? scope.today : yesterday,
     approvalCount: await countPending(scope),
     deletionRequestCount: await countDeletionRequests(scope),
+    setUp: await getSetUpList(scope),
   };
 };
 
@@ -37,7 +59,7 @@ export const getHome = async (scope) => {
   const groups = await selectDayGroups(scope, today);
   const { completedCents, pendingCents, pendingCount } = summarizeCashouts(groups);
   const locked = Boolean(await findLock(scope, today));
-  const unfinished = await unfinishedDate(scope, yesterday);
+  const unfinishedShifts = await listUnfinished(scope);
   return {
     businessDate: today,
     minutesLeftToday: minutesUntilNextDate(scope.now, scope),
@@ -45,12 +67,14 @@ export const getHome = async (scope) => {
     role,
     settings: scope.settings,
     locked,
+    yesterdayLocked: Boolean(await findLock(scope, yesterday)),
     paidTodayCents: completedCents,
     myPaidCents: summarizeCashouts(groups, { staffId: userId }).completedCents,
     pendingCents,
     pendingCount,
     shift: await shiftProgress(scope, today, locked),
-    unfinishedShift: unfinished ? await shiftProgress(scope, unfinished, false) : null,
+    unfinishedShifts,
+    unfinishedShift: unfinishedShifts[0] ?? null,
     ...(role === 'manager' && (await managerExtras(scope, yesterday))),
   };
 };

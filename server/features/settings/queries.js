@@ -1,6 +1,8 @@
+import { DATED_TABLES, writtenRows } from '../totals/writtenRows.js';
+
 const toColumn = ([name, value]) => [name, typeof value === 'boolean' ? Number(value) : value];
 
-export const updateStoreRules = ({ db, storeId }, changes) =>
+export const updateStore = ({ db, storeId }, changes) =>
   db
     .updateTable('stores')
     .set(Object.fromEntries(Object.entries(changes).map(toColumn)))
@@ -9,14 +11,14 @@ export const updateStoreRules = ({ db, storeId }, changes) =>
 
 /** Whether `date` is locked, or any later date has a cashout or a report. */
 export const hasMovedPast = async ({ db, storeId }, date) => {
-  const dated = (table, comparison) =>
-    db
-      .selectFrom(table)
-      .select('businessDate')
-      .where('storeId', '=', storeId)
-      .where('businessDate', comparison, date);
-  const found = await dated('day_locks', '>=')
-    .unionAll(['cashouts', 'shift_reports', 'store_reports'].map((table) => dated(table, '>')))
+  const later = (table) =>
+    writtenRows(db, { storeId }, table).select('businessDate').where('businessDate', '>', date);
+  const found = await db
+    .selectFrom('day_locks')
+    .select('businessDate')
+    .where('storeId', '=', storeId)
+    .where('businessDate', '>=', date)
+    .unionAll(DATED_TABLES.map(later))
     .limit(1)
     .executeTakeFirst();
   return Boolean(found);

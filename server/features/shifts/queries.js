@@ -1,46 +1,33 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
 import { READING_FIELDS } from '#core/formulas';
 import { prepared, preparedRow } from '#server/db/prepared.js';
+import { writtenRows } from '../totals/writtenRows.js';
 
-const ofPerson = preparedRow((db, $) =>
-  db
-    .selectFrom('shift_reports')
-    .selectAll()
-    .where('storeId', '=', $.storeId)
-    .where('businessDate', '=', $.date)
-    .where('staffId', '=', $.staffId),
-);
-export const findShift = ({ db, storeId }, staffId, date) => ofPerson(db, { storeId, staffId, date });
+const ofPerson = (rows) => {
+  const query = preparedRow((db, $) =>
+    rows(db, $).selectAll().where('businessDate', '=', $.date).where('staffId', '=', $.staffId),
+  );
+  return ({ db, storeId }, staffId, date) => query(db, { storeId, staffId, date });
+};
+export const findShift = ofPerson((db, $) => db.selectFrom('shift_reports').where('storeId', '=', $.storeId));
+
+/** As `findShift`, but a draft that is all blank again is not found. */
+export const findWrittenShift = ofPerson((db, $) => writtenRows(db, $, 'shift_reports'));
 
 const inRange = prepared((db, $) =>
-  db
-    .selectFrom('shift_reports as shift')
+  writtenRows(db, $, 'shift_reports', 'shift')
     .innerJoin('users', 'users.id', 'shift.staffId')
     .leftJoin('memberships as member', (join) =>
       join.onRef('member.userId', '=', 'shift.staffId').onRef('member.storeId', '=', 'shift.storeId'),
     )
     .selectAll('shift')
     .select(['users.displayName as staffName', 'member.active as authorActive'])
-    .where('shift.storeId', '=', $.storeId)
     .where('shift.businessDate', '>=', $.from)
     .where('shift.businessDate', '<=', $.to)
     .orderBy('shift.businessDate')
     .orderBy('shift.staffId'),
 );
 export const selectShifts = ({ db, storeId }, from, to = from) => inRange(db, { storeId, from, to });
-
-const openDrafts = prepared((db, $) =>
-  db
-    .selectFrom('shift_reports')
-    .select('businessDate')
-    .where('storeId', '=', $.storeId)
-    .where('staffId', '=', $.userId)
-    .where(sql`status = 'draft'`)
-    .orderBy('businessDate', 'desc'),
-);
-export const selectOwnDraftDates = async (scope) =>
-  (await openDrafts(scope.db, scope)).map(({ businessDate }) => businessDate);
 
 export const findAuthor = ({ db, storeId }, staffId) =>
   db

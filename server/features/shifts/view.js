@@ -1,14 +1,16 @@
 import { summarizeCashouts } from '#core/cashoutTotals';
-import { addDays, shiftDates } from '#core/dates';
+import { shiftDates } from '#core/dates';
 import { invalidFields, orNotFound } from '#core/errors';
 import { shiftTotals } from '#core/formulas';
 import { SHIFT_LOOKBACK_DAYS } from '#core/limits';
 import { formatStoreMoment } from '#core/storeTime';
 import { readSnapshot } from '#server/db/transactions.js';
+import { findReopening } from '../audit/service.js';
 import { findLock, refuseFutureDate } from '../locks/dayLocks.js';
 import { selectMachines } from '../machines/queries.js';
-import { selectDayGroups, sumCompleted } from '../totals/cashouts.js';
-import { findAuthor, findShift, selectReadings } from './queries.js';
+import { selectDayGroups } from '../totals/cashouts.js';
+import { sumPaidAfterDayEnd } from './afterDayEnd.js';
+import { findAuthor, findShift, findWrittenShift, selectReadings } from './queries.js';
 import { inMachineOrder } from './readings.js';
 
 export const emptyShift = ({ storeId }, staffId, businessDate) => ({
@@ -31,7 +33,8 @@ export const emptyShift = ({ storeId }, staffId, businessDate) => ({
 
 /** The caller's report, or an empty one where the date still allows starting it or is locked. */
 export const ownShift = async (scope, date) => {
-  const saved = await findShift(scope, scope.userId, date);
+  // A blank draft does not keep a new hour from moving today back, which leaves it in the future.
+  const saved = await (date > scope.today ? findWrittenShift : findShift)(scope, scope.userId, date);
   if (saved) return saved;
   refuseFutureDate(scope, date);
   if (!shiftDates(scope.today).includes(date) && !(await findLock(scope, date))) {
@@ -60,12 +63,8 @@ export const describeShift = async (scope, { revision, ...shift }, staffName = s
     readings: inMachineOrder(machines, await selectReadings(scope, shift)),
     machines: machines.map(({ id, label, active }) => ({ id, label, active })),
     cashouts,
-    paidAfterMidnightCents: await sumCompleted(
-      scope,
-      staffId,
-      addDays(businessDate, 1),
-      submittedAt ?? scope.now,
-    ),
+    paidAfterMidnightCents: await sumPaidAfterDayEnd(scope, shift),
+    reopened: await findReopening(scope, shift),
     today: scope.today,
   };
 };
@@ -77,6 +76,6 @@ export const getShiftOf = (scope, staffId, date) =>
   readSnapshot(scope, async (snapshot) => {
     refuseFutureDate(scope, date);
     const { displayName } = orNotFound(await findAuthor(snapshot, staffId));
-    const shift = (await findShift(snapshot, staffId, date)) ?? emptyShift(scope, staffId, date);
+    const shift = (await findWrittenShift(snapshot, staffId, date)) ?? emptyShift(scope, staffId, date);
     return describeShift(snapshot, shift, displayName);
   });

@@ -1,6 +1,7 @@
 // Cashouts added up by the database into groups, which the core's `summarizeCashouts` turns into totals.
 import { sql } from 'kysely';
 import { prepared, preparedRow } from '#server/db/prepared.js';
+import { ofDates } from './queries.js';
 
 const groupedBy = (db, columns) =>
   db
@@ -36,13 +37,20 @@ const completedBy = preparedRow((db, $) =>
     .where('storeId', '=', $.storeId)
     .where('businessDate', '=', $.date)
     .where('staffId', '=', $.staffId)
-    .where('status', '=', 'completed')
-    .where('createdAt', '<=', $.until),
+    .where('status', '=', 'completed'),
 );
-const END_OF_TIME = '9999';
+export const sumCompleted = async ({ db, storeId }, staffId, date) =>
+  (await completedBy(db, { storeId, staffId, date })).cents;
 
-export const sumCompleted = async ({ db, storeId }, staffId, date, until = END_OF_TIME) =>
-  (await completedBy(db, { storeId, staffId, date, until })).cents;
+const timesOf = prepared((db, $) =>
+  ofDates(db.selectFrom('cashouts'), $)
+    .select(['businessDate', 'createdAt', 'status', 'amountCents'])
+    .where('staffId', '=', $.staffId)
+    .orderBy('businessDate')
+    .orderBy('seq'),
+);
+export const selectCashoutTimes = ({ db, storeId }, staffId, from, to) =>
+  timesOf(db, { storeId, staffId, from, to });
 
 const pending = preparedRow((db, $) =>
   db

@@ -9,12 +9,15 @@ export const CashoutTotals = record('CashoutTotals', {
 
 export const machineTotals = each(['totalInCents', 'totalOutCents'], int);
 
+export const Reopening = record('Reopening', { byName: text, at: instant, reason: text.nullable() });
+
 export const report = {
   id: id.nullable().describe('Null until something is saved'),
   storeId: id,
   businessDate: date,
   status: z.enum(['draft', 'submitted', 'locked']),
   submittedAt: instant.nullable(),
+  reopened: Reopening.nullable(),
   version: text,
   changedSinceSubmit: flag,
   ...machineTotals,
