@@ -9,9 +9,9 @@ export const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 export const sqliteOnly = { skip: Boolean(TEST_DATABASE_URL) && 'SQLite only' };
 export const postgresOnly = { skip: !TEST_DATABASE_URL && 'PostgreSQL only' };
 
-const administer = async (statement) => {
+export const runOnPostgres = async (statement, url = TEST_DATABASE_URL) => {
   const { default: pg } = await import('pg');
-  const client = new pg.Client(TEST_DATABASE_URL);
+  const client = new pg.Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 };
@@ -23,10 +23,10 @@ export const createTestLocation = async () => {
   if (!TEST_DATABASE_URL) return { dataDir, remove: removeFolder };
 
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await administer(`create database ${name}`);
+  await runOnPostgres(`create database ${name}`);
   return {
     dataDir,
     databaseUrl: Object.assign(new URL(TEST_DATABASE_URL), { pathname: name }).href,
-    remove: () => administer(`drop database ${name} with (force)`).finally(removeFolder),
+    remove: () => runOnPostgres(`drop database ${name} with (force)`).finally(removeFolder),
   };
 };
