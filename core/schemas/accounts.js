@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { readCodeLink } from '../codeLinks.js';
 import { MAX_ADDRESS_LENGTH, PASSWORD_LENGTH } from '../limits.js';
 import {
   body,
@@ -14,7 +15,10 @@ import {
   timezone,
 } from './fields.js';
 
-const code = requiredLine('Enter the code', 100);
+const code = z
+  .string('Enter the code')
+  .overwrite((typed) => readCodeLink(typed)?.code ?? typed)
+  .pipe(requiredLine('Enter the code', 100));
 const currentPassword = z
   .string('Enter your password')
   .min(1, 'Enter your password')
@@ -62,4 +66,8 @@ export const storeNameSchema = body({ name });
 
 export const inviteSchema = body({ email, role });
 
-export const staffChangeSchema = body({ role: role.optional(), active: flag.optional() });
+export const staffChangeSchema = body({
+  displayName: name.optional(),
+  role: role.optional(),
+  active: flag.optional(),
+});

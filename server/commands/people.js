@@ -1,3 +1,4 @@
+import { linkTo } from '#core/codeLinks';
 import { parseOrThrow } from '#core/errors';
 import { INVITATION_DAYS, RESET_CODE_MINUTES } from '#core/limits';
 import { email as emailSchema } from '#core/schemas/fields';
@@ -7,7 +8,6 @@ import { createInvitation } from '../features/invitations/service.js';
 import { countActiveManagers, selectMember } from '../features/staff/queries.js';
 import { changeMembership } from '../features/staff/service.js';
 import { selectStores } from '../features/stores/queries.js';
-import { linkTo } from '../features/users/codes.js';
 import { selectUserByEmail } from '../features/users/queries.js';
 import { lastServedAddress, locate, withDatabase } from './location.js';
 

@@ -2,7 +2,7 @@ import { AppError } from '#core/errors';
 import { id } from '#core/schemas/fields';
 import { atPresent } from '#server/db/transactions.js';
 import { authenticate } from '#server/features/sessions/service.js';
-import { requireManagedStores } from '#server/features/stores/service.js';
+import { requireManagedStores } from '#server/features/stores/asManager.js';
 
 const bearerToken = ({ authorization = '' }) => /^Bearer +(\S+)$/i.exec(authorization)?.[1];
 

@@ -14,6 +14,7 @@ const inStore = (text) => lines(text).map((route) => route.replace(' ', ' /store
 const EXPECTED = {
   anyone: lines(`
     GET /health
+    GET /auth/setup
     POST /auth/setup
     POST /auth/sign-in
     POST /auth/refresh
@@ -81,6 +82,8 @@ const EXPECTED = {
     PATCH /staff/:id
     DELETE /staff/:id
     POST /staff/:id/erase
+    POST /staff/:id/reset-code
+    POST /staff/review
     GET /invites
     POST /invites
     DELETE /invites/:id

@@ -1,6 +1,6 @@
 import { writeToOutbox } from './outbox.js';
 
-// A manager is waiting for the invitation's code, and the app gives up after 12 seconds.
+// Short, since a server that is shutting down waits for its letters.
 const TIMEOUTS_MS = { connectionTimeout: 4000, greetingTimeout: 4000, socketTimeout: 8000, dnsTimeout: 4000 };
 
 const LOOPBACK_NAMES = ['localhost', '127.0.0.1', '[::1]'];
@@ -43,6 +43,7 @@ export const createMailer = async ({ smtpUrl, mailFrom, dataDir, clock, log }) =
   };
 
   return {
+    sendsMail: Boolean(transport),
     send,
     /** Does not wait for a mail server, whose delay would show that there was something to send. */
     post: async (letter) => {

@@ -8,7 +8,7 @@ import { addCustomer } from '#server/features/customers/service.js';
 import { addMachines } from '#server/features/machines/service.js';
 import { deleteSessionsOf } from '#server/features/sessions/queries.js';
 import { startSession } from '#server/features/sessions/service.js';
-import { insertMembership } from '#server/features/stores/queries.js';
+import { saveMembership } from '#server/features/stores/queries.js';
 import { createStore } from '#server/features/stores/service.js';
 import { insertUser } from '#server/features/users/queries.js';
 
@@ -25,7 +25,7 @@ const furnish = async (context, timezone, team) => {
     }
     const [founder, ...others] = users;
     const store = await createStore({ ...scope, userId: founder.id }, { name: 'Maple Street', timezone });
-    for (const { id, role } of others) await insertMembership({ ...scope, storeId: store.id }, id, role);
+    for (const { id, role } of others) await saveMembership({ ...scope, storeId: store.id }, id, role);
     return { storeId: store.id, users };
   });
   const scope = { ...context, storeId, timezone, userId: users[0].id };

@@ -1,37 +1,26 @@
+import { linkTo } from '#core/codeLinks';
 import { MINUTE_MS } from '#core/dates';
 import { AppError, invalidFields } from '#core/errors';
-import { RESET_CODE_MINUTES } from '#core/limits';
 import { writeAccounts } from '#server/db/transactions.js';
 import { passwordResetMail } from '#server/mail/templates.js';
-import { codeDigest, randomCode } from '#server/secrets.js';
-import { fromNow } from '#server/time.js';
+import { codeDigest } from '#server/secrets.js';
 import { deleteSessionsOf } from '../sessions/queries.js';
 import { hasSamePassword } from '../sessions/service.js';
+import { mayIssueResetCode } from '../staff/permissions.js';
 import { emailKey, forgetAttemptsOn, spendAttempt } from '../throttle/service.js';
-import { findByCode, linkTo, wrongCode } from '../users/codes.js';
+import { createResetCode, findByCode, wrongCode } from '../users/codes.js';
 import { hashPassword, isRightPassword } from '../users/passwords.js';
-import {
-  deleteResetsOf,
-  insertReset,
-  selectReset,
-  selectUser,
-  selectUserByEmail,
-  updateUser,
-} from '../users/queries.js';
+import { deleteResetsOf, selectReset, selectUser, selectUserByEmail, updateUser } from '../users/queries.js';
 
 const MAIL_WINDOW_MS = 15 * MINUTE_MS;
 
 const wrongResetCode = wrongCode('This code is not valid, or has expired. Ask for a new one');
 
-/** Null when the e-mail has no account. Earlier codes stay good, or a stranger could keep cancelling them. */
+/** Null when the e-mail has no account. */
 export const issueResetCode = (context, email) =>
   writeAccounts(context, async (scope) => {
     const user = await selectUserByEmail(scope, email);
-    if (!user) return null;
-    const code = randomCode();
-    const expiresAt = fromNow(scope, RESET_CODE_MINUTES * MINUTE_MS);
-    await insertReset(scope, { codeHash: codeDigest(code), userId: user.id, expiresAt });
-    return code;
+    return user ? (await createResetCode(scope, user.id)).code : null;
   });
 
 export const requestPasswordReset = async (guest, { mailer, publicUrl }, { email }) => {
@@ -46,17 +35,23 @@ export const requestPasswordReset = async (guest, { mailer, publicUrl }, { email
 };
 
 const replacePassword = async (scope, user, passwordHash) => {
-  await updateUser(scope, user.id, { passwordHash });
+  await updateUser(scope, user.id, { passwordHash, passwordChangedAt: scope.now });
   await deleteSessionsOf(scope, user.id, { except: scope.sessionId });
   await deleteResetsOf(scope, user.id);
   await forgetAttemptsOn(scope, user.email);
 };
 
+// A manager's code must not open an account that has since been given more than that manager has.
+const findUsableReset = async (scope, code) => {
+  const reset = await selectReset(scope, codeDigest(code));
+  return reset?.issuedBy && !(await mayIssueResetCode(scope, reset.issuedBy, reset.userId)) ? null : reset;
+};
+
 export const resetPassword = async (guest, { code, password }) => {
-  await findByCode(guest, () => selectReset(guest, codeDigest(code)), wrongResetCode);
+  await findByCode(guest, () => findUsableReset(guest, code), wrongResetCode);
   const passwordHash = await hashPassword(password);
   await writeAccounts(guest, async (scope) => {
-    const unused = await selectReset(scope, codeDigest(code));
+    const unused = await findUsableReset(scope, code);
     if (!unused) throw wrongResetCode();
     await replacePassword(scope, await selectUser(scope, unused.userId), passwordHash);
   });
@@ -64,8 +59,9 @@ export const resetPassword = async (guest, { code, password }) => {
 
 export const changePassword = async (caller, { currentPassword, password }) => {
   const user = await selectUser(caller, caller.userId);
-  // Not a 401, which would sign the user out for a slip of the thumb.
-  if (!(await isRightPassword(caller, user, currentPassword)))
+  // When a change is repeated after a lost reply, the new password is already the current one.
+  // The refusal is not a 401, which would sign the user out for a slip of the thumb.
+  if (!(await isRightPassword(caller, user, currentPassword, password)))
     throw invalidFields({ currentPassword: 'This is not your current password' });
   const passwordHash = await hashPassword(password);
   await writeAccounts(caller, async (scope) => {

@@ -158,3 +158,18 @@ test('changing a password needs the current one and ends the other sessions', as
   assert.equal((await reset(unusedCode)).status, 400);
   assert.equal((await signIn(server, manager, 'caf\u00e9 au lait')).status, 200);
 });
+
+test('a password change that is repeated after a lost reply succeeds again', async () => {
+  const manager = await server.openStore();
+  const change = () =>
+    manager.call('POST', '/me/password', { currentPassword: TEST_PASSWORD, password: NEW_PASSWORD });
+  assert.deepEqual([(await change()).status, (await change()).status], [204, 204]);
+  assert.equal((await signIn(server, manager, NEW_PASSWORD)).status, 200);
+});
+
+test('without a mail server, Forgot password says to ask a manager', async () => {
+  assert.deepEqual((await postAuth(server, 'forgot-password', { email: 'anyone@example.com' })).body, {
+    message: 'This server sends no mail. Ask your manager for a reset code',
+    sendsMail: false,
+  });
+});

@@ -4,13 +4,20 @@ import {
   resetPasswordSchema,
   setupSchema,
 } from '#core/schemas/accounts';
-import { created, NO_CONTENT, object, text } from '#server/http/replyShapes.js';
+import { created, flag, NO_CONTENT, object, ok, text } from '#server/http/replyShapes.js';
 import { forAnyone, forUsers } from '#server/http/routeOptions.js';
 import { Session } from '../sessions/replies.js';
+import { anyUserExists } from '../users/queries.js';
 import { changePassword, requestPasswordReset, resetPassword } from './recovery.js';
 import { setUp } from './setup.js';
 
 export const accountRoutes = async (api) => {
+  api.get(
+    '/auth/setup',
+    forAnyone('See whether the server is set up', { response: ok(object({ isSetUp: flag })) }),
+    async ({ scope }) => ({ isSetUp: await anyUserExists(scope) }),
+  );
+
   api.post(
     '/auth/setup',
     forAnyone('Create the first store and its manager', { body: setupSchema, response: created(Session) }),
@@ -21,11 +28,15 @@ export const accountRoutes = async (api) => {
     '/auth/forgot-password',
     forAnyone('Ask for a password-reset mail', {
       body: forgotPasswordSchema,
-      response: { 202: object({ message: text }) },
+      response: { 202: object({ message: text, sendsMail: flag }) },
     }),
     async ({ scope, body }, reply) => {
       await requestPasswordReset(scope, api.context, body);
-      return reply.code(202).send({ message: 'If this e-mail has an account, a code is on its way' });
+      const { sendsMail } = api.context.mailer;
+      const message = sendsMail
+        ? 'If this e-mail has an account, a code is on its way'
+        : 'This server sends no mail. Ask your manager for a reset code';
+      return reply.code(202).send({ message, sendsMail });
     },
   );
 

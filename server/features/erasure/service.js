@@ -1,7 +1,7 @@
 import { DAY_MS } from '#core/dates';
 import { ERASURE_AFTER_DAYS } from '#core/limits';
 import { dropOldRowVersions } from '#server/db/scrub.js';
-import { enterStore, writeAccounts } from '#server/db/transactions.js';
+import { writeAccounts } from '#server/db/transactions.js';
 import { removeMailTo } from '#server/mail/outbox.js';
 import { fromNow } from '#server/time.js';
 import { recordEvent } from '../audit/queries.js';
@@ -9,7 +9,8 @@ import { deleteInvitations } from '../invitations/queries.js';
 import { deletePhotoOf } from '../profile/queries.js';
 import { deleteSessionsOf } from '../sessions/queries.js';
 import { forgetAttemptsOn } from '../throttle/service.js';
-import { deleteResetsOf, selectStoresOf, selectUser, updateUser } from '../users/queries.js';
+import { deleteResetsOf, selectUser, updateUser } from '../users/queries.js';
+import { inEachStoreOf } from '../users/user.js';
 import { countErased, deactivateEverywhere, selectRequestedBy } from './queries.js';
 
 /** Within `writeAccounts`. Records hold only the user's id, so from here on they show the stand-in name. */
@@ -30,11 +31,7 @@ export const eraseUser = async (scope, { id, email }) => {
   await deleteInvitations(scope, { issuedBy: id });
   await forgetAttemptsOn(scope, email);
   await deactivateEverywhere(scope, id);
-  for (const store of await selectStoresOf(scope, id)) {
-    // One store's trail does not name another store's manager.
-    const userId = store.id === scope.storeId ? scope.userId : null;
-    await recordEvent(await enterStore({ ...scope, userId }, store), 'staff_erased', { staffId: id });
-  }
+  await inEachStoreOf(scope, id, (store) => recordEvent(store, 'staff_erased', { staffId: id }));
 };
 
 /** Gives a backup the live database's erasures, requests and withdrawals, from `selectDeletionStates`. */

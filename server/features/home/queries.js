@@ -19,17 +19,6 @@ const progress = preparedRow((db, $) =>
 );
 export const countMachinesRead = ({ db, storeId }, shiftId) => progress(db, { storeId, shiftId });
 
-const deletionRequests = preparedRow((db, $) =>
-  db
-    .selectFrom('memberships')
-    .innerJoin('users', 'users.id', 'memberships.userId')
-    .select(({ fn }) => fn.countAll().as('count'))
-    .where('storeId', '=', $.storeId)
-    .where('deletionRequestedAt', 'is not', null)
-    .where('erasedAt', 'is', null),
-);
-export const countDeletionRequests = async (scope) => (await deletionRequests(scope.db, scope)).count;
-
 const pastDrafts = prepared((db, $) =>
   writtenRows(db, $, 'shift_reports')
     .select('businessDate')

@@ -24,5 +24,6 @@ export const Home = record('Home', {
     .nullish()
     .describe('For a new store’s managers: which first steps are done'),
   storeReportDate: date.optional().describe('For managers: the date to close next'),
+  staffReviewDue: flag.optional().describe('For managers, after a restore that may have brought back access'),
   backupFailing: flag.optional().describe('For managers, while the daily backup cannot be made'),
 });

@@ -5,14 +5,9 @@ import { findReopening } from '../audit/service.js';
 import { summarizeDays } from '../days/history.js';
 import { findLock } from '../locks/dayLocks.js';
 import { findWrittenShift, selectReadings } from '../shifts/queries.js';
+import { staffReminders } from '../staff/members.js';
 import { countPending, selectDayGroups } from '../totals/cashouts.js';
-import {
-  countDeletionRequests,
-  countMachinesRead,
-  hasPaidOn,
-  selectFinishedDates,
-  selectOwnPastDrafts,
-} from './queries.js';
+import { countMachinesRead, hasPaidOn, selectFinishedDates, selectOwnPastDrafts } from './queries.js';
 import { getSetUpList } from './setUpList.js';
 
 const countMachines = async (scope, shift) => {
@@ -48,7 +43,7 @@ const managerExtras = async (scope, yesterday) => {
   return {
     storeReportDate: status === 'none' || status === 'locked' ? scope.today : yesterday,
     approvalCount: await countPending(scope),
-    deletionRequestCount: await countDeletionRequests(scope),
+    ...(await staffReminders(scope)),
     setUp: await getSetUpList(scope),
   };
 };

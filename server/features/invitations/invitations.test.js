@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { after, test } from 'node:test';
+import { SMTPServer } from 'smtp-server';
 import { formatCode } from '#core/codes';
 import { DAY_MS } from '#core/dates';
 import { mailTo, outcomeOf, postAuth, signIn, sortedStatuses } from '#server/testing/accounts.js';
 import { emailFor, TEST_PASSWORD } from '#server/testing/client.js';
 import { startTestServer } from '#server/testing/server.js';
+import { assertFields, assertRefused } from '#server/testing/store.js';
 
 const server = await startTestServer({ publicUrl: 'https://staff.example.com' });
 after(server.close);
@@ -74,16 +77,53 @@ test("an invitation is no way round the limit on guessing an account's password"
   assert.deepEqual(sortedStatuses(guesses), [...Array(10).fill(401), 429]);
 });
 
-test('an invitation never changes an existing membership', async () => {
+test('someone who belongs to the store, active or not, cannot be invited, and stays as they are', async () => {
   const staff = await manager.hire('Sam Lee');
-  const promotion = () => invite(manager, { email: staff.email, role: 'manager' });
-  assert.equal((await accept(await promotion())).body.user.role, 'staff');
+  for (const isActive of [true, false]) {
+    await manager.patch(`/staff/${staff.id}`, { active: isActive });
+    const promotion = manager.attempt.post('/invites', { email: staff.email.toUpperCase(), role: 'manager' });
+    const expected = { role: 'staff', active: isActive };
+    assertFields(await assertRefused(promotion, 409, 'already_member'), { staffId: staff.id, ...expected });
+    assertFields(
+      (await manager.get('/staff')).items.find(({ id }) => id === staff.id),
+      expected,
+    );
+  }
+});
 
-  const spare = await promotion();
-  await manager.patch(`/staff/${staff.id}`, { active: false });
-  assert.equal((await accept(spare)).status, 401);
-  const { role, active } = (await manager.get('/staff')).items.find(({ id }) => id === staff.id);
-  assert.deepEqual([role, active], ['staff', false]);
+test("inviting an e-mail again ends its earlier invitation, but not another store's", async () => {
+  const email = emailFor('Sam');
+  const elsewhere = await invite(await server.openStore(), { email });
+  const mistake = await invite(manager, { email, role: 'manager' });
+  const corrected = await invite(manager, { email, role: 'staff' });
+  assert.deepEqual(outcomeOf(await accept(mistake)), [400, 'invalid']);
+  assert.equal((await accept(corrected)).body.user.role, 'staff');
+  assert.equal((await lookUp(elsewhere)).status, 200);
+});
+
+test('a pasted link, or the whole mail, works as the code', async () => {
+  const invitation = await invite();
+  for (const code of [` ${invitation.link}. `, `${invitation.link}&utm=chat`, mailTo(server, invitation)[0]])
+    assert.equal((await lookUp({ code })).status, 200, code);
+});
+
+test('the code comes while the mail server has yet to take the letter', async (t) => {
+  let takeLetter;
+  const reached = new Promise((resolve) => (takeLetter = resolve));
+  const smtp = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    onData: (stream, _session, done) => stream.resume().on('end', () => takeLetter(done)),
+  });
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  const smtpUrl = `smtp://127.0.0.1:${smtp.server.address().port}`;
+  const mailing = await startTestServer({ smtpUrl, mailFrom: 'store@example.com' });
+  t.after(() => mailing.close().then(() => smtp.close()));
+
+  const { code, mailed, mailPending } = await invite(await mailing.openStore());
+  assert.deepEqual([code.length, mailed, mailPending], [16, false, true]);
+  (await reached)();
 });
 
 test('managers list open invitations without their codes, and revoke them', async () => {
@@ -101,6 +141,7 @@ for (const change of [{ role: 'staff' }, { active: false }]) {
   test(`an invitation lapses for good when its issuer gets ${JSON.stringify(change)}`, async () => {
     const deputy = await manager.hire('Dee Puty', 'manager');
     const [theirs, mine] = [await invite(deputy), await invite(manager)];
+    assert.equal((await manager.patch(`/staff/${deputy.id}`, {})).openInvitationCount, 1);
     await manager.patch(`/staff/${deputy.id}`, change);
     await manager.patch(`/staff/${deputy.id}`, { role: 'manager', active: true });
     assert.equal((await accept(theirs)).status, 400);

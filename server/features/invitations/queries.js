@@ -8,7 +8,7 @@ export const selectInvitationByCode = ({ db, clock }, codeHash) =>
     .selectFrom('invitations')
     .innerJoin('stores', 'stores.id', 'invitations.storeId')
     .selectAll('invitations')
-    .select(['stores.name as storeName', 'stores.timezone'])
+    .select('stores.name as storeName')
     .where('codeHash', '=', codeHash)
     .where('expiresAt', '>', clock().toISOString())
     .executeTakeFirst();
@@ -33,3 +33,13 @@ export const deleteInvitations = ({ db }, match) =>
     .where(({ and }) => and(match))
     .returning('id')
     .execute();
+
+export const countOpenInvitationsBy = async ({ db, storeId, now }, issuedBy) => {
+  const { open } = await db
+    .selectFrom('invitations')
+    .select(({ fn }) => fn.countAll().as('open'))
+    .where(({ and }) => and({ storeId, issuedBy }))
+    .where('expiresAt', '>', now)
+    .executeTakeFirstOrThrow();
+  return open;
+};

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as after } from 'node:timers/promises';
+import { linkTo } from '#core/codeLinks';
 import { DAY_MS, HOUR_MS } from '#core/dates';
 import { AppError, orNotFound, parseOrThrow } from '#core/errors';
 import { INVITATION_DAYS } from '#core/limits';
@@ -12,11 +14,11 @@ import { fromNow } from '#server/time.js';
 import { recordEvent } from '../audit/queries.js';
 import { endSessionsIfDeactivated, startSession } from '../sessions/service.js';
 import { writeAsManager } from '../stores/asManager.js';
-import { insertMembership } from '../stores/queries.js';
+import { saveMembership } from '../stores/queries.js';
 import { spendAttempt } from '../throttle/service.js';
-import { findByCode, linkTo, wrongCode } from '../users/codes.js';
+import { findByCode, wrongCode } from '../users/codes.js';
 import { hashPassword, isRightPassword } from '../users/passwords.js';
-import { insertUser, selectUserByEmail } from '../users/queries.js';
+import { insertUser, selectStoresOf, selectUserByEmail } from '../users/queries.js';
 import {
   deleteInvitations,
   insertInvitation,
@@ -25,6 +27,8 @@ import {
 } from './queries.js';
 
 const INVITATIONS_PER_HOUR = 500;
+// The manager is waiting to show the code, so a slower mail server finishes by itself.
+const MAIL_WAIT_MS = 800;
 
 const wrongInviteCode = wrongCode(
   'This invitation is not valid, or was used. Ask your manager for a new one',
@@ -42,7 +46,7 @@ const presenter =
     expiresAtLabel: formatStoreMoment(invitation.expiresAt, scope),
   });
 
-/** Within a transaction in the store. This is the only time that the code can be read. */
+/** Within a transaction in the store. It replaces any for that e-mail, and its code can be read only now. */
 export const createInvitation = async (scope, { email, role }) => {
   const code = randomCode();
   const invitation = {
@@ -54,18 +58,36 @@ export const createInvitation = async (scope, { email, role }) => {
     createdAt: scope.now,
     expiresAt: fromNow(scope, INVITATION_DAYS * DAY_MS),
   };
+  await deleteInvitations(scope, { storeId: scope.storeId, email });
   await insertInvitation(scope, { ...invitation, codeHash: codeDigest(code) });
   return { ...presenter(scope)(invitation), code };
+};
+
+const refuseMember = async (scope, email) => {
+  const user = await selectUserByEmail(scope, email);
+  const membership = user && (await selectStoresOf(scope, user.id)).find(({ id }) => id === scope.storeId);
+  if (!membership) return;
+  const { role, active } = membership;
+  throw new AppError('already_member', {
+    staffId: user.id,
+    displayName: user.displayName,
+    role,
+    active: Boolean(active),
+  });
 };
 
 export const invite = async (manager, { mailer, publicUrl }, invitee) => {
   await spendAttempt(manager, [
     { key: `invite:${manager.userId}`, limit: INVITATIONS_PER_HOUR, windowMs: HOUR_MS },
   ]);
-  const invitation = await writeAsManager(manager, (scope) => createInvitation(scope, invitee));
+  const invitation = await writeAsManager(manager, async (scope) => {
+    await refuseMember(scope, invitee.email);
+    return createInvitation(scope, invitee);
+  });
   const link = publicUrl && linkTo(publicUrl, 'invite', invitation.code);
-  const mailed = await mailer.send(invitationMail({ ...invitation, storeName: manager.storeName, link }));
-  return { ...invitation, link, mailed };
+  const delivery = mailer.send(invitationMail({ ...invitation, storeName: manager.storeName, link }));
+  const mailed = await (mailer.sendsMail ? Promise.race([delivery, after(MAIL_WAIT_MS, null)]) : delivery);
+  return { ...invitation, link, mailed: mailed === true, ...(mailed === null && { mailPending: true }) };
 };
 
 export const listInvitations = async (scope, { cursor }) =>
@@ -97,7 +119,7 @@ const accountFor = async (scope, email, form) => {
 };
 
 export const acceptInvitation = async (guest, form) => {
-  const { id, storeId, storeName, timezone, email, role, issuedBy } = await findInvitation(guest, form.code);
+  const { id, storeId, storeName, email, role, issuedBy } = await findInvitation(guest, form.code);
   const account = await accountFor(guest, email, form);
 
   return writeAccounts(guest, async (accounts) => {
@@ -108,10 +130,10 @@ export const acceptInvitation = async (guest, form) => {
     if (!isAsChecked) throw wrongPassword();
 
     const userId = account.id ?? (await insertUser(accounts, account));
-    const scope = await enterStore({ ...accounts, userId }, { id: storeId, name: storeName, timezone });
+    const scope = await enterStore({ ...accounts, userId }, { id: storeId, name: storeName });
     await endSessionsIfDeactivated(scope, userId);
-    if (await insertMembership(scope, userId, role))
-      await recordEvent(scope, 'staff_joined', { staffId: userId, role, invitedBy: issuedBy });
+    await saveMembership(scope, userId, role);
+    await recordEvent(scope, 'staff_joined', { staffId: userId, role, invitedBy: issuedBy });
     return startSession(scope, userId);
   });
 };

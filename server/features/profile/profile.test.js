@@ -8,6 +8,8 @@ const server = await startTestServer();
 after(server.close);
 const manager = await server.openStore();
 
+const TINY_WEBP = Buffer.from('UklGRhoAAABXRUJQVlA4TA0AAAAvAAAAEAcQERGIiP4HAA==', 'base64');
+
 const getPhoto = (photoUrl, viewer) =>
   fetch(`${server.url}${photoUrl}`, {
     headers: viewer ? { authorization: `Bearer ${viewer.session.accessToken}` } : {},
@@ -44,7 +46,7 @@ test('a photo is shown to its owner and their colleagues, and to nobody else', a
 
 test('a new photo replaces the old one under a new address, and can be removed', async () => {
   const first = (await putPhoto(server, manager, TINY_PNG)).body.photoUrl;
-  const second = (await putPhoto(server, manager, TINY_PNG)).body.photoUrl;
+  const second = (await putPhoto(server, manager, TINY_WEBP)).body.photoUrl;
   assert.equal((await getPhoto(first, manager)).status, 404);
   assert.equal((await getPhoto(second, manager)).status, 200);
   assert.equal((await manager.call('DELETE', '/me/photo')).status, 204);
@@ -60,6 +62,10 @@ test('what is no image, or is over 2 MB, is refused and the old photo stays', as
     ['{"photo":"x"}', 'application/json'],
     [TINY_PNG.subarray(0, 10), 'image/png'],
     ['', 'image/jpeg'],
+    [Buffer.from([0xff, 0xd8, 0xff]), 'image/jpeg'],
+    [Buffer.concat([Buffer.from([0xff, 0xd8, 0xff, 0xe0])], 5000), 'image/jpeg'],
+    [TINY_PNG.subarray(0, -12), 'image/png'],
+    [TINY_WEBP.subarray(0, -4), 'image/webp'],
   ];
   for (const [bytes, type] of notImages)
     assert.deepEqual((await putPhoto(server, manager, bytes, type)).body.fields, {

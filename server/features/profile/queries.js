@@ -3,7 +3,7 @@ export const deletePhotoOf = ({ db }, userId) =>
 
 export const insertPhoto = ({ db }, photo) => db.insertInto('photos').values(photo).execute();
 
-/** The caller's own photo, or that of someone who belongs to a store where the caller is active. */
+/** The caller's own photo, or that of someone who is active in a store where the caller is. */
 export const selectVisiblePhoto = ({ db, userId }, photoId) =>
   db
     .selectFrom('photos')
@@ -18,6 +18,7 @@ export const selectVisiblePhoto = ({ db, userId }, photoId) =>
             .select('owner.seq')
             .where('viewer.userId', '=', userId)
             .where('viewer.active', '=', 1)
+            .where('owner.active', '=', 1)
             .whereRef('owner.userId', '=', 'photos.userId'),
         ),
       ),

@@ -3,9 +3,8 @@ import { AppError, invalidFields, orNotFound } from '#core/errors';
 import { writeAccounts } from '#server/db/transactions.js';
 import { selectUser, updateUser } from '../users/queries.js';
 import { photoUrlOf, readUser } from '../users/user.js';
+import { photoTypeOf } from './photoType.js';
 import { deletePhotoOf, insertPhoto, selectVisiblePhoto } from './queries.js';
-
-const PHOTO_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 
 // A request that was under way when its account was erased must not write the details back.
 const writeProfile = (caller, work) =>
@@ -34,9 +33,8 @@ export const requestDeletion = (caller) =>
 export const withdrawDeletion = (caller) => changeUser(caller, () => ({ deletionRequestedAt: null }));
 
 export const savePhoto = async (caller, bytes = Buffer.alloc(0)) => {
-  const { fileTypeFromBuffer } = await import('file-type');
-  const contentType = (await fileTypeFromBuffer(bytes))?.mime;
-  if (!PHOTO_TYPES.includes(contentType)) throw invalidFields({ photo: 'Send a JPEG, PNG or WebP image' });
+  const contentType = await photoTypeOf(bytes);
+  if (!contentType) throw invalidFields({ photo: 'Send a JPEG, PNG or WebP image' });
 
   // A new id for each upload, so that no cache shows the old picture.
   const id = randomUUID();

@@ -1,10 +1,11 @@
-/** `since` is a date before which the person can have paid nobody, which spares reading every cashout. */
-export const hasRecords = async ({ db, storeId }, userId, since = '') => {
+import { prepared, preparedRow } from '#server/db/prepared.js';
+
+export const hasRecords = async ({ db, storeId }, userId) => {
   const madeBy = (table, column) =>
     db.selectFrom(table).select('storeId').where('storeId', '=', storeId).where(column, '=', userId);
   const searches = [
     madeBy('shift_reports', 'staffId'),
-    madeBy('cashouts', 'staffId').where('businessDate', '>=', since),
+    madeBy('cashouts', 'staffId'),
     // A manager's decisions, submits and locks are all in the audit trail, as is everyone's joining.
     madeBy('audit_events', 'actorId').where('action', '<>', 'staff_joined'),
     madeBy('vouchers', 'issuedBy'),
@@ -13,6 +14,13 @@ export const hasRecords = async ({ db, storeId }, userId, since = '') => {
   for (const search of searches) if (await search.limit(1).executeTakeFirst()) return true;
   return false;
 };
+
+const activeAnywhere = (query) =>
+  query
+    .selectFrom('memberships')
+    .select(({ fn }) => fn.max('active').as('active'))
+    .whereRef('memberships.userId', '=', 'member.userId')
+    .as('activeAnywhere');
 
 const members = ({ db, storeId }) =>
   db
@@ -25,11 +33,7 @@ const members = ({ db, storeId }) =>
       'member.active',
       'photos.id as photoId',
       'member.createdAt as joinedAt',
-      query
-        .selectFrom('memberships')
-        .select(({ fn }) => fn.max('active').as('active'))
-        .whereRef('memberships.userId', '=', 'member.userId')
-        .as('activeAnywhere'),
+      activeAnywhere(query),
     ])
     .where('member.storeId', '=', storeId);
 
@@ -37,6 +41,15 @@ export const selectMembers = (scope) => members(scope).execute();
 
 export const selectMember = (scope, userId) =>
   members(scope).where('users.id', '=', userId).executeTakeFirst();
+
+export const selectAskingForDeletion = prepared((db, $) =>
+  db
+    .selectFrom('memberships as member')
+    .innerJoin('users', 'users.id', 'member.userId')
+    .select((query) => ['users.id', 'deletionRequestedAt', 'member.active', activeAnywhere(query)])
+    .where('member.storeId', '=', $.storeId)
+    .where('deletionRequestedAt', 'is not', null),
+);
 
 export const countActiveManagers = async ({ db, storeId }) => {
   const { managers } = await db
@@ -59,3 +72,18 @@ export const deleteMembership = ({ db, storeId }, userId) =>
     .deleteFrom('memberships')
     .where(({ and }) => and({ storeId, userId }))
     .execute();
+
+const dueReview = preparedRow((db, $) =>
+  db.selectFrom('staff_reviews').select('storeId').where('storeId', '=', $.storeId),
+);
+export const isReviewDue = async (scope) => Boolean(await dueReview(scope.db, scope));
+
+export const insertReview = ({ db, storeId }) =>
+  db
+    .insertInto('staff_reviews')
+    .values({ storeId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+
+export const deleteReview = ({ db, storeId }) =>
+  db.deleteFrom('staff_reviews').where('storeId', '=', storeId).returning('storeId').executeTakeFirst();

@@ -1,8 +1,9 @@
 import { staffChangeSchema } from '#core/schemas/accounts';
-import { listOf, NO_CONTENT, ok } from '#server/http/replyShapes.js';
+import { created, listOf, NO_CONTENT, ok } from '#server/http/replyShapes.js';
 import { forManagers } from '#server/http/routeOptions.js';
-import { StaffUser } from './replies.js';
-import { changeStaff, eraseStaff, listStaff, removeStaff } from './service.js';
+import { listStaff } from './members.js';
+import { ResetCode, StaffUser } from './replies.js';
+import { changeStaff, confirmStaffList, eraseStaff, issueStaffResetCode, removeStaff } from './service.js';
 
 export const staffRoutes = async (store) => {
   store.get(
@@ -13,15 +14,20 @@ export const staffRoutes = async (store) => {
 
   store.patch(
     '/staff/:id',
-    forManagers('Set a role, deactivate or reactivate', { body: staffChangeSchema, response: ok(StaffUser) }),
+    forManagers('Correct a name, set a role, deactivate or reactivate', {
+      body: staffChangeSchema,
+      response: ok(StaffUser),
+    }),
     ({ scope, params, body }) => changeStaff(scope, params.id, body),
   );
 
   store.delete(
     '/staff/:id',
-    forManagers('Remove a person who has no records', { response: NO_CONTENT }),
+    forManagers('Remove a person who has no records, and carry out their deletion request', {
+      response: NO_CONTENT,
+    }),
     async ({ scope, params }, reply) => {
-      await removeStaff(scope, params.id);
+      await removeStaff(scope, store.context, params.id);
       return reply.code(204).send();
     },
   );
@@ -30,5 +36,21 @@ export const staffRoutes = async (store) => {
     '/staff/:id/erase',
     forManagers("Erase a person's details", { response: ok(StaffUser) }),
     ({ scope, params }) => eraseStaff(scope, store.context, params.id),
+  );
+
+  store.post(
+    '/staff/:id/reset-code',
+    forManagers('Issue a code with which a person chooses a new password', { response: created(ResetCode) }),
+    async ({ scope, params }, reply) =>
+      reply.code(201).send(await issueStaffResetCode(scope, store.context, params.id)),
+  );
+
+  store.post(
+    '/staff/review',
+    forManagers('Confirm the staff list after a restore', { response: NO_CONTENT }),
+    async ({ scope }, reply) => {
+      await confirmStaffList(scope);
+      return reply.code(204).send();
+    },
   );
 };

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { bringIn, outcomeOf, postAuth, readMe, signIn, sortedStatuses } from '#server/testing/accounts.js';
-import { TEST_PASSWORD } from '#server/testing/client.js';
+import { bringIn, outcomeOf, readMe, signIn, sortedStatuses } from '#server/testing/accounts.js';
 import { startTestServer, TEST_TODAY } from '#server/testing/server.js';
 
 const server = await startTestServer();
@@ -94,16 +93,16 @@ test('two managers who demote each other, or themselves, at the same moment leav
   }
 });
 
-test('a removed person signs in to no store, and a spare invitation does not let them back', async () => {
+test('a removed person signs in to no store, and needs a new invitation to come back', async () => {
   const manager = await server.openStore();
   const staff = await manager.hire('Sam Lee');
-  const { code } = await manager.post('/invites', { email: staff.email, role: 'manager' });
+  const spare = await manager.attempt.post('/invites', { email: staff.email, role: 'manager' });
+  assert.deepEqual(outcomeOf(spare), [409, 'already_member']);
   assert.equal((await manager.attempt.delete(`/staff/${staff.id}`)).status, 204);
 
   assert.equal((await staff.attempt.get('/home')).status, 403);
   const { storeId, role, stores } = (await signIn(server, staff)).body.user;
   assert.deepEqual([storeId, role, stores], [null, null, []]);
-  assert.equal((await postAuth(server, 'accept-invite', { code, password: TEST_PASSWORD })).status, 400);
 
   assert.equal((await (await bringIn(server, manager, staff)).attempt.get('/home')).status, 200);
 });

@@ -5,16 +5,25 @@ export const insertStore = ({ db }, store) => db.insertInto('stores').values(sto
 export const selectStore = ({ db }, storeId) =>
   db.selectFrom('stores').select(STORE_FIELDS).where('id', '=', storeId).executeTakeFirst();
 
-export const updateStoreName = ({ db, storeId }, name) =>
-  db.updateTable('stores').set({ name }).where('id', '=', storeId).returning(STORE_FIELDS).executeTakeFirst();
+export const updateStore = ({ db, storeId }, changes) =>
+  db.updateTable('stores').set(changes).where('id', '=', storeId).returning(STORE_FIELDS).executeTakeFirst();
 
-/** Gives nothing, and changes nothing, when the user already belongs to the store. */
-export const insertMembership = ({ db, storeId, now }, userId, role) =>
+/** Whether anything has been given one of the store's dates. */
+export const isInUse = async ({ db, storeId }) => {
+  for (const table of ['cashouts', 'shift_reports', 'store_reports', 'audit_events'])
+    if (
+      await db.selectFrom(table).select('storeId').where('storeId', '=', storeId).limit(1).executeTakeFirst()
+    )
+      return true;
+  return false;
+};
+
+/** Makes the user active in the store with that role, whether or not they belong to it already. */
+export const saveMembership = ({ db, storeId, now }, userId, role) =>
   db
     .insertInto('memberships')
     .values({ storeId, userId, role, active: 1, createdAt: now })
-    .onConflict((conflict) => conflict.columns(['storeId', 'userId']).doNothing())
-    .returning('seq')
-    .executeTakeFirst();
+    .onConflict((conflict) => conflict.columns(['storeId', 'userId']).doUpdateSet({ role, active: 1 }))
+    .execute();
 
 export const selectStores = ({ db }) => db.selectFrom('stores').selectAll().orderBy('createdAt').execute();

@@ -41,7 +41,8 @@ test("adding a store with an id is safe to repeat, and is no way into another's 
 
 test('a timezone must be real and must follow the clock changes of its place', async () => {
   const manager = await server.openStore();
-  const add = async (timezone) => (await manager.call('POST', '/stores', { name: 'New', timezone })).body;
+  const add = async (timezone) =>
+    (await manager.call('POST', '/stores', { name: `In ${timezone}`, timezone })).body;
   for (const good of ['Asia/Kolkata', 'UTC', 'US/Eastern']) assert.equal((await add(good)).timezone, good);
   // Intl takes BST for Bangladesh, and EST for a zone with no summer time.
   for (const bad of ['New York', 'BST', 'EST', '+05:00'])
@@ -62,4 +63,36 @@ test('a rename reaches the store’s staff, and changes neither its timezone nor
     role: 'staff',
   });
   assert.equal((await storeOf(neighbour)).name, 'Maple Street');
+});
+
+test('a repeat takes a corrected name and timezone, until the store is in use', async () => {
+  const manager = await server.openStore();
+  const id = randomUUID();
+  const add = async (details) => {
+    const { status, body } = await manager.call('POST', '/stores', { id, ...details });
+    return [status, body.name, body.timezone];
+  };
+  const mistake = { name: 'Hihg Street', timezone: 'America/New_York' };
+  await add(mistake);
+  assert.deepEqual(await add(london), [200, 'High Street', 'Europe/London']);
+
+  const inLondon = createMember(server, manager.session, id);
+  assert.equal((await inLondon.pay(await inLondon.addCustomer(), 2000)).businessDate, '2027-07-05');
+  assert.deepEqual(await add(mistake), [200, 'High Street', 'Europe/London']);
+});
+
+test("two of one manager's stores cannot share a name", async () => {
+  const manager = await server.openStore();
+  const add = (name) => manager.call('POST', '/stores', { ...london, name });
+  assert.deepEqual(outcomeOf(await add(' maple  STREET')), [409, 'name_taken']);
+  await add('High Street');
+  assert.deepEqual(outcomeOf(await manager.attempt.put('/name', { name: 'high street' })), [
+    409,
+    'name_taken',
+  ]);
+  assert.equal((await manager.put('/name', { name: 'MAPLE Street' })).name, 'MAPLE Street');
+  assert.deepEqual((await manager.get('/audit')).items[0].details, {
+    from: 'Maple Street',
+    to: 'MAPLE Street',
+  });
 });

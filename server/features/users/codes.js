@@ -1,6 +1,12 @@
 import { MINUTE_MS } from '#core/dates';
 import { invalidFields } from '#core/errors';
+import { RESET_CODE_MINUTES } from '#core/limits';
+import { codeDigest, randomCode } from '#server/secrets.js';
+import { fromNow } from '#server/time.js';
 import { limitingGuesses } from '../throttle/service.js';
+import { insertReset } from './queries.js';
+
+export { linkTo } from '#core/codeLinks';
 
 /** Gives what `find` finds for a one-time code, or else counts a wrong guess and throws `whenWrong()`. */
 export const findByCode = async (scope, find, whenWrong) => {
@@ -12,5 +18,10 @@ export const findByCode = async (scope, find, whenWrong) => {
 
 export const wrongCode = (message) => () => invalidFields({ code: message });
 
-/** The app's screens that take a one-time code. `baseUrl` is a setting, never a request's Host header. */
-export const linkTo = (baseUrl, screen, code) => `${baseUrl}/${screen}?code=${code}`;
+/** Within `writeAccounts`. Earlier codes stay good, or a stranger could keep cancelling them. */
+export const createResetCode = async (scope, userId, issuedBy = null) => {
+  const code = randomCode();
+  const expiresAt = fromNow(scope, RESET_CODE_MINUTES * MINUTE_MS);
+  await insertReset(scope, { codeHash: codeDigest(code), userId, issuedBy, expiresAt });
+  return { code, expiresAt };
+};

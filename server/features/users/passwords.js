@@ -26,9 +26,11 @@ const guessLimits = (email, caller) => [
   { key: `password:${caller}`, limit: 300, windowMs: WINDOW_MS },
 ];
 
-/** A throttled check, which takes as long for an e-mail with no `passwordHash` as for one that has it. */
-export const isRightPassword = (scope, { email, passwordHash }, password) =>
+/** A throttled check that any of them is right. It takes as long for an e-mail with no `passwordHash` as for one that has it. */
+export const isRightPassword = (scope, { email, passwordHash }, ...passwords) =>
   limitingGuesses(scope, guessLimits(email, scope.userId ?? scope.address), async () => {
     const expected = passwordHash ?? (await (decoyHash ??= hashPassword(randomToken())));
-    return inTurn(() => verify(expected, normalized(password)));
+    for (const password of passwords)
+      if (await inTurn(() => verify(expected, normalized(password)))) return true;
+    return false;
   });

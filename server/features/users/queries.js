@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 
 const users = (db) =>
   db
@@ -67,10 +68,27 @@ export const insertReset = ({ db }, reset) => db.insertInto('password_resets').v
 export const selectReset = ({ db, clock }, codeHash) =>
   db
     .selectFrom('password_resets')
-    .select('userId')
+    .select(['userId', 'issuedBy'])
     .where('codeHash', '=', codeHash)
     .where('expiresAt', '>', clock().toISOString())
     .executeTakeFirst();
 
 export const deleteResetsOf = ({ db }, userId) =>
   db.deleteFrom('password_resets').where('userId', '=', userId).execute();
+
+/** Each manager who has issued a reset code for the user since then, with their latest, the newest first. */
+export const selectResetIssuers = ({ db }, userId, since) =>
+  db
+    .selectFrom('audit_events as event')
+    .innerJoin('users', 'users.id', 'event.actorId')
+    .select(({ fn }) => [
+      'users.id as issuedBy',
+      'users.displayName as issuedByName',
+      fn.max('event.createdAt').as('issuedAt'),
+    ])
+    .where('action', '=', sql.lit('reset_code_issued'))
+    .where('staffId', '=', userId)
+    .where('event.createdAt', '>', since)
+    .groupBy('users.id')
+    .orderBy('issuedAt', 'desc')
+    .execute();

@@ -15,4 +15,7 @@ export const User = record('User', {
   storeId: id.nullable(),
   role: role.nullable(),
   stores: z.array(object({ id, name: text, timezone: text, role })),
+  resetCodesIssued: z
+    .array(object({ issuedBy: id, issuedByName: text, issuedAt: instant, issuedOn: date }))
+    .describe('The managers who lately issued a reset code for this account'),
 });

@@ -60,6 +60,18 @@ export const ACTIONS = {
     'waiting',
     ({ staffName }) => `removed ${staffName} from the store`,
   ],
+  staff_renamed: ['pencil', 'info', (event) => `corrected ${whose(event)} name`],
+  reset_code_issued: [
+    'key-outline',
+    'waiting',
+    ({ staffName }) => `issued a password reset code for ${staffName}`,
+  ],
+  staff_reviewed: ['people-outline', 'good', () => 'confirmed the staff list after a restore'],
+  store_renamed: [
+    'storefront-outline',
+    'info',
+    ({ details }) => `renamed the store from ${details.from} to ${details.to}`,
+  ],
   staff_erased: ['trash-outline', 'waiting', (event) => `erased ${whose(event)} personal data`],
 };
 
