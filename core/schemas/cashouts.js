@@ -42,3 +42,5 @@ export const cashoutFilterSchema = z.object({
     .optional(),
   cursor,
 });
+
+export const recentCashoutsSchema = z.object({ cursor });

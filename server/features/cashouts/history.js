@@ -3,7 +3,7 @@ import { MINUTE_MS } from '#core/dates';
 import { orNotFound } from '#core/errors';
 import { REPEAT_WARNING_MINUTES } from '#core/limits';
 import { businessDateAt } from '#core/storeTime';
-import { readCursor, toPage, wholeList } from '#server/db/paging.js';
+import { readCursor, toPage } from '#server/db/paging.js';
 import { findCustomer } from '../customers/queries.js';
 import { findLock } from '../locks/dayLocks.js';
 import { selectDayGroups } from '../totals/cashouts.js';
@@ -23,13 +23,14 @@ export const getCashout = async (scope, id) => {
 };
 
 /** A customer's cashouts of today, and of yesterday while the repeat warning still reaches across the day's end. */
-export const listRecentCashouts = async (scope, customerId) => {
-  orNotFound(await findCustomer(scope, customerId));
+export const listRecentCashouts = async (scope, customerId, { cursor }) => {
+  const customer = orNotFound(await findCustomer(scope, customerId));
   const nowMs = Date.parse(scope.now);
   const fromDate = businessDateAt(nowMs - REPEAT_WARNING_MINUTES * MINUTE_MS, scope);
-  const rows = await selectCashouts(scope, { customerId, fromDate });
+  const rows = await selectCashouts(scope, { customerId, fromDate }, readCursor(cursor));
   const withAge = (row) => ({ ...presentCashout(scope, row), ageMs: nowMs - Date.parse(row.createdAt) });
-  return { ...wholeList(rows.map(withAge)), today: scope.today };
+  const locked = Boolean(await findLock(scope, scope.today));
+  return { ...toPage(rows, withAge, 'businessDate'), customer, today: scope.today, locked };
 };
 
 export const getDayTotals = async (scope, businessDate) => {

@@ -3,7 +3,14 @@ import { test } from 'node:test';
 import { formatReceiptId } from '#core/codes';
 import { DAY_MS } from '#core/dates';
 import { withoutProof } from '#server/testing/client.js';
-import { assertFields, assertRefused, readAll, shareServer, shiftPath } from '#server/testing/store.js';
+import {
+  assertFields,
+  assertRefused,
+  readAll,
+  shareServer,
+  shiftPath,
+  submitAndLock,
+} from '#server/testing/store.js';
 
 const openStore = shareServer();
 
@@ -71,6 +78,19 @@ test('a customer’s recent cashouts reach five minutes back across midnight', a
   await manager.pay(dana, 4000);
   assert.deepEqual(await agesAt('2027-03-05T05:01Z'), [120_000]);
   assert.deepEqual(await agesAt('2027-03-05T05:06Z'), []);
+});
+
+test('a customer’s recent cashouts come in pages, with their present record and today’s lock', async () => {
+  const { manager, sam, dana } = await openStore();
+  const path = `/customers/${dana.id}/recent-cashouts`;
+  for (let cents = 1; cents <= 52; cents += 1) await sam.pay(dana, cents);
+  const first = await sam.get(path);
+  assert.deepEqual([first.items.length, first.locked], [50, false]);
+
+  await sam.patch(`/customers/${dana.id}`, { name: 'Dana Vega' });
+  await submitAndLock(manager);
+  const { items, nextCursor, customer, locked } = await sam.get(`${path}?cursor=${first.nextCursor}`);
+  assert.deepEqual([amountsOf(items), nextCursor, customer.name, locked], [[2, 1], null, 'Dana Vega', true]);
 });
 
 test('suggestions are the store’s most frequent amounts and latest customers', async () => {

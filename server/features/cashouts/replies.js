@@ -7,6 +7,7 @@ import {
   id,
   instant,
   int,
+  listOf,
   object,
   record,
   storeTime,
@@ -41,7 +42,11 @@ export const Suggestions = object({
   recentCustomers: z.array(Customer),
 });
 
-export const RecentCashout = Cashout.and(object({ ageMs: int }));
+export const RecentCashouts = listOf(Cashout.and(object({ ageMs: int })), {
+  customer: Customer,
+  today: date,
+  locked: flag,
+});
 
 export const CashoutWithLock = Cashout.and(object({ dayLocked: flag }));
 

@@ -2,13 +2,14 @@ import {
   cashoutFilterSchema,
   cashoutRequestSchema,
   newCashoutSchema,
+  recentCashoutsSchema,
   rejectionSchema,
   reversalSchema,
 } from '#core/schemas/cashouts';
 import { listOf, ok, repeatable } from '#server/http/replyShapes.js';
 import { createdOrReplayed, forManagers, forMembers } from '#server/http/routeOptions.js';
 import { getCashout, getDayTotals, listCashouts, listRecentCashouts } from './history.js';
-import { Cashout, CashoutWithLock, DayTotals, RecentCashout, Settled, Suggestions } from './replies.js';
+import { Cashout, CashoutWithLock, DayTotals, RecentCashouts, Settled, Suggestions } from './replies.js';
 import { createCashout, decideCashout, settleCashout } from './service.js';
 import { getSuggestions } from './suggestions.js';
 
@@ -74,8 +75,11 @@ export const cashoutRoutes = async (store) => {
 
   store.get(
     '/customers/:id/recent-cashouts',
-    forMembers('List a customer’s cashouts of today with their age', { response: ok(listOf(RecentCashout)) }),
-    ({ scope, params }) => listRecentCashouts(scope, params.id),
+    forMembers('List a customer’s cashouts of today with their age', {
+      querystring: recentCashoutsSchema,
+      response: ok(RecentCashouts),
+    }),
+    ({ scope, params, query }) => listRecentCashouts(scope, params.id, query),
   );
 
   store.get(

@@ -7,16 +7,15 @@ import { writeInStore } from '#server/db/transactions.js';
 import { recordEvent } from '../audit/queries.js';
 import { checkClock } from '../locks/clock.js';
 import { dayLocked, refuseIfLocked } from '../locks/dayLocks.js';
+import { claimRequest, findRequest } from '../locks/requestIds.js';
 import { countedCents, followDecision } from '../shifts/payout.js';
 import { markRedeemed } from '../vouchers/queries.js';
 import { countIfWrongCode, findRedeemable } from '../vouchers/service.js';
 import { presentCashout } from './present.js';
 import {
-  claimRequest,
   findCashout,
   findCashoutOfRequest,
   findLockAndCustomer,
-  findRequest,
   recordCashout,
   recordDecision,
 } from './queries.js';

@@ -1,7 +1,7 @@
 import { newVoucherBatchSchema, newVoucherSchema } from '#core/schemas/vouchers';
-import { listOf, repeatable } from '#server/http/replyShapes.js';
+import { listOf, object, ok, repeatable } from '#server/http/replyShapes.js';
 import { createdOrReplayed, forManagers } from '#server/http/routeOptions.js';
-import { issueVouchers } from './issuing.js';
+import { issueVouchers, settleIssue } from './issuing.js';
 import { Voucher } from './replies.js';
 
 export const issuingRoutes = async (store) => {
@@ -20,7 +20,15 @@ export const issuingRoutes = async (store) => {
       body: newVoucherBatchSchema,
       response: repeatable(listOf(Voucher)),
     }),
-    async ({ scope, body }, reply) =>
-      createdOrReplayed(reply, { ...(await issueVouchers(scope, body)), nextCursor: null }),
+    async ({ scope, body }, reply) => createdOrReplayed(reply, await issueVouchers(scope, body)),
+  );
+
+  store.post(
+    '/vouchers/settle',
+    forManagers('Find the vouchers that an attempt issued, or retire its id', {
+      body: newVoucherSchema.pick({ clientRequestId: true }),
+      response: ok(object({ batch: listOf(Voucher).nullable() })),
+    }),
+    ({ scope, body }) => settleIssue(scope, body.clientRequestId),
   );
 };
