@@ -43,9 +43,11 @@ export const formatDate = (date, style = 'medium') => {
 export const formatNearDate = (date, today) =>
   formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'withYear');
 
-/** `today`, `yesterday` or `Mar 4`. */
+/** `today`, `yesterday` or `Mar 4`, which it always is where today is not known. */
 export const formatRelativeDate = (date, today) =>
-  ['today', 'yesterday'][daysBetween(date, today)] ?? formatNearDate(date, today);
+  today
+    ? (['today', 'yesterday'][daysBetween(date, today)] ?? formatNearDate(date, today))
+    : formatDate(date, 'short');
 
 /** A store's `dayEndsAtHour`: `midnight` or `6 AM`. */
 export const formatDayEnd = (hour) => (hour === 0 ? 'midnight' : `${hour} AM`);

@@ -71,7 +71,7 @@ test('midnight does not move an open form', async ({ phone, server, manager, sta
   await expect(shift.payout).toHaveText('Payout $0.00');
 
   await phone.goTo('/shift');
-  await shift.button('Yesterday, Thu, Mar 4').click();
+  await expect(shift.date('Thursday, March 4')).toBeVisible();
   await expect(shift.field('Start')).toHaveValue('200.00');
 });
 

@@ -53,12 +53,14 @@ export const storeSubmitSchema = body({
   foodSupplyCents: zeroWhenBlank,
 });
 
+export const reopenReasonSchema = body({ reason: optionalText(REASON_LENGTH.max) });
+
 export const reopenSchema = body({
+  ...reopenReasonSchema.shape,
   staffIds: z.array(id, 'Send a list of staff IDs').max(1000, 'Reopen at most 1000 at a time').default([]),
   shiftVersions: z.record(id, version, 'Send a version for each staff ID').default({}),
   storeReport: flag.default(false),
   version: version.nullish(),
-  reason: optionalText(REASON_LENGTH.max),
 }).refine(({ staffIds, storeReport }) => storeReport || staffIds.length > 0, {
   message: 'Choose a report to reopen',
   path: ['staffIds'],

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LATEST_DAY_END_HOUR, YES_NO_SETTINGS } from '../settings.js';
-import { body, entryCents, flag, timezone } from './fields.js';
+import { body, entryCents, flag, timezone, typedMoney } from './fields.js';
 
 const wholeHour = `Choose a whole hour from 0 (midnight) to ${LATEST_DAY_END_HOUR}`;
 
@@ -10,3 +10,5 @@ export const settingsChangeSchema = body({
   ...Object.fromEntries(YES_NO_SETTINGS.map((name) => [name, flag])),
   toleranceCents: entryCents(),
 }).partial();
+
+export const settingsFormSchema = settingsChangeSchema.extend({ toleranceCents: typedMoney(entryCents()) });

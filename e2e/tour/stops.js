@@ -114,6 +114,12 @@ export const closingStops = {
 
 export const managingStops = {
   Manage: (guide) => guide.visit('/manage', '1 pending'),
+  Settings: async (guide) => {
+    await guide.visit('/manage/settings', 'Where is the store?');
+    await guide.tap('7 AM');
+    await guide.look('keeps its date');
+    await guide.peek('Back', 'Leave without saving?');
+  },
   Approvals: async (guide) => {
     await guide.visit('/manage/approvals', 'Approve');
     await guide.peek('Reject', 'This cannot be undone');

@@ -1,4 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
+import { MINUTE_MS } from '@store-staff/core/dates';
+import { focusManager, useMutation, useQuery } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { queryClient } from './queryClient';
 import { useStoreApi } from './storeScope';
 
 /** Today in the store: its date, totals and what is unfinished. Kept on the phone for an offline start. */
@@ -10,4 +13,47 @@ export const useHome = (options) => {
     meta: { persist: true },
     ...options,
   });
+};
+
+/** Changes part of what Home holds. When it was heard stays, since the day's end is counted from that. */
+export const amendHome = (api, changes) => {
+  const { data: home, dataUpdatedAt: updatedAt } = queryClient.getQueryState(api.key('home')) ?? {};
+  if (home) queryClient.setQueryData(api.key('home'), { ...home, ...changes }, { updatedAt });
+};
+
+export const useDismissSetUp = () => {
+  const api = useStoreApi();
+  return useMutation({
+    mutationFn: () => api.delete('/home/set-up'),
+    onSuccess: () => amendHome(api, { setUp: null }),
+  });
+};
+
+// Polled, since a timer that is set for the day's end stands still while the phone sleeps.
+const CLOCK_CHECK_MS = 2000;
+
+const watchClock = (notify) => {
+  const timer = setInterval(notify, CLOCK_CHECK_MS);
+  const stopWatchingFocus = focusManager.subscribe(notify);
+  return () => {
+    clearInterval(timer);
+    stopWatchingFocus();
+  };
+};
+
+/** Home as last heard, without asking again. `hasDayEnded` once the time that it had left has gone by. */
+export const useLastHome = () => {
+  const { data: home, dataUpdatedAt: heardAt } = useHome({ enabled: false });
+  const hasDayEnded = useSyncExternalStore(
+    watchClock,
+    () => Date.now() - heardAt >= home?.minutesLeftToday * MINUTE_MS,
+  );
+  return { home, heardAt, hasDayEnded };
+};
+
+/** A date that a reply called today, or undefined once the phone knows that it no longer is. */
+export const useIfStillToday = (date) => {
+  const { home, hasDayEnded } = useLastHome();
+  const isPast = date === home?.businessDate ? hasDayEnded : date < home?.businessDate;
+  return isPast ? undefined : date;
 };

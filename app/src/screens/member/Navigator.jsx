@@ -7,7 +7,7 @@ import AttemptWatcher from '@/features/payout/AttemptWatcher';
 import { useIsManager, useSessionStore, useStore } from '@/session/store';
 import AccessDenied from './AccessDenied';
 import NoStore from './NoStore';
-import { routes } from './routes';
+import { returningTo, routes } from './routes';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -50,7 +50,7 @@ const Frame = ({ row, navigation, children }) => {
       <TabBar
         tabs={tabs}
         activeName={row.underTab}
-        onSelect={(name) => openTab(navigation, name, { merge: true })}
+        onSelect={(name) => openTab(navigation, name, returningTo(name))}
       />
     </>
   );
@@ -70,12 +70,11 @@ const screensOf = ({ Screen }, rows) =>
     />
   ));
 
-// `merge` keeps a tab's params, such as the date of the shift report that is being typed.
 const renderTabBar = ({ state, navigation }) => (
   <TabBar
     tabs={tabs}
     activeName={state.routes[state.index].name}
-    onSelect={(name) => navigation.navigate(name, undefined, { merge: true })}
+    onSelect={(name) => navigation.navigate(name, undefined, returningTo(name))}
   />
 );
 

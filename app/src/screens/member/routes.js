@@ -39,6 +39,7 @@ export const routes = [
   { name: 'Manage', path: 'manage', load: () => require('./Manage'), managerOnly: true },
   { name: 'Machines', path: 'manage/machines', load: () => require('./Machines'), managerOnly: true },
   { name: 'Staff', path: 'manage/staff', load: () => require('./Staff'), managerOnly: true },
+  { name: 'Settings', path: 'manage/settings', load: () => require('./Settings'), managerOnly: true },
   { name: 'Stores', path: 'manage/stores', load: () => require('./Stores'), managerOnly: true },
   { name: 'StaffMember', path: 'manage/staff/:staffId', load: () => require('./StaffMember'), managerOnly: true },
   { name: 'NewStore', path: 'manage/stores/new', load: () => require('./NewStore'), managerOnly: true },
@@ -47,3 +48,6 @@ export const routes = [
   { name: 'ResetPassword', path: 'reset-password', load: () => require('@/screens/guest/ResetPassword'), withoutStore: true },
   { name: 'AccessDenied', path: 'access-denied', load: () => require('./AccessDenied') },
 ];
+
+/** Options for `navigate`. A tab comes back as it was left, but Shift works out afresh which date is due. */
+export const returningTo = (name) => ({ merge: name !== 'ShiftReport' });

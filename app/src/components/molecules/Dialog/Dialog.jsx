@@ -32,10 +32,11 @@ const OpenDialog = ({
   confirm,
   onClose,
   closeLabel = confirm ? 'Cancel' : 'Close',
+  closesWhileBusy = false,
   children,
 }) => {
   const insets = useSafeAreaInsets();
-  const isBusy = Boolean(confirm?.busy);
+  const isBusy = Boolean(confirm?.busy) && !closesWhileBusy;
   const isCrowded = useIsCrowded();
   const button = isCrowded ? styles.wholeButton : styles.button;
   useEffect(() => handToastBack, []);

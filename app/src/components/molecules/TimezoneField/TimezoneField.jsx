@@ -60,7 +60,7 @@ const TimezoneField = ({ ref, label = 'Timezone', value, onChangeText, error }) 
         </Text>
         <Icon name="chevron-down" tone="muted" />
       </Touchable>
-      <FieldMessage error={error} hint="The store’s day ends at midnight here. It cannot be changed later." />
+      <FieldMessage error={error} hint="Dates and times follow this clock, on every phone." />
       {isOpen && <Picker value={value} onChoose={choose} onClose={() => setOpen(false)} />}
     </View>
   );

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatDate } from '@store-staff/core/dates';
 import Row from '@/components/atoms/Row/Row';
 import Text from '@/components/atoms/Text/Text';
 import ListCard from '@/components/molecules/ListCard/ListCard';
 import { describeDecision, statusPill } from '../cashoutLooks';
+import { formatSavedAt } from '../savedAt';
 import { Amount, Marks } from './parts';
 
 /**
@@ -15,7 +15,7 @@ const CashoutRow = ({ cashout, withDate, ofCustomer }) => {
   const { type, status, localTime, staffName } = cashout;
   const pill = statusPill(cashout);
   const decision = describeDecision(cashout);
-  const moment = `${formatDate(cashout.businessDate, 'withYear')}, ${localTime}`;
+  const moment = formatSavedAt(cashout);
   const isMarked = type !== 'normal' || status !== 'completed';
 
   return (

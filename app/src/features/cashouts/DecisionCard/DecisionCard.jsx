@@ -1,4 +1,3 @@
-import { formatDate } from '@store-staff/core/dates';
 import { formatMoney } from '@store-staff/core/money';
 import { useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
@@ -11,6 +10,7 @@ import { useDecideCashout } from '@/data/cashouts';
 import { useStoreApi } from '@/data/storeScope';
 import { useUser } from '@/session/store';
 import { describeDecision, statusPill } from '../cashoutLooks';
+import { formatSavedAt } from '../savedAt';
 import DecisionDialog from './DecisionDialog';
 import { describeFailure } from './describeFailure';
 
@@ -27,7 +27,7 @@ const Card = ({ cashout }) => {
       testID="decision-card"
       tone={statusPill(approval.data ?? cashout).tone}
       title={cashout.customerName}
-      subtitle={`${formatDate(cashout.businessDate, 'short')}, ${cashout.localTime} · ${cashout.staffName}`}
+      subtitle={`${formatSavedAt(cashout, 'short')} · ${cashout.staffName}`}
       right={<Text variant="total">{formatMoney(cashout.amountCents)}</Text>}
     >
       <Text>“{cashout.reason}”</Text>

@@ -151,6 +151,9 @@ export const adopt = (draft, entries) => {
   return { draft: withUsersFields(draft, Object.fromEntries(fields)), taken: taken.map(({ name }) => name) };
 };
 
+/** A draft whose fields are all blank, or blank again, is no draft. */
+export const isBlank = ({ fields }) => Object.values(fields).every(({ value }) => value === null);
+
 export const isSynced = (draft) => unsyncedFields(draft).length === 0;
 
 /** Why the server will not take what is on this phone, as `{ code, message }`, or null. */
@@ -163,7 +166,7 @@ export const refusalOf = (draft) => {
 /** `empty`, `synced`, `waiting`, `unreadable`, `conflict` or `refused`. */
 export const syncStateOf = (draft) => {
   const unsynced = unsyncedFields(draft).map(([, field]) => field);
-  if (unsynced.length === 0) return revisionIn(draft.version) > 0 ? 'synced' : 'empty';
+  if (unsynced.length === 0) return isBlank(draft) ? 'empty' : 'synced';
   if (isClosed(draft) || draft.refusal) return 'refused';
   if (unsynced.some(isConflict)) return 'conflict';
   return unsynced.some(({ value }) => value === undefined) ? 'unreadable' : 'waiting';

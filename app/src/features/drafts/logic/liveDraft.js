@@ -35,17 +35,20 @@ export const liveDraft = ({ kind, date, api, clock, get, set, persist, onReport,
     return persist();
   };
 
-  // One conversation with the server at a time.
+  // One conversation with the server at a time. Each hears how the one before it failed, if it did.
   const inTurn = (task) => {
-    const turn = lastTurn.then(async () => {
+    const turn = lastTurn.then(async (failure) => {
       set({ isSyncing: true });
       try {
-        return await task();
+        return await task(failure);
       } finally {
         set({ isSyncing: false });
       }
     });
-    lastTurn = turn.catch(() => {});
+    lastTurn = turn.then(
+      () => null,
+      (error) => error,
+    );
     return turn;
   };
 
@@ -145,7 +148,10 @@ export const liveDraft = ({ kind, date, api, clock, get, set, persist, onReport,
     submit: async () => {
       if (!drafts.isClosed(current())) refuseUnreadable(current());
       const reviewed = drafts.valuesOf(current());
-      return inTurn(async () => {
+      const { isSyncing: waitsForSync } = get();
+      return inTurn(async (failure) => {
+        // Someone is watching, and has sat through one timeout already.
+        if (waitsForSync && failure?.code === 'no_connection') throw failure;
         await forgetRefusal();
         await push();
         const draft = current();

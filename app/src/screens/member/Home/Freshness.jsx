@@ -3,7 +3,7 @@ import StaleNotice from '@/components/molecules/StaleNotice/StaleNotice';
 import { useSessionStore } from '@/session/store';
 
 /** Says why Home may not be what the user expects: another store, old figures or none. */
-const Freshness = ({ query }) => {
+const Freshness = ({ query, hasDayEnded }) => {
   const lostStoreName = useSessionStore((state) => state.lostStoreName);
   return (
     <>
@@ -17,6 +17,13 @@ const Freshness = ({ query }) => {
         />
       )}
       {query.data && <StaleNotice query={query} />}
+      {hasDayEnded && !query.isError && (
+        <Notice
+          tone="waiting"
+          title="Out of date"
+          message="A new day has begun. Its figures are still loading."
+        />
+      )}
       {!query.data && query.isError && (
         <Notice
           tone="waiting"

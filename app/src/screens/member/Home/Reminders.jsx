@@ -25,7 +25,7 @@ const Reminders = ({ home }) => {
           onPress={() => navigation.navigate('Staff')}
         />
       )}
-      {home.shift.machineCount === 0 && (
+      {home.shift.machineCount === 0 && !home.setUp && (
         <ListCard
           title="Add this store’s machines"
           subtitle="Shift reports ask for each one’s IN and OUT"

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { formatRelativeDate } from '@store-staff/core/dates';
 import Pill from '@/components/atoms/Pill/Pill';
 import ListCard from '@/components/molecules/ListCard/ListCard';
-import { isSynced, refusalOf } from '@/features/drafts/logic/draft';
+import { isBlank, isSynced, refusalOf } from '@/features/drafts/logic/draft';
 import { SYNC_LOOKS } from '@/features/drafts/syncLooks';
 import { SHIFT_REPORT, STORE_REPORT, useDrafts } from '@/features/drafts/useDraft';
 import { useIsManager } from '@/session/store';
@@ -13,15 +13,16 @@ const useDatesOf = (wantedKind, test) =>
     all.filter(({ kind, draft }) => kind === wantedKind && test(draft)).map(({ date }) => date),
   );
 
-/** Today's shift report, after any earlier one that is unfinished or still has figures on this phone only. */
-const ReportCards = ({ home }) => {
+/** Today's shift report, after the earlier ones that are unfinished or have figures on this phone only, latest first. */
+const ReportCards = ({ home, today }) => {
   const navigation = useNavigation();
   const isManager = useIsManager();
-  const unsyncedDates = useDatesOf(SHIFT_REPORT, (draft) => !isSynced(draft));
+  const unsyncedDates = useDatesOf(SHIFT_REPORT, (draft) => !isSynced(draft) && !isBlank(draft));
   const refusedStoreDates = useDatesOf(STORE_REPORT, refusalOf);
-  const today = home.businessDate;
-  const shifts = [home.unfinishedShift, home.shift].filter(Boolean);
-  const dates = [...new Set([...shifts.map(({ businessDate }) => businessDate), ...unsyncedDates])].sort();
+  const shifts = [...(home.unfinishedShifts ?? []), home.shift];
+  const others = new Set([...shifts.map(({ businessDate }) => businessDate), ...unsyncedDates]);
+  others.delete(home.businessDate);
+  const dates = [...[...others].sort().reverse(), home.businessDate];
 
   return (
     <>

@@ -3,15 +3,21 @@ import { formatRelativeDate } from '@store-staff/core/dates';
 import { countOf } from '@store-staff/core/text';
 import { useEffect } from 'react';
 import Pill from '@/components/atoms/Pill/Pill';
+import Text from '@/components/atoms/Text/Text';
 import ListCard from '@/components/molecules/ListCard/ListCard';
 import { useLastKnownMachines, useShiftReport } from '@/data/shifts';
-import { isSynced, refusalOf } from '@/features/drafts/logic/draft';
+import { isBlank, isSynced, refusalOf } from '@/features/drafts/logic/draft';
 import { progressOf } from '@/features/drafts/logic/shiftForm';
 import { lookNameOf, SYNC_LOOKS } from '@/features/drafts/syncLooks';
 import { SHIFT_REPORT, useDraft, useDraftState } from '@/features/drafts/useDraft';
 import { STATUS_LOOKS } from '@/features/shift/statusLooks';
 
 const DRAFT_LOOKS = ['synced', 'syncing', 'waiting', 'unreadable'];
+
+const OPEN_STATUSES = ['none', 'draft'];
+
+const describeProgress = ({ machinesRead, machineCount }) =>
+  machineCount > 0 ? `${machinesRead} of ${countOf(machineCount, 'machine')} read` : 'No machines yet';
 
 const pillOf = (lookName) => {
   const look = SYNC_LOOKS[lookName];
@@ -37,12 +43,16 @@ const ShiftCard = ({ date, today, shift }) => {
   const local = useDraftState(useDraft(SHIFT_REPORT, date, report), (state) => ({
     isKnown: state.draft.version !== null || !isSynced(state.draft),
     lookName: refusalOf(state.draft) ? 'refused' : lookNameOf(state),
+    isBlank: isBlank(state.draft),
     ...progressOf(state.draft, machines ?? []),
   }));
   const isRefused = local.lookName === 'refused';
-  const { machinesRead, machineCount } = (local.isKnown && machines ? local : shift) ?? local;
+  const isTyped = local.isKnown && machines && (!shift || OPEN_STATUSES.includes(shift.status));
   const progress =
-    machineCount > 0 ? `${machinesRead} of ${countOf(machineCount, 'machine')} read` : 'No machines yet';
+    local.isBlank && local.lookName === 'locked'
+      ? 'No report'
+      : describeProgress(isTyped ? local : (shift ?? local));
+  const reopened = shift?.reopened;
   const tone = date === today ? 'info' : 'waiting';
 
   return (
@@ -53,7 +63,15 @@ const ShiftCard = ({ date, today, shift }) => {
       right={<Pill {...(local.isKnown || !shift ? pillOf(local.lookName) : STATUS_LOOKS[shift.status])} />}
       chevron={false}
       onPress={() => navigation.navigate('ShiftReport', { date })}
-    />
+    >
+      {reopened ? (
+        <Text tone="waiting">
+          {reopened.reason
+            ? `Reopened by ${reopened.byName}: ${reopened.reason}`
+            : `Reopened by ${reopened.byName}`}
+        </Text>
+      ) : null}
+    </ListCard>
   );
 };
 

@@ -7,6 +7,7 @@ import Row from '@/components/atoms/Row/Row';
 import Text from '@/components/atoms/Text/Text';
 import { useIsCrowded, useLayout } from '@/hooks/scaling';
 import { useIsManager } from '@/session/store';
+import { returningTo } from '../routes';
 import { styles } from './styles';
 
 const Tile = ({ label, icon, screen, flag }) => {
@@ -16,8 +17,7 @@ const Tile = ({ label, icon, screen, flag }) => {
   return (
     <Card
       aria-label={flag ? `${label}, ${flag}` : label}
-      // `merge` returns to a tab as it was left, such as a report for an earlier date.
-      onPress={() => navigation.navigate(screen, undefined, { merge: true })}
+      onPress={() => navigation.navigate(screen, undefined, returningTo(screen))}
       style={[styles.tile, isTablet && styles.tabletTile, isCrowded && styles.wholeTile]}
     >
       <Row between wrap>

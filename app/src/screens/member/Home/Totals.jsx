@@ -34,7 +34,6 @@ const Totals = ({ home, isStale }) => {
       <Touchable onPress={() => openLedger()}>
         <Row between>
           <Text variant="strong" tone="inverse" style={styles.shrink}>
-            {/* Cached figures may be from before midnight, and the phone's clock cannot tell. */}
             {home && isStale ? `Cashouts paid on ${formatDate(home.businessDate)}` : 'Cashouts paid today'}
           </Text>
           <Icon name="chevron-forward" tone="inverse" size={18} />

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { formatDate, MINUTE_MS } from '@store-staff/core/dates';
+import { useEffect } from 'react';
 import Notice from '@/components/molecules/Notice/Notice';
 import Screen from '@/components/molecules/Screen/Screen';
-import { useHome } from '@/data/home';
+import { useHome, useLastHome } from '@/data/home';
 import LockedNotice from '@/features/payout/LockedNotice';
 import PayNotice from '@/features/payout/PayNotice';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
@@ -10,24 +11,26 @@ import { useStore } from '@/session/store';
 import Freshness from './Freshness';
 import Reminders from './Reminders';
 import ReportCards from './ReportCards';
+import SetUpList from './SetUpList';
 import Tiles from './Tiles';
 import Totals from './Totals';
 
 const Home = () => {
   const store = useStore();
-  // Colleagues pay out too, and midnight comes, while the phone lies on the counter.
+  // Colleagues pay out too, and the day ends, while the phone lies on the counter.
   const query = useHome({ refetchInterval: useIsFocused() && MINUTE_MS });
-  const home = query.data;
+  const { home, hasDayEnded } = useLastHome();
+  const { refetch } = query;
   useRefetchOnFocus(query);
+  useEffect(() => {
+    if (hasDayEnded) refetch({ cancelRefetch: false });
+  }, [hasDayEnded, refetch]);
+  const date = home && formatDate(home.businessDate, 'long');
 
   // Paying and the tiles need nothing from the server, so they never wait for it.
   return (
-    <Screen
-      title={store.name}
-      subtitle={home && formatDate(home.businessDate, 'long')}
-      onRefresh={query.refetch}
-    >
-      <Freshness query={query} />
+    <Screen title={store.name} subtitle={hasDayEnded ? `As of ${date}` : date} onRefresh={query.refetch}>
+      <Freshness query={query} hasDayEnded={hasDayEnded} />
       <PayNotice />
       <LockedNotice />
       {home?.backupFailing && (
@@ -38,10 +41,11 @@ const Home = () => {
           message="Tell whoever runs the server. Until it is fixed, new records have no spare copy."
         />
       )}
-      <Totals home={home} isStale={query.isError} />
-      {home && <ReportCards home={home} />}
+      <Totals home={home} isStale={query.isError || hasDayEnded} />
+      {home?.setUp && <SetUpList done={home.setUp} />}
+      {home && <ReportCards home={home} today={hasDayEnded ? undefined : home.businessDate} />}
       {home && <Reminders home={home} />}
-      <Tiles home={home} />
+      <Tiles home={hasDayEnded ? undefined : home} />
     </Screen>
   );
 };

@@ -56,6 +56,12 @@ const Manage = ({ navigation }) => {
           onPress={open('Staff')}
         />
         <SettingsRow
+          icon="options-outline"
+          title="Settings"
+          subtitle="The day’s end, meters and the drawer"
+          onPress={open('Settings')}
+        />
+        <SettingsRow
           icon="storefront-outline"
           title="Stores"
           subtitle="Add, rename and switch"

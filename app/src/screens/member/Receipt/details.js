@@ -1,6 +1,6 @@
 import { formatReceiptId } from '@store-staff/core/codes';
-import { formatDate } from '@store-staff/core/dates';
 import { cashoutTypeLabels } from '@store-staff/core/messages';
+import { formatOtherBusinessDate, formatSavedAt } from '@/features/cashouts/savedAt';
 
 /** A receipt's `[label, text]` lines, the same on the screen, on paper and in a message. */
 export const detailsOf = (cashout) =>
@@ -8,7 +8,8 @@ export const detailsOf = (cashout) =>
     ['Cashout ID', formatReceiptId(cashout.id)],
     ['Customer', cashout.customerName],
     ['Type', cashoutTypeLabels[cashout.type]],
-    ['Time', `${formatDate(cashout.businessDate, 'withYear')}, ${cashout.localTime}`],
+    ['Time', formatSavedAt(cashout)],
+    ['Business date', formatOtherBusinessDate(cashout)],
     ['Paid by', cashout.staffName],
     ['Note', cashout.note],
     ['Reason', cashout.reason],

@@ -2,14 +2,18 @@ import { formatDate } from '@store-staff/core/dates';
 import { useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
 import EmptyState from '@/components/molecules/EmptyState/EmptyState';
+import { useDrafts } from '@/features/drafts/useDraft';
+import { datesToOffer } from '@/features/shift/dueReport';
 import ReportDatePicker from './ReportDatePicker';
 import { useProposedToday } from './useProposedToday';
 
 /** Without the server the date is only a proposal. `date` is the one that a link asked for, if any. */
 const ConfirmDate = ({ date, onChooseDate }) => {
-  const { lastHeard, proposed } = useProposedToday();
+  const { home, proposed } = useProposedToday();
   const [isPicking, setPicking] = useState(false);
-  const offers = [...new Set([date, proposed, date ? undefined : lastHeard].filter(Boolean))];
+  const offers = useDrafts((drafts) =>
+    date ? [...new Set([date, proposed ?? date])] : datesToOffer({ today: proposed, drafts, home }),
+  );
 
   return (
     <>

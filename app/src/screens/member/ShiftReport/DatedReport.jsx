@@ -4,15 +4,17 @@ import { useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
 import EmptyState from '@/components/molecules/EmptyState/EmptyState';
 import Screen from '@/components/molecules/Screen/Screen';
+import { useIfStillToday } from '@/data/home';
 import { useLastKnownMachines, useShiftReport } from '@/data/shifts';
 import DraftNotices from '@/features/drafts/DraftNotices';
-import { refusalOf, syncStateOf } from '@/features/drafts/logic/draft';
+import { isBlank, refusalOf } from '@/features/drafts/logic/draft';
 import SyncBadge from '@/features/drafts/SyncBadge';
 import { SHIFT_REPORT, useDraft, useDraftState } from '@/features/drafts/useDraft';
 import { useServerAnswer } from '@/features/drafts/useServerAnswer';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import ConfirmDate from './ConfirmDate';
 import Form from './Form';
+import NoReport from './NoReport';
 import ReportDatePicker from './ReportDatePicker';
 import Waiting from './Waiting';
 
@@ -29,14 +31,16 @@ const DatedReport = ({ date, isDateChosen, onChooseDate }) => {
   const answer = useServerAnswer(query);
   const lastKnownMachines = useLastKnownMachines();
   const draft = useDraft(SHIFT_REPORT, date, query.data);
-  const { isStarted, isRefused } = useDraftState(draft, (state) => ({
-    isStarted: syncStateOf(state.draft) !== 'empty',
+  const { isStarted, isRefused, isLockedEmpty } = useDraftState(draft, (state) => ({
+    // Erasing the last digit must not take the form away.
+    isStarted: !isBlank(state.draft) || Object.keys(state.draft.edits).length > 0,
+    isLockedEmpty: state.draft.status === 'locked' && isBlank(state.draft),
     isRefused: refusalOf(state.draft) !== null,
   }));
   const [picking, setPicking] = useState(null);
 
   const isDateRefused = query.error?.code === 'invalid';
-  const today = answer === 'answered' && !query.isError ? query.data.today : undefined;
+  const today = useIfStillToday(answer === 'answered' && !query.isError ? query.data.today : undefined);
   const machines = query.data?.machines ?? lastKnownMachines;
 
   const moveFigures = async (otherDate) => {
@@ -68,6 +72,10 @@ const DatedReport = ({ date, isDateChosen, onChooseDate }) => {
         />
       );
     }
+    if (isLockedEmpty)
+      return (
+        <NoReport paidCents={query.data?.cashouts.completedCents} onPickDate={() => setPicking('open')} />
+      );
     if (answer === 'answered') return null;
     if (!machines) return <Waiting query={query} />;
     if (isStarted) return null;

@@ -1,7 +1,8 @@
 import { formatDate } from '@store-staff/core/dates';
 import Notice from '@/components/molecules/Notice/Notice';
 import StaleNotice, { isOffline } from '@/components/molecules/StaleNotice/StaleNotice';
-import AfterMidnight from '@/features/shift/AfterMidnight';
+import AfterDayEnd from '@/features/shift/AfterDayEnd';
+import Reopened from '@/features/shift/Reopened';
 import SinceSubmit from '@/features/shift/SinceSubmit';
 
 const WhyReadOnly = ({ report }) => {
@@ -51,6 +52,7 @@ const ReportNotices = ({ query, onChooseDate }) => {
       {report && (
         <>
           <WhyReadOnly report={report} />
+          <Reopened report={report} />
           <SinceSubmit report={report} />
           {report.businessDate < report.today && (
             <Notice
@@ -59,7 +61,7 @@ const ReportNotices = ({ query, onChooseDate }) => {
               action={{ label: 'Open today’s report', onPress: () => onChooseDate(report.today) }}
             />
           )}
-          <AfterMidnight report={report} />
+          <AfterDayEnd report={report} />
         </>
       )}
     </>

@@ -1,11 +1,12 @@
 import { formatDate } from '@store-staff/core/dates';
 import { formatMoney } from '@store-staff/core/money';
 import { countOf } from '@store-staff/core/text';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import Text from '@/components/atoms/Text/Text';
 import Dialog from '@/components/molecules/Dialog/Dialog';
 import Notice from '@/components/molecules/Notice/Notice';
+import { showToast } from '@/components/molecules/Toasts/showToast';
 import { useSubmitDraft } from '@/data/reports';
 import { conflictsOf, isClosed, shownField } from '@/features/drafts/logic/draft';
 import { NOTE } from '@/features/drafts/logic/kinds';
@@ -20,6 +21,8 @@ const FAILURES = {
   stale_version: 'Not submitted: another phone changed this report. Check the figures again.',
 };
 
+const describeFailure = (error) => FAILURES[error.code] ?? error.message;
+
 /** What will be sent. It follows the draft, and Submit sends only what it shows. */
 const SubmitDialog = ({ draft, machines, report, onClose }) => {
   const figures = useFigures(draft, machines, report);
@@ -30,6 +33,15 @@ const SubmitDialog = ({ draft, machines, report, onClose }) => {
     isOver: isClosed(state.draft),
   }));
   const submit = useSubmitDraft(draft);
+
+  // A customer may be waiting, so Wi-Fi that hangs must not hold the screen. The form shows how it ended.
+  const hasLeft = useRef(false);
+  const send = () =>
+    submit.mutateAsync().catch((error) => hasLeft.current && showToast(describeFailure(error), 'info'));
+  const leave = () => {
+    hasLeft.current = true;
+    onClose();
+  };
   const pendingCents = report?.cashouts.pendingCents;
 
   // A new machine, a conflict, a lock and the submitted report are all explained by the form beneath.
@@ -54,16 +66,17 @@ const SubmitDialog = ({ draft, machines, report, onClose }) => {
     <Dialog
       title={`Submit for ${formatDate(draft.date, 'long')}?`}
       message={`${countOf(machinesRead, 'machine')} read. After this, only a manager can reopen it.`}
-      error={submit.error && (FAILURES[submit.error.code] ?? submit.error.message)}
+      error={submit.error && describeFailure(submit.error)}
       confirm={{
         label: 'Submit',
         busy: submit.isPending,
         busyLabel: 'Submitting…',
         disabled: !report,
-        onPress: () => submit.mutate(),
+        onPress: send,
       }}
-      closeLabel="Back"
-      onClose={onClose}
+      closesWhileBusy
+      closeLabel={submit.isPending ? 'Close' : 'Back'}
+      onClose={leave}
     >
       <View style={styles.review}>
         {report ? (

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useHome } from '@/data/home';
-import { proposedToday } from './proposedToday';
+import { useLastHome } from '@/data/home';
+import { proposedToday } from '@/features/shift/dueReport';
 
-/** The store's date as last heard and as it probably is by now. Both are undefined if it was never heard. */
+/** Home as last heard, and what the store's date probably is by now. Both are undefined if it was never heard. */
 export const useProposedToday = () => {
-  const { data: home, dataUpdatedAt } = useHome({ enabled: false });
+  const { home, heardAt } = useLastHome();
   const [now] = useState(Date.now);
-  return { lastHeard: home?.businessDate, proposed: home && proposedToday(home, now - dataUpdatedAt) };
+  return { home, proposed: home && proposedToday(home, now - heardAt) };
 };

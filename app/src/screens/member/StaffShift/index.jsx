@@ -7,13 +7,14 @@ import QueryState from '@/components/molecules/QueryState/QueryState';
 import Screen from '@/components/molecules/Screen/Screen';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
 import { useStaffShift } from '@/data/shifts';
-import AfterMidnight from '@/features/shift/AfterMidnight';
+import ReopenDialog from '@/features/day/ReopenDialog';
+import AfterDayEnd from '@/features/shift/AfterDayEnd';
 import FinalTerms from '@/features/shift/FinalTerms';
 import PayoutTerms from '@/features/shift/PayoutTerms';
+import Reopened from '@/features/shift/Reopened';
 import SinceSubmit from '@/features/shift/SinceSubmit';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import Readings from './Readings';
-import ReopenDialog from './ReopenDialog';
 
 const Standing = ({ report }) => {
   if (report.submittedAt) {
@@ -60,8 +61,9 @@ const StaffShift = ({ route }) => {
         {(report) => (
           <>
             <Standing report={report} />
+            <Reopened report={report} />
             <SinceSubmit report={report} />
-            <AfterMidnight report={report} />
+            <AfterDayEnd report={report} />
             {report.note && (
               <SectionCard title="Note">
                 <Text>{report.note}</Text>
@@ -76,7 +78,16 @@ const StaffShift = ({ route }) => {
               <PayoutTerms report={report} bonusCents={report.bonusCents} payoutCents={report.payoutCents} />
             </SectionCard>
             {report.readings.length > 0 && <Readings report={report} />}
-            {isReopening && <ReopenDialog report={report} onClose={() => setReopening(false)} />}
+            {isReopening && (
+              <ReopenDialog
+                date={date}
+                reports={{ staffIds: [staffId], shiftVersions: { [staffId]: report.version } }}
+                title="Reopen this report?"
+                message={`It returns to draft and leaves the store’s totals until ${report.staffName} submits it again.`}
+                hint={`${report.staffName} sees this on Home.`}
+                onClose={() => setReopening(false)}
+              />
+            )}
           </>
         )}
       </QueryState>

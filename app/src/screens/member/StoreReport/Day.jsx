@@ -7,9 +7,11 @@ import Notice from '@/components/molecules/Notice/Notice';
 import QueryState from '@/components/molecules/QueryState/QueryState';
 import Screen from '@/components/molecules/Screen/Screen';
 import StaleNotice from '@/components/molecules/StaleNotice/StaleNotice';
+import { useIfStillToday } from '@/data/home';
 import { findingsOf } from '@/features/day/findings';
 import FindingsCard from '@/features/day/FindingsCard';
 import { dayTitle } from '@/features/day/labels';
+import ReopenDialog from '@/features/day/ReopenDialog';
 import { useOpenDay } from '@/features/day/useOpenDay';
 import DraftNotices from '@/features/drafts/DraftNotices';
 import NextBar from '@/features/drafts/NextBar';
@@ -22,7 +24,6 @@ import Columns from './Columns';
 import { FIELD_ORDER, shownTotals } from './figures';
 import Hero from './Hero';
 import PrintDialog from './PrintDialog';
-import ReopenDialog from './ReopenDialog';
 import RunningProfit from './RunningProfit';
 import ShiftsCard from './ShiftsCard';
 import Standing from './Standing';
@@ -57,7 +58,7 @@ const Day = ({ date }) => {
   const closeDialog = () => setDialog(null);
   const hasForm = Boolean(report) || isBlind;
   const hasTyped = FIELD_ORDER.some((name) => typed[name] !== null);
-  const isCurrent = report && !query.isError;
+  const isCurrent = Boolean(useIfStillToday(report?.today)) && !query.isError;
   const title = `${dayTitle(date, report?.today)}${isCurrent ? nearnessOf(date, report.today) : ''}`;
 
   const footer = (
@@ -151,7 +152,16 @@ const Day = ({ date }) => {
         onPick={(picked) => navigation.setParams({ date: picked })}
         onClose={closeDialog}
       />
-      {dialog === 'reopen' && <ReopenDialog date={date} version={report.version} onClose={closeDialog} />}
+      {dialog === 'reopen' && (
+        <ReopenDialog
+          date={date}
+          reports={{ storeReport: true, version: report.version }}
+          title="Reopen the store report?"
+          message="It becomes a draft with its figures kept, and needs submitting again before the day can be locked. Shift reports stay as they are."
+          hint="Other managers see this on the report."
+          onClose={closeDialog}
+        />
+      )}
       {dialog === 'print' && (
         <PrintDialog
           report={report}

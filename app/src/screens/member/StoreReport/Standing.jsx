@@ -4,6 +4,7 @@ import ListCard from '@/components/molecules/ListCard/ListCard';
 import Notice from '@/components/molecules/Notice/Notice';
 import { describeChangeSinceSubmit, findingsOf, shiftsLeftOut } from '@/features/day/findings';
 import { describeLock } from '@/features/day/labels';
+import Reopened from '@/features/shift/Reopened';
 
 /** What has happened to the day, and what it still waits for. */
 const Standing = ({ report }) => {
@@ -30,6 +31,7 @@ const Standing = ({ report }) => {
   ].filter(Boolean);
   return (
     <>
+      <Reopened report={report} />
       {report.changedSinceSubmit && (
         <Notice
           icon="swap-vertical"

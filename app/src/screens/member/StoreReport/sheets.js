@@ -118,7 +118,7 @@ const sheet = (styles, storeName, report, body) =>
       </head>
       <body>
         ${heading(storeName, report)} ${body}
-        <footer>As of ${moment(report.today, report.localTime)}, store time</footer>
+        <footer>As of ${moment(report.localDate ?? report.today, report.localTime)}, store time</footer>
       </body>
     </html>`;
 

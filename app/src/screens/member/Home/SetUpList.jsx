@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import Button from '@/components/atoms/Button/Button';
+import Divider from '@/components/atoms/Divider/Divider';
+import SectionCard from '@/components/molecules/SectionCard/SectionCard';
+import SettingsRow from '@/components/molecules/SettingsRow/SettingsRow';
+import { showToast } from '@/components/molecules/Toasts/showToast';
+import { useDismissSetUp } from '@/data/home';
+
+const STEPS = [
+  {
+    name: 'machines',
+    screen: 'Machines',
+    icon: 'hardware-chip-outline',
+    title: 'Add this store’s machines',
+    subtitle: 'Shift reports ask for their IN and OUT',
+  },
+  {
+    name: 'settings',
+    screen: 'Settings',
+    icon: 'options-outline',
+    title: 'Say how the store works',
+    subtitle: 'The day’s end, meters and the drawer',
+  },
+  {
+    name: 'staff',
+    screen: 'Staff',
+    icon: 'person-add-outline',
+    title: 'Invite your staff',
+    subtitle: 'They pay out from their own phones',
+  },
+  {
+    name: 'customers',
+    screen: 'Customers',
+    icon: 'people-outline',
+    title: 'Add your customers',
+    subtitle: 'One by one, or from a spreadsheet',
+  },
+];
+
+/** A new store's first steps. `done` has a flag for each. */
+const SetUpList = ({ done }) => {
+  const navigation = useNavigation();
+  const dismiss = useDismissSetUp();
+  const left = STEPS.filter(({ name }) => !done[name]);
+  return (
+    <SectionCard
+      flush
+      title="Get the store ready"
+      right={`${STEPS.length - left.length} of ${STEPS.length} done`}
+    >
+      {left.map(({ name, screen, ...row }) => (
+        <SettingsRow key={name} {...row} onPress={() => navigation.navigate(screen)} />
+      ))}
+      <Divider />
+      <Button
+        variant="link"
+        label="Hide this list"
+        busy={dismiss.isPending}
+        onPress={() => dismiss.mutate(undefined, { onError: ({ message }) => showToast(message, 'info') })}
+      />
+    </SectionCard>
+  );
+};
+
+export default SetUpList;

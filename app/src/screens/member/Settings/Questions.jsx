@@ -1,0 +1,70 @@
+import { LATEST_DAY_END_HOUR } from '@store-staff/core/settings';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import Chip from '@/components/atoms/Chip/Chip';
+import Row from '@/components/atoms/Row/Row';
+import Text from '@/components/atoms/Text/Text';
+import { useIsCrowded } from '@/hooks/scaling';
+import { styles } from './styles';
+import { describeDayEnd, YES_NO_QUESTIONS } from './wording';
+
+const HOURS = Array.from({ length: LATEST_DAY_END_HOUR + 1 }, (_, hour) => [
+  hour,
+  hour === 0 ? 'Midnight' : `${hour} AM`,
+]);
+const YES_OR_NO = [
+  [true, 'Yes'],
+  [false, 'No'],
+];
+
+/** `effect` says what the chosen answer does. */
+export const Question = ({ title, effect, children }) => (
+  <View role="group" aria-label={title} style={styles.question}>
+    <Text weight="bold" tone="title">
+      {title}
+    </Text>
+    {children}
+    {effect ? (
+      <Text tone="muted" aria-live="polite">
+        {effect}
+      </Text>
+    ) : null}
+  </View>
+);
+
+const Answers = ({ options, field: { value, onChange } }) => {
+  const style = useIsCrowded() ? styles.half : styles.third;
+  return (
+    <Row wrap>
+      {options.map(([answer, label]) => (
+        <Chip
+          key={label}
+          label={label}
+          selected={answer === value}
+          onPress={() => onChange(answer)}
+          style={style}
+        />
+      ))}
+    </Row>
+  );
+};
+
+export const DayEndQuestion = ({ control }) => {
+  const { field } = useController({ control, name: 'dayEndsAtHour' });
+  return (
+    <Question title="By when is the night’s last report in?" effect={describeDayEnd(field.value)}>
+      <Text tone="muted">Choose a time well after closing.</Text>
+      <Answers options={HOURS} field={field} />
+    </Question>
+  );
+};
+
+export const YesNoQuestion = ({ control, name }) => {
+  const { field } = useController({ control, name });
+  const { title, yes, no } = YES_NO_QUESTIONS[name];
+  return (
+    <Question title={title} effect={field.value ? yes : no}>
+      <Answers options={YES_OR_NO} field={field} />
+    </Question>
+  );
+};
