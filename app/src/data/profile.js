@@ -16,7 +16,7 @@ const useProfileWrite = (write) =>
       const changes = await write(input, { userId: user.id });
       // An older read that is still on its way would put the old values back.
       await queryClient.cancelQueries({ queryKey: ['me'] });
-      await session().setUser({ ...user, ...changes });
+      await session().setUser({ ...session().user, ...changes, id: user.id });
     },
     onSuccess: () => void queryClient.invalidateQueries(),
   });
@@ -27,8 +27,12 @@ export const useSaveProfile = () =>
 export const useSavePhoto = () =>
   useProfileWrite(async (uri, asUser) => {
     const { buffer } = await preparePhoto(uri);
-    return (await http.put('/me/photo', buffer, { ...asUser, headers: { 'Content-Type': 'image/jpeg' } }))
-      .data;
+    return (
+      await http.put('/me/photo', buffer, {
+        ...asUser,
+        headers: { 'Content-Type': 'application/octet-stream' },
+      })
+    ).data;
   });
 
 export const useRemovePhoto = () =>

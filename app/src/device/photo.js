@@ -1,7 +1,8 @@
 import { AppError } from '@store-staff/core/errors';
 import { MAX_PHOTO_BYTES, PHOTO_SIZE_PX } from '@store-staff/core/limits';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { withoutBlackBackground } from './transparency';
 
 const JPEG_QUALITY = 0.85;
 
@@ -11,30 +12,27 @@ export const pickFromGallery = async () => {
   return assets?.[0].uri ?? null;
 };
 
-const squareJpegBase64 = async (uri) => {
+const squareBase64 = async (uri) => {
   // The decoded size, since a picker may report the size from before the picture was turned upright.
   const { width, height } = await ImageManipulator.manipulate(uri).renderAsync();
   const side = Math.min(width, height);
-  const square = await ImageManipulator.manipulate(uri)
+  const square = ImageManipulator.manipulate(uri)
     .crop({
       originX: Math.floor((width - side) / 2),
       originY: Math.floor((height - side) / 2),
       width: side,
       height: side,
     })
-    .resize({ width: PHOTO_SIZE_PX, height: PHOTO_SIZE_PX })
-    .renderAsync();
-  const { base64 } = await square.saveAsync({
-    format: SaveFormat.JPEG,
-    compress: JPEG_QUALITY,
-    base64: true,
-  });
+    .resize({ width: PHOTO_SIZE_PX, height: PHOTO_SIZE_PX });
+  const { context, format } = withoutBlackBackground(square, uri);
+  const picture = await context.renderAsync();
+  const { base64 } = await picture.saveAsync({ format, compress: JPEG_QUALITY, base64: true });
   return base64;
 };
 
-/** The middle square of a picture as the bytes of a 512 px JPEG, which leaves its location tags behind. */
+/** The middle square of a picture as the bytes of a 512 px image, which leaves its location tags behind. */
 export const preparePhoto = async (uri) => {
-  const base64 = await squareJpegBase64(uri).catch(() => {
+  const base64 = await squareBase64(uri).catch(() => {
     throw new AppError('invalid', { message: 'This picture could not be read. Choose another' });
   });
   const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));

@@ -11,11 +11,12 @@ export const isSafeServer = (serverUrl) => {
 
 export const PLAIN_HTTP_REFUSED = 'The address must start with https:// so that store data is encrypted.';
 
-/** An address as typed, or any link to the server such as an invitation, read as the server's origin. */
+/** An address as typed, or any text with a link to the server such as an invitation, read as the server's origin. */
 export const serverAddressSchema = z
   .string()
   .trim()
   .min(1, 'Enter the server address')
+  .transform((text) => /\bhttps?:\/\/\S+\?\S+/i.exec(text)?.[0] ?? text)
   .transform((text) => (text.includes('://') ? text : `https://${text}`))
   .pipe(z.url({ protocol: /^https?$/, error: 'Enter an address such as store.example.com' }))
   .transform((url) => new URL(url).origin)

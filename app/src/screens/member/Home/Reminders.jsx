@@ -9,6 +9,14 @@ const Reminders = ({ home }) => {
   if (!useIsManager()) return null;
   return (
     <>
+      {home.staffReviewDue && (
+        <ListCard
+          tone="waiting"
+          title="Go through the staff list"
+          subtitle="A backup was restored, so someone who has left may have access again"
+          onPress={() => navigation.navigate('Staff')}
+        />
+      )}
       {home.approvalCount > 0 && (
         <ListCard
           tone="waiting"
