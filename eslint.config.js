@@ -21,9 +21,19 @@ const NO_HTTP = refuse('^@/http/client$', 'Screens and features reach the server
 
 // In each list a folder imports only from those after it, so no two import each other.
 const APP_LAYERS = ['screens', 'features', 'components', 'data', 'http', 'session', 'device', 'hooks'];
-const APP_FEATURES = ['payout', 'day', 'shift', 'drafts', 'vouchers', 'cashouts', 'customers'];
+const APP_FEATURES = [
+  'webApp',
+  'payout',
+  'day',
+  'shift',
+  'drafts',
+  'vouchers',
+  'cashouts',
+  'customers',
+  'attempts',
+];
 const SERVER_FEATURES = `
-  health housekeeping backups check exports home days cashouts shifts vouchers customers machines
+  health housekeeping backups check exports home days cashouts shifts readings vouchers customers machines
   accounts staff erasure invitations profile settings stores sessions users totals locks audit throttle`
   .trim()
   .split(/\s+/);
@@ -77,13 +87,22 @@ const serverFeature = (name) => {
 };
 
 export default defineConfig([
-  globalIgnores(['**/dist/', '**/.expo/', 'app/android/', 'app/ios/', 'playwright-report/', 'test-results/']),
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    'app/android/',
+    'app/generated/',
+    'app/ios/',
+    'playwright-report/',
+    'test-results/',
+  ]),
   { files: ['**/*.{js,jsx}'], extends: [js.configs.recommended] },
   {
     files: ['app/**/*.{js,jsx}'],
     extends: [expo],
-    // Only to resolve the @/ alias: nothing checks types.
     settings: {
+      'import/core-modules': ['web-fonts'],
+      // Only to resolve the @/ alias: nothing checks types.
       'import/resolver': {
         typescript: { project: fileURLToPath(new URL('app/jsconfig.json', import.meta.url)) },
       },

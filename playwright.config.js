@@ -19,6 +19,8 @@ export default defineConfig({
     locale: 'en-US',
     // Far from the test store's New York, so that a date taken from the phone shows up as wrong.
     timezoneId: 'Asia/Tokyo',
+    // Each test would store the whole app again. Those about the worker allow it.
+    serviceWorkers: 'block',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     // Without a graphics card, emulating one only costs CPU.

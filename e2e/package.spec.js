@@ -7,7 +7,7 @@ import { rootDir } from '../scripts/paths.js';
 import { runNpm } from '../scripts/run.js';
 
 const IMPORTED = /(?:\bfrom |\bimport\(|\bnew URL\()'([^']+\.js(?:on)?|[#@\w][^' ]*)'/g;
-const SERVED = /["'(](\/(?:assets\/|_expo\/|favicon)[^"')]+)/g;
+const SERVED = /["'(](\/(?:assets\/|_expo\/|favicon|icon-|manifest\.|sw\.)[^"')]+)/g;
 
 const read = (file) => readFileSync(join(rootDir, file), 'utf8');
 const namesIn = (file, pattern) => [...read(file).matchAll(pattern)].map(([, name]) => name);
@@ -45,7 +45,9 @@ test('the package holds all that the server imports and the web app loads, and n
     /snapshotWorker/,
     /^nodemailer$/,
     /index-\w+\.js$/,
-    /\.ttf$/,
+    /\.woff2$/,
+    /sw\.js$/,
+    /manifest\.json$/,
     /\.wasm$/,
   ])
     expect([...needed]).toContainEqual(expect.stringMatching(kind));

@@ -1,4 +1,4 @@
 import { exitWith } from './run.js';
 import { buildWeb } from './webBuild.js';
 
-await buildWeb({ precompress: process.argv.includes('--precompress') }).catch(exitWith);
+await buildWeb().catch(exitWith);

@@ -1,6 +1,5 @@
 // Redraws the app's icons from one drawing. Needs ImageMagick's `convert` on the PATH.
 import { execFileSync } from 'node:child_process';
-import fs from 'node:fs';
 import path from 'node:path';
 import { appDir } from './paths.js';
 
@@ -26,17 +25,17 @@ const whiteReceipt = (scale) => [
 const tile = (scale) => [...GRADIENT, ...whiteReceipt(scale), '-composite', '-alpha', 'off'];
 
 const pictures = {
-  'icon.png': tile(1),
+  'src/assets/icon.png': tile(1),
   // Android's launchers may mask all but the middle 61%.
-  'adaptive-icon.png': whiteReceipt(0.72),
-  'adaptive-background.png': GRADIENT,
-  'splash-icon.png': [...whiteReceipt(0.9), '-resize', '512'],
-  'favicon.png': [...tile(1.3), '-resize', '48'],
+  'src/assets/adaptive-icon.png': whiteReceipt(0.72),
+  'src/assets/adaptive-background.png': GRADIENT,
+  'src/assets/splash-icon.png': [...whiteReceipt(0.9), '-resize', '512'],
+  'src/assets/favicon.png': [...tile(1.3), '-resize', '48'],
+  'public/icon-192.png': [...tile(1), '-resize', '192'],
+  'public/icon-512.png': [...tile(1), '-resize', '512'],
 };
 
-const assetsDir = path.join(appDir, 'src/assets');
-fs.mkdirSync(assetsDir, { recursive: true });
 for (const [name, steps] of Object.entries(pictures)) {
-  const file = path.join(assetsDir, name);
+  const file = path.join(appDir, name);
   execFileSync('convert', ['-size', `${SIDE_PX}x${SIDE_PX}`, ...steps, '-depth', '8', '-strip', file]);
 }

@@ -3,10 +3,10 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { rootDir } from './paths.js';
 
-const IGNORED = /^(node_modules|dist|android|ios|testing|\..*|.*\.test\.jsx?)$/;
+const IGNORED = /^(node_modules|dist|generated|android|ios|testing|\..*|.*\.test\.jsx?)$/;
 
 /** Every source file under a file or folder, in a fixed order. */
-const sourceFiles = (target) =>
+export const sourceFiles = (target) =>
   fs.statSync(target).isFile()
     ? [target]
     : fs

@@ -8,5 +8,5 @@ if (process.env.npm_package_resolved) {
   // An install would inherit it, and come back here.
   delete process.env.npm_package_resolved;
   await installMissing().catch(exitWith);
-  await buildWeb({ precompress: true }).catch(exitWith);
+  await buildWeb().catch(exitWith);
 }

@@ -6,14 +6,16 @@ import { fingerprint, isStamped } from './fingerprint.js';
 import { appDir, webDir } from './paths.js';
 import { runTool } from './run.js';
 
-const COMPRESSIBLE = /\.(js|css|html|ttf|wasm)$/;
+const COMPRESSIBLE = /\.(js|css|html|wasm)$/;
 // Brotli's top level takes ten times as long as this one, for a tenth less.
 const BROTLI_LEVEL = 9;
+
+const SOURCES = ['app', 'core', 'package-lock.json', 'scripts/serviceWorker.js', 'scripts/webFonts.js'];
 
 const sourceFingerprint = () => {
   const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
   const envFiles = fs.readdirSync(appDir).filter((name) => name.startsWith('.env'));
-  const targets = ['app', 'core', 'package-lock.json', ...envFiles.map((name) => `app/${name}`)];
+  const targets = [...SOURCES, ...envFiles.map((name) => `app/${name}`)];
   return fingerprint(targets, JSON.stringify(settings.sort()));
 };
 
@@ -30,17 +32,18 @@ const compress = async (file) => {
 };
 
 /** Builds the web app into app/dist, unless the build there was made from the same sources. */
-export const buildWeb = async ({ precompress = false, quiet = false } = {}) => {
+export const buildWeb = async ({ quiet = false } = {}) => {
   const stampFile = path.join(webDir, '.fingerprint');
   const sources = sourceFingerprint();
-  if (!isStamped(stampFile, sources)) {
-    if (!quiet) console.log('Building the web app. The first build takes a minute or two.');
-    await runTool('expo', ['export', '--platform', 'web', '--output-dir', webDir], { cwd: appDir, quiet });
-    fs.writeFileSync(stampFile, sources);
-  }
-  if (!precompress) return;
+  if (isStamped(stampFile, sources)) return;
+  if (!quiet) console.log('Building the web app. The first build takes a minute or two.');
+  const [{ writeServiceWorker }] = await Promise.all([
+    // Imported late: `npm start` loads this file before it has installed anything.
+    import('./serviceWorker.js'),
+    runTool('expo', ['export', '--platform', 'web', '--output-dir', webDir], { cwd: appDir, quiet }),
+  ]);
+  await writeServiceWorker(webDir);
   const files = fs.readdirSync(webDir, { recursive: true }).map((name) => path.join(webDir, name));
-  await Promise.all(
-    files.filter((file) => COMPRESSIBLE.test(file) && !fs.existsSync(`${file}.br`)).map(compress),
-  );
+  await Promise.all(files.filter((file) => COMPRESSIBLE.test(file)).map(compress));
+  fs.writeFileSync(stampFile, sources);
 };

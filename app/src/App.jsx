@@ -1,28 +1,29 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import Toasts from './components/molecules/Toasts/Toasts';
 import { useCurrentUser } from './data/account';
 import { startQueryCache } from './data/queryCache';
 import { queryClient } from './data/queryClient';
 import { startCrashReports } from './device/crashReports';
+import { useCanDrawText } from './device/fonts';
+import RootView from './device/RootView';
+import { startWebApp } from './device/webApp';
 import { startDraftSync } from './features/drafts/useDraft';
 import { watchConnection } from './http/connection';
 import CrashBoundary from './screens/CrashBoundary';
 import Navigator from './screens/Navigator';
 import { useSessionStore } from './session/store';
-import { fontAssets } from './theme';
 
 const styles = StyleSheet.create({ root: { flex: 1 } });
 
 startCrashReports();
 SplashScreen.preventAutoHideAsync();
 watchConnection();
+startWebApp();
 const restored = useSessionStore.getState().restore().then(startQueryCache);
 
 const useIsRestored = () => {
@@ -44,13 +45,12 @@ const DraftSync = () => {
 };
 
 const App = () => {
-  // Without its fonts the app is plainer but whole.
-  const [fontsLoaded, fontError] = useFonts(fontAssets);
+  const canDrawText = useCanDrawText();
   const isRestored = useIsRestored();
-  if (!isRestored || !(fontsLoaded || fontError)) return null;
+  if (!isRestored || !canDrawText) return null;
 
   return (
-    <GestureHandlerRootView style={styles.root} onLayout={() => SplashScreen.hide()}>
+    <RootView style={styles.root} onLayout={() => SplashScreen.hide()}>
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <StatusBar style="light" />
@@ -62,7 +62,7 @@ const App = () => {
           <Toasts />
         </QueryClientProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </RootView>
   );
 };
 

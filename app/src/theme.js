@@ -1,13 +1,13 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import Ionicons from '@expo/vector-icons/Ionicons';
+import { Platform } from 'react-native';
 
-// With the icons' font among them, the first screen is drawn once rather than without icons and again.
-export const fontAssets = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
+const family = (name) => Platform.select({ web: `${name}, system-ui, sans-serif`, default: name });
 
 // A family for each weight: Android ignores `fontWeight` on fonts that are loaded at run time.
-export const fonts = { regular: 'Inter_400Regular', semibold: 'Inter_600SemiBold', bold: 'Inter_700Bold' };
+export const fonts = {
+  regular: family('Inter_400Regular'),
+  semibold: family('Inter_600SemiBold'),
+  bold: family('Inter_700Bold'),
+};
 
 export const colors = {
   action: '#0B5CDD',

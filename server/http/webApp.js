@@ -5,14 +5,16 @@ import { AppError } from '#core/errors';
 import { securePages } from './security.js';
 
 // Expo puts a hash of the contents in the name of each bundle and asset.
-const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
+export const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
+
+export const NOT_A_SCREEN = /^\/(api|assets|_expo)(\/|$)/;
 
 const cacheControlFor = (file) =>
   HASHED_NAME.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache';
 
 const isAppScreen = ({ method, url }) => {
   const [path] = url.split('?');
-  return ['GET', 'HEAD'].includes(method) && !/^\/(api|assets|_expo)(\/|$)/.test(path) && !extname(path);
+  return ['GET', 'HEAD'].includes(method) && !NOT_A_SCREEN.test(path) && !extname(path);
 };
 
 export const hasWebApp = (webRoot) => Boolean(webRoot) && existsSync(join(webRoot, 'index.html'));

@@ -6,7 +6,7 @@ import { useScope } from '@/session/store';
 import { colors } from '@/theme';
 import GuestNavigator, { guestLinks } from './guest/Navigator';
 import { linkingProps } from './links';
-import MemberNavigator, { memberLinks, openTabFromAbove, storelessLinks } from './member/Navigator';
+import WithMemberScreens from './WithMemberScreens';
 
 // On by itself on a phone. Without it a browser keeps painting, and tabbing into, the tabs beneath the open one.
 enableScreens();
@@ -17,7 +17,8 @@ const THEME = {
 };
 const DOCUMENT_TITLE = { formatter: () => 'Store Staff' };
 
-const Container = ({ isSignedIn, hasStore }) => {
+const Container = ({ memberScreens, isSignedIn, hasStore }) => {
+  const { default: MemberNavigator, memberLinks, openTabFromAbove, storelessLinks } = memberScreens ?? {};
   const navigation = useNavigationContainerRef();
   const signedInLinks = hasStore ? memberLinks : storelessLinks;
   const [linking] = useState(() => linkingProps(isSignedIn ? signedInLinks : guestLinks, { isSignedIn }));
@@ -26,7 +27,7 @@ const Container = ({ isSignedIn, hasStore }) => {
       ref={navigation}
       theme={THEME}
       documentTitle={DOCUMENT_TITLE}
-      onUnhandledAction={(action) => openTabFromAbove(navigation, action)}
+      onUnhandledAction={(action) => isSignedIn && openTabFromAbove(navigation, action)}
       {...linking}
     >
       {isSignedIn ? <MemberNavigator /> : <GuestNavigator />}
@@ -37,9 +38,19 @@ const Container = ({ isSignedIn, hasStore }) => {
 // The key drops every screen with its half-filled form, so nothing passes to the next user or store.
 const Navigator = () => {
   const { userId, storeId } = useScope();
+  const isSignedIn = userId !== null;
   return (
     <TouchRoot>
-      <Container key={`${userId}|${storeId}`} isSignedIn={userId !== null} hasStore={storeId !== null} />
+      <WithMemberScreens areNeeded={isSignedIn}>
+        {(memberScreens) => (
+          <Container
+            key={`${userId}|${storeId}`}
+            memberScreens={memberScreens}
+            isSignedIn={isSignedIn}
+            hasStore={storeId !== null}
+          />
+        )}
+      </WithMemberScreens>
     </TouchRoot>
   );
 };

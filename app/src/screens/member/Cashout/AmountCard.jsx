@@ -7,6 +7,7 @@ import FormField from '@/components/molecules/FormField/FormField';
 import MoneyField from '@/components/molecules/MoneyField/MoneyField';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
 import { useSteadySuggestions } from '@/features/customers/useSteadySuggestions';
+import { usePayoutEntry } from '@/features/webApp/openPayout';
 
 const AmountCard = ({ control, needsReason, onSubmit }) => {
   const {
@@ -15,6 +16,7 @@ const AmountCard = ({ control, needsReason, onSubmit }) => {
   } = useController({ control, name: 'amount' });
   const usualAmounts = useSteadySuggestions()?.amountsCents ?? [];
   const { cents: typedCents } = parseMoney(value);
+  usePayoutEntry(value !== '');
 
   const choose = (cents) => {
     Keyboard.dismiss();

@@ -11,6 +11,7 @@ import LockedNotice from '@/features/payout/LockedNotice';
 import PayDialog from '@/features/payout/PayDialog';
 import PayNotice from '@/features/payout/PayNotice';
 import { usePayFlow } from '@/features/payout/usePayFlow';
+import { usePayoutEntry } from '@/features/webApp/openPayout';
 import { useStore } from '@/session/store';
 import AmountCard from './AmountCard';
 import CustomerToday from './CustomerToday';
@@ -32,6 +33,7 @@ const Cashout = ({ navigation, route }) => {
     fieldState: customerState,
   } = useController({ control, name: 'customer' });
   const { field: type } = useController({ control, name: 'type' });
+  usePayoutEntry(Boolean(customer));
 
   const flow = usePayFlow({
     onSaved: (cashout, { wasJustSaved }) => {

@@ -6,6 +6,7 @@ import Screen from '@/components/molecules/Screen/Screen';
 import { useHome, useLastHome } from '@/data/home';
 import LockedNotice from '@/features/payout/LockedNotice';
 import PayNotice from '@/features/payout/PayNotice';
+import WebAppOffers from '@/features/webApp/WebAppOffers';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { useStore } from '@/session/store';
 import Freshness from './Freshness';
@@ -43,6 +44,7 @@ const Home = () => {
       )}
       <Totals home={home} isStale={query.isError || hasDayEnded} />
       {home?.setUp && <SetUpList done={home.setUp} />}
+      <WebAppOffers />
       {home && <ReportCards home={home} today={hasDayEnded ? undefined : home.businessDate} />}
       {home && <Reminders home={home} />}
       <Tiles home={hasDayEnded ? undefined : home} />

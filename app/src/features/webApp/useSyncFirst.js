@@ -1,0 +1,24 @@
+import { formatDate } from '@store-staff/core/dates';
+import { useMutation } from '@tanstack/react-query';
+import { isSynced, refusalOf } from '@/features/drafts/logic/draft';
+import { storedDraftsFor } from '@/features/drafts/sync';
+import { currentScope, useSessionStore } from '@/session/store';
+
+const syncStore = async ({ id }) => {
+  const storedDrafts = storedDraftsFor({ ...currentScope(), storeId: id });
+  await storedDrafts.syncAll();
+  // No wait would sync a refused draft.
+  const left = Object.values(storedDrafts.store.getState().byKey).find(
+    ({ draft }) => !isSynced(draft) && !refusalOf(draft),
+  );
+  if (left)
+    throw new Error(
+      `Your report for ${formatDate(left.date, 'long')} has not synced. Try again once it has.`,
+    );
+};
+
+/** A mutation that syncs the drafts of all the user's stores and then runs `step`, or fails naming one that is left. */
+export const useSyncFirst = (step) =>
+  useMutation({
+    mutationFn: () => Promise.all(useSessionStore.getState().user.stores.map(syncStore)).then(step),
+  });
