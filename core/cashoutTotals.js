@@ -3,7 +3,7 @@ import { cashoutTypeLabels } from './messages.js';
 
 /**
  * Totals of cashout groups (`{ type, status, count, amountCents }`), narrowed by any of the group's fields.
- * `byType` holds completed amounts only, so it adds up to `completedCents`.
+ * `byType` holds completed amounts only, so it adds up to `completedCents`. `reversedCents` is part of `rejectedCents`.
  */
 export const summarizeCashouts = (groups, filter = {}) => {
   const only = (wanted) => {
@@ -17,6 +17,7 @@ export const summarizeCashouts = (groups, filter = {}) => {
     pendingCents: centsOf({ status: 'pending_approval' }),
     pendingCount: sumOf(only({ status: 'pending_approval' }), 'count'),
     rejectedCents: centsOf({ status: 'rejected' }),
+    reversedCents: sumOf(only({}), 'reversedCents'),
     byType: Object.fromEntries(
       Object.keys(cashoutTypeLabels).map((type) => [type, centsOf({ status: 'completed', type })]),
     ),

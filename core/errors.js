@@ -22,6 +22,7 @@ export const errorCatalog = {
   has_records: [409, 'This person has records in the store. Deactivate them instead'],
   label_taken: [409, 'Another machine has this name'],
   last_manager: [409, 'A store needs a manager. Make someone else a manager first'],
+  meter_went_back: [409, 'Now is below Before. Correct one of them, or say that the meter was reset'],
   missing_readings: [409, 'Every active machine needs a reading'],
   name_taken: [409, 'You already have a store with this name'],
   not_completed: [409, 'Only a completed cashout can be reversed'],

@@ -52,7 +52,8 @@ const isEntered = (cents) => cents !== null && cents !== undefined;
 
 export const isReadingComplete = (reading) => READING_FIELDS.every((field) => isEntered(reading?.[field]));
 
-export const isReadingBlank = (reading) => !READING_FIELDS.some((field) => isEntered(reading?.[field]));
+export const isReadingBlank = (reading) =>
+  !reading?.metersNow && !READING_FIELDS.some((field) => isEntered(reading?.[field]));
 
 /** The machines that block Submit: active ones without all four figures, and inactive ones left half filled. */
 export const machinesMissingReadings = (machines, readings) => {

@@ -13,6 +13,7 @@ export const MAX_BODY_BYTES = 512 * 1024;
 export const MAX_PROBLEMS_LISTED = 20;
 export const MAX_FIELD_PATH_LENGTH = 80;
 export const MAX_MACHINES = 1000;
+export const MAX_BILL_COUNT = 9999;
 export const MAX_VOUCHER_BATCH = 100;
 export const MAX_RANGE_DAYS = 1100;
 export const MAX_PHOTO_BYTES = 2 * 1024 * 1024;

@@ -6,6 +6,7 @@ export const messages = {
   customerHasTransactions: 'Customer has transactions',
   voucherInvalid: 'Voucher not valid',
   alreadyRedeemed: (time) => `Already redeemed at ${time}`,
+  countRequired: 'Enter Counted, even if it is 0',
   pendingApproval: 'Pending approval',
   clockWrong: (serverTime, phoneTime) =>
     `The server’s clock is wrong. It says ${serverTime}, but this phone says ${phoneTime}. Tell whoever runs the server`,
@@ -39,6 +40,8 @@ export const figureLabels = {
   startCents: 'Start',
   bonusCents: 'Bonus',
   extraCents: 'Extra',
+  toSafeCents: 'To safe',
+  countedCents: 'Counted',
   bankStartCents: 'Bank Start',
   laborCents: 'Labor',
   foodSupplyCents: 'Food + Supply',

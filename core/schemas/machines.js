@@ -4,16 +4,23 @@ import { body, flag, requiredLine } from './fields.js';
 
 const machineLabel = requiredLine('Enter a name', MAX_MACHINE_LABEL_LENGTH);
 
-export const newMachineSchema = body({ label: machineLabel, active: flag.default(true) });
+export const newMachineSchema = body({
+  label: machineLabel,
+  active: flag.default(true),
+  hasSecondPair: flag.default(true),
+});
 
-export const machineChangeSchema = body({ label: machineLabel.optional(), active: flag.optional() });
+export const machineChangeSchema = body({ label: machineLabel, active: flag, hasSecondPair: flag }).partial();
 
 export const newMachineBatchSchema = body({
   labels: z
     .array(machineLabel, 'Send a list of names')
     .min(1, 'Add at least one machine')
     .max(MAX_MACHINES, `A store has at most ${MAX_MACHINES} machines`),
+  hasSecondPair: flag.default(true),
 });
+
+export const allMachinesChangeSchema = body({ hasSecondPair: flag });
 
 const RUN_NUMBER = /^\d{1,6}$/;
 

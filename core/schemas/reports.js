@@ -1,9 +1,11 @@
 import * as z from 'zod';
 import { daysBetween } from '../dates.js';
-import { READING_FIELDS, SHIFT_FIELDS, STORE_FIELDS } from '../formulas.js';
-import { MAX_MACHINES, MAX_RANGE_DAYS, MAX_SHIFT_NOTE_LENGTH, REASON_LENGTH } from '../limits.js';
+import { BILLS, COINS, DRAWER_FIELDS } from '../drawer.js';
+import { SHIFT_FIELDS, STORE_FIELDS } from '../formulas.js';
+import { MAX_BILL_COUNT, MAX_RANGE_DAYS, MAX_SHIFT_NOTE_LENGTH, REASON_LENGTH } from '../limits.js';
 import { body, businessDate, cursor, entryCents, flag, id, optionalText, reason, version } from './fields.js';
 import { phoneTime } from './phoneTime.js';
+import { draftReadings, submittedReadings } from './readings.js';
 
 // In a draft, null blanks a figure and leaving it out keeps what is saved.
 const draftFigures = (fields) => Object.fromEntries(fields.map((field) => [field, entryCents().nullish()]));
@@ -12,24 +14,22 @@ const zeroWhenBlank = entryCents()
   .nullish()
   .transform((cents) => cents ?? 0);
 
-const readings = z
-  .array(
-    z.object({ machineId: id, ...draftFigures(READING_FIELDS) }, 'Send a reading'),
-    'Send a list of readings',
-  )
-  .max(MAX_MACHINES, `A store has at most ${MAX_MACHINES} machines`)
-  .refine(
-    (list) => new Set(list.map(({ machineId }) => machineId)).size === list.length,
-    'A machine is listed twice',
-  );
+const howMany = `Enter a whole number up to ${MAX_BILL_COUNT}`;
+export const billCount = z.int(howMany).min(0, howMany).max(MAX_BILL_COUNT, howMany);
+
+const cashCount = z
+  .partialRecord(z.enum([...BILLS, ...COINS].map(String)), billCount, 'Send a count for each bill and coin')
+  .nullish()
+  .describe('How many of each bill and coin, by its value in cents');
 
 export const shiftNote = optionalText(MAX_SHIFT_NOTE_LENGTH);
 
 export const shiftDraftSchema = body({
   version: version.nullish(),
-  ...draftFigures(SHIFT_FIELDS),
+  ...draftFigures([...SHIFT_FIELDS, ...DRAWER_FIELDS]),
+  cashCount,
   note: shiftNote,
-  readings: readings.default([]),
+  readings: draftReadings,
 });
 
 export const shiftSubmitSchema = body({
@@ -38,9 +38,14 @@ export const shiftSubmitSchema = body({
   startCents: entryCents('Enter Start, even if it is 0'),
   bonusCents: zeroWhenBlank,
   extraCents: zeroWhenBlank,
+  toSafeCents: zeroWhenBlank,
+  countedCents: entryCents().nullish().describe('Required where the store counts drawers'),
+  cashCount,
   note: shiftNote,
-  readings: readings.default([]),
+  readings: submittedReadings,
 });
+
+export const shiftReviewSchema = body({ readings: submittedReadings });
 
 export const storeDraftSchema = body({ version: version.nullish(), ...draftFigures(STORE_FIELDS) });
 

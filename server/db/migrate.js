@@ -8,6 +8,7 @@ import speed from './migrations/005-speed.js';
 import access from './migrations/006-access.js';
 import clockAndStaffIndex from './migrations/007-clock-and-staff-index.js';
 import settings from './migrations/009-settings.js';
+import metersAndDrawer from './migrations/010-meters-and-drawer.js';
 import { dialectOf } from './prepared.js';
 
 // A released migration never changes. Add the next number instead.
@@ -20,6 +21,7 @@ const statementsOf = {
   '006-access': access,
   '007-clock-and-staff-index': clockAndStaffIndex,
   '009-settings': settings,
+  '010-meters-and-drawer': metersAndDrawer,
 };
 
 export const MIGRATION_NAMES = Object.keys(statementsOf);

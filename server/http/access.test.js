@@ -52,6 +52,7 @@ const EXPECTED = {
     GET /days/:date/cashout-totals
     GET /days/:date/shift-report
     PUT /days/:date/shift-report
+    POST /days/:date/shift-report/review
     POST /days/:date/shift-report/submit`),
   ownManager: inStore(`
     POST /cashouts/:id/approve
@@ -65,6 +66,7 @@ const EXPECTED = {
     POST /vouchers/:id/void
     POST /machines
     POST /machines/batch
+    PATCH /machines
     PATCH /machines/:id
     GET /days
     GET /unlocked-days

@@ -6,9 +6,15 @@ import { formatMoney } from '#core/money';
 import { readSnapshot } from '#server/db/transactions.js';
 
 const orZero = (column) => `coalesce(r."${column}", 0)`;
+// Null for a draft, whose totals rest on other reports' meters and on its machines as they were at its last save.
 const sumOfReadings = (first, second) =>
-  `(select coalesce(sum(coalesce("${first}", 0) + coalesce("${second}", 0)), 0)
-    from machine_readings where "shiftReportId" = r.id)`;
+  `case when r."submittedAt" is not null then (select coalesce(sum(coalesce("${first}", 0) + coalesce("${second}", 0)), 0)
+    from machine_readings where "shiftReportId" = r.id) end`;
+const payout = (condition = 'true') =>
+  `(${orZero('bonusCents')} + (select coalesce(sum("amountCents"), 0) from cashouts
+    where "storeId" = r."storeId" and "businessDate" = r."businessDate"
+      and "staffId" = r."staffId" and status = 'completed' and ${condition}))`;
+const shiftOwner = `'shift report of ' || (select "displayName" from users where id = r."staffId")`;
 const sumOfShifts = (column) =>
   `(select coalesce(sum("${column}"), 0) from shift_reports
     where "storeId" = r."storeId" and "businessDate" = r."businessDate" and "submittedAt" is not null)`;
@@ -16,15 +22,15 @@ const sumOfShifts = (column) =>
 const storedTotals = [
   {
     table: 'shift_reports',
-    owner: `'shift report of ' || (select "displayName" from users where id = r."staffId")`,
+    owner: shiftOwner,
     totals: {
       totalInCents: ['machines IN', sumOfReadings('in1Cents', 'in2Cents')],
       totalOutCents: ['machines OUT', sumOfReadings('out1Cents', 'out2Cents')],
-      payoutCents: [
-        'Payout',
-        `${orZero('bonusCents')} + (select coalesce(sum("amountCents"), 0) from cashouts
-          where "storeId" = r."storeId" and "businessDate" = r."businessDate"
-            and "staffId" = r."staffId" and status = 'completed')`,
+      payoutCents: ['Payout', payout()],
+      expectedCashCents: [
+        'Expected',
+        `r."startCents" + r."extraCents" - r."toSafeCents" - ${payout('seq <= r."countedThroughSeq"')}
+          + r."machineCashInDrawer" * (r."totalInCents" - (1 - r."cashoutsPayMachineOut") * r."totalOutCents")`,
       ],
       finalCents: [
         'Final',
@@ -66,6 +72,37 @@ const totalRules = storedTotals.flatMap(({ table, owner, totals }) => [
       `${row.businessDate}, ${row.owner}: its status is ${row.status}, which disagrees with the day's lock`,
   },
 ]);
+
+const shiftRule = (where, problem) => ({
+  table: 'shift_reports',
+  select: `r."businessDate", ${shiftOwner} as owner`,
+  where,
+  describe: (row) => `${row.businessDate}, ${row.owner}: ${problem}`,
+});
+
+const hasReading = (condition) =>
+  `exists (select 1 from machine_readings where "shiftReportId" = r.id and (${condition}))`;
+
+const meterMismatch = ['in1', 'in2', 'out1', 'out2']
+  .map((figure) => `"${figure}Cents" <> "${figure}NowCents" - "${figure}BeforeCents"`)
+  .join(' or ');
+
+const shiftRules = [
+  shiftRule(
+    `r."submittedAt" is not null and ${hasReading(meterMismatch)}`,
+    'an amount is not its Now less its Before',
+  ),
+  shiftRule(
+    hasReading(`coalesce("meterDate", '') <>
+      case when r."submittedAt" is not null and "in1NowCents" is not null then r."businessDate" else '' end`),
+    'its running totals are filed under the wrong date',
+  ),
+  shiftRule(
+    `(r."submittedAt" is not null and r."countsDrawer" = 1) <>
+      (r."countedCents" + r."toSafeCents" + r."expectedCashCents" + r."countedThroughSeq" is not null)`,
+    'its drawer count disagrees with the settings that it was submitted under',
+  ),
+];
 
 const cashoutRule = (where, problem) => ({
   table: 'cashouts',
@@ -109,7 +146,7 @@ const linkRules = [
 export const checkRecords = (db) =>
   readSnapshot({ db }, async (snapshot) => {
     const mismatches = [];
-    for (const { table, select, where, describe } of [...totalRules, ...linkRules]) {
+    for (const { table, select, where, describe } of [...totalRules, ...shiftRules, ...linkRules]) {
       const { rows } = await sql
         .raw(
           `select stores.name as "storeName", ${select} from ${table} r join stores on stores.id = r."storeId" where ${where}`,

@@ -2,7 +2,7 @@ import { summarizeCashouts } from '#core/cashoutTotals';
 import { formatStoreMoment } from '#core/storeTime';
 import { emptyShift, hasChangedSinceSubmit } from '../shifts/view.js';
 
-const describeReport = (scope, { revision, authorActive, ...shift }, state) => ({
+const describeReport = (scope, { revision, countedThroughSeq, authorActive, ...shift }, state) => ({
   ...shift,
   version: String(revision),
   state,

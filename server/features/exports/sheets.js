@@ -73,6 +73,10 @@ const shifts = {
     'Payout at submit': field('payoutAtSubmitCents'),
     'Final at submit': field('finalAtSubmitCents'),
     Note: field('note'),
+    'To safe': field('toSafeCents'),
+    'Drawer counted': field('countedCents'),
+    'Drawer expected': field('expectedCashCents'),
+    'Over or short': field('overShortCents'),
   },
   batches: dateByDate(async (scope, date) => {
     const groups = await selectDayGroups(scope, date);

@@ -1,23 +1,7 @@
 import { sql } from 'kysely';
-import { READING_FIELDS } from '#core/formulas';
 import { prepared, preparedRow } from '#server/db/prepared.js';
 import { ofDates } from '../totals/queries.js';
 import { writtenRows } from '../totals/writtenRows.js';
-
-const progress = preparedRow((db, $) =>
-  db
-    .selectFrom('machines')
-    .leftJoin('machine_readings as reading', (join) =>
-      READING_FIELDS.reduce(
-        (complete, field) => complete.on(field, 'is not', null),
-        join.onRef('reading.machineId', '=', 'machines.id').on('reading.shiftReportId', '=', $.shiftId),
-      ),
-    )
-    .select(({ fn }) => [fn.countAll().as('machineCount'), fn.count('reading.id').as('machinesRead')])
-    .where('storeId', '=', $.storeId)
-    .where('active', '=', 1),
-);
-export const countMachinesRead = ({ db, storeId }, shiftId) => progress(db, { storeId, shiftId });
 
 const pastDrafts = prepared((db, $) =>
   writtenRows(db, $, 'shift_reports')

@@ -4,23 +4,18 @@ import { minutesUntilNextDate } from '#core/storeTime';
 import { findReopening } from '../audit/service.js';
 import { summarizeDays } from '../days/history.js';
 import { findLock } from '../locks/dayLocks.js';
-import { findWrittenShift, selectReadings } from '../shifts/queries.js';
+import { countMachinesRead } from '../shifts/progress.js';
+import { findWrittenShift } from '../shifts/queries.js';
 import { staffReminders } from '../staff/members.js';
 import { countPending, selectDayGroups } from '../totals/cashouts.js';
-import { countMachinesRead, hasPaidOn, selectFinishedDates, selectOwnPastDrafts } from './queries.js';
+import { hasPaidOn, selectFinishedDates, selectOwnPastDrafts } from './queries.js';
 import { getSetUpList } from './setUpList.js';
-
-const countMachines = async (scope, shift) => {
-  if (!shift?.submittedAt) return countMachinesRead(scope, shift?.id ?? '');
-  const { length } = await selectReadings(scope, shift);
-  return { machineCount: length, machinesRead: length };
-};
 
 const shiftProgress = async (scope, businessDate, locked) => {
   const shift = await findWrittenShift(scope, scope.userId, businessDate);
   const status = locked ? 'locked' : (shift?.status ?? 'none');
   const reopened = status === 'draft' && (await findReopening(scope, shift));
-  return { businessDate, status, ...(await countMachines(scope, shift)), ...(reopened && { reopened }) };
+  return { businessDate, status, ...(await countMachinesRead(scope, shift)), ...(reopened && { reopened }) };
 };
 
 const datesOf = (rows) => new Set(rows.map(({ businessDate }) => businessDate));

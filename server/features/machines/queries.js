@@ -1,4 +1,4 @@
-import { prepared } from '#server/db/prepared.js';
+import { prepared, preparedRow } from '#server/db/prepared.js';
 
 const ofStore = prepared((db, $) => db.selectFrom('machines').selectAll().where('storeId', '=', $.storeId));
 
@@ -6,13 +6,33 @@ const ofStore = prepared((db, $) => db.selectFrom('machines').selectAll().where(
 const naturalCollator = new Intl.Collator('en', { numeric: true, sensitivity: 'base' });
 const byLabel = (a, b) => naturalCollator.compare(a.label, b.label);
 
-const toRow = (machine) => ({ ...machine, active: Number(machine.active) });
+const toRow = (machine) => ({
+  ...machine,
+  active: Number(machine.active),
+  hasSecondPair: Number(machine.hasSecondPair),
+});
+const toMachine = (row) => ({ ...row, active: row.active === 1, hasSecondPair: row.hasSecondPair === 1 });
 
-export const selectMachines = async (scope) =>
-  (await ofStore(scope.db, scope)).map((row) => ({ ...row, active: row.active === 1 })).sort(byLabel);
+export const selectMachines = async (scope) => (await ofStore(scope.db, scope)).map(toMachine).sort(byLabel);
 
 export const insertMachines = ({ db }, machines) =>
   db.insertInto('machines').values(machines.map(toRow)).execute();
 
-export const updateMachine = ({ db }, { id, label, active }) =>
-  db.updateTable('machines').set(toRow({ label, active })).where('id', '=', id).execute();
+export const updateMachine = ({ db }, { id, storeId, ...machine }) =>
+  db.updateTable('machines').set(toRow(machine)).where('id', '=', id).execute();
+
+export const updateSecondPairs = ({ db, storeId }, hasSecondPair) =>
+  db
+    .updateTable('machines')
+    .set({ hasSecondPair: Number(hasSecondPair) })
+    .where('storeId', '=', storeId)
+    .execute();
+
+const activeCount = preparedRow((db, $) =>
+  db
+    .selectFrom('machines')
+    .select(({ fn }) => fn.countAll().as('count'))
+    .where('storeId', '=', $.storeId)
+    .where('active', '=', 1),
+);
+export const countActiveMachines = async (scope) => (await activeCount(scope.db, scope)).count;

@@ -1,10 +1,15 @@
-import { machineChangeSchema, newMachineBatchSchema, newMachineSchema } from '#core/schemas/machines';
+import {
+  allMachinesChangeSchema,
+  machineChangeSchema,
+  newMachineBatchSchema,
+  newMachineSchema,
+} from '#core/schemas/machines';
 import { wholeList } from '#server/db/paging.js';
 import { created, listOf, ok } from '#server/http/replyShapes.js';
 import { forManagers, forMembers } from '#server/http/routeOptions.js';
 import { selectMachines } from './queries.js';
 import { Machine } from './replies.js';
-import { addMachines, changeMachine } from './service.js';
+import { addMachines, changeAllMachines, changeMachine } from './service.js';
 
 export const machineRoutes = async (store) => {
   store.get(
@@ -31,15 +36,24 @@ export const machineRoutes = async (store) => {
     async ({ scope, body }, reply) => {
       const machines = await addMachines(
         scope,
-        body.labels.map((label) => ({ label })),
+        body.labels.map((label) => ({ label, hasSecondPair: body.hasSecondPair })),
       );
       return reply.code(201).send(wholeList(machines));
     },
   );
 
   store.patch(
+    '/machines',
+    forManagers('Say of every machine whether it has IN 2 and OUT 2', {
+      body: allMachinesChangeSchema,
+      response: ok(listOf(Machine)),
+    }),
+    async ({ scope, body }) => wholeList(await changeAllMachines(scope, body)),
+  );
+
+  store.patch(
     '/machines/:id',
-    forManagers('Rename, deactivate or reactivate a machine', {
+    forManagers('Change a machine’s name, its figures or whether it is active', {
       body: machineChangeSchema,
       response: ok(Machine),
     }),

@@ -3,7 +3,8 @@ import { AppError, orNotFound } from '#core/errors';
 import { MAX_MACHINES } from '#core/limits';
 import { foldName } from '#core/text';
 import { writeInStore } from '#server/db/transactions.js';
-import { insertMachines, selectMachines, updateMachine } from './queries.js';
+import { recordEvent } from '../audit/queries.js';
+import { insertMachines, selectMachines, updateMachine, updateSecondPairs } from './queries.js';
 
 // Two active machines of one name could not be told apart on a report. It also makes a repeated add harmless.
 const refuseSharedLabels = (machines) => {
@@ -18,11 +19,14 @@ const refuseSharedLabels = (machines) => {
 
 export const addMachines = (scope, wanted) =>
   writeInStore(scope, async (tx) => {
-    const added = wanted.map(({ label, active = true }) => ({
+    const added = wanted.map(({ label, active = true, hasSecondPair = true }) => ({
       id: randomUUID(),
       storeId: tx.storeId,
       label,
       active,
+      hasSecondPair,
+      addedOn: tx.today,
+      deactivatedOn: null,
     }));
     const all = [...(await selectMachines(tx)), ...added];
     if (all.length > MAX_MACHINES) {
@@ -36,8 +40,26 @@ export const addMachines = (scope, wanted) =>
 export const changeMachine = (scope, id, changes) =>
   writeInStore(scope, async (tx) => {
     const machines = await selectMachines(tx);
-    const machine = Object.assign(orNotFound(machines.find((each) => each.id === id)), changes);
+    const machine = orNotFound(machines.find((each) => each.id === id));
+    const changed = Object.keys(changes).filter((name) => changes[name] !== machine[name]);
+    if (changed.length === 0) return machine;
+    const valuesIn = (record) => Object.fromEntries(changed.map((name) => [name, record[name]]));
+    const event = { subjectId: id, label: machine.label, from: valuesIn(machine), to: valuesIn(changes) };
+
+    Object.assign(machine, changes);
+    if (changed.includes('active')) machine.deactivatedOn = machine.active ? null : tx.today;
     refuseSharedLabels(machines);
     await updateMachine(tx, machine);
+    await recordEvent(tx, 'machine_changed', event);
     return machine;
+  });
+
+export const changeAllMachines = (scope, { hasSecondPair }) =>
+  writeInStore(scope, async (tx) => {
+    const count = (await selectMachines(tx)).filter((each) => each.hasSecondPair !== hasSecondPair).length;
+    if (count > 0) {
+      await updateSecondPairs(tx, hasSecondPair);
+      await recordEvent(tx, 'machines_changed', { count, hasSecondPair });
+    }
+    return selectMachines(tx);
   });

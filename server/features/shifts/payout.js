@@ -1,5 +1,6 @@
 import { shiftTotals } from '#core/formulas';
 import { sumCompleted } from '../totals/cashouts.js';
+import { takeFromExpected } from './drawer.js';
 import { addToPayout } from './queries.js';
 
 /** A report's Payout and Final, from its figures and the cashouts on record. */
@@ -10,5 +11,8 @@ export const currentTotals = async (scope, shift) =>
 export const countedCents = ({ status, amountCents }) => (status === 'completed' ? amountCents : 0);
 
 /** Keeps a saved report, submitted or not, in step with a cashout that was just decided. */
-export const followDecision = (tx, before, after) =>
-  addToPayout(tx, after, countedCents(after) - countedCents(before));
+export const followDecision = async (tx, before, after) => {
+  const cents = countedCents(after) - countedCents(before);
+  await addToPayout(tx, after, cents);
+  await takeFromExpected(tx, after, cents);
+};

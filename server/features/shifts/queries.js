@@ -1,13 +1,16 @@
-import { randomUUID } from 'node:crypto';
-import { READING_FIELDS } from '#core/formulas';
 import { prepared, preparedRow } from '#server/db/prepared.js';
+import { returnReadingsToDraft } from '../machines/readings/queries.js';
 import { writtenRows } from '../totals/writtenRows.js';
+import { rowOf, shiftIn } from './rows.js';
 
 const ofPerson = (rows) => {
   const query = preparedRow((db, $) =>
     rows(db, $).selectAll().where('businessDate', '=', $.date).where('staffId', '=', $.staffId),
   );
-  return ({ db, storeId }, staffId, date) => query(db, { storeId, staffId, date });
+  return async ({ db, storeId }, staffId, date) => {
+    const row = await query(db, { storeId, staffId, date });
+    return row && shiftIn(row);
+  };
 };
 export const findShift = ofPerson((db, $) => db.selectFrom('shift_reports').where('storeId', '=', $.storeId));
 
@@ -27,7 +30,21 @@ const inRange = prepared((db, $) =>
     .orderBy('shift.businessDate')
     .orderBy('shift.staffId'),
 );
-export const selectShifts = ({ db, storeId }, from, to = from) => inRange(db, { storeId, from, to });
+export const selectShifts = async ({ db, storeId }, from, to = from) =>
+  (await inRange(db, { storeId, from, to })).map(shiftIn);
+
+const latestCashouts = prepared((db, $) => {
+  const paid = db
+    .selectFrom('cashouts')
+    .where('storeId', '=', $.storeId)
+    .where('businessDate', '=', $.date)
+    .where('staffId', '=', $.staffId);
+  const lastTime = paid.select(({ fn }) => fn.max('createdAt').as('createdAt'));
+  return paid.select(['id', 'createdAt']).where('createdAt', '=', lastTime).orderBy('seq');
+});
+/** More than one only where they share a millisecond. */
+export const selectLatestCashouts = ({ db, storeId }, staffId, date) =>
+  latestCashouts(db, { storeId, staffId, date });
 
 export const findAuthor = ({ db, storeId }, staffId) =>
   db
@@ -41,8 +58,8 @@ export const findAuthor = ({ db, storeId }, staffId) =>
 export const saveShift = ({ db }, shift) =>
   db
     .insertInto('shift_reports')
-    .values(shift)
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(shift))
+    .values(rowOf(shift))
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(rowOf(shift)))
     .execute();
 
 /** Changes nothing where that person has saved no report for the date. */
@@ -61,40 +78,19 @@ const payoutMove = prepared(movePayout);
 export const addToPayout = ({ db, storeId }, { staffId, businessDate }, cents) =>
   payoutMove(db, { storeId, staffId, businessDate, cents });
 
-export const returnShiftToDraft = ({ db }, { id, revision }) =>
-  db
+export const returnShiftToDraft = async (tx, shift) => {
+  await tx.db
     .updateTable('shift_reports')
     .set({
       status: 'draft',
       submittedAt: null,
       payoutAtSubmitCents: null,
       finalAtSubmitCents: null,
-      revision: revision + 1,
+      expectedCashCents: null,
+      countedThroughSeq: null,
+      revision: shift.revision + 1,
     })
-    .where('id', '=', id)
+    .where('id', '=', shift.id)
     .execute();
-
-const ofShift = prepared((db, $) =>
-  db.selectFrom('machine_readings').selectAll().where('shiftReportId', '=', $.id),
-);
-export const selectReadings = async ({ db }, shift) => (shift.id ? ofShift(db, shift) : []);
-
-export const upsertReadings = async ({ db }, shiftReportId, readings) => {
-  if (readings.length === 0) return;
-  const replacement = (eb) =>
-    Object.fromEntries(READING_FIELDS.map((field) => [field, eb.ref(`excluded.${field}`)]));
-  await db
-    .insertInto('machine_readings')
-    .values(readings.map((reading) => ({ id: randomUUID(), shiftReportId, ...reading })))
-    .onConflict((conflict) => conflict.columns(['shiftReportId', 'machineId']).doUpdateSet(replacement))
-    .execute();
-};
-
-export const deleteReadings = async ({ db }, shiftReportId, machineIds) => {
-  if (machineIds.length === 0) return;
-  await db
-    .deleteFrom('machine_readings')
-    .where('shiftReportId', '=', shiftReportId)
-    .where('machineId', 'in', machineIds)
-    .execute();
+  await returnReadingsToDraft(tx, shift);
 };

@@ -1,9 +1,9 @@
-import { shiftDraftSchema, shiftSubmitSchema } from '#core/schemas/reports';
+import { shiftDraftSchema, shiftReviewSchema, shiftSubmitSchema } from '#core/schemas/reports';
 import { ok } from '#server/http/replyShapes.js';
 import { forManagers, forMembers } from '#server/http/routeOptions.js';
-import { ShiftReport } from './replies.js';
+import { ShiftReport, ShiftReview } from './replies.js';
 import { saveShiftDraft, submitShift } from './service.js';
-import { getOwnShift, getShiftOf } from './view.js';
+import { getOwnShift, getShiftOf, reviewOwnShift } from './view.js';
 
 export const shiftRoutes = async (store) => {
   store.get(
@@ -16,6 +16,15 @@ export const shiftRoutes = async (store) => {
     '/days/:date/shift-report',
     forMembers('Save figures into your draft', { body: shiftDraftSchema, response: ok(ShiftReport) }),
     ({ scope, params, body }) => saveShiftDraft(scope, params.date, body),
+  );
+
+  store.post(
+    '/days/:date/shift-report/review',
+    forMembers('Find the meter jumps and unusual readings that submitting would make', {
+      body: shiftReviewSchema,
+      response: ok(ShiftReview),
+    }),
+    ({ scope, params, body }) => reviewOwnShift(scope, params.date, body),
   );
 
   store.post(

@@ -8,6 +8,7 @@ const groupedBy = (db, columns) =>
     .selectFrom('cashouts')
     .select([...columns, 'type', 'status'])
     .select(({ fn }) => [fn.countAll().as('count'), fn.sum('amountCents').as('amountCents')])
+    .select(sql`sum(case when decision = 'reversed' then "amountCents" else 0 end)`.as('reversedCents'))
     .groupBy([...columns, 'type', 'status']);
 
 const ofCustomer = prepared((db, $) => groupedBy(db, []).where('customerId', '=', $.customerId));

@@ -4,6 +4,7 @@ import { date, each, flag, id, instant, int, object, record, text } from '#serve
 
 export const CashoutTotals = record('CashoutTotals', {
   ...each(['count', 'completedCents', 'pendingCents', 'pendingCount', 'rejectedCents'], int),
+  reversedCents: int.describe('The part of `rejectedCents` that was completed and then reversed'),
   byType: object(each(CASHOUT_TYPES, int)).describe('Completed cents of each type'),
 });
 

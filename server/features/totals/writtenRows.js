@@ -1,5 +1,6 @@
 // A draft whose fields are all blank again is no draft. Its row stays, since phones hold its version.
 import { sql } from 'kysely';
+import { DRAWER_FIELDS } from '#core/drawer';
 import { SHIFT_FIELDS, STORE_FIELDS } from '#core/formulas';
 
 const anyFilled = (alias, columns) =>
@@ -8,7 +9,7 @@ const anyFilled = (alias, columns) =>
 const conditions = {
   cashouts: () => 'true',
   shift_reports: (alias) =>
-    `${anyFilled(alias, [...SHIFT_FIELDS, 'note'])}
+    `${anyFilled(alias, [...SHIFT_FIELDS, ...DRAWER_FIELDS, 'cashCount', 'note'])}
       or exists (select 1 from machine_readings where "shiftReportId" = ${alias}.id)`,
   store_reports: (alias) => anyFilled(alias, STORE_FIELDS),
 };

@@ -11,6 +11,16 @@ const decided = (verb) => (event) =>
 const dayFigures = ({ profitCents, finalCents }) =>
   `Profit ${formatMoney(profitCents)}, Final ${formatMoney(finalCents)}`;
 
+const machineChanges = ({ details: { label, to } }) =>
+  [
+    'label' in to && `renamed ${label} to ${to.label}`,
+    'active' in to && (to.active ? `reactivated ${label}` : `deactivated ${label}`),
+    'hasSecondPair' in to &&
+      (to.hasSecondPair ? `gave ${label} IN 2 and OUT 2` : `marked ${label} as having no IN 2 and OUT 2`),
+  ]
+    .filter(Boolean)
+    .join(', ');
+
 const role = (name) => roleLabels[name].toLowerCase();
 
 /** For each action that the server records: its icon, its tone, and what follows the actor's name. */
@@ -46,6 +56,15 @@ export const ACTIONS = {
     'options-outline',
     'info',
     ({ details }) => `changed the settings: ${describeChanges(details)}`,
+  ],
+  machine_changed: ['hardware-chip-outline', 'info', machineChanges],
+  machines_changed: [
+    'hardware-chip-outline',
+    'info',
+    ({ details: { count, hasSecondPair } }) =>
+      hasSecondPair
+        ? `gave ${countOf(count, 'machine')} IN 2 and OUT 2`
+        : `marked ${countOf(count, 'machine')} as having no IN 2 and OUT 2`,
   ],
   role_changed: [
     'swap-horizontal-outline',

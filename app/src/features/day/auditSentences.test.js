@@ -30,6 +30,8 @@ const SETTINGS_CHANGE = {
   to: { dayEndsAtHour: 6, countsDrawer: true },
 };
 
+const MACHINE_CHANGE = { label: 'Machine 1', to: { label: 'Corner', active: false } };
+
 const sentenceOf = (action, fields) =>
   describeEvent({
     action,
@@ -37,7 +39,7 @@ const sentenceOf = (action, fields) =>
     actorName: 'Alex',
     staffId: 's',
     staffName: 'Sam',
-    details: action === 'settings_changed' ? SETTINGS_CHANGE : DETAILS,
+    details: { settings_changed: SETTINGS_CHANGE, machine_changed: MACHINE_CHANGE }[action] ?? DETAILS,
     ...fields,
   }).sentence;
 
@@ -58,6 +60,8 @@ test('each sentence says who did what', () => {
     'Alex reopened the store report',
     'Alex locked the day: Profit $400.00, Final $900.00',
     'Alex changed the settings: Day’s end from midnight to 6 AM; Drawer count from no to yes',
+    'Alex renamed Machine 1 to Corner, deactivated Machine 1',
+    'Alex marked 3 machines as having no IN 2 and OUT 2',
     'Alex changed Sam’s role from staff to manager',
     'Alex joined the store as staff',
     'Alex deactivated Sam’s account',

@@ -1,0 +1,43 @@
+import * as z from 'zod';
+import { MAX_MACHINES } from '../limits.js';
+import { byFigure } from '../readings.js';
+import { entryCents, flag, id, optionalText, reason } from './fields.js';
+
+const figures = byFigure(() => entryCents().nullish());
+
+const meters = z.object(figures, 'Send the running totals as an object').nullish();
+
+export const resetReason = optionalText(1000).pipe(reason.nullish());
+
+const reading = z.object(
+  {
+    machineId: id,
+    ...figures,
+    metersBefore: meters.describe('A total that is left blank follows the machine’s last reading'),
+    metersNow: meters,
+    noActivity: flag.nullish().describe('Keeps a blank Now equal to Before'),
+    resetReason: resetReason.optional(),
+  },
+  'Send a reading',
+);
+
+const listOf = (item) =>
+  z
+    .array(item, 'Send a list of readings')
+    .max(MAX_MACHINES, `A store has at most ${MAX_MACHINES} machines`)
+    .refine(
+      (list) => new Set(list.map(({ machineId }) => machineId)).size === list.length,
+      'A machine is listed twice',
+    )
+    .default([]);
+
+export const draftReadings = listOf(reading);
+
+const looksLikeReset = (sent) => sent.metersNow && !sent.metersBefore && typeof sent.in1Cents === 'number';
+
+export const submittedReadings = listOf(
+  reading.refine((sent) => sent.resetReason || !looksLikeReset(sent), {
+    message: 'Say why the meter was reset or replaced',
+    path: ['resetReason'],
+  }),
+);
