@@ -2,6 +2,8 @@ const FAILURE_CODES = [
   /^SQLITE_(FULL|IOERR|CANTOPEN|READONLY|BUSY|CORRUPT|NOTADB)/,
   // PostgreSQL: connection, sign-in, missing database, resources, shutdown and I/O.
   /^(08|28|3D|53|57|58)\w{3}$/,
+  // PostgreSQL: a transaction that sat idle, and a lock that was not had in time.
+  /^(25|55)P03$/,
   /^E(CONN|PIPE|TIMEDOUT|NOTFOUND|HOSTUNREACH|NETUNREACH|AI_AGAIN|NOSPC)/,
 ];
 

@@ -1,28 +1,17 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
 import { copyFileSync, renameSync, rmSync } from 'node:fs';
-import { connect, createServer } from 'node:net';
 import { test } from 'node:test';
 import { sql } from 'kysely';
 import { checkRecords } from '../features/check/service.js';
 import { outcomeOf } from '../testing/accounts.js';
-import { cashoutBody } from '../testing/client.js';
 import { commandBench } from '../testing/commands.js';
-import { createTestLocation, postgresOnly, sqliteOnly } from '../testing/database.js';
+import { postgresOnly, sqliteOnly } from '../testing/database.js';
 import { crampDisk } from '../testing/disk.js';
+import { openCounter, serveThroughRelay, UNAVAILABLE } from '../testing/outage.js';
 import { startServerProcess } from '../testing/process.js';
 import { startTestServer } from '../testing/server.js';
 import { usingDatabase } from './open.js';
 import { sqliteFileIn } from './sqlite.js';
-
-const UNAVAILABLE = [503, 'storage_unavailable'];
-
-const openStore = async (server) => {
-  const manager = await server.openStore();
-  const customer = await manager.addCustomer();
-  const pay = () => manager.attempt.post('/cashouts', cashoutBody(customer, 100, { note: 'n'.repeat(200) }));
-  return { manager, pay, paidCents: async () => (await manager.get('/home')).paidTodayCents };
-};
 
 const losses = {
   'its file is deleted': (dataDir) => rmSync(sqliteFileIn(dataDir)),
@@ -38,7 +27,7 @@ for (const [loss, lose] of Object.entries(losses)) {
   test(`a running server gives no receipt after ${loss}`, sqliteOnly, async (t) => {
     const server = await startTestServer();
     t.after(server.close);
-    const { pay } = await openStore(server);
+    const { pay } = await openCounter(server);
     assert.equal((await pay()).status, 201);
     lose(server.dataDir);
     assert.deepEqual(outcomeOf(await pay()), UNAVAILABLE);
@@ -49,7 +38,7 @@ for (const [loss, lose] of Object.entries(losses)) {
 test('a full disk refuses a cashout whole, and paying resumes once there is room', sqliteOnly, async (t) => {
   const server = await startTestServer();
   t.after(server.close);
-  const { pay, paidCents } = await openStore(server);
+  const { pay, paidCents } = await openCounter(server);
   // SQLite takes this as "no more than it has now", and then fails as it does on a full disk.
   await sql`pragma max_page_count = 1`.execute(server.db);
 
@@ -76,7 +65,7 @@ test(
     const wrapper = ['sh', '-c', 'ulimit -f 3000 && exec "$@"', 'sh'];
     const cramped = await startServerProcess(bench.location, { wrapper });
     t.after(cramped.kill);
-    const { pay } = await openStore(cramped);
+    const { pay } = await openCounter(cramped);
 
     const receiptIds = [];
     let reply;
@@ -94,34 +83,9 @@ test(
   },
 );
 
-/** A relay in front of PostgreSQL that the test can cut. */
-const startRelay = async (databaseUrl) => {
-  const { hostname, port } = new URL(databaseUrl);
-  const sockets = new Set();
-  let isCut = false;
-  const relay = createServer((near) => {
-    if (isCut) return near.destroy();
-    const far = connect(port || 5432, hostname);
-    for (const socket of [near, far]) sockets.add(socket.on('error', () => {}));
-    near.pipe(far).pipe(near);
-  });
-  await once(relay.listen(0, '127.0.0.1').unref(), 'listening');
-  return {
-    url: Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${relay.address().port}` }).href,
-    cut: () => {
-      isCut = true;
-      for (const socket of sockets) socket.destroy();
-    },
-    mend: () => (isCut = false),
-  };
-};
-
 test('a server that loses PostgreSQL says so, and carries on when it is back', postgresOnly, async (t) => {
-  const location = await createTestLocation();
-  const relay = await startRelay(location.databaseUrl);
-  const server = await startServerProcess({ ...location, databaseUrl: relay.url });
-  t.after(() => server.kill().then(location.remove));
-  const { manager, pay } = await openStore(server);
+  const { relay, server } = await serveThroughRelay(t);
+  const { manager, pay } = await openCounter(server);
 
   const burst = Array.from({ length: 20 }, pay);
   await Promise.race(burst);

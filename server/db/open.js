@@ -1,5 +1,5 @@
 import { mkdirSync } from 'node:fs';
-import { Kysely } from 'kysely';
+import { Kysely, sql } from 'kysely';
 import { migrate } from './migrate.js';
 import { sqliteDialect, sqliteFileIn } from './sqlite.js';
 
@@ -9,16 +9,24 @@ const chooseDialect = async ({ dataDir, databaseUrl, sqliteFile, isServer }) => 
   return sqliteDialect(sqliteFile ?? (dataDir ? sqliteFileIn(dataDir) : ':memory:'));
 };
 
-/** PostgreSQL at `databaseUrl`, else SQLite in `sqliteFile`, in `dataDir` or in memory. Migrated and ready. */
-export const openDatabase = async (location = {}) => {
+const connect = async (location, firstUse) => {
   const db = new Kysely({ dialect: await chooseDialect(location) });
   try {
-    await migrate(db);
+    await firstUse(db);
     return db;
   } catch (error) {
     await db.destroy();
     throw error;
   }
+};
+
+/** PostgreSQL at `databaseUrl`, else SQLite in `sqliteFile`, in `dataDir` or in memory. Migrated and ready. */
+export const openDatabase = async (location = {}) => {
+  const migrated = await connect({ ...location, isServer: false }, migrate);
+  if (!location.isServer || !location.databaseUrl) return migrated;
+  // A server's time limits would have cut a long migration short.
+  await migrated.destroy();
+  return connect(location, (db) => sql`select 1`.execute(db));
 };
 
 /** Opens the database for the length of `work(db)`. */

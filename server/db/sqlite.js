@@ -1,9 +1,13 @@
 import { existsSync, realpathSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
 import { statementNames } from './prepared.js';
 import { rowMakerFor } from './rows.js';
+
+const LOCK_WAIT_MS = 5000;
+const LOCK_RETRY_MS = 10;
 
 export const sqliteFileIn = (dataDir) => join(dataDir, 'store-staff.sqlite');
 
@@ -42,6 +46,7 @@ const withQuickRows = (statement) => {
   return { reader: true, all: (parameters) => statement.all(parameters).map(toRow) };
 };
 
+// Preparing each statement anew takes over a third more CPU time for a search, a page of history or a cashout.
 const keepingPlans = (database) => {
   const statements = new Map();
   return {
@@ -58,11 +63,37 @@ export const sqliteDialect = (file) => {
   const database = openFile(file);
   const config = { database: keepingPlans(database) };
   const refuseIfLost = watchForLoss(database);
+  // SQLite's own wait for a lock stops the whole process.
+  database.pragma('busy_timeout = 0');
 
   class Driver extends SqliteDriver {
+    /** While another program holds the write lock, tries again, and lets reads have the connection in between. */
+    async #onceUnlocked(attempt) {
+      const deadline = performance.now() + LOCK_WAIT_MS;
+      for (;;) {
+        try {
+          return await attempt();
+        } catch (error) {
+          const mayWait = /^SQLITE_BUSY/.test(error.code) && !database.inTransaction;
+          if (!mayWait || performance.now() > deadline) throw error;
+        }
+        await super.releaseConnection();
+        await setTimeout(LOCK_RETRY_MS);
+        await super.acquireConnection();
+      }
+    }
+
+    async acquireConnection() {
+      const connection = await super.acquireConnection();
+      return {
+        executeQuery: (query) => this.#onceUnlocked(() => connection.executeQuery(query)),
+        streamQuery: (query) => connection.streamQuery(query),
+      };
+    }
+
     // A writer takes the lock as it begins, which is SQLite's form of locking the store's row.
     async beginTransaction(_connection, { accessMode }) {
-      database.exec(accessMode === 'read only' ? 'begin' : 'begin immediate');
+      await this.#onceUnlocked(() => database.exec(accessMode === 'read only' ? 'begin' : 'begin immediate'));
     }
 
     async commitTransaction() {

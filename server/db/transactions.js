@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { todayAt } from '#core/storeTime';
 import { dialectOf, preparedRow } from './prepared.js';
 import { STORE_RULE_COLUMNS, storeRulesOf } from './storeRules.js';
+import { inTurn } from './turns.js';
 
 /**
  * A scope is who acts, where and when: `{ db, clock, userId, storeId }`, to which this adds the store's rules
@@ -25,12 +26,17 @@ const lockStoreRow = preparedRow((db, $) =>
 
 const lockStore = async (scope) => atPresent(scope, await lockStoreRow(scope.db, scope));
 
+const write = ({ db }, lockName, work) => {
+  const transact = () => db.transaction().execute(work);
+  return dialectOf(db) === 'postgres' ? inTurn(db, lockName, transact) : transact();
+};
+
 /**
  * One transaction that first locks the store, then reads its settings and the clock. In that order, a write that
  * waited across the day's end, behind a day's lock or behind a change of settings cannot act on what it started with.
  */
 export const writeInStore = (scope, work) =>
-  scope.db.transaction().execute(async (db) => work(await lockStore({ ...scope, db })));
+  write(scope, scope.storeId, async (db) => work(await lockStore({ ...scope, db })));
 
 /** Several reads that see one moment, so that totals agree with their parts. */
 export const readSnapshot = (scope, work) =>
@@ -41,16 +47,44 @@ export const readSnapshot = (scope, work) =>
     .execute((db) => work({ ...scope, db }));
 
 const ACCOUNTS_LOCK = 0x5354_4146;
+const STORE_LOCK_TRY_MS = 200;
+const STORE_LOCK_WAIT_MS = 6000;
+const LOCK_TIMEOUT = '55P03';
 
-/**
- * One transaction for a change to accounts, sessions or memberships. These span stores and are rare, so they
- * all take turns. Money writes never wait for this lock.
- */
-export const writeAccounts = (scope, work) =>
-  scope.db.transaction().execute(async (db) => {
+const tryWriteAccounts = (scope, work) =>
+  write(scope, 'accounts', async (db) => {
     if (dialectOf(db) === 'postgres') await sql`select pg_advisory_xact_lock(${ACCOUNTS_LOCK})`.execute(db);
     return work({ ...scope, db, now: scope.clock().toISOString() });
   });
 
+/**
+ * One transaction for a change to accounts, sessions or memberships. These span stores and are rare, so they
+ * all take turns. Money writes never wait for this lock. One that finds its store locked gives up its turn and
+ * starts again, so that other stores' sign-ins do not wait with it: `work` must change nothing but the database.
+ */
+export const writeAccounts = async (scope, work) => {
+  const deadline = performance.now() + STORE_LOCK_WAIT_MS;
+  for (;;) {
+    try {
+      return await tryWriteAccounts(scope, work);
+    } catch (error) {
+      if (error.code !== LOCK_TIMEOUT || performance.now() > deadline) throw error;
+    }
+  }
+};
+
 /** Within `writeAccounts`: locks a store too, as `writeInStore` does, and gives the scope for acting in it. */
-export const enterStore = (scope, store) => lockStore({ ...scope, storeId: store.id, storeName: store.name });
+export const enterStore = async (scope, store) => {
+  const { db } = scope;
+  if (dialectOf(db) === 'postgres') await sql`set local lock_timeout = ${sql.lit(STORE_LOCK_TRY_MS)}`.execute(db);
+  return lockStore({ ...scope, storeId: store.id, storeName: store.name });
+};
+
+/**
+ * For a write that a read sets off, and that the next request would make again. The read does not wait for it while
+ * another program holds SQLite's write lock. Otherwise it comes first all the same, as SQLite has one connection.
+ */
+export const besideRead = async ({ db }, writing) => {
+  if (dialectOf(db) === 'postgres') await writing;
+  else writing.catch(() => {});
+};

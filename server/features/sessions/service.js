@@ -1,7 +1,7 @@
 import { createHmac, randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '#core/dates';
 import { AppError } from '#core/errors';
-import { writeAccounts } from '#server/db/transactions.js';
+import { besideRead, writeAccounts } from '#server/db/transactions.js';
 import { digest, randomToken } from '#server/secrets.js';
 import { fromNow } from '#server/time.js';
 import { isRightPassword } from '../users/passwords.js';
@@ -54,7 +54,7 @@ export const authenticate = async (scope, accessToken, storeId) => {
   const caller = await selectCaller(scope.db, { accessHash, storeId, now: fromNow(scope, 0) });
   if (!caller) throw new AppError('unauthorized');
   if (caller.activeAnywhere === 0) throw deactivated();
-  if (caller.seed) await markUsed(scope, accessHash);
+  if (caller.seed) await besideRead(scope, markUsed(scope, accessHash));
   return caller;
 };
 
