@@ -52,10 +52,10 @@ export const listDatedFiles = async (folder) =>
     .sort()
     .map((name) => ({ name, path: join(folder, name), madeAt: STAMP.exec(name).slice(1).join(':') }));
 
-/** Those of them that have been kept as long as a copy of personal details may be. */
+/** Those of them that have been kept as long as a copy of personal details may be, or are dated as far ahead. */
 export const listExpiredCopies = async (folder, now) =>
   (await listDatedFiles(folder)).filter(
-    ({ madeAt }) => now - Date.parse(madeAt) >= COPY_RETENTION_DAYS * DAY_MS,
+    ({ madeAt }) => Math.abs(now - Date.parse(madeAt)) >= COPY_RETENTION_DAYS * DAY_MS,
   );
 
 export const removeFiles = (files) =>

@@ -29,6 +29,12 @@ export const backupsOf = (dataDir) => join(dataDir, 'backups');
 export const listBackups = async (dataDir) =>
   (await listDatedFiles(backupsOf(dataDir))).filter(({ name }) => name.endsWith(DAILY_NAME));
 
+/** The same, but one dated in the future counts as oldest: it was made before the clock was set back. */
+export const listBackupsByAge = async (dataDir, now) => {
+  const isFuture = ({ madeAt }) => madeAt > now.toISOString();
+  return (await listBackups(dataDir)).sort((one, other) => isFuture(other) - isFuture(one));
+};
+
 /** A copy of one moment of a SQLite file, made in a thread so that a server goes on paying out meanwhile. */
 export const snapshotSqlite = async (source, target) => {
   await writePrivateFile(target, '');

@@ -5,8 +5,10 @@ import { writeAccounts } from '#server/db/transactions.js';
 import { listExpiredCopies, removeFiles } from '#server/files.js';
 import { selectDeletionStates } from '../erasure/queries.js';
 import { carryOverDeletions, eraseDueUsers } from '../erasure/service.js';
-import { backUpDaily, backupsOf, listBackups } from './backup.js';
+import { backUpDaily, backupsOf, listBackupsByAge } from './backup.js';
 import { deleteCredentials } from './queries.js';
+
+const BACKUPS_KEPT = 7;
 
 export const hasDailyBackups = ({ db, demo }) => dialectOf(db) === 'sqlite' && !demo;
 
@@ -36,19 +38,25 @@ const eraseInBackup = async ({ db: live, clock }, sqliteFile) => {
 };
 
 /**
- * Deletes the expired backups, except the newest daily one: while no new one can be made, it may be all that is
- * left of the store. Once a day, whoever has been erased is erased from that one too.
+ * Deletes the expired backups, except the newest seven daily ones: they look just as old when the clock has jumped,
+ * or while no new one can be made. Once a day, whoever has been erased is erased from those too.
  */
 export const rotateBackups = async (context) => {
   const { dataDir, backups, clock } = context;
   const expired = await listExpiredCopies(backupsOf(dataDir), clock());
-  const newest = hasDailyBackups(context) && (await listBackups(dataDir)).at(-1);
+  const kept = hasDailyBackups(context) ? (await listBackupsByAge(dataDir, clock())).slice(-BACKUPS_KEPT) : [];
   // By how the name starts, which takes in a journal that a crash left beside it.
-  const isKept = ({ name }) => newest && name.startsWith(newest.name);
-  await removeFiles(expired.filter((file) => !isKept(file)));
+  await removeFiles(expired.filter((file) => !kept.some(({ name }) => file.name.startsWith(name))));
 
   const today = clock().toDateString();
-  if (!expired.some(isKept) || backups.erasedFromOn === today) return;
-  await eraseInBackup(context, newest.path);
-  backups.erasedFromOn = today;
+  const erasedOn = (backups.erasedOn ??= {});
+  const failures = [];
+  for (const { name, path } of kept) {
+    if (erasedOn[name] === today || !expired.some((file) => file.name === name)) continue;
+    await eraseInBackup(context, path).then(
+      () => (erasedOn[name] = today),
+      ({ message }) => failures.push(`${name}: ${message}`),
+    );
+  }
+  if (failures.length > 0) throw new Error(failures.join('; '));
 };

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readFileSync, rmSync } from 'node:fs';
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { DAY_MS, HOUR_MS } from '#core/dates';
 import { sqliteFileIn } from '#server/db/sqlite.js';
@@ -94,7 +94,7 @@ test(
 );
 
 test(
-  'while backups fail, the last one stays, loses whoever is erased, and still restores',
+  'while backups fail, the last ones stay, lose whoever is erased, and still restore',
   sqliteOnly,
   async (t) => {
     const { server, tidyAfter, backupDays } = await start(t);
@@ -109,12 +109,12 @@ test(
     await leaver.call('POST', '/me/deletion-request');
 
     await tidyAfter(20 * DAY_MS);
-    assert.deepEqual(await backupDays(), ['05']);
+    assert.deepEqual(await backupDays(), ['04', '05']);
     assert.match(backupBytes(server), /Zelda Quixote/);
     await tidyAfter(DAY_MS);
     assert.doesNotMatch(backupBytes(server), /zelda|quixote/i);
 
-    const [kept, ...strays] = filesUnder(backupsOf(server.dataDir));
+    const [, kept, ...strays] = filesUnder(backupsOf(server.dataDir)).sort();
     assert.deepEqual(strays, []);
     await server.stop();
     rmSync(sqliteFileIn(server.dataDir));
@@ -134,4 +134,34 @@ test('with the database lost, a request in the last backup still falls due there
   await tidyAfter(21 * DAY_MS);
   assert.match(backupBytes(server), /Alex Rivera/);
   assert.doesNotMatch(backupBytes(server), /zelda|quixote/i);
+});
+
+for (const [jump, days] of Object.entries({ 'years ahead': 1471, 'years back': -1451, 'days back': -3 })) {
+  test(`backups outlast a clock that jumps ${jump}, and rotate again once it is right`, sqliteOnly, async (t) => {
+    const { server, errors, tidyAfter, backupDays } = await start(t);
+    await server.openStore();
+    for (let day = 5; day <= 11; day += 1) await tidyAfter(DAY_MS);
+
+    await tidyAfter(days * DAY_MS);
+    const kept = await backupDays();
+    assert.equal(kept.length, 7);
+    for (const day of ['06', '07', '08', '09', '10', '11']) assert.ok(kept.includes(day), day);
+
+    await tidyAfter((1 - days) * DAY_MS);
+    assert.deepEqual(await backupDays(), ['06', '07', '08', '09', '10', '11', '12']);
+    assert.deepEqual(errors, []);
+  });
+}
+
+test('a damaged backup does not keep an erased person in the others', sqliteOnly, async (t) => {
+  const { server, errors, tidyAfter } = await start(t);
+  await (await (await server.openStore()).hire('Zelda Quixote')).call('POST', '/me/deletion-request');
+  for (let day = 5; day <= 7; day += 1) await tidyAfter(DAY_MS);
+  const [damaged] = await listBackups(server.dataDir);
+  writeFileSync(damaged.path, 'not a database');
+
+  await tidyAfter(1000 * DAY_MS);
+  assert.equal((await listBackups(server.dataDir)).length, 4);
+  assert.doesNotMatch(backupBytes(server), /zelda|quixote/i);
+  assert.deepEqual(errors, [`Clearing old backups failed: ${damaged.name}: file is not a database`]);
 });
