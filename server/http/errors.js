@@ -1,6 +1,9 @@
 import { AppError, invalidFields } from '#core/errors';
 import { isDiskFull, isStorageFailure } from '../db/failures.js';
 
+// Fastify's own messages quote the address or the header that was sent.
+const MAX_MESSAGE_LENGTH = 200;
+
 const tooLarge = ({ bodyLimit }) =>
   new AppError('too_large', { message: `This is too large to send. The limit is ${bodyLimit / 1024} KB` });
 
@@ -10,7 +13,7 @@ export const diskFull = () =>
 const toAppError = (error, request) => {
   if (error instanceof AppError) return error;
   if (error.statusCode === 413) return tooLarge(request.routeOptions);
-  if (error.statusCode < 500) return invalidFields({ body: error.message });
+  if (error.statusCode < 500) return invalidFields({ body: error.message.slice(0, MAX_MESSAGE_LENGTH) });
   if (isDiskFull(error)) return diskFull();
   return new AppError(isStorageFailure(error) ? 'storage_unavailable' : 'internal');
 };

@@ -1,5 +1,6 @@
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { AppError, invalidFields } from '#core/errors';
+import { MAX_MACHINES } from '#core/limits';
 import { body, businessDate, id } from '#core/schemas/fields';
 
 // Path parameters mean the same in every route: `date` is a business date, and any other is a record's ID.
@@ -19,6 +20,17 @@ const fillBlanks = async (request) => {
     request.query = Object.fromEntries(Object.entries(request.query).filter(([, value]) => value !== ''));
 };
 
+// Well above any real list. zod would describe every entry's problem first, with all other requests waiting.
+const MAX_ENTRIES = 2 * MAX_MACHINES;
+
+const refuseLongLists = async (request) => {
+  if (!request.routeOptions.schema?.body || Object.getPrototypeOf(request.body) !== Object.prototype) return;
+  for (const [field, value] of Object.entries(request.body)) {
+    if (value instanceof Object && Object.keys(value).length > MAX_ENTRIES)
+      throw invalidFields({ [field]: 'This list has too many entries' });
+  }
+};
+
 const toRefusal = (problems, part) => {
   const fields = {};
   for (const { instancePath, message } of problems)
@@ -34,6 +46,7 @@ export const acceptInput = (api) => {
   api.setSerializerCompiler(() => JSON.stringify);
   api.addHook('onRoute', describePath);
   api.addHook('preValidation', fillBlanks);
+  api.addHook('preValidation', refuseLongLists);
 
   // Many clients name JSON as the content type of an action that has no body.
   const parseJson = api.getDefaultJsonParser('error', 'error');
