@@ -1,25 +1,13 @@
 #!/usr/bin/env node
 import { readFileSync } from 'node:fs';
-import { InvalidArgumentError, Option, program } from 'commander';
+import { Option, program } from 'commander';
+import { domainName, origin, port } from './commands/arguments.js';
 import { explainFailure } from './commands/failure.js';
 
 const { version, description } = JSON.parse(readFileSync(new URL('../package.json', import.meta.url)));
 
 // Everything this program writes holds customer details or secrets.
 process.umask(0o077);
-
-const port = (text) => {
-  if (!/^\d+$/.test(text) || Number(text) > 65_535)
-    throw new InvalidArgumentError('Use a number up to 65535.');
-  return Number(text);
-};
-
-const origin = (text) => {
-  const url = URL.parse(text);
-  if (!/^https?:$/.test(url?.protocol) || url.pathname !== '/')
-    throw new InvalidArgumentError('Write it like https://staff.example.com, with no path.');
-  return url.origin;
-};
 
 // `NAME=` in a settings file means "not set".
 for (const [name, value] of Object.entries(process.env)) if (value === '') delete process.env[name];
@@ -32,12 +20,17 @@ const publicUrl = () =>
 const store = () => new Option('--store <name or id>', 'which store, where there are several');
 
 // Each command's code loads only when it runs, which keeps `--help` and the small commands quick.
+const action =
+  (file, name) =>
+  async (...input) =>
+    (await import(`./commands/${file}.js`))[name](...input.slice(0, -1));
+
 const command = (usage, help, file, name) =>
   program
     .command(usage)
     .description(help)
     .addOption(setting('--data <dir>', 'the data folder (default: ./data)', 'DATA_DIR'))
-    .action(async (...input) => (await import(`./commands/${file}.js`))[name](...input.slice(0, -1)));
+    .action(action(file, name));
 
 program.name('store-staff').description(description).version(version);
 
@@ -52,6 +45,13 @@ command('serve', 'serve the API and the web app', 'serve', 'serve')
   .addOption(publicUrl())
   .option('--web <dir>', 'a build of the web app to serve instead of the packaged one')
   .option('--demo', 'open a demo store, in a folder of its own (default: ./demo-data)');
+
+program
+  .command('install')
+  .description('run the server as a service, with HTTPS from Caddy')
+  .argument('<domain>', 'the name that points at this machine', domainName)
+  .option('--port <number>', 'the local port between Caddy and the server', port, 8080)
+  .action(action('install', 'install'));
 
 command('backup <file>', 'write a consistent copy, even while the server runs', 'data', 'backup').option(
   '--force',

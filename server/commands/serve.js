@@ -4,15 +4,16 @@ import { setFlagsFromString } from 'node:v8';
 import { buildApp } from '../app.js';
 import { usingDatabase } from '../db/open.js';
 import { issueSetupCode } from '../features/accounts/setup.js';
-import { listBackups } from '../features/backups/backup.js';
+import { listBackupsByAge } from '../features/backups/backup.js';
 import { startHousekeeping } from '../features/housekeeping/service.js';
 import { linkTo } from '../features/users/codes.js';
-import { isLoopback } from '../http/security.js';
+import { isLoopback, isLoopbackUrl } from '../http/security.js';
 import { prepareShutdown } from '../http/shutdown.js';
 import { hasWebApp } from '../http/webApp.js';
 import { outboxOf } from '../mail/outbox.js';
 import { prepareDemo } from './demo.js';
 import { locate, refuseDemo, rememberAddress } from './location.js';
+import { drawQrCode } from './qrCode.js';
 import { readSettings } from './settings.js';
 
 const EVERY_INTERFACE = ['0.0.0.0', '::'];
@@ -39,7 +40,7 @@ const describeSignIns = (signIns) => [
 /** Starting afresh would look as if all were well, and the backups would then age out. */
 const refuseIfDatabaseLost = async ({ dataDir, databaseUrl, sqliteFile }) => {
   if (databaseUrl || statSync(sqliteFile, { throwIfNoEntry: false })?.size > 0) return;
-  const latest = (await listBackups(dataDir)).at(-1);
+  const latest = (await listBackupsByAge(dataDir, new Date())).at(-1);
   if (!latest) return;
   throw new Error(
     `The database ${sqliteFile} is missing or empty, but its backups are here. Put it back, or run:\n` +
@@ -87,12 +88,16 @@ const listenUntilStopped = async (app, { options, settings, location, signIns })
   // Behind a proxy or on a network, only the owner knows the name that staff use.
   if (isLoopback(options.host) && !settings.trustProxy) app.context.publicUrl ??= address;
   const linkBase = settings.publicUrl ?? address;
+  const linkAt = (base) => (setupCode ? linkTo(base, 'setup', setupCode) : base);
+  const phoneBase = [linkBase, ...networkAddresses].find((url) => !isLoopbackUrl(url));
   const lines = [
     `Store Staff is running at ${address}`,
     ...networkAddresses.map((url) => `On your network: ${url}`),
     ...(hasWebApp(settings.webRoot) ? [] : ['The web app is not built, so only the API is served.']),
     ...(signIns ? describeSignIns(signIns) : describeStorage(location, settings)),
-    ...(setupCode ? [`Set up your first store: ${linkTo(linkBase, 'setup', setupCode)}`] : []),
+    ...(setupCode ? [`Set up your first store: ${linkAt(linkBase)}`] : []),
+    ...(phoneBase && (setupCode || signIns) ? await drawQrCode(linkAt(phoneBase)) : []),
+    ...(!phoneBase && signIns ? ['For a QR code that opens it on a phone, add --host 0.0.0.0'] : []),
   ];
   console.log(lines.join('\n'));
   await rememberAddress(location, linkBase).catch((error) => app.log.warn(error.message));

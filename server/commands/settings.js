@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { createSecureContext } from 'node:tls';
 import { fileURLToPath } from 'node:url';
-import { isLoopback } from '../http/security.js';
+import { isLoopback, isLoopbackUrl } from '../http/security.js';
 import { hasWebApp } from '../http/webApp.js';
 
 const PACKAGED_WEB_APP = fileURLToPath(new URL('../../app/dist', import.meta.url));
@@ -48,8 +48,7 @@ const refusePlainNetwork = ({ host, trustProxy, publicUrl }, https) => {
         '--tls-cert and --tls-key, or name your HTTPS proxy with --trust-proxy. To try the app, use --demo.',
     );
   }
-  const url = publicUrl && new URL(publicUrl);
-  if (url?.protocol === 'http:' && !isLoopback(url.hostname.replace(/[[\]]/g, '')))
+  if (publicUrl?.startsWith('http:') && !isLoopbackUrl(publicUrl))
     throw new Error('--public-url must start with https://, since links in mail carry one-time codes.');
 };
 

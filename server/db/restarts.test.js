@@ -34,7 +34,10 @@ test('killing PostgreSQL under load loses no cashout that has a receipt', postgr
   await cluster.start();
 
   const savedIds = (await readAll(manager, '/cashouts')).map(({ id }) => id);
-  assert.deepEqual(receiptIds.filter((id) => !savedIds.includes(id)), []);
+  assert.deepEqual(
+    receiptIds.filter((id) => !savedIds.includes(id)),
+    [],
+  );
   assert.equal((await runCommand(cluster, ['check'])).exitCode, 0);
 });
 

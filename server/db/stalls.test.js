@@ -65,19 +65,23 @@ describe('a stuck part', { concurrency: true, timeout: 120_000 }, () => {
     assert.equal(await stuck.paidCents(), (2 * MORE_THAN_THE_POOL - refused.length) * 100);
   });
 
-  test('a PostgreSQL that goes silent gives 503, and is used again once it answers', postgresOnly, async (t) => {
-    const { relay, server } = await serveThroughRelay(t);
-    const { pay } = await openCounter(server);
-    const burst = burstOf(pay);
-    await Promise.race(burst);
-    relay.silence();
-    const replies = await withinPromise([...burst, ...burstOf(pay), server.call('GET', '/health')]);
-    for (const reply of replies.filter(({ status }, index) => index >= burst.length || status !== 201))
-      assert.deepEqual(outcomeOf(reply), UNAVAILABLE);
+  test(
+    'a PostgreSQL that goes silent gives 503, and is used again once it answers',
+    postgresOnly,
+    async (t) => {
+      const { relay, server } = await serveThroughRelay(t);
+      const { pay } = await openCounter(server);
+      const burst = burstOf(pay);
+      await Promise.race(burst);
+      relay.silence();
+      const replies = await withinPromise([...burst, ...burstOf(pay), server.call('GET', '/health')]);
+      for (const reply of replies.filter(({ status }, index) => index >= burst.length || status !== 201))
+        assert.deepEqual(outcomeOf(reply), UNAVAILABLE);
 
-    relay.mend();
-    await withinPromise([eventually(t, async () => (await pay()).status === 201)]);
-  });
+      relay.mend();
+      await withinPromise([eventually(t, async () => (await pay()).status === 201)]);
+    },
+  );
 
   test('a server stops when asked while PostgreSQL is silent', postgresOnly, async (t) => {
     const { relay, server } = await serveThroughRelay(t);
@@ -92,26 +96,30 @@ describe('a stuck part', { concurrency: true, timeout: 120_000 }, () => {
     assert.deepEqual([outcomeOf(reply), exitCode], [UNAVAILABLE, 0]);
   });
 
-  test('while another program holds SQLite’s write lock, writes get 503 and reads go on', sqliteOnly, async (t) => {
-    const server = await startTestServer();
-    t.after(server.close);
-    const { manager, pay, paidCents } = await openCounter(server);
-    const refreshed = createMember(server, bodyOrThrow(await postAuth(server, 'refresh', manager.session)));
-    const otherProgram = new Database(sqliteFileIn(server.dataDir)).exec('begin immediate');
-    t.after(() => otherProgram.close());
+  test(
+    'while another program holds SQLite’s write lock, writes get 503 and reads go on',
+    sqliteOnly,
+    async (t) => {
+      const server = await startTestServer();
+      t.after(server.close);
+      const { manager, pay, paidCents } = await openCounter(server);
+      const refreshed = createMember(server, bodyOrThrow(await postAuth(server, 'refresh', manager.session)));
+      const otherProgram = new Database(sqliteFileIn(server.dataDir)).exec('begin immediate');
+      t.after(() => otherProgram.close());
 
-    const writes = [...burstOf(pay), signIn(server, manager), signIn(server, manager, 'a wrong password')];
-    await whileWaiting(writes, async () => {
-      assert.equal(await paidCents(), 0);
-      assert.equal((await refreshed.get('/customers')).items.length, 1);
-      assert.equal((await server.call('GET', '/health')).status, 200);
-    });
-    for (const reply of await Promise.all(writes)) assert.deepEqual(outcomeOf(reply), UNAVAILABLE);
+      const writes = [...burstOf(pay), signIn(server, manager), signIn(server, manager, 'a wrong password')];
+      await whileWaiting(writes, async () => {
+        assert.equal(await paidCents(), 0);
+        assert.equal((await refreshed.get('/customers')).items.length, 1);
+        assert.equal((await server.call('GET', '/health')).status, 200);
+      });
+      for (const reply of await Promise.all(writes)) assert.deepEqual(outcomeOf(reply), UNAVAILABLE);
 
-    const patient = pay();
-    await whileWaiting([patient], paidCents);
-    otherProgram.exec('rollback');
-    assert.equal((await patient).status, 201);
-    assert.equal(await paidCents(), 100);
-  });
+      const patient = pay();
+      await whileWaiting([patient], paidCents);
+      otherProgram.exec('rollback');
+      assert.equal((await patient).status, 201);
+      assert.equal(await paidCents(), 100);
+    },
+  );
 });

@@ -76,7 +76,8 @@ export const writeAccounts = async (scope, work) => {
 /** Within `writeAccounts`: locks a store too, as `writeInStore` does, and gives the scope for acting in it. */
 export const enterStore = async (scope, store) => {
   const { db } = scope;
-  if (dialectOf(db) === 'postgres') await sql`set local lock_timeout = ${sql.lit(STORE_LOCK_TRY_MS)}`.execute(db);
+  if (dialectOf(db) === 'postgres')
+    await sql`set local lock_timeout = ${sql.lit(STORE_LOCK_TRY_MS)}`.execute(db);
   return lockStore({ ...scope, storeId: store.id, storeName: store.name });
 };
 

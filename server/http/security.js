@@ -5,6 +5,8 @@ const HSTS_SECONDS = 365 * 24 * 60 * 60;
 
 export const isLoopback = (host) => /^(localhost|::1|(::ffff:)?127(\.\d+){3})$/.test(host);
 
+export const isLoopbackUrl = (url) => isLoopback(new URL(url).hostname.replace(/[[\]]/g, ''));
+
 const isPrivateInTransit = ({ protocol, ip, headers }) =>
   protocol === 'https' || (isLoopback(ip) && headers['x-forwarded-proto'] !== 'http');
 

@@ -28,10 +28,23 @@ export const startCluster = async (t, settings = {}) => {
   writeFileSync(join(folder, 'password'), password, { mode: 0o644 });
   execFileSync(
     join(programs, 'initdb'),
-    ['cluster', '--username=postgres', '--auth=scram-sha-256', '--pwfile=password', '--no-sync', '--no-locale', '--encoding=UTF8'],
+    [
+      'cluster',
+      '--username=postgres',
+      '--auth=scram-sha-256',
+      '--pwfile=password',
+      '--no-sync',
+      '--no-locale',
+      '--encoding=UTF8',
+    ],
     options,
   );
-  const flags = Object.entries({ port, listen_addresses: '127.0.0.1', unix_socket_directories: '', ...settings });
+  const flags = Object.entries({
+    port,
+    listen_addresses: '127.0.0.1',
+    unix_socket_directories: '',
+    ...settings,
+  });
 
   let postmaster;
   let exited;

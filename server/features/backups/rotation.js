@@ -44,7 +44,9 @@ const eraseInBackup = async ({ db: live, clock }, sqliteFile) => {
 export const rotateBackups = async (context) => {
   const { dataDir, backups, clock } = context;
   const expired = await listExpiredCopies(backupsOf(dataDir), clock());
-  const kept = hasDailyBackups(context) ? (await listBackupsByAge(dataDir, clock())).slice(-BACKUPS_KEPT) : [];
+  const kept = hasDailyBackups(context)
+    ? (await listBackupsByAge(dataDir, clock())).slice(-BACKUPS_KEPT)
+    : [];
   // By how the name starts, which takes in a journal that a crash left beside it.
   await removeFiles(expired.filter((file) => !kept.some(({ name }) => file.name.startsWith(name))));
 

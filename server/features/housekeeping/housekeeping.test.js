@@ -137,20 +137,24 @@ test('with the database lost, a request in the last backup still falls due there
 });
 
 for (const [jump, days] of Object.entries({ 'years ahead': 1471, 'years back': -1451, 'days back': -3 })) {
-  test(`backups outlast a clock that jumps ${jump}, and rotate again once it is right`, sqliteOnly, async (t) => {
-    const { server, errors, tidyAfter, backupDays } = await start(t);
-    await server.openStore();
-    for (let day = 5; day <= 11; day += 1) await tidyAfter(DAY_MS);
+  test(
+    `backups outlast a clock that jumps ${jump}, and rotate again once it is right`,
+    sqliteOnly,
+    async (t) => {
+      const { server, errors, tidyAfter, backupDays } = await start(t);
+      await server.openStore();
+      for (let day = 5; day <= 11; day += 1) await tidyAfter(DAY_MS);
 
-    await tidyAfter(days * DAY_MS);
-    const kept = await backupDays();
-    assert.equal(kept.length, 7);
-    for (const day of ['06', '07', '08', '09', '10', '11']) assert.ok(kept.includes(day), day);
+      await tidyAfter(days * DAY_MS);
+      const kept = await backupDays();
+      assert.equal(kept.length, 7);
+      for (const day of ['06', '07', '08', '09', '10', '11']) assert.ok(kept.includes(day), day);
 
-    await tidyAfter((1 - days) * DAY_MS);
-    assert.deepEqual(await backupDays(), ['06', '07', '08', '09', '10', '11', '12']);
-    assert.deepEqual(errors, []);
-  });
+      await tidyAfter((1 - days) * DAY_MS);
+      assert.deepEqual(await backupDays(), ['06', '07', '08', '09', '10', '11', '12']);
+      assert.deepEqual(errors, []);
+    },
+  );
 }
 
 test('a damaged backup does not keep an erased person in the others', sqliteOnly, async (t) => {

@@ -3,7 +3,15 @@ import { test } from 'node:test';
 import { DAY_MS, HOUR_MS } from '#core/dates';
 import { cashoutBody } from '#server/testing/client.js';
 import { TEST_NOW, TEST_TODAY } from '#server/testing/server.js';
-import { assertRefused, shareServer, shiftForm, shiftPath, STORE_FORM, storePath, submitAndLock } from '#server/testing/store.js';
+import {
+  assertRefused,
+  shareServer,
+  shiftForm,
+  shiftPath,
+  STORE_FORM,
+  storePath,
+  submitAndLock,
+} from '#server/testing/store.js';
 
 const openStore = shareServer();
 
@@ -93,7 +101,10 @@ test('both submits and the lock are refused while the clock is wrong, and pass o
   };
   assert.equal((await send(`${shiftPath()}/submit`, shiftForm(machines))).status, 'submitted');
   const { version } = await send(`${storePath()}/submit`, STORE_FORM);
-  assert.equal((await send(`/days/${TEST_TODAY}/lock`, { version, reason: 'Sam went home' })).status, 'locked');
+  assert.equal(
+    (await send(`/days/${TEST_TODAY}/lock`, { version, reason: 'Sam went home' })).status,
+    'locked',
+  );
 });
 
 test('a phone’s time may have an offset, and must be a time', async () => {
