@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useEffect } from 'react';
 import { Platform } from 'react-native';
 import MoneyField from '@/components/molecules/MoneyField/MoneyField';
 import { shownField } from './logic/draft';
@@ -14,6 +14,22 @@ const RETURN_KEY = Platform.select({
 });
 
 /**
+ * Going on to another field turns `1,234` into `1234.00`, which shows how it was read. Merely losing the focus, as
+ * for a cashout, leaves it: it may be half of a figure.
+ */
+const useTidyOnMovingOn = (draft, chain, name) =>
+  useEffect(
+    () =>
+      chain.store.subscribe(({ current }, before) => {
+        if (before.current !== name || current === name) return;
+        const { text, value } = shownField(draft.getState().draft, name);
+        if (value !== undefined && text !== writeText(name, value))
+          draft.edit({ [name]: writeText(name, value) });
+      }),
+    [draft, chain, name],
+  );
+
+/**
  * A MoneyField that types into a draft. `whenBlank` is its error while it is empty. With `outlineOnly`, errors
  * mark the field and the caller words them.
  */
@@ -21,13 +37,7 @@ const DraftMoneyField = ({ draft, chain, name, whenBlank, outlineOnly, ...props 
   const { problem, inputProps } = useDraftInput(draft, chain, name);
   const isReadOnly = useIsReadOnly(draft);
   const error = problem ?? (inputProps.value.trim() === '' && whenBlank);
-
-  // Leaving `1,234` turns it into `1234.00`, which shows how it was read.
-  const tidy = () => {
-    const { text, value } = shownField(draft.getState().draft, name);
-    if (value !== undefined && text !== writeText(name, value))
-      draft.edit({ [name]: writeText(name, value) });
-  };
+  useTidyOnMovingOn(draft, chain, name);
 
   return (
     <MoneyField
@@ -36,7 +46,6 @@ const DraftMoneyField = ({ draft, chain, name, whenBlank, outlineOnly, ...props 
       readOnly={isReadOnly}
       error={outlineOnly ? Boolean(error) : error}
       onSubmitEditing={chain.next}
-      onBlur={tidy}
       {...props}
     />
   );

@@ -1,23 +1,55 @@
-import { useState } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { Platform, TextInput } from 'react-native';
+import { trackControl } from '@/components/atoms/Touchable/taps';
 import { colors, maxScale } from '@/theme';
 import { styles } from './styles';
 
-// react-native-web selects on a timer, which a quick first digit beats: the second would then replace it.
-const SELECTS_BY_ITSELF = Platform.OS !== 'web';
+// TextInput's own `selectTextOnFocus` can select in the middle of typing, and the next digit then replaces the
+// amount: Android selects at the field's next layout, and react-native-web on a timer.
+const selectAll = Platform.select({
+  web: (input) => input.select(),
+  default: (input, text) => input.setSelection(0, text.length),
+});
 
-/** The bare box that every field is built on. Focus is its own state, so focusing redraws nothing else. */
-const Input = ({ invalid, readOnly, selectTextOnFocus, onFocus, onBlur, style, ...props }) => {
+/**
+ * The bare box that every field is built on. Focus is its own state, so focusing redraws nothing else.
+ * `selectTextOnFocus` spares text that the user typed and may want to go on with, unless it `isComplete`.
+ */
+const Input = ({
+  value,
+  invalid,
+  readOnly,
+  selectTextOnFocus,
+  isComplete,
+  onChangeText,
+  onFocus,
+  onBlur,
+  ref,
+  style,
+  ...props
+}) => {
+  const input = useRef(null);
+  const lastTyped = useRef(null);
   const [isFocused, setFocused] = useState(false);
+  useImperativeHandle(ref, () => input.current, []);
+  useLayoutEffect(() => trackControl(input, input.current), []);
+
   return (
     <TextInput
+      ref={input}
+      value={value}
       aria-invalid={Boolean(invalid)}
       readOnly={readOnly}
       maxFontSizeMultiplier={maxScale.heading}
       placeholderTextColor={colors.placeholder}
-      selectTextOnFocus={selectTextOnFocus && SELECTS_BY_ITSELF}
+      onChangeText={(text) => {
+        lastTyped.current = text;
+        onChangeText?.(text);
+      }}
       onFocus={(event) => {
-        if (selectTextOnFocus && !SELECTS_BY_ITSELF) event.target.select();
+        const isHalfTyped = value === lastTyped.current && !isComplete;
+        // A browser's `autoFocus` comes before the ref is set.
+        if (selectTextOnFocus && value && !isHalfTyped) selectAll(input.current ?? event.target, value);
         setFocused(true);
         onFocus?.(event);
       }}

@@ -32,8 +32,13 @@ export const createTapJudge = () => {
       touch = { ...point, frames };
     },
 
-    /** Whether the finger that is down has just pressed something on this spot. */
-    isSecondTap: () => Boolean(first?.pressed),
+    /** Whether the finger has just pressed something on this spot, and is not now on a neighbour of it. */
+    isSecondTap: () =>
+      Boolean(first?.pressed) &&
+      !Array.from(touch.frames).some(
+        ([control, frame]) =>
+          control !== first.pressed && holds(frame, touch) && !hasCome(control, first, touch),
+      ),
 
     /** Whether `control` should act on the finger that lifts from it at time `at`. */
     accepts(control, at) {

@@ -51,3 +51,14 @@ test('the wait runs from when the finger lifts', () => {
   judge.noteTouch({ x: 9, y: 9, at: 500 }, new Map());
   expect(judge.accepts('save', 560)).toBe(false);
 });
+
+test('a field takes the focus from a quick tap only if it stood there before', () => {
+  const isSecondTapWith = (frames) => {
+    const judge = createTapJudge();
+    judge.noteTouch({ x: 100, y: 145, at: 0 }, new Map(Object.entries(FORM)));
+    judge.accepts('confirm', 0);
+    judge.noteTouch({ x: 100, y: 155, at: 100 }, new Map(Object.entries(frames)));
+    return judge.isSecondTap();
+  };
+  expect([FORM, { far: row(150) }].map(isSecondTapWith)).toEqual([false, true]);
+});

@@ -9,6 +9,7 @@ import { inputs, shrunkInputs, styles } from './styles';
 // Longer text takes a smaller size, so that no digit ever scrolls out of sight.
 const FULL_SIZE_CHARS = { large: 9, regular: 20, inline: 12, compact: 6 };
 const MAX_FONT_SCALE = { large: 1.1, regular: maxScale.control, inline: 1.2, compact: 1.2 };
+const ENDS_IN_CENTS = /[.,]\d\d$/;
 
 /** Holds the text as typed. The core's parser turns it into cents, so nothing is filtered or rewritten here. */
 const MoneyField = ({
@@ -43,6 +44,7 @@ const MoneyField = ({
       autoComplete="off"
       autoCorrect={false}
       selectTextOnFocus
+      isComplete={ENDS_IN_CENTS.test(value)}
       maxFontSizeMultiplier={MAX_FONT_SCALE[variant]}
       value={value}
       invalid={Boolean(error)}

@@ -20,7 +20,7 @@ const config = { success: toastOf('good'), error: toastOf('bad'), info: toastOf(
 /** Where toasts are drawn: once at the root, and once in each open dialog, which would cover the root's. */
 const Toasts = () => {
   const insets = useSafeAreaInsets();
-  return <Toast config={config} topOffset={insets.top + sizes.header + space.sm} visibilityTime={3000} />;
+  return <Toast config={config} topOffset={insets.top + sizes.header + space.sm} />;
 };
 
 export default Toasts;
