@@ -76,10 +76,57 @@ test('a batch of 100 prints as nine sheets, and a reprint leaves out what is spe
 
   await redeem(manager, items[0]);
   await manager.post(`/vouchers/${items[1].id}/void`);
-  await phone.restart();
-  const reprint = await vouchers.print('Print 98');
+  const reprint = await vouchers.print('Print 100');
   await expect(reprint.getByRole('article')).toHaveCount(98);
   await expect(reprint.getByRole('article').first()).toContainText(formatCode(items[2].code));
+  await expect(vouchers.button('Print 98')).toBeVisible();
+});
+
+test('nothing is printed while the server cannot say what is still good', async ({
+  phone,
+  page,
+  manager,
+}) => {
+  const voucher = await manager.issueVoucher(5000);
+  await phone.open(manager, `${VouchersScreen.path}/${voucher.id}`);
+  await expect(phone.button('Print')).toBeVisible();
+  await redeem(manager, voucher);
+
+  phone.network.cut();
+  await phone.button('Print').click();
+  await expect(phone.alert('it is not known what can still be paid')).toBeVisible();
+  await expect(page.locator('#print-frame')).toHaveCount(0);
+});
+
+test('a voucher that was redeemed while its screen was open is not printed', async ({
+  phone,
+  page,
+  manager,
+}) => {
+  const voucher = await manager.issueVoucher(5000);
+  await phone.open(manager, `${VouchersScreen.path}/${voucher.id}`);
+  await expect(phone.button('Print')).toBeVisible();
+  await redeem(manager, voucher);
+
+  await phone.button('Print').click();
+  await expect(phone.text('1 voucher left out: already redeemed or void')).toBeVisible();
+  await expect(phone.text('Redeemed')).toBeVisible();
+  await expect(page.locator('#print-frame')).toHaveCount(0);
+});
+
+test('a slow filter shows none of the other filter’s rows', async ({ phone, page, manager }) => {
+  await manager.issueVoucher(5000);
+  const vouchers = new VouchersScreen(page);
+  await phone.open(manager, VouchersScreen.path);
+  await expect(vouchers.rows).toHaveCount(1);
+
+  const slow = phone.network.hold(/GET .*\/vouchers/);
+  await vouchers.button('Void').click();
+  await slow.reached;
+  await expect(vouchers.rows).toHaveCount(0);
+  await expect(vouchers.outstanding).toHaveText('$50.00');
+  slow.release();
+  await expect(vouchers.text('No void vouchers')).toBeVisible();
 });
 
 test('a lost reply issues once, even after a restart and with another amount', async ({
@@ -122,14 +169,22 @@ test('the list filters, totals, voids and leads to the receipt', async ({ phone,
   await phone.open(manager, VouchersScreen.path);
   await expect(vouchers.outstanding).toHaveText('$40.00');
 
+  await expect(vouchers.batches).toHaveText([/^5 vouchers of \$10\.00By .+ · 1:00 PM.*4 left.*1 redeemed$/]);
+  await expect(vouchers.rows).toHaveCount(0);
+
+  await vouchers.search(formatCode(mistaken.code).slice(2, 11).toLowerCase());
+  await expect(vouchers.rows).toHaveCount(1);
   await vouchers.row(mistaken).click();
   await vouchers.button('Void voucher').click();
   await vouchers.dialog.getByRole('button', { name: 'Void' }).click();
   await expect(vouchers.qr).toBeHidden();
   await expect(vouchers.button('Print')).toBeHidden();
   await vouchers.button('Back').click();
+  await expect(vouchers.row(mistaken)).toContainText('Void');
+  await vouchers.button('Clear').click();
   await expect(vouchers.outstanding).toHaveText('$30.00');
 
+  await vouchers.search(raced.code);
   await vouchers.row(raced).click();
   await vouchers.button('Void voucher').click();
   await redeem(staff, raced);
@@ -143,10 +198,12 @@ test('the list filters, totals, voids and leads to the receipt', async ({ phone,
   await expect(vouchers.text('2 vouchers voided')).toBeVisible();
   await vouchers.button('Back').click();
   await vouchers.button('Back').click();
+  await vouchers.button('Clear').click();
   await expect(vouchers.outstanding).toHaveText('$0.00');
+  expect(phone.network.sent('POST /void')).toHaveLength(3);
 
   await vouchers.button('Void').click();
-  await expect(vouchers.rows).toHaveCount(3);
+  await expect(vouchers.batches).toHaveText([/2 redeemed.*3 void$/]);
   await vouchers.button('Redeemed').click();
   await expect(vouchers.rows).toHaveCount(2);
   await vouchers.row(paid).click();

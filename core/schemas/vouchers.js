@@ -9,6 +9,8 @@ export const typedVoucherCode = z.string('Enter the voucher code');
 
 export const voucherLookupSchema = body({ code: typedVoucherCode });
 
+export const voucherSearchSchema = body({ code: typedVoucherCode, cursor });
+
 export const newVoucherSchema = body({ clientRequestId: id, amountCents });
 
 const batchSize = `Issue 1 to ${MAX_VOUCHER_BATCH} vouchers at a time`;

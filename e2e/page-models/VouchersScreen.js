@@ -17,6 +17,14 @@ export class VouchersScreen extends AppScreen {
     return this.page.getByRole('button', { name: /^\w{4} \w{4} \w{4} / });
   }
 
+  get batches() {
+    return this.page.getByRole('button', { name: /^\d+ vouchers of / });
+  }
+
+  search(text) {
+    return this.field('Any part of a code').fill(text);
+  }
+
   row({ code }) {
     return this.rows.filter({ hasText: formatCode(code) });
   }

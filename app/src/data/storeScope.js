@@ -42,10 +42,10 @@ const joinPages = ({ pages }) => pages.flatMap((page) => page.items);
 
 /**
  * A list that the server pages: `usePagedList('/customers', { q })`. Its key is `api.key('customers', 'list',
- * params)`, its `data` is every item loaded so far, and `loadMore` suits a list's `onEndReached`. With
- * `keepPrevious`, the old items stay while new params load. Other options go to `useInfiniteQuery`.
+ * params)`, its `data` is every item loaded so far, and `loadMore` suits a list's `onEndReached`.
+ * Other options go to `useInfiniteQuery`.
  */
-export const usePagedList = (path, params = {}, { keepPrevious = false, ...options } = {}) => {
+export const usePagedList = (path, params = {}, options = {}) => {
   const api = useStoreApi();
   const query = useInfiniteQuery({
     queryKey: api.key(...path.split('/').filter(Boolean), 'list', params),
@@ -53,10 +53,6 @@ export const usePagedList = (path, params = {}, { keepPrevious = false, ...optio
     initialPageParam: undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: joinPages,
-    placeholderData: (previous, previousQuery) =>
-      keepPrevious && previousQuery && storeIdOfKey(previousQuery.queryKey) === api.scope.storeId
-        ? previous
-        : undefined,
     ...options,
   });
   const loadMore = () => {

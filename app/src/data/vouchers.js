@@ -1,18 +1,42 @@
-// A code is as good as cash, so no query here is kept on the phone and no code goes into a key or a URL.
+// A code is as good as cash, so no query here is kept on the phone and no code goes into a URL.
+import { normalizeCode } from '@store-staff/core/codes';
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useDebounced } from '@/hooks/useDebounced';
 import { queryClient } from './queryClient';
 import { usePagedList, useStoreApi } from './storeScope';
+
+const TYPING_PAUSE_MS = 200;
+
+const batchPath = (batchId) => `/vouchers/batch/${encodeURIComponent(batchId)}`;
 
 export const lookUpVoucher = (api, code) => api.post('/vouchers/lookup', { code });
 
 const withOutstanding = ({ pages }) => ({
   items: pages.flatMap((page) => page.items),
-  outstandingCents: pages[0].outstandingCents,
-  outstandingCount: pages[0].outstandingCount,
+  outstanding: { cents: pages[0].outstandingCents, count: pages[0].outstandingCount },
 });
 
+/** Its items are batches. Redeemed vouchers come singly, since each was paid to someone else. */
 export const useVoucherList = (status) =>
-  usePagedList('/vouchers', { status }, { select: withOutstanding, keepPrevious: true });
+  usePagedList(
+    status === 'redeemed' ? '/vouchers' : '/vouchers/batches',
+    { status },
+    { select: withOutstanding },
+  );
+
+export const useVoucherSearch = (text) => {
+  const api = useStoreApi();
+  const code = normalizeCode(text);
+  return usePagedList(
+    '/vouchers/search',
+    { code },
+    {
+      enabled: useDebounced(code, TYPING_PAUSE_MS) === code,
+      queryFn: ({ pageParam, signal }) =>
+        api.post('/vouchers/search', { code, cursor: pageParam }, { signal }),
+    },
+  );
+};
 
 export const useVoucher = (voucherId) => {
   const api = useStoreApi();
@@ -27,10 +51,7 @@ export const useVoucherBatch = (batchId) => {
   const api = useStoreApi();
   return useQuery({
     queryKey: api.key('vouchers', 'batch', batchId),
-    queryFn: async ({ signal }) => {
-      const { items } = await api.get(`/vouchers/batch/${encodeURIComponent(batchId)}`, { signal });
-      return items;
-    },
+    queryFn: async ({ signal }) => (await api.get(batchPath(batchId), { signal })).items,
   });
 };
 
@@ -38,7 +59,7 @@ const useVoucherChange = (change, onSuccess) => {
   const api = useStoreApi();
   return useMutation({
     mutationFn: (variables) => change(api, variables),
-    onSuccess: (result) => onSuccess?.(api, result),
+    onSuccess: (result) => onSuccess(api, result),
     onSettled: () => {
       api.invalidate('vouchers');
     },
@@ -48,28 +69,27 @@ const useVoucherChange = (change, onSuccess) => {
 const rememberVoucher = (api, voucher) =>
   queryClient.setQueryData(api.key('vouchers', 'one', voucher.id), voucher);
 
+const rememberBatch = (api, { items }) => {
+  items.forEach((voucher) => rememberVoucher(api, voucher));
+  queryClient.setQueryData(api.key('vouchers', 'batch', items[0].clientRequestId), items);
+};
+
 /** Lets the screen of vouchers that were just issued open without a request. */
 export const noteVouchersIssued = (api, vouchers) => {
   api.invalidate('vouchers');
-  rememberVoucher(api, vouchers[0]);
-  queryClient.setQueryData(api.key('vouchers', 'batch', vouchers[0].clientRequestId), vouchers);
+  rememberBatch(api, { items: vouchers });
 };
 
-const voidVoucher = (api, voucherId) => api.post(`/vouchers/${voucherId}/void`);
+/** Asks the server which of these vouchers, all of one batch, can still be paid. Their screens follow. */
+export const keepStillIssued = async (api, vouchers) => {
+  const batch = await api.get(batchPath(vouchers[0].clientRequestId));
+  rememberBatch(api, batch);
+  return batch.items.filter(({ id, status }) => status === 'issued' && vouchers.some((one) => one.id === id));
+};
 
-export const useVoidVoucher = () => useVoucherChange(voidVoucher, rememberVoucher);
+export const useVoidVoucher = () =>
+  useVoucherChange((api, voucherId) => api.post(`/vouchers/${voucherId}/void`), rememberVoucher);
 
-/** Resolves to how many were voided. One that staff have redeemed meanwhile does not stop the others. */
-export const useVoidVouchers = () =>
-  useVoucherChange(async (api, voucherIds) => {
-    let voidedCount = 0;
-    for (const voucherId of voucherIds) {
-      try {
-        await voidVoucher(api, voucherId);
-        voidedCount += 1;
-      } catch (error) {
-        if (error.code !== 'already_redeemed') throw error;
-      }
-    }
-    return voidedCount;
-  });
+/** Its answer has `voidedCount`. */
+export const useVoidBatch = () =>
+  useVoucherChange((api, batchId) => api.post(`${batchPath(batchId)}/void`), rememberBatch);

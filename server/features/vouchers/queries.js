@@ -4,11 +4,13 @@ import { prepared, preparedRow } from '#server/db/prepared.js';
 const withRedemption = (db) =>
   db
     .selectFrom('vouchers as voucher')
+    .leftJoin('users as issuer', 'issuer.id', 'voucher.issuedBy')
     .leftJoin('cashouts as cashout', 'cashout.id', 'voucher.redeemedCashoutId')
     .leftJoin('users as payer', 'payer.id', 'cashout.staffId')
     .leftJoin('customers as customer', 'customer.id', 'cashout.customerId')
     .selectAll('voucher')
     .select([
+      'issuer.displayName as issuedByName',
       'cashout.createdAt as redeemedAt',
       'cashout.status as cashoutStatus',
       'payer.displayName as paidByName',
@@ -29,13 +31,41 @@ export const findVoucherByCode = findBy('voucher.code');
 export const selectBatch = ({ db }, clientRequestId) =>
   withRedemption(db).where('voucher.clientRequestId', '=', clientRequestId).orderBy('batchIndex').execute();
 
-export const selectVouchers = ({ db, storeId }, { status, after }) =>
+const vouchersMatching = ({ db, storeId }, { status, codePart, after }) =>
   withRedemption(db)
     .where('voucher.storeId', '=', storeId)
     .$if(Boolean(status), (query) => query.where('voucher.status', '=', status))
+    .$if(Boolean(codePart), (query) => query.where('voucher.code', 'like', `%${codePart}%`))
     .$if(Boolean(after), (query) => query.where('voucher.seq', '<', after.seq))
     .orderBy('voucher.seq', 'desc')
-    .limit(PAGE_PROBE)
+    .limit(PAGE_PROBE);
+
+export const selectVouchers = (scope, filter) => vouchersMatching(scope, filter).execute();
+
+/** One voucher for each batch that has any with this status: the first of those. */
+export const selectBatchLeads = (scope, filter) =>
+  vouchersMatching(scope, filter)
+    .where(({ eb, not, exists, selectFrom }) =>
+      filter.status
+        ? not(
+            exists(
+              selectFrom('vouchers as earlier')
+                .select('earlier.id')
+                .whereRef('earlier.clientRequestId', '=', 'voucher.clientRequestId')
+                .whereRef('earlier.batchIndex', '<', 'voucher.batchIndex')
+                .where('earlier.status', '=', filter.status),
+            ),
+          )
+        : eb('voucher.batchIndex', '=', 0),
+    )
+    .execute();
+
+export const countBatchesByStatus = ({ db }, clientRequestIds) =>
+  db
+    .selectFrom('vouchers')
+    .select(({ fn }) => ['clientRequestId', 'status', fn.countAll().as('count')])
+    .where('clientRequestId', 'in', clientRequestIds)
+    .groupBy(['clientRequestId', 'status'])
     .execute();
 
 export const sumOutstanding = ({ db, storeId }) =>

@@ -1,4 +1,4 @@
-import { parseVoucherCode } from '#core/codes';
+import { normalizeCode, parseVoucherCode } from '#core/codes';
 import { MINUTE_MS } from '#core/dates';
 import { AppError, orNotFound } from '#core/errors';
 import { FAILED_LOOKUPS_PER_MINUTE } from '#core/limits';
@@ -9,10 +9,12 @@ import { readSnapshot, writeInStore } from '#server/db/transactions.js';
 import { recordEvent } from '../audit/queries.js';
 import { recordFailure, refuseIfThrottled } from '../throttle/service.js';
 import {
+  countBatchesByStatus,
   findVoucher,
   findVoucherByCode,
   markVoid,
   selectBatch,
+  selectBatchLeads,
   selectVouchers,
   sumOutstanding,
 } from './queries.js';
@@ -20,6 +22,7 @@ import {
 export const presentVoucher = (scope, { seq, batchIndex, ...voucher }) => ({
   ...voucher,
   issuedDate: calendarDateAt(voucher.createdAt, scope.timezone),
+  issuedAtLabel: formatStoreMoment(voucher.createdAt, scope),
   redeemedAtLabel: formatStoreMoment(voucher.redeemedAt, scope),
 });
 
@@ -73,13 +76,48 @@ export const listVouchers = (scope, { status, cursor }) =>
     return { ...toPage(rows, (row) => presentVoucher(scope, row)), ...(await sumOutstanding(snapshot)) };
   });
 
+export const searchVouchers = async (scope, { code, cursor }) => {
+  const codePart = normalizeCode(code);
+  // No code holds anything else, and `%` or `_` would match them all.
+  const rows = /^[0-9A-Z]+$/.test(codePart)
+    ? await selectVouchers(scope, { codePart, after: readCursor(cursor) })
+    : [];
+  return toPage(rows, (row) => presentVoucher(scope, row));
+};
+
+export const listBatches = (scope, { status, cursor }) =>
+  readSnapshot(scope, async (snapshot) => {
+    const leads = await selectBatchLeads(snapshot, { status, after: readCursor(cursor) });
+    const ids = leads.map((lead) => lead.clientRequestId);
+    const tallies = ids.length > 0 ? await countBatchesByStatus(snapshot, ids) : [];
+    const presentBatch = (lead) => {
+      const id = lead.clientRequestId;
+      const counts = { issued: 0, redeemed: 0, void: 0 };
+      for (const tally of tallies) if (tally.clientRequestId === id) counts[tally.status] = tally.count;
+      const count = counts.issued + counts.redeemed + counts.void;
+      return { id, count, counts, voucher: presentVoucher(scope, lead) };
+    };
+    return { ...toPage(leads, presentBatch), ...(await sumOutstanding(snapshot)) };
+  });
+
+const voidIssued = async (tx, { id, amountCents }) => {
+  await markVoid(tx, id);
+  await recordEvent(tx, 'voucher_voided', { subjectId: id, amountCents });
+};
+
 export const voidVoucher = (scope, id) =>
   writeInStore(scope, async (tx) => {
     const voucher = orNotFound(await findVoucher(tx, id));
     refuseIfRedeemed(tx, voucher);
-    if (voucher.status === 'issued') {
-      await markVoid(tx, id);
-      await recordEvent(tx, 'voucher_voided', { subjectId: id, amountCents: voucher.amountCents });
-    }
+    if (voucher.status === 'issued') await voidIssued(tx, voucher);
     return getVoucher(tx, id);
+  });
+
+/** Voids all that is left of a batch, or none of it. A voucher that staff redeemed first stays redeemed. */
+export const voidBatch = (scope, clientRequestId) =>
+  writeInStore(scope, async (tx) => {
+    const { items } = await getBatch(tx, clientRequestId);
+    const issued = items.filter(({ status }) => status === 'issued');
+    for (const voucher of issued) await voidIssued(tx, voucher);
+    return { ...(await getBatch(tx, clientRequestId)), voidedCount: issued.length };
   });

@@ -1,5 +1,4 @@
 import { useRoute } from '@react-navigation/native';
-import { formatDate } from '@store-staff/core/dates';
 import { countOf } from '@store-staff/core/text';
 import { useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
@@ -9,7 +8,7 @@ import PagedList from '@/components/molecules/PagedList/PagedList';
 import Screen from '@/components/molecules/Screen/Screen';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
 import { showToast } from '@/components/molecules/Toasts/showToast';
-import { useVoidVouchers, useVoucherBatch } from '@/data/vouchers';
+import { useVoidBatch, useVoucherBatch } from '@/data/vouchers';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import HandOut from '@/screens/member/VoucherDetail/HandOut';
 import ReplayNotice from '@/screens/member/VoucherDetail/ReplayNotice';
@@ -17,15 +16,21 @@ import VoucherRow from '@/screens/member/Vouchers/VoucherRow';
 import { describeVouchers, voidFailure } from '@/screens/member/Vouchers/wording';
 import { useStore } from '@/session/store';
 
-const VoidAllDialog = ({ vouchers, onClose }) => {
-  const voiding = useVoidVouchers();
-  const finish = (voidedCount) => {
-    showToast(`${countOf(voidedCount, 'voucher')} voided`);
+const VoidAllDialog = ({ batchId, issuedCount, onClose }) => {
+  const voiding = useVoidBatch();
+  // The question stays as it was asked, also once the batch behind it has been read again.
+  const [count] = useState(issuedCount);
+  const finish = ({ voidedCount }) => {
+    showToast(
+      voidedCount > 0
+        ? `${countOf(voidedCount, 'voucher')} voided`
+        : 'None of this batch can be redeemed now',
+    );
     onClose();
   };
   return (
     <Dialog
-      title={`Void ${countOf(vouchers.length, 'voucher')}?`}
+      title={`Void ${countOf(count, 'voucher')}?`}
       message="Nobody will be able to redeem what is left of this batch. This cannot be undone."
       error={voidFailure(voiding.error)}
       confirm={{
@@ -33,11 +38,7 @@ const VoidAllDialog = ({ vouchers, onClose }) => {
         label: 'Void',
         busy: voiding.isPending,
         busyLabel: 'Voiding…',
-        onPress: () =>
-          voiding.mutate(
-            vouchers.map(({ id }) => id),
-            { onSuccess: finish },
-          ),
+        onPress: () => voiding.mutate(batchId, { onSuccess: finish }),
       }}
       onClose={onClose}
     />
@@ -45,10 +46,11 @@ const VoidAllDialog = ({ vouchers, onClose }) => {
 };
 
 const Summary = ({ batch, issued, onVoid }) => {
-  const [{ amountCents, issuedDate }] = batch;
+  const [{ amountCents, issuedByName, issuedAtLabel }] = batch;
   return (
     <SectionCard title={describeVouchers({ count: batch.length, amountCents })}>
-      <Line label="Issued on" value={formatDate(issuedDate, 'withYear')} />
+      <Line label="Issued by" value={issuedByName} />
+      <Line label="Issued at" value={issuedAtLabel} />
       <Line label="Not yet redeemed" value={`${issued.length} of ${batch.length}`} />
       <Line total label="Outstanding" cents={issued.length * amountCents} />
       {issued.length > 0 && (
@@ -60,7 +62,8 @@ const Summary = ({ batch, issued, onVoid }) => {
 
 const VoucherBatch = () => {
   const store = useStore();
-  const query = useVoucherBatch(useRoute().params.batchId);
+  const { batchId } = useRoute().params;
+  const query = useVoucherBatch(batchId);
   const [isVoiding, setVoiding] = useState(false);
   const issued = query.data?.filter(({ status }) => status === 'issued') ?? [];
   useRefetchOnFocus(query);
@@ -84,7 +87,9 @@ const VoucherBatch = () => {
           )
         }
       />
-      {isVoiding && <VoidAllDialog vouchers={issued} onClose={() => setVoiding(false)} />}
+      {isVoiding && (
+        <VoidAllDialog batchId={batchId} issuedCount={issued.length} onClose={() => setVoiding(false)} />
+      )}
     </Screen>
   );
 };

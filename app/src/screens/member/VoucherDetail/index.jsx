@@ -1,6 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { formatCode, formatReceiptId } from '@store-staff/core/codes';
-import { formatDate } from '@store-staff/core/dates';
 import { formatMoney } from '@store-staff/core/money';
 import { countOf } from '@store-staff/core/text';
 import { useState } from 'react';
@@ -25,7 +24,8 @@ const Facts = ({ voucher }) => {
   const batchSize = useVoucherBatch(batchId).data?.length;
   return (
     <Card>
-      <Line label="Issued on" value={formatDate(voucher.issuedDate, 'withYear')} />
+      <Line label="Issued by" value={voucher.issuedByName} />
+      <Line label="Issued at" value={voucher.issuedAtLabel} />
       {voucher.status === 'redeemed' && (
         <>
           <Line label="Redeemed at" value={voucher.redeemedAtLabel} />

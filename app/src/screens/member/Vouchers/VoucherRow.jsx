@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatCode } from '@store-staff/core/codes';
-import { formatDate } from '@store-staff/core/dates';
 import { formatMoney } from '@store-staff/core/money';
 import { View } from 'react-native';
 import Text from '@/components/atoms/Text/Text';
 import ListCard from '@/components/molecules/ListCard/ListCard';
 import VoucherStatus, { voucherTones } from '@/features/vouchers/VoucherStatus';
 import { styles } from './styles';
+import { describeIssue } from './wording';
 
 const VoucherRow = ({ voucher }) => {
   const navigation = useNavigation();
@@ -15,8 +15,8 @@ const VoucherRow = ({ voucher }) => {
       title={formatCode(voucher.code)}
       subtitle={
         voucher.status === 'redeemed'
-          ? `${voucher.customerName} · ${voucher.redeemedAtLabel}`
-          : formatDate(voucher.issuedDate, 'withYear')
+          ? `Paid to ${voucher.customerName} · ${voucher.redeemedAtLabel}`
+          : describeIssue(voucher)
       }
       tone={voucherTones[voucher.status]}
       right={

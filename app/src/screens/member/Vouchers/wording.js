@@ -5,5 +5,7 @@ import { countOf } from '@store-staff/core/text';
 export const describeVouchers = ({ count, amountCents }) =>
   `${countOf(count, 'voucher')} of ${formatMoney(amountCents)}`;
 
+export const describeIssue = ({ issuedByName, issuedAtLabel }) => `By ${issuedByName} · ${issuedAtLabel}`;
+
 export const voidFailure = (error) =>
   error?.code === 'no_connection' ? 'No connection — voiding was not confirmed. Try again' : error?.message;

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import Row from '@/components/atoms/Row/Row';
+import ListCard from '@/components/molecules/ListCard/ListCard';
+import VoucherStatus, { voucherTones } from '@/features/vouchers/VoucherStatus';
+import { describeIssue, describeVouchers } from './wording';
+
+const COUNT_LABELS = {
+  issued: (count) => `${count} left`,
+  redeemed: (count) => `${count} redeemed`,
+  void: (count) => `${count} void`,
+};
+
+const BatchRow = ({ batch: { id, count, counts, voucher } }) => {
+  const navigation = useNavigation();
+  const statuses = Object.keys(COUNT_LABELS).filter((status) => counts[status] > 0);
+  return (
+    <ListCard
+      title={describeVouchers({ count, amountCents: voucher.amountCents })}
+      subtitle={describeIssue(voucher)}
+      tone={voucherTones[statuses[0]]}
+      onPress={() => navigation.navigate('VoucherBatch', { batchId: id })}
+    >
+      <Row wrap>
+        {statuses.map((status) => (
+          <VoucherStatus key={status} status={status} label={COUNT_LABELS[status](counts[status])} />
+        ))}
+      </Row>
+    </ListCard>
+  );
+};
+
+export default BatchRow;
