@@ -125,12 +125,14 @@ export const managingStops = {
     await guide.peek('Reject', 'This cannot be undone');
   },
   Receipt: (guide, { cashout }) => guide.visit(`/receipts/${cashout.id}`, 'Reverse cashout'),
-  Vouchers: async (guide) => {
+  Vouchers: async (guide, { redeemed }) => {
     await guide.visit('/manage/vouchers', 'not yet redeemed');
     await guide.peek('Issue vouchers', 'How many');
+    await guide.page.getByLabel('Any part of a code').fill(redeemed.code);
+    await guide.look(redeemed.code.slice(-4));
   },
   VoucherDetail: async (guide, { voucher }) => {
-    await guide.visit(`/manage/vouchers/${voucher.id}`, 'Issued on');
+    await guide.visit(`/manage/vouchers/${voucher.id}`, 'Issued by');
     await guide.peek('Void voucher', 'This cannot be undone');
   },
   VoucherBatch: (guide, { batchId }) => guide.visit(`/manage/voucher-batches/${batchId}`, 'Outstanding'),

@@ -15,7 +15,7 @@ const VoucherRow = ({ voucher }) => {
       title={formatCode(voucher.code)}
       subtitle={
         voucher.status === 'redeemed'
-          ? `Paid to ${voucher.customerName} · ${voucher.redeemedAtLabel}`
+          ? `To ${voucher.customerName} · ${voucher.redeemedAtLabel}`
           : describeIssue(voucher)
       }
       tone={voucherTones[voucher.status]}
