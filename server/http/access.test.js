@@ -61,7 +61,10 @@ const EXPECTED = {
     GET /vouchers
     POST /vouchers
     POST /vouchers/batch
+    POST /vouchers/search
+    GET /vouchers/batches
     GET /vouchers/batch/:id
+    POST /vouchers/batch/:id/void
     GET /vouchers/:id
     POST /vouchers/:id/void
     POST /machines
