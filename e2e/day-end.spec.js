@@ -129,6 +129,6 @@ test('a locked date with no report says so, and the lock lasts until the day’s
   await expect(phone.text('No cashout can be paid until 6 AM, store time.')).toBeVisible();
   await expect(new HomeScreen(phone.page).shiftCards).toContainText(['No report']);
   await phone.tab('Shift').click();
-  await expect(phone.heading('No report')).toBeVisible();
+  await expect(phone.text(/you filed no report for it. Your \$40.00 in cashouts is on record/)).toBeVisible();
   await expect(new ShiftReportScreen(phone.page).final).toBeHidden();
 });

@@ -71,6 +71,9 @@ export const storeSums = ({ shifts, storeReport: { values } }) => {
   return { totalInCents, totalOutCents, profitCents, finalCents: sum([values.bankStartCents, profitCents]) };
 };
 
+/** False for a report that nobody has typed in, or that is all blank again. */
+export const isWritten = ({ values }) => Object.values(values).some((value) => value !== null);
+
 export const statusOf = (day, report) => {
   if (day.isLocked) return 'locked';
   return report.isSubmitted ? 'submitted' : 'draft';

@@ -1,5 +1,5 @@
 // The rules of both reports, reopening and locking, in the form that cashoutRules.js describes.
-import { centsOf, METERS, refusal, shiftSums, statusOf, storeSums } from './books.js';
+import { centsOf, isWritten, METERS, refusal, shiftSums, statusOf, storeSums } from './books.js';
 import { plusDays } from './calendar.js';
 
 const SHIFT_FIGURES = ['startCents', 'bonusCents', 'extraCents'];
@@ -34,10 +34,17 @@ const write = (day, report, values, request) => {
 
 const isStale = (report, { version }) => report.versions.get(version)?.edits !== report.edits;
 
+// What a lock's version stands for. The edits of a shift report that is blank again are no part of it.
+const stateOf = ({ changes, shifts }) => {
+  const shiftEdits = [...shifts.values()].reduce((total, { edits }) => total + edits, 0);
+  const written = [...shifts].filter(([, shift]) => isWritten(shift)).map(([id, { edits }]) => [id, edits]);
+  return JSON.stringify([changes - shiftEdits, written]);
+};
+
 const noteVersion = (day, report, version) => {
   if (report.versions.has(version)) return;
   const { edits, values } = report;
-  report.versions.set(version, { edits, values: { ...values }, dayChanges: day.changes });
+  report.versions.set(version, { edits, values: { ...values }, dayState: stateOf(day) });
 };
 
 const shared = (day, report, { reply }, figures, staffId) => {
@@ -137,7 +144,7 @@ export const reopen = writing(readStoreReport, ({ books, day, request: { body } 
     report: books.shift(day.date, id),
     version: body.shiftVersions[id],
   }));
-  if (chosen.some(({ report }) => report.edits === 0)) return 'not_found';
+  if (chosen.some(({ report }) => !isWritten(report))) return 'not_found';
   if (body.storeReport) chosen.push({ report: day.storeReport, version: body.version });
   if (chosen.some(({ report, version }) => report.isSubmitted && isStale(report, { version })))
     return 'stale_version';
@@ -151,11 +158,11 @@ export const reopen = writing(readStoreReport, ({ books, day, request: { body } 
 export const lock = writing(readStoreReport, ({ books, day, request: { body } }) => {
   if (!day.storeReport.isSubmitted) return 'not_submitted';
   if (day.cashouts.some(({ status }) => status === 'pending_approval')) return 'pending_cashouts';
-  if (day.storeReport.versions.get(body.version).dayChanges !== day.changes) return 'stale_version';
+  if (day.storeReport.versions.get(body.version).dayState !== stateOf(day)) return 'stale_version';
   const payers = day.cashouts.filter(({ status }) => status === 'completed').map(({ staffId }) => staffId);
   const isOwing =
     payers.some((staffId) => !books.shift(day.date, staffId).isSubmitted) ||
-    [...day.shifts.values()].some(({ edits, isSubmitted }) => edits > 0 && !isSubmitted);
+    [...day.shifts.values()].some((shift) => isWritten(shift) && !shift.isSubmitted);
   if (isOwing && !body.reason) return 'shifts_missing';
   day.isLocked = true;
   return null;

@@ -11,6 +11,7 @@ import * as shiftForm from '../../app/src/features/drafts/logic/shiftForm.js';
 import { plusDays } from '../model/calendar.js';
 import { asTyped, someCents, UNREADABLE } from './amounts.js';
 import { openDrafts } from './drafts.js';
+import { tapShiftTab } from './shiftTab.js';
 
 // Tomorrow is what a phone proposes offline when its clock is wrong.
 const DAYS_FROM_TODAY = [0, 0, 0, 0, 0, 0, 0, 0, -1, -1, -1, -1, -2, -7, 1];
@@ -51,6 +52,12 @@ export const openReports = (environment, phone, app) => {
     return open(isStore ? STORE_REPORT : SHIFT_REPORT, plusDays(environment.today(), daysAgo));
   };
 
+  const openDue = async () => {
+    const before = live;
+    const date = await tapShiftTab(environment, app, drafts, live && isShift() ? live.date : null);
+    if (live === before) await open(SHIFT_REPORT, date);
+  };
+
   const noteTyped = (target, name, entry) => {
     journal.note(`${phone.name}: types "${entry.text}" into ${target.date}/${target.kind.name} ${name}`);
     typing.saw(phone.name, reportOf(target), name, logic.shownField(target.getState().draft, name).value);
@@ -80,6 +87,11 @@ export const openReports = (environment, phone, app) => {
   const correctField = () => {
     const name = random.pickOften(fields());
     return type({ [name]: correction(name) });
+  };
+
+  const eraseAll = () => {
+    const filled = fields().filter((name) => valueIn(name) !== null);
+    return type(Object.fromEntries(filled.map((name) => [name, { text: '', value: null }])));
   };
 
   const markNoActivity = () => {
@@ -166,6 +178,8 @@ export const openReports = (environment, phone, app) => {
     actions: [
       { name: 'open a report', weight: 6, when: () => isReady() && isEditable(), run: openAny },
       { name: 'open a report', weight: 14, when: () => isReady() && !isEditable(), run: openAny },
+      { name: 'tap the Shift tab', weight: 2, when: isReady, run: openDue },
+      { name: 'erase every field', weight: 0.7, when: isEditable, run: eraseAll },
       { name: 'refresh the report', weight: 2, when: () => live !== null, run: () => drafts.refetch(live) },
       {
         name: 'fill in a field',

@@ -4,7 +4,7 @@ import { useHome, useIfStillToday } from '@/data/home';
 
 /** Gives a function from a customer to `555 201 3344 · last cashout today`. */
 export const useCustomerLine = () => {
-  const { data, isError } = useHome({ staleTime: 60_000 });
+  const { data, isError } = useHome({ refetchOnMount: false });
   const today = useIfStillToday(isError ? undefined : data?.businessDate);
   return ({ phone, lastCashoutDate }) =>
     `${formatPhone(phone)} · ${lastCashoutDate ? `last cashout ${formatRelativeDate(lastCashoutDate, today)}` : 'no cashouts yet'}`;

@@ -26,7 +26,8 @@ const pillOf = (lookName) => {
 
 const titleOf = (date, today, isRefused) => {
   if (date === today) return 'My shift report';
-  return `${isRefused ? 'Your report' : 'Finish your report'} for ${formatRelativeDate(date, today)}`;
+  const day = formatRelativeDate(date, today);
+  return isRefused || !today ? `Your report for ${day}` : `Finish your report for ${day}`;
 };
 
 /** `shift` is Home's summary of the date, which a draft that is only on this phone does not have. */
