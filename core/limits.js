@@ -16,6 +16,8 @@ export const MAX_MACHINES = 1000;
 export const MAX_BILL_COUNT = 9999;
 export const MAX_VOUCHER_BATCH = 100;
 export const MAX_RANGE_DAYS = 1100;
+export const MAX_IMPORT_ROWS = 50_000;
+export const MAX_IMPORT_BYTES = 10 * 1024 * 1024;
 export const MAX_PHOTO_BYTES = 2 * 1024 * 1024;
 export const PHOTO_SIZE_PX = 512;
 

@@ -1,5 +1,3 @@
-import { PHONE_DIGITS } from './limits.js';
-
 // Letters that carry no separate accent for NFKD to strip.
 const PLAIN_LETTERS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', đ: 'd', ð: 'd', ł: 'l', ı: 'i', þ: 'th', ς: 'σ' };
 
@@ -45,15 +43,6 @@ export const foldName = (name) =>
 export const digitsOf = (text) => toPlainCharacters(text).replace(/\D/g, '');
 
 export const hasLetters = (text) => /\p{L}/u.test(text);
-
-/** What a full number would be without its country code of one to three digits, with or without a trunk 0. */
-export const withoutCountryCode = (digits) => {
-  const international = digits.replace(/^(00|011)/, '');
-  return [0, 1, 2, 3]
-    .map((length) => international.slice(length))
-    .filter((national) => national !== digits && national.length >= PHONE_DIGITS.min)
-    .flatMap((national) => [national, `0${national}`]);
-};
 
 /** `5552013344` → `555 201 3344`. Other lengths are left alone, since their grouping depends on the country. */
 export const formatPhone = (digits) =>

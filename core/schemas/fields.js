@@ -2,6 +2,7 @@
 import * as z from 'zod';
 import { MAX_ENTRY_CENTS, MAX_NAME_LENGTH, PASSWORD_LENGTH, PHONE_DIGITS, REASON_LENGTH } from '../limits.js';
 import { moneyProblems, parseMoney } from '../money.js';
+import { hasDecimals, isRoundedNumber, withoutNumberFormat } from '../phones.js';
 import { collapseSpaces, digitsOf, toPlainCharacters, withoutInvisibles } from '../text.js';
 
 export const visibleText = (whenMissing) => z.string(whenMissing).overwrite(withoutInvisibles);
@@ -32,8 +33,14 @@ export const phoneAsTyped = z
   .string('Enter a phone number')
   .overwrite(toPlainCharacters)
   .overwrite(collapseSpaces)
+  .overwrite(withoutNumberFormat)
   .min(1, 'Enter a phone number')
   .max(40, tooLong(40))
+  .refine(
+    (text) => !isRoundedNumber(text),
+    'A spreadsheet has rounded this number. Type it again in full, as text',
+  )
+  .refine((text) => !hasDecimals(text), 'A phone number has no decimals')
   .regex(/^[\d +()./\-‐-―−]*$/, 'Use digits only, with no letters or extension')
   .refine((text) => {
     const { length } = digitsOf(text);

@@ -9,6 +9,7 @@ import access from './migrations/006-access.js';
 import clockAndStaffIndex from './migrations/007-clock-and-staff-index.js';
 import settings from './migrations/009-settings.js';
 import metersAndDrawer from './migrations/010-meters-and-drawer.js';
+import customers from './migrations/011-customers.js';
 import { dialectOf } from './prepared.js';
 
 // A released migration never changes. Add the next number instead.
@@ -22,6 +23,7 @@ const statementsOf = {
   '007-clock-and-staff-index': clockAndStaffIndex,
   '009-settings': settings,
   '010-meters-and-drawer': metersAndDrawer,
+  '011-customers': customers,
 };
 
 export const MIGRATION_NAMES = Object.keys(statementsOf);

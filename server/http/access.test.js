@@ -83,6 +83,9 @@ const EXPECTED = {
     GET /exports/cashouts.csv
     GET /exports/shifts.csv
     GET /exports/days.csv
+    GET /exports/customers.csv
+    POST /customers/import
+    GET /customers/count
     GET /staff
     PATCH /staff/:id
     DELETE /staff/:id

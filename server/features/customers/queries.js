@@ -1,11 +1,14 @@
 import { sql } from 'kysely';
 import { preparedRow } from '#server/db/prepared.js';
 
+const ROWS_PER_BATCH = 500;
+
 export const CUSTOMER_COLUMNS = [
   'id',
   'storeId',
   'name',
   'phone',
+  'note',
   'lastCashoutDate',
   'createdBy',
   'createdAt',
@@ -18,18 +21,48 @@ const inStore = (db, $) =>
 const byId = preparedRow((db, $) => inStore(db, $).where('id', '=', $.id));
 export const findCustomer = ({ db, storeId }, id) => byId(db, { storeId, id });
 
-export const selectCustomers = async ({ db, storeId }, ids) =>
-  ids.length === 0 ? [] : inStore(db, { storeId }).where('id', 'in', ids).execute();
+const HAS_NAMESAKE = sql`exists (select 1 from customers as other where other."storeId" = customers."storeId"
+  and other."foldedName" = customers."foldedName" and other.seq <> customers.seq)`.as('hasNamesake');
 
-export const selectOthersWithPhone = ({ db, storeId }, { id, phone }) =>
+export const selectCustomers = async ({ db, storeId }, ids) => {
+  if (ids.length === 0) return [];
+  const rows = await inStore(db, { storeId }).select(HAS_NAMESAKE).where('id', 'in', ids).execute();
+  return rows.map((row) => ({ ...row, hasNamesake: Boolean(row.hasNamesake) }));
+};
+
+const batchAfter = ({ db, storeId }, { foldedName, seq }) =>
+  inStore(db, { storeId })
+    .select(['foldedName', 'searchName', 'seq'])
+    .where(sql`("foldedName", seq)`, '>', sql`(${foldedName}, ${seq})`)
+    .orderBy('foldedName')
+    .orderBy('seq')
+    .limit(ROWS_PER_BATCH)
+    .execute();
+
+/** All of the store's customers in name order, a few hundred at a time. */
+export async function* customerBatches(scope) {
+  let rows = await batchAfter(scope, { foldedName: '', seq: 0 });
+  for (; rows.length > 0; rows = await batchAfter(scope, rows.at(-1))) yield rows;
+}
+
+export const countCustomers = ({ db, storeId }) =>
   db
     .selectFrom('customers')
-    .select(['id', 'name'])
+    .select(db.fn.countAll().as('count'))
     .where('storeId', '=', storeId)
-    .where('phone', '=', phone)
-    .where('id', '!=', id)
-    .limit(5)
-    .execute();
+    .executeTakeFirst();
+
+/** The highest row number of any store's customers. */
+export const selectLastSeq = async ({ db }) =>
+  (await db.selectFrom('customers').select(db.fn.max('seq').as('seq')).executeTakeFirst()).seq ?? 0;
+
+// Given the store too, the databases would read the store's whole index instead of these few rows.
+export const selectAddedSince = async ({ db, storeId }, seq) => {
+  const rows = db.selectFrom('customers').select(['storeId', 'searchName', 'phone']).where('seq', '>', seq);
+  return (await rows.orderBy('seq').execute()).filter((row) => row.storeId === storeId);
+};
+
+export const insertCustomers = ({ db }, customers) => db.insertInto('customers').values(customers).execute();
 
 /** False when the id is taken. */
 export const insertCustomer = async ({ db }, customer) =>

@@ -1,10 +1,46 @@
-import { customerChangeSchema, customerSearchSchema, newCustomerSchema } from '#core/schemas/customers';
-import { listOf, NO_CONTENT, ok, repeatable } from '#server/http/replyShapes.js';
-import { createdOrReplayed, forMembers } from '#server/http/routeOptions.js';
-import { Customer } from './replies.js';
+import { MAX_IMPORT_BYTES } from '#core/limits';
+import {
+  customerChangeSchema,
+  customerImportSchema,
+  customerSearchSchema,
+  newCustomerSchema,
+} from '#core/schemas/customers';
+import { int, listOf, NO_CONTENT, object, ok, repeatable } from '#server/http/replyShapes.js';
+import { createdOrReplayed, forManagers, forMembers } from '#server/http/routeOptions.js';
+import { importCustomers } from './import/service.js';
+import { countCustomers } from './queries.js';
+import { Customer, CustomerImport } from './replies.js';
 import { addCustomer, changeCustomer, getCustomer, removeCustomer, searchCustomers } from './service.js';
 
+const importRoute = async (store) => {
+  // The bytes decide what an upload is: Windows calls a CSV an Excel file.
+  store.removeAllContentTypeParsers();
+  store.addContentTypeParser('*', { parseAs: 'buffer' }, async (_request, bytes) => bytes);
+
+  store.post(
+    '/customers/import',
+    {
+      ...forManagers('Import customers, or preview that: the body is a CSV or .xlsx file', {
+        querystring: customerImportSchema,
+        response: ok(CustomerImport),
+      }),
+      bodyLimit: MAX_IMPORT_BYTES,
+    },
+    ({ scope, body = Buffer.alloc(0), query }) => importCustomers(scope, body, query),
+  );
+};
+
 export const customerRoutes = async (store) => {
+  store.register(importRoute);
+
+  store.get(
+    '/customers/count',
+    forManagers('Count the customers, which shows how far an import is', {
+      response: ok(object({ count: int })),
+    }),
+    ({ scope }) => countCustomers(scope),
+  );
+
   store.get(
     '/customers',
     forMembers('Search customers by name or phone', {
@@ -28,7 +64,10 @@ export const customerRoutes = async (store) => {
 
   store.patch(
     '/customers/:id',
-    forMembers('Edit a customer', { body: customerChangeSchema, response: ok(Customer) }),
+    forMembers('Edit a customer. Only a manager may send a note', {
+      body: customerChangeSchema,
+      response: ok(Customer),
+    }),
     ({ scope, params, body }) => changeCustomer(scope, params.id, body),
   );
 

@@ -1,7 +1,7 @@
 // Names that start with the text come first, then every other match. The first kind is what staff are usually
 // typing, and is a slice of the name index, so a common term fills its page without a scan.
 import { sql } from 'kysely';
-import { digitsOf, foldName, hasLetters, withoutCountryCode } from '#core/text';
+import { parseSearch } from '#core/customerSearch';
 import { PAGE_PROBE } from '#server/db/paging.js';
 import { dialectOf, prepared } from '#server/db/prepared.js';
 import { CUSTOMER_COLUMNS } from './queries.js';
@@ -10,12 +10,8 @@ const LAST_CHARACTER = '\u{10ffff}';
 const TRIGRAM_LENGTH = 3;
 // With more matches than this, reading names in order fills a page sooner than sorting the matches does.
 const RARE_MATCHES = 400;
-
-const termsOf = (query) => {
-  const name = foldName(query);
-  const digits = hasLetters(query) ? '' : digitsOf(query);
-  return { name, digits, nationalForms: withoutCountryCode(digits) };
-};
+// Longer searches are rare, and come in too many mixes of words and numbers to keep a statement for each.
+const MOST_TERMS_KEPT = 3;
 
 const page = (db, $) =>
   db
@@ -30,26 +26,60 @@ const startingWith = prepared((db, $) =>
   page(db, $).where('storeId', '=', $.storeId).where('foldedName', '<', $.prefixEnd),
 );
 
-const notStartingWith = ($) => sql`("foldedName" < ${$.name} or "foldedName" >= ${$.prefixEnd})`;
-
-const sqliteSearchBy = (matches) => {
-  const matching = (db, $) => page(db, $).where(matches($)).where(notStartingWith($));
-  return {
-    inOrder: prepared((db, $) => matching(db, $).where('storeId', '=', $.storeId)),
-    // The plus sign keeps the planner on the few rows named, and off the store's whole index.
-    among: prepared((db, $) =>
-      matching(db, $).where(
-        sql`+"storeId" = ${$.storeId} and seq in (select value from json_each(${$.candidates}))`,
-      ),
-    ),
-  };
+const DIALECTS = {
+  sqlite: {
+    holds: (column, part) => sql`instr(${sql.ref(column)}, ${part})`,
+    isPhoneAmong: (list) => sql`phone in (select value from json_each(${list}))`,
+    toPart: (text) => text,
+    toList: JSON.stringify,
+    keepsPlan: true,
+  },
+  postgres: {
+    holds: (column, part) => sql`${sql.ref(column)} like ${part}`,
+    isPhoneAmong: (list) => sql`phone = any(${list})`,
+    toPart: (text) => `%${text.replace(/[\\%_]/g, '\\$&')}%`,
+    toList: (list) => list,
+    // PostgreSQL chooses between its indexes by how common the terms are.
+    keepsPlan: false,
+  },
 };
 
-const sqliteByName = sqliteSearchBy(($) => sql`instr("foldedName", ${$.name})`);
-const sqliteByNameOrPhone = sqliteSearchBy(
-  ($) => sql`(instr("foldedName", ${$.name}) or instr(phone, ${$.digits})
-    or phone in (select value from json_each(${$.nationalForms})))`,
-);
+const termMatches = ({ holds, isPhoneAmong }, $, isNumber, index) => {
+  const inName = holds('searchName', $[`text${index}`]);
+  if (!isNumber) return inName;
+  const digits = $[`digits${index}`];
+  return sql`(${inName} or ${holds('searchName', digits)} or ${holds('phone', digits)}
+    or ${isPhoneAmong($[`nationalForms${index}`])})`;
+};
+
+const termValues = ({ toPart, toList }, { text, digits, nationalForms }, index) => ({
+  [`text${index}`]: toPart(text),
+  [`digits${index}`]: toPart(digits),
+  [`nationalForms${index}`]: toList(nationalForms),
+});
+
+const statements = new Map();
+
+const statementFor = (dialectName, areNumbers, hasCandidates) => {
+  const key = `${dialectName} ${areNumbers} ${hasCandidates}`;
+  if (statements.has(key)) return statements.get(key);
+
+  const dialect = DIALECTS[dialectName];
+  const isKept = areNumbers.length <= MOST_TERMS_KEPT;
+  const build = (db, $) =>
+    areNumbers
+      .reduce((query, isNumber, index) => query.where(termMatches(dialect, $, isNumber, index)), page(db, $))
+      .where(sql`("foldedName" < ${$.prefix} or "foldedName" >= ${$.prefixEnd})`)
+      .where(
+        // The plus sign keeps SQLite's planner on the few rows named, and off the store's whole index.
+        hasCandidates
+          ? sql`+"storeId" = ${$.storeId} and seq in (select value from json_each(${$.candidates}))`
+          : sql`"storeId" = ${$.storeId}`,
+      );
+  const statement = prepared(build, { keepPlan: isKept && dialect.keepsPlan });
+  if (isKept) statements.set(key, statement);
+  return statement;
+};
 
 const trigramMatches = prepared((db, $) =>
   db
@@ -64,56 +94,39 @@ const trigramMatches = prepared((db, $) =>
     .select([sql`json_group_array(seq)`.as('candidates'), sql`count(*)`.as('count')]),
 );
 
-/** The row numbers that may match as a JSON list, or null when the terms are too short or too common. */
+const quoted = (text) => `"${text.replaceAll('"', '""')}"`;
+
+/** SQLite's row numbers that may match as a JSON list, or null when the terms are too short or too common. */
 const rareCandidates = async (db, terms) => {
-  if (terms.some((term) => [...term].length < TRIGRAM_LENGTH)) return null;
-  const phrases = [...new Set(terms)].map((term) => `"${term.replaceAll('"', '""')}"`).join(' OR ');
+  const phrases = terms
+    .map(({ text, digits, nationalForms }) => [...new Set([text, digits || text, ...nationalForms])])
+    .filter((forms) => forms.every((form) => [...form].length >= TRIGRAM_LENGTH))
+    .map((forms) => `(${forms.map(quoted).join(' OR ')})`)
+    .join(' AND ');
+  if (!phrases) return null;
   const [{ candidates, count }] = await trigramMatches(db, { phrases });
   return count > RARE_MATCHES ? null : candidates;
 };
 
-const containingOnSqlite = async (db, values) => {
-  const { name, digits, nationalForms } = values;
-  const search = digits ? sqliteByNameOrPhone : sqliteByName;
-  const candidates = await rareCandidates(db, digits ? [name, digits, ...nationalForms] : [name]);
-  const bound = { ...values, candidates, nationalForms: JSON.stringify(nationalForms) };
-  return candidates ? search.among(db, bound) : search.inOrder(db, bound);
+const containing = async (db, terms, values) => {
+  const dialectName = dialectOf(db);
+  const candidates = dialectName === 'sqlite' ? await rareCandidates(db, terms) : null;
+  const areNumbers = terms.map(({ digits }) => digits !== '');
+  const ofTerms = terms.map((term, index) => termValues(DIALECTS[dialectName], term, index));
+  const statement = statementFor(dialectName, areNumbers, candidates !== null);
+  return statement(db, Object.assign({ candidates }, values, ...ofTerms));
 };
-
-const anywhere = (text) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
-
-// Planned afresh each time: PostgreSQL chooses between its indexes by how common the term is.
-const postgresSearchBy = (matches) =>
-  prepared(
-    (db, $) => page(db, $).where('storeId', '=', $.storeId).where(notStartingWith($)).where(matches($)),
-    { keepPlan: false },
-  );
-
-const postgresByName = postgresSearchBy(($) => sql`"foldedName" like ${$.inName}`);
-const postgresByNameOrPhone = postgresSearchBy(
-  ($) => sql`("foldedName" like ${$.inName} or phone like ${$.inPhone} or phone = any(${$.nationalForms}))`,
-);
-
-const containingOnPostgres = (db, values) => {
-  const search = values.digits ? postgresByNameOrPhone : postgresByName;
-  return search(db, { ...values, inName: anywhere(values.name), inPhone: anywhere(values.digits) });
-};
-
-const containing = { sqlite: containingOnSqlite, postgres: containingOnPostgres };
 
 export const searchCustomerRows = async ({ db, storeId }, query, after) => {
-  const terms = termsOf(query);
-  const { name, digits } = terms;
+  const { prefix, terms } = parseSearch(query);
+  const isNumber = terms.length === 1 && terms[0].digits !== '';
   // A number has no first kind of match, so its slice of the names is empty.
-  const values = { ...terms, storeId, prefixEnd: digits ? name : name + LAST_CHARACTER };
-  const from = (position) => ({ ...values, afterName: position.key, afterSeq: position.seq });
+  const prefixEnd = isNumber ? prefix : prefix + LAST_CHARACTER;
+  const from = ({ key, seq }) => ({ storeId, prefix, prefixEnd, afterName: key, afterSeq: seq });
 
-  const isInFirstKind = !digits && (!after || after.key.startsWith(name));
-  const first = isInFirstKind ? await startingWith(db, from(after ?? { key: name, seq: 0 })) : [];
-  if (first.length === PAGE_PROBE || name === '') return first;
-  const rest = await containing[dialectOf(db)](
-    db,
-    from(after && !isInFirstKind ? after : { key: '', seq: 0 }),
-  );
+  const isInFirstKind = !isNumber && (!after || after.key.startsWith(prefix));
+  const first = isInFirstKind ? await startingWith(db, from(after ?? { key: prefix, seq: 0 })) : [];
+  if (first.length === PAGE_PROBE || prefix === '') return first;
+  const rest = await containing(db, terms, from(after && !isInFirstKind ? after : { key: '', seq: 0 }));
   return [...first, ...rest];
 };

@@ -1,6 +1,6 @@
 import { roleLabels } from '@store-staff/core/messages';
 import { formatMoney } from '@store-staff/core/money';
-import { countOf } from '@store-staff/core/text';
+import { countOf, formatPhone } from '@store-staff/core/text';
 import { describeChanges } from './settingChanges';
 
 const whose = ({ actorId, staffId, staffName }) => (actorId === staffId ? 'their own' : `${staffName}’s`);
@@ -17,6 +17,16 @@ const machineChanges = ({ details: { label, to } }) =>
     'active' in to && (to.active ? `reactivated ${label}` : `deactivated ${label}`),
     'hasSecondPair' in to &&
       (to.hasSecondPair ? `gave ${label} IN 2 and OUT 2` : `marked ${label} as having no IN 2 and OUT 2`),
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+const customerChanges = ({ details: { customerName: name, from, to } }) =>
+  [
+    'name' in to && `renamed the customer ${name} to ${to.name}`,
+    'phone' in to && `changed ${name}’s phone from ${formatPhone(from.phone)} to ${formatPhone(to.phone)}`,
+    from.note && `removed the note “${from.note}” from ${name}`,
+    to.note && `put the note “${to.note}” on ${name}`,
   ]
     .filter(Boolean)
     .join(', ');
@@ -65,6 +75,12 @@ export const ACTIONS = {
       hasSecondPair
         ? `gave ${countOf(count, 'machine')} IN 2 and OUT 2`
         : `marked ${countOf(count, 'machine')} as having no IN 2 and OUT 2`,
+  ],
+  customer_changed: ['person-outline', 'info', customerChanges],
+  customers_imported: [
+    'people-outline',
+    'info',
+    ({ details }) => `imported a list with ${countOf(details.count, 'new customer')}`,
   ],
   role_changed: [
     'swap-horizontal-outline',

@@ -32,6 +32,12 @@ const SETTINGS_CHANGE = {
 
 const MACHINE_CHANGE = { label: 'Machine 1', to: { label: 'Corner', active: false } };
 
+const CUSTOMER_CHANGE = {
+  customerName: 'Dana',
+  from: { name: 'Dana', phone: '5550100', note: null },
+  to: { name: 'Leo', phone: '5550101', note: 'Ask for ID' },
+};
+
 const sentenceOf = (action, fields) =>
   describeEvent({
     action,
@@ -39,7 +45,12 @@ const sentenceOf = (action, fields) =>
     actorName: 'Alex',
     staffId: 's',
     staffName: 'Sam',
-    details: { settings_changed: SETTINGS_CHANGE, machine_changed: MACHINE_CHANGE }[action] ?? DETAILS,
+    details:
+      {
+        settings_changed: SETTINGS_CHANGE,
+        machine_changed: MACHINE_CHANGE,
+        customer_changed: CUSTOMER_CHANGE,
+      }[action] ?? DETAILS,
     ...fields,
   }).sentence;
 
@@ -62,6 +73,8 @@ test('each sentence says who did what', () => {
     'Alex changed the settings: Day’s end from midnight to 6 AM; Drawer count from no to yes',
     'Alex renamed Machine 1 to Corner, deactivated Machine 1',
     'Alex marked 3 machines as having no IN 2 and OUT 2',
+    'Alex renamed the customer Dana to Leo, changed Dana’s phone from 555 0100 to 555 0101, put the note “Ask for ID” on Dana',
+    'Alex imported a list with 3 new customers',
     'Alex changed Sam’s role from staff to manager',
     'Alex joined the store as staff',
     'Alex deactivated Sam’s account',

@@ -1,0 +1,96 @@
+import { parse } from 'csv-parse/sync';
+import { unzipSync } from 'fflate';
+// Unlike the library's Node entry, this one unpacks no more than the sizes that the archive states.
+import readWorkbook from 'read-excel-file/universal';
+import { MAX_IMPORT_ROWS } from '#core/limits';
+import { findHeader, HEADER_WITHIN_ROWS } from './columns.js';
+import { refusal, REFUSALS } from './refusals.js';
+
+const SEPARATORS = [',', ';', '\t'];
+const CSV_OPTIONS = {
+  record_delimiter: ['\r\n', '\n', '\r'],
+  relax_column_count: true,
+  relax_quotes: true,
+  skip_empty_lines: true,
+  ltrim: true,
+};
+const MAX_UNPACKED_BYTES = 64 * 1024 * 1024;
+const ZIP = 'PK\x03\x04';
+// An .xls or a workbook with a password, and a PDF.
+const OTHER_FORMATS = ['\xd0\xcf\x11\xe0', '%PDF'];
+
+const isFilled = ({ cells }) => cells.some((cell) => String(cell ?? '').trim() !== '');
+
+const decode = (bytes) => {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw refusal(REFUSALS.notUtf8);
+  }
+};
+
+// What the parser makes of a stray quote that a later row's opening quote closes.
+const hasSwallowedRows = (cell) => cell.startsWith('"') && /[\r\n]/.test(cell);
+
+/** `{ rows, failure }`: the rows that hold something, as far as the text could be read. */
+const parseCsv = (text, options) => {
+  const rows = [];
+  const keep = (cells, { records, empty_lines: emptyLines }) => {
+    const row = records + emptyLines;
+    if (cells.some(hasSwallowedRows)) throw refusal(REFUSALS.openQuote(row));
+    if (isFilled({ cells })) rows.push({ row, cells });
+    if (rows.length > MAX_IMPORT_ROWS + HEADER_WITHIN_ROWS) throw refusal(REFUSALS.tooManyRows);
+  };
+  try {
+    parse(text, { ...CSV_OPTIONS, ...options, on_record: keep });
+    return { rows };
+  } catch (error) {
+    if (error.code !== 'CSV_QUOTE_NOT_CLOSED') return { rows, failure: error };
+    return { rows, failure: refusal(REFUSALS.openQuote(error.records + error.empty_lines + 1)) };
+  }
+};
+
+const readCsv = (bytes) => {
+  const text = decode(bytes);
+  if (text.includes('\0')) throw refusal(REFUSALS.notUtf8);
+  if (text.trim() === '') throw refusal(REFUSALS.empty);
+  // Counting separators goes wrong under a title, and with names like "Lee, Ann".
+  const delimiter = SEPARATORS.find((each) =>
+    findHeader(parseCsv(text, { delimiter: each, to: HEADER_WITHIN_ROWS }).rows),
+  );
+  if (!delimiter) throw refusal(REFUSALS.noHeader);
+  const { rows, failure } = parseCsv(text, { delimiter });
+  if (failure) throw failure;
+  return rows;
+};
+
+const unpackedBytes = (bytes) => {
+  let total = 0;
+  unzipSync(bytes, { filter: ({ originalSize }) => void (total += originalSize) });
+  return total;
+};
+
+// A spreadsheet shows a rounded number as 5.55201E+09. Some store an exact one as 5.5520133E9.
+const parseNumber = (stored) => (/e\+/i.test(stored) ? stored : String(Number(stored)));
+
+const readSheets = async (bytes) =>
+  unpackedBytes(bytes) > MAX_UNPACKED_BYTES ? null : readWorkbook(bytes, { parseNumber });
+
+const readXlsx = async (bytes) => {
+  const sheets = await readSheets(bytes).catch(() => Promise.reject(refusal(REFUSALS.otherFormat)));
+  if (!sheets) throw refusal(REFUSALS.tooMuch);
+  const toRow = (cells, index) => ({ row: index + 1, cells });
+  const lists = sheets
+    .map(({ sheet, data }) => ({ sheet, rows: data.map(toRow).filter(isFilled) }))
+    .filter(({ rows }) => findHeader(rows));
+  if (lists.length === 0) throw refusal(REFUSALS.noHeader);
+  if (lists.length > 1) throw refusal(REFUSALS.twoLists(lists[0].sheet, lists[1].sheet));
+  return lists[0].rows;
+};
+
+/** The list's filled rows as `{ row, cells }`, numbered as a spreadsheet does. The bytes decide the format. */
+export const readTable = async (bytes) => {
+  const signature = String.fromCharCode(...bytes.subarray(0, ZIP.length));
+  if (OTHER_FORMATS.includes(signature)) throw refusal(REFUSALS.otherFormat);
+  return signature === ZIP ? readXlsx(bytes) : readCsv(bytes);
+};
