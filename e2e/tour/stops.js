@@ -1,4 +1,5 @@
 import { CashoutScreen } from '../page-models/CashoutScreen.js';
+import { CustomersScreen } from '../page-models/CustomersScreen.js';
 import { ScannerScreen } from '../page-models/ScannerScreen.js';
 
 /* What to look at on each screen, under the screen's name in its navigator. A stop gets a `Guide` and what
@@ -114,6 +115,12 @@ export const closingStops = {
 
 export const managingStops = {
   Manage: (guide) => guide.visit('/manage', '1 pending'),
+  CustomerImport: async (guide, { customer }) => {
+    await guide.visit('/manage/customers', 'You see a preview first');
+    const list = `Name,Phone\n${customer.name},5550100\n${customer.name},5.55201E+09`;
+    await new CustomersScreen(guide.page).chooseFile('All our customers.csv', list);
+    await guide.look('Will be added');
+  },
   Settings: async (guide) => {
     await guide.visit('/manage/settings', 'Where is the store?');
     await guide.tap('7 AM');

@@ -1,3 +1,4 @@
+import { isSamePhone, phoneEnding } from '@store-staff/core/phones';
 import { collapseSpaces } from '@store-staff/core/text';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useDebounced } from '@/hooks/useDebounced';
@@ -29,32 +30,40 @@ export const useCustomer = (id) => {
   });
 };
 
-const isSameNumber = (a, b) => a.endsWith(b) || b.endsWith(a);
-
 /** Gives a function that asks who has these digits as their number, with or without a country code. */
 export const useFindByPhone = () => {
   const api = useStoreApi();
   return async (phone) => {
-    const { items } = await api.get('/customers', { params: { q: phone } });
-    return items.filter((customer) => isSameNumber(customer.phone, phone));
+    const { items } = await api.get('/customers', { params: { q: phoneEnding(phone) } });
+    return items.filter((customer) => isSamePhone(customer.phone, phone));
   };
 };
 
-/** Takes `{ id, name, phone }`. The caller chooses a new customer's id, which makes adding safe to repeat. */
-export const useSaveCustomer = ({ isNew }) => {
+const noteSaved = (api, customer) => {
+  queryClient.setQueryData(customerKey(api, customer.id), customer);
+  api.invalidate('customers');
+  api.invalidate('cashouts');
+};
+
+/** Takes `{ name, phone }`. The caller chooses the new customer's id, which makes adding safe to repeat. */
+export const useAddCustomer = (id) => {
   const api = useStoreApi();
-  const add = async ({ id, ...fields }) => {
-    const added = await api.post('/customers', { id, ...fields });
-    // An earlier try got through unanswered, and the form may have been corrected since.
-    return added.replayed ? api.patch(customerPath(id), fields) : added;
-  };
   return useMutation({
-    mutationFn: isNew ? add : ({ id, ...fields }) => api.patch(customerPath(id), fields),
-    onSuccess: (customer) => {
-      queryClient.setQueryData(customerKey(api, customer.id), customer);
-      api.invalidate('customers');
-      if (!isNew) api.invalidate('cashouts');
+    mutationFn: async (fields) => {
+      const added = await api.post('/customers', { id, ...fields });
+      // An earlier try got through unanswered, and the form may have been corrected since.
+      return added.replayed ? api.patch(customerPath(id), fields) : added;
     },
+    onSuccess: (customer) => noteSaved(api, customer),
+  });
+};
+
+/** Takes the fields that were edited. */
+export const useChangeCustomer = (id) => {
+  const api = useStoreApi();
+  return useMutation({
+    mutationFn: (changes) => api.patch(customerPath(id), changes),
+    onSuccess: (customer) => noteSaved(api, customer),
   });
 };
 

@@ -5,7 +5,7 @@ import { useStoreApi } from './storeScope';
 // Years of cashouts are many megabytes, and nobody waits in a queue for them.
 const EXPORT_TIMEOUT_MS = 5 * 60 * 1000;
 
-/** Takes `{ sheet, from, to }`, where `sheet` is days, shifts or cashouts. */
+/** Takes `{ sheet, from, to }`, where `sheet` is days, shifts or cashouts, or customers with no dates. */
 export const useShareCsv = () => {
   const api = useStoreApi();
   return useMutation({
@@ -17,7 +17,7 @@ export const useShareCsv = () => {
         timeout: EXPORT_TIMEOUT_MS,
       });
       await shareFile({
-        fileName: `${sheet}-${from}-to-${to}.csv`,
+        fileName: from ? `${sheet}-${from}-to-${to}.csv` : `${sheet}.csv`,
         content: new Uint8Array(bytes),
         mimeType: 'text/csv',
       });

@@ -16,6 +16,7 @@ export const routes = [
 
   // Cashouts
   { name: 'CustomerDetail', path: 'customers/:customerId', load: () => require('./CustomerDetail') },
+  { name: 'CustomerImport', path: 'manage/customers', load: () => require('./CustomerImport'), managerOnly: true },
   { name: 'Receipt', path: 'receipts/:cashoutId', load: () => require('./Receipt'), underTab: 'Cashout' },
   { name: 'Ledger', path: 'cashouts', load: () => require('./Ledger') },
   { name: 'Approvals', path: 'manage/approvals', load: () => require('./Approvals'), managerOnly: true },

@@ -6,11 +6,11 @@ import FieldMessage from '@/components/atoms/FieldMessage/FieldMessage';
 import Row from '@/components/atoms/Row/Row';
 import RowContent from '@/components/molecules/RowContent/RowContent';
 import SearchField from '@/components/molecules/SearchField/SearchField';
-import CustomerDialog from '../CustomerDialog/CustomerDialog';
-import { shortName } from '../shortName';
+import AddCustomerDialog from '../CustomerDialog/AddCustomerDialog';
 import { useCustomerLine } from '../useCustomerLine';
 import { useSteadySuggestions } from '../useSteadySuggestions';
 import Matches from './Matches';
+import { chipLabel } from './recent';
 import { styles } from './styles';
 
 const FULL = { recent: 5, matches: 5 };
@@ -28,19 +28,12 @@ const Chosen = ({ customer, onChange }) => {
   );
 };
 
-// Two chips with one name would be a coin toss.
-const chipLabel = ({ id, name, phone }, all) => {
-  const label = shortName(name);
-  return all.some((other) => other.id !== id && shortName(other.name) === label)
-    ? `${label} · ${phone.slice(-4)}`
-    : label;
-};
-
 /**
  * Recent customers, search, and adding in place. `value` is the chosen customer or null, and `onChange` gets
- * the same. `compact` keeps to about one row of chips, for a bottom sheet.
+ * the same. `onFound` follows a choice by search, and takes the open keyboard on to the next field.
+ * `compact` keeps to about one row of chips, for a bottom sheet.
  */
-const CustomerPicker = ({ value, onChange, error, compact, searchRef }) => {
+const CustomerPicker = ({ value, onChange, onFound = Keyboard.dismiss, error, compact, searchRef }) => {
   const [text, setText] = useState('');
   const [isAdding, setAdding] = useState(false);
   const recent = useSteadySuggestions()?.recentCustomers ?? [];
@@ -48,11 +41,11 @@ const CustomerPicker = ({ value, onChange, error, compact, searchRef }) => {
 
   if (value) return <Chosen customer={value} onChange={() => onChange(null)} />;
 
-  const choose = (customer) => {
-    Keyboard.dismiss();
+  const choose = (customer, moveOn = Keyboard.dismiss) => {
     setAdding(false);
     setText('');
     onChange(customer);
+    moveOn();
   };
 
   return (
@@ -63,10 +56,17 @@ const CustomerPicker = ({ value, onChange, error, compact, searchRef }) => {
         value={text}
         onChangeText={setText}
         maxLength={200}
-        invalid={Boolean(error) && !text}
+        invalid={Boolean(error)}
       />
+      <FieldMessage error={error} />
       {text.trim() ? (
-        <Matches text={text} limit={limits.matches} onChoose={choose} onAdd={() => setAdding(true)} />
+        <Matches
+          text={text}
+          recent={recent}
+          limit={limits.matches}
+          onChoose={(customer) => choose(customer, onFound)}
+          onAdd={() => setAdding(true)}
+        />
       ) : (
         <Row wrap role="group" aria-label="Recent customers">
           {recent.slice(0, limits.recent).map((customer) => (
@@ -80,8 +80,7 @@ const CustomerPicker = ({ value, onChange, error, compact, searchRef }) => {
           />
         </Row>
       )}
-      <FieldMessage error={!text && error} />
-      {isAdding && <CustomerDialog typed={text} onDone={choose} onClose={() => setAdding(false)} />}
+      {isAdding && <AddCustomerDialog typed={text} onDone={choose} onClose={() => setAdding(false)} />}
     </View>
   );
 };

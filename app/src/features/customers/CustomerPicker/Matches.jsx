@@ -1,4 +1,5 @@
 import { collapseSpaces } from '@store-staff/core/text';
+import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import Button from '@/components/atoms/Button/Button';
 import Text from '@/components/atoms/Text/Text';
@@ -9,26 +10,30 @@ import { useCustomerSearch } from '@/data/customers';
 import { colors } from '@/theme';
 import { shortName } from '../shortName';
 import { useCustomerLine } from '../useCustomerLine';
+import { recentMatches } from './recent';
 import { styles } from './styles';
 
-const Matches = ({ text, limit, onChoose, onAdd }) => {
+const Unanswered = ({ search }) =>
+  search.isError ? (
+    <Notice
+      tone="waiting"
+      icon="cloud-offline-outline"
+      title={search.error.message}
+      message="Only recent customers can be found right now."
+      action={{ label: 'Try again', onPress: () => search.refetch() }}
+    />
+  ) : (
+    <ActivityIndicator color={colors.brand} aria-label="Searching" style={styles.match} />
+  );
+
+/** The server's answer only adds rows under the recent ones, so none moves under a finger. */
+const Matches = ({ text, recent, limit, onChoose, onAdd }) => {
   const search = useCustomerSearch(text);
   const lineOf = useCustomerLine();
-  const customers = search.data;
-
-  if (!customers && search.isError) {
-    return (
-      <Notice
-        tone="waiting"
-        icon="cloud-offline-outline"
-        title={search.error.message}
-        message="Customers cannot be searched right now."
-        action={{ label: 'Try again', onPress: () => search.refetch() }}
-      />
-    );
-  }
-  if (!customers)
-    return <ActivityIndicator color={colors.brand} aria-label="Searching" style={styles.match} />;
+  const [recentAtFirstKey] = useState(recent);
+  const early = recentMatches(recentAtFirstKey, text);
+  const others = (search.data ?? []).filter(({ id }) => !early.some((customer) => customer.id === id));
+  const customers = [...early, ...others];
 
   return (
     <View role="group" aria-label="Matching customers">
@@ -37,18 +42,26 @@ const Matches = ({ text, limit, onChoose, onAdd }) => {
           <RowContent avatarName={customer.name} title={customer.name} subtitle={lineOf(customer)} />
         </Touchable>
       ))}
-      {(customers.length === 0 || customers.length > limit) && (
-        <Text tone="muted" style={styles.remark}>
-          {customers.length === 0 ? 'No customer matches.' : 'More match. Type more of the name or number.'}
-        </Text>
+      {search.data ? (
+        <>
+          {(customers.length === 0 || customers.length > limit) && (
+            <Text tone="muted" style={styles.remark}>
+              {customers.length === 0
+                ? 'No customer matches.'
+                : 'More match. Type more of the name or number.'}
+            </Text>
+          )}
+          <Button
+            variant="soft"
+            icon="person-add-outline"
+            label={`Add “${shortName(collapseSpaces(text))}”`}
+            onPress={onAdd}
+            style={styles.add}
+          />
+        </>
+      ) : (
+        <Unanswered search={search} />
       )}
-      <Button
-        variant="soft"
-        icon="person-add-outline"
-        label={`Add “${shortName(collapseSpaces(text))}”`}
-        onPress={onAdd}
-        style={styles.add}
-      />
     </View>
   );
 };

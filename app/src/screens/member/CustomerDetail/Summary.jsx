@@ -7,10 +7,11 @@ import Text from '@/components/atoms/Text/Text';
 import Line from '@/components/molecules/Line/Line';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
 import { TypeLines, UnpaidLines } from '@/features/cashouts/CashoutRow/TotalLines';
+import CustomerNote from '@/features/customers/CustomerNote';
 import { useIsCrowded } from '@/hooks/scaling';
 import { styles } from './styles';
 
-const Summary = ({ customer: { name, phone, sharesPhoneWith, totals } }) => (
+const Summary = ({ customer: { name, phone, note, sharesPhoneWith, totals } }) => (
   <>
     <Card>
       <Row style={styles.person}>
@@ -30,6 +31,7 @@ const Summary = ({ customer: { name, phone, sharesPhoneWith, totals } }) => (
         </View>
       </Row>
     </Card>
+    <CustomerNote note={note} />
     {totals.count > 0 && (
       <SectionCard title="Cashouts so far" testID="customer-totals">
         <TypeLines totals={totals} />

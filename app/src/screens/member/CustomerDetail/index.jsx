@@ -10,11 +10,11 @@ import SectionLabel from '@/components/molecules/SectionLabel/SectionLabel';
 import { useCashouts } from '@/data/cashouts';
 import { useCustomer } from '@/data/customers';
 import CashoutRow from '@/features/cashouts/CashoutRow/CashoutRow';
-import CustomerDialog from '@/features/customers/CustomerDialog/CustomerDialog';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { useStore } from '@/session/store';
 import DeleteDialog from './DeleteDialog';
+import EditDialog from './EditDialog';
 import Summary from './Summary';
 
 const CustomerDetail = ({ navigation, route }) => {
@@ -90,7 +90,7 @@ const CustomerDetail = ({ navigation, route }) => {
         }
         {...pull}
       />
-      {openDialog === 'edit' && <CustomerDialog customer={customer} onDone={close} onClose={close} />}
+      {openDialog === 'edit' && <EditDialog customer={customer} onClose={close} />}
       {openDialog === 'delete' && (
         <DeleteDialog customer={customer} onDeleted={navigation.goBack} onClose={close} />
       )}

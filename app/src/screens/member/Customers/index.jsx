@@ -3,24 +3,27 @@ import { messages } from '@store-staff/core/messages';
 import { collapseSpaces } from '@store-staff/core/text';
 import { useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
+import IconButton from '@/components/atoms/IconButton/IconButton';
 import EmptyState from '@/components/molecules/EmptyState/EmptyState';
 import ListCard from '@/components/molecules/ListCard/ListCard';
 import PagedList from '@/components/molecules/PagedList/PagedList';
 import Screen from '@/components/molecules/Screen/Screen';
 import SearchField from '@/components/molecules/SearchField/SearchField';
 import { useCustomerSearch } from '@/data/customers';
-import CustomerDialog from '@/features/customers/CustomerDialog/CustomerDialog';
+import AddCustomerDialog from '@/features/customers/CustomerDialog/AddCustomerDialog';
 import { useCustomerLine } from '@/features/customers/useCustomerLine';
-import { useStore } from '@/session/store';
+import { useIsManager, useStore } from '@/session/store';
 
 const Customers = ({ navigation }) => {
   const store = useStore();
+  const isManager = useIsManager();
   const [text, setText] = useState('');
   const [isAdding, setAdding] = useState(false);
   const search = useCustomerSearch(text, { enabled: useIsFocused() });
   const lineOf = useCustomerLine();
   const typed = collapseSpaces(text);
   const add = () => setAdding(true);
+  const openImport = () => navigation.navigate('CustomerImport');
 
   // In a long list the new customer would be out of sight.
   const showAdded = (customer) => {
@@ -33,6 +36,11 @@ const Customers = ({ navigation }) => {
       title="Customers"
       subtitle={store.name}
       scroll={false}
+      right={
+        isManager && (
+          <IconButton tone="inverse" icon="swap-vertical" label="Import and export" onPress={openImport} />
+        )
+      }
       top={<SearchField label="Name or phone" value={text} onChangeText={setText} maxLength={200} />}
       footer={<Button icon="person-add-outline" label="Add customer" onPress={add} />}
     >
@@ -61,12 +69,13 @@ const Customers = ({ navigation }) => {
               icon="people-outline"
               title={messages.noCustomers}
               message="A name and a phone number are all it takes."
+              action={isManager && { variant: 'soft', label: 'Import a list', onPress: openImport }}
             />
           )
         }
       />
       {isAdding && (
-        <CustomerDialog
+        <AddCustomerDialog
           typed={search.data?.length > 0 ? '' : typed}
           onDone={showAdded}
           onClose={() => setAdding(false)}
