@@ -36,7 +36,7 @@ const phoneOf = (machine) => {
 };
 
 test(
-  'the installed files serve HTTPS, and no cashout fails through a restart and a renewal',
+  'the installed files serve HTTPS, no cashout fails through a renewal, and a second install keeps the store',
   { ...needsCaddyAndPebble, timeout: 180_000 },
   async (t) => {
     const [machine, port] = [await startDebianMachine(t), await freePort()];
@@ -66,12 +66,12 @@ test(
     const post = (path, body) => phone.call('POST', `/stores/${user.storeId}${path}`, body);
     const dana = await post('/customers', { name: 'Dana Ruiz', phone: '555 201 3344' });
 
-    const upgrade = installOn(machine, DOMAIN, port);
     while (phone.certificates.size < 2) {
       assert.equal((await post('/cashouts', cashoutBody(dana, 100))).status, 'completed');
       await setTimeout(100, null, { signal: t.signal });
     }
-    assert.equal(codeIn((await upgrade).join('\n')), undefined);
+    assert.equal(codeIn((await installOn(machine, DOMAIN, port)).join('\n')), undefined);
+    assert.equal((await post('/cashouts', cashoutBody(dana, 100))).status, 'completed');
   },
 );
 

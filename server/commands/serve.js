@@ -1,12 +1,12 @@
 import { existsSync, statSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import { setFlagsFromString } from 'node:v8';
+import { linkTo } from '#core/codeLinks';
 import { buildApp } from '../app.js';
 import { usingDatabase } from '../db/open.js';
 import { issueSetupCode } from '../features/accounts/setup.js';
 import { listBackupsByAge } from '../features/backups/backup.js';
 import { startHousekeeping } from '../features/housekeeping/service.js';
-import { linkTo } from '../features/users/codes.js';
 import { isLoopback, isLoopbackUrl } from '../http/security.js';
 import { prepareShutdown } from '../http/shutdown.js';
 import { hasWebApp } from '../http/webApp.js';

@@ -14,7 +14,7 @@ export const useLock = (date) => {
   const [outdated, setOutdated] = useState(null);
 
   const onError = ({ status, code }) => {
-    if (status !== 409 || code === 'day_locked') return;
+    if (status !== 409 || ['day_locked', 'clock_wrong'].includes(code)) return;
     setOutdated(asked.report);
     setAsked(null);
   };
