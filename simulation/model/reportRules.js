@@ -9,7 +9,7 @@ const each = (names, valueOf) => Object.fromEntries(names.map((name) => [name, v
 const metersOf = ({ id }) => METERS.map((meter) => `${id}/${meter}`);
 const isFilled = (values) => (name) => (values[name] ?? null) !== null;
 
-const valuesIn = ({ version, readings = [], ...figures }) => {
+const valuesIn = ({ version, phoneTime, readings = [], ...figures }) => {
   for (const { machineId, ...meters } of readings)
     for (const meter of Object.keys(meters)) figures[`${machineId}/${meter}`] = meters[meter];
   return figures;
