@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
 import { parse } from 'csv-parse/sync';
+import { formatReceiptId } from '#core/codes';
 import { writeInStore } from '#server/db/transactions.js';
 import {
   assertFields,
@@ -53,6 +55,28 @@ test('with 6, a cashout at 2:30 AM on March 5 belongs to March 4, and one at 6:0
   });
   assertFields(row, { Date: MARCH_4, Time: '2:30 AM', 'Calendar date': MARCH_5 });
   assert.deepEqual(await checkRecords(server.db), []);
+});
+
+test('check names a cashout that no day’s end could have left on the date before', async () => {
+  const { server, sam, dana } = await openStore();
+  const { id } = await sam.pay(dana, 100);
+  const { seq, ...row } = await server.db
+    .selectFrom('cashouts')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  const copyId = randomUUID();
+  await server.db
+    .insertInto('cashout_requests')
+    .values({ id: copyId, storeId: row.storeId, staffId: sam.id })
+    .execute();
+  await server.db
+    .insertInto('cashouts')
+    .values({ ...row, id: copyId, clientRequestId: copyId, businessDate: '2027-03-03' })
+    .execute();
+  assert.deepEqual(await checkRecords(server.db), [
+    `Maple Street, 2027-03-03, cashout ${formatReceiptId(copyId)}: it was saved after the latest hour at which that day could end`,
+  ]);
 });
 
 const REASONS_TO_STAY = {

@@ -1,6 +1,7 @@
 import { formatDate } from '@store-staff/core/dates';
 import Notice from '@/components/molecules/Notice/Notice';
 import StaleNotice, { isOffline } from '@/components/molecules/StaleNotice/StaleNotice';
+import { useIfStillToday } from '@/data/home';
 import AfterDayEnd from '@/features/shift/AfterDayEnd';
 import Reopened from '@/features/shift/Reopened';
 import SinceSubmit from '@/features/shift/SinceSubmit';
@@ -46,6 +47,7 @@ const Offline = ({ query }) =>
 
 const ReportNotices = ({ query, onChooseDate }) => {
   const report = query.data;
+  const today = useIfStillToday(report?.today);
   return (
     <>
       <Offline query={query} />
@@ -54,11 +56,11 @@ const ReportNotices = ({ query, onChooseDate }) => {
           <WhyReadOnly report={report} />
           <Reopened report={report} />
           <SinceSubmit report={report} />
-          {report.businessDate < report.today && (
+          {report.businessDate !== today && (
             <Notice
               icon="calendar-outline"
               title={`This is the report for ${formatDate(report.businessDate, 'long')}`}
-              action={{ label: 'Open today’s report', onPress: () => onChooseDate(report.today) }}
+              action={today && { label: 'Open today’s report', onPress: () => onChooseDate(today) }}
             />
           )}
           <AfterDayEnd report={report} />
