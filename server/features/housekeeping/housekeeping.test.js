@@ -40,6 +40,15 @@ test('outbox mail lasts 7 days, and expired tokens, codes and counters are delet
   assert.deepEqual(errors, []);
 });
 
+test('tokens, codes and counters made while the clock was years ahead do not last for years', async (t) => {
+  const { server, tidyAfter } = await start(t);
+  server.clock.advance(1000 * DAY_MS);
+  await postAuth(server, 'forgot-password', { email: (await server.openStore()).email });
+  await tidyAfter(-1000 * DAY_MS);
+  for (const table of ['token_pairs', 'password_resets', 'throttles'])
+    assert.deepEqual(await server.db.selectFrom(table).selectAll().execute(), [], table);
+});
+
 test('one backup is made each day after set-up, and the last 7 are kept', sqliteOnly, async (t) => {
   const { server, errors, tidyAfter, backupDays } = await start(t);
   await tidyAfter(0);

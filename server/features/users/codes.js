@@ -6,8 +6,6 @@ import { fromNow } from '#server/time.js';
 import { limitingGuesses } from '../throttle/service.js';
 import { insertReset } from './queries.js';
 
-export { linkTo } from '#core/codeLinks';
-
 /** Gives what `find` finds for a one-time code, or else counts a wrong guess and throws `whenWrong()`. */
 export const findByCode = async (scope, find, whenWrong) => {
   const limits = [{ key: `code:${scope.address}`, limit: 30, windowMs: MINUTE_MS }];
