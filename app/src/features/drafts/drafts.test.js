@@ -267,3 +267,21 @@ describe('the phone’s storage', () => {
     expect([phone.storedDrafts.store.getState().byKey, records.size]).toEqual([{}, 3]);
   });
 });
+
+test('a draft that is erased again reads as not started', async () => {
+  for (const startCents of ['1', '']) await phone.live.edit({ startCents }).then(phone.live.sync);
+  expect([server.revision, state()]).toEqual([2, 'empty']);
+});
+
+test('Submit behind a sync that times out fails with it, and the next one is sent', async () => {
+  await phone.live.edit({ startCents: '200' });
+  const timeOut = await new Promise((sent) => {
+    onNextRequest(() => new Promise(sent).then(offline));
+    phone.live.sync();
+  });
+  const submitting = phone.live.submit();
+  timeOut();
+  await expect(submitting).rejects.toMatchObject({ code: 'no_connection' });
+  expect(server.revision).toBe(0);
+  await expect(phone.live.submit()).resolves.toMatchObject({ status: 'submitted' });
+});

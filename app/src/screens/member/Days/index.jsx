@@ -9,6 +9,7 @@ import QueryState from '@/components/molecules/QueryState/QueryState';
 import Screen from '@/components/molecules/Screen/Screen';
 import SectionLabel from '@/components/molecules/SectionLabel/SectionLabel';
 import { useDays, useTrends, useUnlockedDays } from '@/data/days';
+import { useIfStillToday } from '@/data/home';
 import { dayTitle } from '@/features/day/labels';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
@@ -33,7 +34,7 @@ const Days = ({ navigation }) => {
   useRefetchOnFocus(trends);
   useRefetchOnFocus(unlocked);
 
-  const today = days.data?.[0]?.businessDate;
+  const today = useIfStillToday(days.data?.[0]?.businessDate);
   const overdue = unlocked.data;
 
   const header = days.data && (
