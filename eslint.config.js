@@ -23,6 +23,7 @@ const NO_HTTP = refuse('^@/http/client$', 'Screens and features reach the server
 const APP_LAYERS = ['screens', 'features', 'components', 'data', 'http', 'session', 'device', 'hooks'];
 const APP_FEATURES = [
   'webApp',
+  'staff',
   'payout',
   'day',
   'shift',

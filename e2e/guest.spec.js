@@ -43,8 +43,24 @@ test('set-up names what is missing, takes the phone’s timezone, and works once
   const second = await newPhone();
   const sam = new GuestScreens(second.page);
   await second.goTo(setupLink);
-  await sam.setUp({ ...SAM, storeName: 'Not mine' });
   await expect(sam.alert('already')).toBeVisible();
+  await expect(sam.field('Store name')).toBeHidden();
+  await sam.button('Go to sign in').click();
+  await expect(sam.signInHeading).toBeVisible();
+});
+
+test('a wrong set-up code is refused in sight on a small phone, and a pasted link mends it', async ({
+  phone,
+  server,
+}) => {
+  const alex = new GuestScreens(phone.page);
+  await phone.page.setViewportSize({ width: 320, height: 480 });
+  await phone.goTo('/setup?code=WRONG');
+  await alex.setUp({ ...ALEX, storeName: 'Maple Street' });
+  await expect(alex.alert('This is not the set-up code')).toBeInViewport({ ratio: 1 });
+  await alex.fill({ 'Set-up code': `${server.url}/setup?code=${await issueSetupCode(server.app.context)}` });
+  await alex.button('Create store').click();
+  await expect(alex.heading('Maple Street')).toBeVisible();
 });
 
 test('a used invitation link says so, and a code works however it is typed', async ({ phone, manager }) => {

@@ -1,4 +1,5 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { MINUTE_MS } from '@store-staff/core/dates';
+import { replaceEqualDeep, useMutation, useQuery } from '@tanstack/react-query';
 import http from '@/http/client';
 import { apiUrl } from '@/http/transport';
 import { useSessionStore, useUser } from '@/session/store';
@@ -15,6 +16,13 @@ const useGuestAction = (mutationFn) => useMutation({ mutationFn, gcTime: 0 });
 
 const useSessionStart = (path, storeId) =>
   useGuestAction(async (body) => session().begin(await postAsGuest(path, body), storeId));
+
+export const useSetUpStatus = () =>
+  useQuery({
+    queryKey: ['set-up'],
+    queryFn: async ({ signal }) => (await http.get('/auth/setup', { anonymous: true, signal })).data,
+    gcTime: 0,
+  });
 
 export const useSetUp = () => useSessionStart('/auth/setup');
 export const useSignIn = () => useSessionStart('/auth/sign-in');
@@ -53,10 +61,12 @@ export const useCurrentUser = () => {
       const before = session().user;
       const { data } = await http.get('/me', { userId, signal });
       // A slow reply must not undo what happened meanwhile, such as joining a store.
-      if (session().user === before) await session().setUser(data);
+      if (session().user === before) await session().setUser(replaceEqualDeep(before, data));
       return data;
     },
     enabled: userId !== undefined,
+    // A promotion or a new name causes no refusal from which the app would learn of it.
+    refetchInterval: MINUTE_MS,
   });
 };
 

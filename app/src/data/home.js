@@ -1,15 +1,25 @@
 import { MINUTE_MS } from '@store-staff/core/dates';
 import { focusManager, useMutation, useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
+import { useSessionStore } from '@/session/store';
+import { reloadUser } from './profile';
 import { queryClient } from './queryClient';
 import { useStoreApi } from './storeScope';
+
+// Home is read often, so it is the first to hear of a promotion or of the store's new name.
+const readHome = async (api, signal) => {
+  const home = await api.get('/home', { signal });
+  const store = useSessionStore.getState().user?.stores.find(({ id }) => id === api.scope.storeId);
+  if (store?.role !== home.role || store?.name !== home.storeName) reloadUser();
+  return home;
+};
 
 /** Today in the store: its date, totals and what is unfinished. Kept on the phone for an offline start. */
 export const useHome = (options) => {
   const api = useStoreApi();
   return useQuery({
     queryKey: api.key('home'),
-    queryFn: ({ signal }) => api.get('/home', { signal }),
+    queryFn: ({ signal }) => readHome(api, signal),
     meta: { persist: true },
     ...options,
   });

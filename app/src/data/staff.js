@@ -14,15 +14,20 @@ const staffActions = {
   change: (api, id, changes) => api.patch(`/staff/${id}`, changes),
   remove: (api, id) => api.delete(`/staff/${id}`),
   erase: (api, id) => api.post(`/staff/${id}/erase`),
+  resetCode: (api, id) => api.post(`/staff/${id}/reset-code`),
 };
 
-/** Takes `{ action, changes }`, where `action` is 'change', 'remove' or 'erase'. */
+/** Takes `{ action, changes }`, where `action` is 'change', 'remove', 'erase' or 'resetCode'. */
 export const useStaffAction = (staffId) => {
   const api = useStoreApi();
   return useMutation({
     mutationFn: ({ action, changes }) => staffActions[action](api, staffId, changes),
-    // Managers who change themselves stop being managers, and would be refused the list.
-    onSettled: () => void (staffId === api.scope.userId ? reloadUser() : api.invalidate()),
+    onSettled: (_reply, _error, { changes }) => {
+      const isMe = staffId === api.scope.userId;
+      if (isMe) reloadUser();
+      // Managers who change more than their name stop being managers, and would be refused the list.
+      if (!isMe || changes?.displayName) api.invalidate();
+    },
   });
 };
 
@@ -39,3 +44,11 @@ const useInvitationWrite = (write) => {
 export const useInvite = () => useInvitationWrite((api, invitee) => api.post('/invites', invitee));
 
 export const useRevokeInvitation = () => useInvitationWrite((api, id) => api.delete(`/invites/${id}`));
+
+export const useConfirmStaffList = () => {
+  const api = useStoreApi();
+  return useMutation({
+    mutationFn: () => api.post('/staff/review'),
+    onSuccess: () => api.invalidate('home'),
+  });
+};

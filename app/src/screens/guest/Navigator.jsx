@@ -5,6 +5,7 @@ import ForgotPassword from './ForgotPassword';
 import ResetPassword from './ResetPassword';
 import ServerAddress from './ServerAddress';
 import SetUp from './SetUp';
+import { TypedEmailProvider } from './shared/typedEmail';
 import SignIn from './SignIn';
 
 const Stack = createNativeStackNavigator();
@@ -25,8 +26,8 @@ export const guestLinks = {
 };
 
 // Asking in a screen's place keeps the link that opened it.
-const WithServer = ({ children }) =>
-  useSessionStore((state) => state.serverUrl) ? children : <ServerAddress />;
+const WithServer = ({ navigation, children }) =>
+  useSessionStore((state) => state.serverUrl) ? children : <ServerAddress navigation={navigation} />;
 
 // A link with another code opens a fresh form.
 const codeOf = ({ params }) => params?.code;
@@ -34,7 +35,8 @@ const codeOf = ({ params }) => params?.code;
 const GuestNavigator = () => (
   <Stack.Navigator
     screenOptions={{ headerShown: false }}
-    screenLayout={({ children }) => <WithServer>{children}</WithServer>}
+    layout={({ children }) => <TypedEmailProvider>{children}</TypedEmailProvider>}
+    screenLayout={({ navigation, children }) => <WithServer navigation={navigation}>{children}</WithServer>}
   >
     <Stack.Screen name="SignIn" component={SignIn} />
     <Stack.Screen name="SetUp" component={SetUp} getId={codeOf} />

@@ -3,15 +3,17 @@ import FormField from '@/components/molecules/FormField/FormField';
 import { useForgotPassword } from '@/data/account';
 import { emailField } from '@/screens/guest/shared/fields';
 import GuestForm from '@/screens/guest/shared/GuestForm/GuestForm';
+import { useTypedEmail } from '@/screens/guest/shared/typedEmail';
 import { useGuestForm } from '@/screens/guest/shared/useGuestForm';
 
 const ForgotPassword = ({ navigation }) => {
   const askForCode = useForgotPassword().mutateAsync;
-  const enterCode = () => navigation.navigate('ResetPassword');
+  const [email] = useTypedEmail();
+  const enterCode = (from) => navigation.navigate('ResetPassword', from && { from });
   const form = useGuestForm({
     schema: forgotPasswordSchema,
-    defaultValues: { email: '' },
-    send: (values) => askForCode(values).then(enterCode),
+    defaultValues: { email },
+    send: (values) => askForCode(values).then(({ sendsMail }) => enterCode(sendsMail ? 'mail' : 'manager')),
   });
 
   return (
@@ -20,8 +22,8 @@ const ForgotPassword = ({ navigation }) => {
       form={form}
       action="Send code"
       busyLabel="Sending…"
-      intro="Enter the e-mail that you sign in with. A code to choose a new password is sent to it."
-      links={[{ label: 'I already have a code', onPress: enterCode }]}
+      intro="Enter the e-mail that you sign in with. Your manager can also show you a reset code."
+      links={[{ label: 'I already have a code', onPress: () => enterCode() }]}
     >
       <FormField {...form.field('email')} {...emailField} autoFocus />
     </GuestForm>

@@ -2,6 +2,7 @@ import { RESET_CODE_MINUTES } from '@store-staff/core/limits';
 import { resetPasswordSchema } from '@store-staff/core/schemas/accounts';
 import EmptyState from '@/components/molecules/EmptyState/EmptyState';
 import FormField from '@/components/molecules/FormField/FormField';
+import Notice from '@/components/molecules/Notice/Notice';
 import Screen from '@/components/molecules/Screen/Screen';
 import { signOut, useResetPassword } from '@/data/account';
 import { codeField, newPasswordField } from '@/screens/guest/shared/fields';
@@ -11,14 +12,28 @@ import { useUser } from '@/session/store';
 
 const TITLE = 'Reset password';
 
+const CODE_SOURCES = {
+  mail: {
+    icon: 'mail-outline',
+    message: `If your e-mail has an account, a code is on its way and works for ${RESET_CODE_MINUTES} minutes. If none comes, ask your manager for one.`,
+  },
+  manager: {
+    tone: 'waiting',
+    icon: 'key-outline',
+    title: 'Ask your manager for a reset code',
+    message: 'This server sends no mail. If you are a manager, ask whoever runs the server.',
+  },
+};
+
 const ResetPassword = ({ navigation, route }) => {
   const isSignedIn = useUser() !== null;
   const reset = useResetPassword();
-  const linkCode = route.params?.code;
+  const source = CODE_SOURCES[route.params?.from];
   const form = useGuestForm({
     schema: resetPasswordSchema,
-    defaultValues: { code: linkCode ?? '', password: '' },
+    defaultValues: { code: route.params?.code ?? '', password: '' },
     send: reset.mutateAsync,
+    whenUnreachable: 'No connection. Try again; if the code is then used up, sign in with this password.',
   });
 
   if (reset.isSuccess) {
@@ -42,10 +57,7 @@ const ResetPassword = ({ navigation, route }) => {
       form={form}
       action="Change password"
       busyLabel="Changing…"
-      intro={
-        !linkCode &&
-        `If your e-mail has an account, a code is on its way and works for ${RESET_CODE_MINUTES} minutes. If none comes, whoever runs the server can give you one.`
-      }
+      above={source && <Notice {...source} />}
     >
       <FormField {...form.field('code', 'password')} {...codeField} label="Reset code" />
       <FormField {...form.field('password')} {...newPasswordField} label="New password" />

@@ -1,3 +1,4 @@
+import { readCodeLink } from '@store-staff/core/codeLinks';
 import * as z from 'zod';
 import FormField from '@/components/molecules/FormField/FormField';
 import { useChooseServer } from '@/data/account';
@@ -8,14 +9,23 @@ import { useSessionStore } from '@/session/store';
 
 const schema = z.object({ address: serverAddressSchema });
 
-/** Gets `navigation` only when it is opened from Sign-in. On a new phone it stands in for every screen. */
-const ServerAddress = ({ navigation }) => {
+const SCREENS_BY_PATH = { invite: 'AcceptInvite', setup: 'SetUp', 'reset-password': 'ResetPassword' };
+
+/** Gets `route` only when it is opened from Sign-in. On a new phone it stands in for every screen. */
+const ServerAddress = ({ navigation, route }) => {
   const serverUrl = useSessionStore((state) => state.serverUrl);
   const chooseServer = useChooseServer().mutateAsync;
+
+  const moveOn = (typed) => {
+    const link = readCodeLink(typed);
+    if (route) navigation.goBack();
+    if (link) navigation.navigate(SCREENS_BY_PATH[link.screen], { code: link.code });
+  };
+
   const form = useGuestForm({
     schema,
     defaultValues: { address: serverUrl ?? '' },
-    send: ({ address }) => chooseServer(address).then(() => navigation?.goBack()),
+    send: ({ address }) => chooseServer(address).then(() => moveOn(form.getValues('address'))),
     whenUnreachable: 'No Store Staff server answers there. Check the address and your connection.',
   });
 

@@ -1,48 +1,28 @@
-import { setupSchema } from '@store-staff/core/schemas/accounts';
-import Divider from '@/components/atoms/Divider/Divider';
-import FormField from '@/components/molecules/FormField/FormField';
-import TimezoneField from '@/components/molecules/TimezoneField/TimezoneField';
-import { useSetUp } from '@/data/account';
-import { codeField, emailField, nameField, newPasswordField } from '@/screens/guest/shared/fields';
-import GuestForm from '@/screens/guest/shared/GuestForm/GuestForm';
-import { useGuestForm } from '@/screens/guest/shared/useGuestForm';
+import EmptyState from '@/components/molecules/EmptyState/EmptyState';
+import QueryState from '@/components/molecules/QueryState/QueryState';
+import Screen from '@/components/molecules/Screen/Screen';
+import { useSetUpStatus } from '@/data/account';
+import SetUpForm from './SetUpForm';
 
-const SetUp = ({ route }) => {
-  const form = useGuestForm({
-    schema: setupSchema,
-    defaultValues: {
-      code: route.params?.code ?? '',
-      storeName: '',
-      timezone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-      displayName: '',
-      email: '',
-      password: '',
-    },
-    send: useSetUp().mutateAsync,
-  });
+const TITLE = 'Set up your store';
 
+const SetUp = ({ navigation, route }) => {
+  const status = useSetUpStatus();
+  if (status.data?.isSetUp === false) return <SetUpForm title={TITLE} linkCode={route.params?.code} />;
   return (
-    <GuestForm
-      title="Set up your store"
-      form={form}
-      action="Create store"
-      busyLabel="Creating…"
-      intro="This makes the first store, with you as its manager. You can add machines and invite staff next."
-    >
-      <FormField {...form.field('storeName', 'displayName')} label="Store name" autoCapitalize="words" />
-      <FormField control={form.control} name="timezone" as={TimezoneField} />
-      <Divider />
-      <FormField {...form.field('displayName', 'email')} {...nameField} />
-      <FormField {...form.field('email', 'password')} {...emailField} />
-      <FormField {...form.field('password')} {...newPasswordField} />
-      <Divider />
-      <FormField
-        {...form.field('code')}
-        {...codeField}
-        label="Set-up code"
-        hint="From the link that the server printed"
-      />
-    </GuestForm>
+    <Screen title={TITLE} narrow>
+      <QueryState query={status}>
+        {() => (
+          <EmptyState
+            role="alert"
+            icon="storefront-outline"
+            title="This server is already set up"
+            message="The set-up link works once. Sign in, or ask a manager for an invitation."
+            action={{ label: 'Go to sign in', onPress: () => navigation.popToTop() }}
+          />
+        )}
+      </QueryState>
+    </Screen>
   );
 };
 

@@ -10,15 +10,21 @@ import { useSignIn } from '@/data/account';
 import { presetServerAddress } from '@/device/presetServer';
 import { emailField, passwordField } from '@/screens/guest/shared/fields';
 import GuestForm from '@/screens/guest/shared/GuestForm/GuestForm';
+import { useTypedEmail } from '@/screens/guest/shared/typedEmail';
 import { useGuestForm } from '@/screens/guest/shared/useGuestForm';
 import { useSessionStore } from '@/session/store';
 import { styles } from './styles';
 
 const Welcome = () => {
   const signOutReason = useSessionStore((state) => state.signOutReason);
+  const hasLeft = useSessionStore((state) => state.hasLeft);
   if (signOutReason)
     return (
-      <Notice tone="waiting" title={signOutReason} message="Your report drafts are kept on this phone." />
+      <Notice
+        tone="waiting"
+        title={signOutReason}
+        message={!hasLeft && 'Your report drafts are kept on this phone.'}
+      />
     );
   return (
     <HeroCard style={styles.hero}>
@@ -40,6 +46,12 @@ const SignIn = ({ navigation }) => {
     defaultValues: { email: '', password: '' },
     send: useSignIn().mutateAsync,
   });
+  const [, setTypedEmail] = useTypedEmail();
+
+  const openForgotPassword = () => {
+    setTypedEmail(form.getValues('email'));
+    navigation.navigate('ForgotPassword');
+  };
 
   return (
     <GuestForm
@@ -50,7 +62,7 @@ const SignIn = ({ navigation }) => {
       busyLabel="Signing in…"
       above={<Welcome />}
       links={[
-        { label: 'Forgot password?', onPress: () => navigation.navigate('ForgotPassword') },
+        { label: 'Forgot password?', onPress: openForgotPassword },
         { label: 'I have an invitation', onPress: () => navigation.navigate('AcceptInvite') },
         !presetServerAddress() && {
           label: 'Change server',

@@ -8,8 +8,18 @@ import SettingsRow from '@/components/molecules/SettingsRow/SettingsRow';
 import { useRequestDeletion, useWithdrawDeletion } from '@/data/profile';
 import { useUser } from '@/session/store';
 
+const HandOver = () =>
+  useUser().lastManagerOf.map(({ id, name }) => (
+    <Notice
+      key={id}
+      tone="waiting"
+      icon="key-outline"
+      title="Hand over first"
+      message={`You are the only manager of ${name}. Make someone else a manager, or it is left without one.`}
+    />
+  ));
+
 const RequestDialog = ({ onClose }) => {
-  const { stores } = useUser();
   const request = useRequestDeletion();
   return (
     <Dialog
@@ -24,20 +34,14 @@ const RequestDialog = ({ onClose }) => {
         onPress: () => request.mutate(undefined, { onSuccess: onClose }),
       }}
     >
-      {stores.some(({ role }) => role === 'manager') && (
-        <Notice
-          tone="waiting"
-          icon="key-outline"
-          title="Hand over first"
-          message="If you are a store’s only manager, make someone else a manager, or it is left without one."
-        />
-      )}
+      <HandOver />
     </Dialog>
   );
 };
 
 const Deletion = () => {
-  const { deletionDueDate } = useUser();
+  const { deletionDueDate, lastManagerOf } = useUser();
+  const dueDate = deletionDueDate && formatDate(deletionDueDate, 'long');
   const withdraw = useWithdrawDeletion();
   const [isAsking, setAsking] = useState(false);
   return (
@@ -46,7 +50,11 @@ const Deletion = () => {
         <Notice
           tone="waiting"
           title="Data deletion requested"
-          message={`Your details are erased on ${formatDate(deletionDueDate, 'long')}, or sooner by a manager.`}
+          message={
+            lastManagerOf.length > 0
+              ? `Your details are erased on ${dueDate}.`
+              : `Your details are erased on ${dueDate}, or sooner by a manager.`
+          }
           action={{
             label: 'Withdraw the request',
             busy: withdraw.isPending,
@@ -63,6 +71,7 @@ const Deletion = () => {
           />
         </Card>
       )}
+      {deletionDueDate && <HandOver />}
       {withdraw.error && (
         <Notice tone="bad" title="The request still stands" message={withdraw.error.message} />
       )}

@@ -1,3 +1,4 @@
+import { formatDate } from '@store-staff/core/dates';
 import { profileSchema } from '@store-staff/core/schemas/accounts';
 import Button from '@/components/atoms/Button/Button';
 import FormField from '@/components/molecules/FormField/FormField';
@@ -9,6 +10,7 @@ import { showToast } from '@/components/molecules/Toasts/showToast';
 import { useCurrentUser } from '@/data/account';
 import { usePhotoUri, useSaveProfile } from '@/data/profile';
 import { useEditForm } from '@/hooks/useEditForm';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { useStore, useUser } from '@/session/store';
 import Account from './Account';
 import Deletion from './Deletion';
@@ -17,6 +19,7 @@ const Profile = ({ navigation }) => {
   const user = useUser();
   const store = useStore();
   const { refetch } = useCurrentUser();
+  useRefetchOnFocus({ refetch });
   const save = useSaveProfile();
   const { control, hasChanges, submit, isSubmitting, problem } = useEditForm({
     schema: profileSchema,
@@ -46,6 +49,13 @@ const Profile = ({ navigation }) => {
           onPress={() => navigation.navigate('ProfilePhoto')}
         />
       </PersonCard>
+      {user.resetCodesIssued?.map(({ issuedBy, issuedByName, issuedOn }) => (
+        <Notice
+          key={issuedBy}
+          icon="key-outline"
+          message={`${issuedByName} issued a password reset code for you on ${formatDate(issuedOn, 'long')}. If you did not ask for it, change your password.`}
+        />
+      ))}
       <SectionCard title="Contact">
         <FormField control={control} name="phone" label="Phone" inputMode="tel" autoComplete="tel" />
         <FormField multiline control={control} name="address" label="Address" autoComplete="street-address" />

@@ -1,36 +1,30 @@
-import { formatCode } from '@store-staff/core/codes';
 import { roleLabels } from '@store-staff/core/messages';
 import { inviteSchema } from '@store-staff/core/schemas/accounts';
 import { Controller } from 'react-hook-form';
-import Text from '@/components/atoms/Text/Text';
 import ChoiceGroup from '@/components/molecules/ChoiceGroup/ChoiceGroup';
 import Dialog from '@/components/molecules/Dialog/Dialog';
 import FormField from '@/components/molecules/FormField/FormField';
 import Notice from '@/components/molecules/Notice/Notice';
-import { showToast } from '@/components/molecules/Toasts/showToast';
 import { useInvite } from '@/data/staff';
-import { shareText } from '@/device/sharing';
+import CodeDialog from '@/features/staff/CodeDialog';
 import { useServerForm } from '@/hooks/useServerForm';
 import { useStore } from '@/session/store';
+import MemberDialog from './MemberDialog';
 
 const ROLES = [
   { value: 'staff', label: roleLabels.staff, icon: 'person-outline' },
   { value: 'manager', label: roleLabels.manager, icon: 'key-outline' },
 ];
 
-const share = ({ code, link }, storeName) =>
-  shareText(
-    [`Join ${storeName} on Store Staff. Your invitation code is ${formatCode(code)}`, link]
-      .filter(Boolean)
-      .join('\n'),
-  ).then(
-    (outcome) => outcome === 'copied' && showToast('Invitation copied'),
-    () => showToast('Sharing is not available here. Read the code out instead', 'error'),
-  );
+const MailNotice = ({ invitation: { email, mailed, mailPending } }) => {
+  if (mailed) return <Notice tone="good" message={`Also mailed to ${email}.`} />;
+  const message = mailPending ? `A mail to ${email} is still being sent.` : `No mail was sent to ${email}.`;
+  return <Notice icon="mail-outline" message={message} />;
+};
 
 const InviteDialog = ({ onClose }) => {
   const store = useStore();
-  const { mutateAsync, data: invitation } = useInvite();
+  const { mutateAsync, data: invitation, error, variables } = useInvite();
   const { control, submit, isSubmitting, problem } = useServerForm({
     schema: inviteSchema,
     mode: 'onSubmit',
@@ -38,30 +32,21 @@ const InviteDialog = ({ onClose }) => {
     send: mutateAsync,
   });
 
+  if (error?.code === 'already_member')
+    return <MemberDialog member={error.details} wantedRole={variables.role} onClose={onClose} />;
   if (invitation) {
     return (
-      <Dialog
+      <CodeDialog
         title="Invitation code"
-        closeLabel="Done"
+        message="Ask them to point their phone’s camera here."
+        issued={invitation}
+        screen="invite"
+        introduce={(code) => `Join ${store.name} on Store Staff. Your invitation code is ${code}`}
+        testID="invitation-code"
         onClose={onClose}
-        confirm={{ label: 'Share', icon: 'share-outline', onPress: () => share(invitation, store.name) }}
       >
-        <Text selectable variant="total" align="center" testID="invitation-code">
-          {formatCode(invitation.code)}
-        </Text>
-        <Text tone="muted" align="center">
-          {`It works once, until ${invitation.expiresAtLabel}, and is not shown again.`}
-        </Text>
-        {invitation.mailed ? (
-          <Notice tone="good" message={`Also mailed to ${invitation.email}.`} />
-        ) : (
-          <Notice
-            tone="waiting"
-            icon="mail-outline"
-            message={`No mail was sent. Give the code to ${invitation.email} yourself.`}
-          />
-        )}
-      </Dialog>
+        <MailNotice invitation={invitation} />
+      </CodeDialog>
     );
   }
   return (

@@ -11,6 +11,7 @@ import { useStore, useUser } from '@/session/store';
 import Group from './Group';
 import Invitations from './Invitations';
 import InviteDialog from './InviteDialog';
+import ReviewNotice from './ReviewNotice';
 
 const PersonCard = ({ person, tone, onPress }) => {
   const isMe = useUser().id === person.id;
@@ -34,6 +35,14 @@ const Staff = ({ navigation }) => {
   const invitations = useInvitations();
   const [isInviting, setInviting] = useState(false);
 
+  const refetch = () => Promise.all([staff.refetch(), invitations.refetch()]);
+
+  // The person may have joined while their code was on the screen.
+  const stopInviting = () => {
+    setInviting(false);
+    refetch();
+  };
+
   const group = (title, tone, people) => (
     <Group title={title}>
       {people.map((person) => (
@@ -51,9 +60,10 @@ const Staff = ({ navigation }) => {
     <Screen
       title="Staff"
       subtitle={useStore().name}
-      onRefresh={() => Promise.all([staff.refetch(), invitations.refetch()])}
+      onRefresh={refetch}
       footer={<Button icon="person-add-outline" label="Invite by e-mail" onPress={() => setInviting(true)} />}
     >
+      <ReviewNotice />
       <QueryState query={staff}>
         {(people) => {
           const leaving = people.filter((person) => person.deletionRequestedAt);
@@ -76,7 +86,7 @@ const Staff = ({ navigation }) => {
           );
         }}
       </QueryState>
-      {isInviting && <InviteDialog onClose={() => setInviting(false)} />}
+      {isInviting && <InviteDialog onClose={stopInviting} />}
     </Screen>
   );
 };

@@ -1,7 +1,7 @@
 import { formatDate } from '@store-staff/core/dates';
 import { useState } from 'react';
+import Button from '@/components/atoms/Button/Button';
 import Card from '@/components/atoms/Card/Card';
-import Dialog from '@/components/molecules/Dialog/Dialog';
 import EmptyState from '@/components/molecules/EmptyState/EmptyState';
 import Line from '@/components/molecules/Line/Line';
 import Notice from '@/components/molecules/Notice/Notice';
@@ -10,33 +10,22 @@ import QueryState from '@/components/molecules/QueryState/QueryState';
 import Screen from '@/components/molecules/Screen/Screen';
 import SettingsRow from '@/components/molecules/SettingsRow/SettingsRow';
 import { usePhotoUri } from '@/data/profile';
-import { useStaff, useStaffAction } from '@/data/staff';
+import { useStaff } from '@/data/staff';
+import ActionDialog from '@/features/staff/ActionDialog';
+import { actionsFor } from '@/features/staff/actions';
+import CodeDialog from '@/features/staff/CodeDialog';
 import { useStore, useUser } from '@/session/store';
-import { actionsFor } from './actions';
-
-const ActionDialog = ({ action, staffId, onDone, onClose }) => {
-  const { mutate, isPending, error } = useStaffAction(staffId);
-  return (
-    <Dialog
-      title={`${action.title}?`}
-      message={action.effect}
-      error={error?.message}
-      onClose={onClose}
-      confirm={{
-        label: action.title,
-        variant: action.isDestructive ? 'danger' : 'primary',
-        busy: isPending,
-        onPress: () => mutate(action.request, { onSuccess: onDone }),
-      }}
-    />
-  );
-};
+import NameDialog from './NameDialog';
 
 const Person = ({ person, onAction }) => {
   const actions = actionsFor(person);
+  const [isRenaming, setRenaming] = useState(false);
   return (
     <>
-      <PersonCard person={person} role={person.role} photoUri={usePhotoUri(person.photoUrl)} />
+      <PersonCard person={person} role={person.role} photoUri={usePhotoUri(person.photoUrl)}>
+        {person.canRename && <Button variant="link" label="Correct name" onPress={() => setRenaming(true)} />}
+      </PersonCard>
+      {isRenaming && <NameDialog person={person} onClose={() => setRenaming(false)} />}
       {person.deletionDueDate && (
         <Notice
           tone="waiting"
@@ -76,11 +65,13 @@ const StaffMember = ({ navigation, route }) => {
   const staff = useStaff();
   const isMe = useUser().id === staffId;
   const [action, setAction] = useState(null);
+  const [resetCode, setResetCode] = useState(null);
   const person = staff.data?.find(({ id }) => id === staffId);
 
-  const finish = () => {
+  const finish = (reply) => {
     setAction(null);
-    if (isMe) navigation.navigate('Home');
+    if (action.request.action === 'resetCode') setResetCode(reply);
+    else if (isMe) navigation.navigate('Home');
     else if (action.request.action === 'remove') navigation.goBack();
   };
 
@@ -99,8 +90,19 @@ const StaffMember = ({ navigation, route }) => {
           )
         }
       </QueryState>
-      {action && (
-        <ActionDialog action={action} staffId={staffId} onDone={finish} onClose={() => setAction(null)} />
+      {action && person && (
+        <ActionDialog action={action} person={person} onDone={finish} onClose={() => setAction(null)} />
+      )}
+      {resetCode && person && (
+        <CodeDialog
+          title="Reset code"
+          message={`Ask ${person.displayName} to point their phone’s camera here, and choose a new password.`}
+          issued={resetCode}
+          screen="reset-password"
+          introduce={(code) => `Choose a new Store Staff password. Your reset code is ${code}`}
+          testID="reset-code"
+          onClose={() => setResetCode(null)}
+        />
       )}
     </Screen>
   );

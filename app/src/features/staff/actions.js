@@ -1,9 +1,31 @@
+import { RESET_NOTICE_DAYS } from '@store-staff/core/limits';
+
 /** What a manager may do about this person, as the server's `can…` flags allow. */
-export const actionsFor = ({ displayName, role, active, canChange, canRemove, canErase }) =>
+export const actionsFor = ({
+  displayName,
+  role,
+  active,
+  deletionDueDate,
+  canResetPassword,
+  canChange,
+  canRemove,
+  canErase,
+}) =>
   [
+    canResetPassword &&
+      active && {
+        title: 'Reset password',
+        question: 'Show a reset code?',
+        confirmLabel: 'Show code',
+        hint: 'Shows a code for their phone',
+        icon: 'qr-code-outline',
+        effect: `With it, ${displayName} chooses a new password. For ${RESET_NOTICE_DAYS} days their Profile says that you issued it.`,
+        request: { action: 'resetCode' },
+      },
     canChange &&
       role === 'staff' && {
         title: 'Make manager',
+        question: 'Make manager?',
         icon: 'key-outline',
         effect: `${displayName} will be able to approve cashouts, issue vouchers, lock days and manage staff.`,
         request: { action: 'change', changes: { role: 'manager' } },
@@ -11,13 +33,15 @@ export const actionsFor = ({ displayName, role, active, canChange, canRemove, ca
     canChange &&
       role === 'manager' && {
         title: 'Make staff',
+        question: 'Make staff?',
         icon: 'person-outline',
-        effect: `${displayName} will lose Manage and the store report, and their open invitations will lapse.`,
+        effect: `${displayName} will lose Manage and the store report.`,
         request: { action: 'change', changes: { role: 'staff' } },
       },
     canChange &&
       !active && {
         title: 'Reactivate',
+        question: 'Reactivate?',
         icon: 'play-circle-outline',
         effect: `${displayName} will be able to sign in and pay cashouts here again.`,
         request: { action: 'change', changes: { active: true } },
@@ -25,6 +49,7 @@ export const actionsFor = ({ displayName, role, active, canChange, canRemove, ca
     canChange &&
       active && {
         title: 'Deactivate',
+        question: 'Deactivate?',
         hint: 'Ends their access and keeps their records',
         icon: 'pause-circle-outline',
         isDestructive: true,
@@ -33,14 +58,18 @@ export const actionsFor = ({ displayName, role, active, canChange, canRemove, ca
       },
     canRemove && {
       title: 'Remove',
+      question: 'Remove?',
       hint: 'They have no records in this store',
       icon: 'person-remove-outline',
       isDestructive: true,
-      effect: `${displayName} will leave this store, and would need a new invitation to come back.`,
+      effect: deletionDueDate
+        ? `${displayName} will leave this store, and their details will be erased in every store, as they asked. This cannot be undone.`
+        : `${displayName} will leave this store, and would need a new invitation to come back.`,
       request: { action: 'remove' },
     },
     canErase && {
       title: 'Erase',
+      question: 'Erase?',
       hint: 'Deletes their personal details for good',
       icon: 'trash-outline',
       isDestructive: true,

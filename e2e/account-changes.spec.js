@@ -1,0 +1,93 @@
+import { MINUTE_MS } from '#core/dates';
+import { expect, test } from './fixtures/index.js';
+import { ManageScreens } from './page-models/ManageScreens.js';
+import { ProfileScreen } from './page-models/ProfileScreen.js';
+
+test("a promotion and the store's new name reach an open app", async ({ phone, manager, staff }) => {
+  await phone.page.clock.install();
+  await phone.open(staff);
+  await expect(phone.text('Thursday, March 4')).toBeVisible();
+  await phone.tab('Customers').click();
+  await manager.patch(`/staff/${staff.id}`, { role: 'manager' });
+  await phone.tab('Home').click();
+  await expect(phone.button('Manage')).toBeVisible();
+
+  await phone.tab('Customers').click();
+  await manager.put('/name', { name: 'Maple Avenue' });
+  await phone.page.clock.fastForward(MINUTE_MS);
+  await expect(phone.text('Maple Avenue')).toBeVisible();
+});
+
+test('a manager corrects a mistyped name, their own too', async ({ phone, manager }) => {
+  const manage = new ManageScreens(phone.page);
+  await phone.open(manager, `/manage/staff/${manager.id}`);
+  await manage.button('Correct name').click();
+  await manage.fill({ Name: 'Alexa Rivera' });
+  await manage.confirm('Save');
+  await expect(manage.text('Alexa Rivera')).toBeVisible();
+  await phone.goTo('/audit');
+  await expect(phone.text('Alexa Rivera corrected their own name')).toBeVisible();
+});
+
+test("Profile undoes no other phone's change, and keeps what is typed during a save", async ({
+  phone,
+  staff,
+}) => {
+  const saved = async () => (await staff.call('GET', '/me')).body;
+  await phone.open(staff, '/profile');
+  await phone.fill({ Address: '12 Elm' });
+  await staff.call('PATCH', '/me', { phone: '555 867 5309' });
+  const reply = phone.network.holdReply('PATCH /me');
+  await phone.button('Save').click();
+  await reply.reached;
+  await phone.fill({ Address: '12 Elm Road' });
+  reply.release();
+  await expect(phone.field('Phone')).toHaveValue('555 867 5309');
+  await expect(phone.field('Address')).toHaveValue('12 Elm Road');
+  await phone.button('Save').click();
+  await expect.poll(saved).toMatchObject({ phone: '555 867 5309', address: '12 Elm Road' });
+});
+
+test('Add store, corrected after a lost reply, adds the corrected store once', async ({ phone, manager }) => {
+  const manage = new ManageScreens(phone.page);
+  await phone.open(manager, '/manage/stores/new');
+  await manage.fill({ 'Store name': 'maple street' });
+  await manage.button('Add store').click();
+  await expect(manage.alert('You already have a store with this name')).toBeVisible();
+  await manage.fill({ 'Store name': 'Harbor' });
+  phone.network.loseReply('POST /stores');
+  await manage.button('Add store').click();
+  await expect(manage.alert('No connection')).toBeVisible();
+
+  await manage.fill({ 'Store name': 'Harbour Road' });
+  await manage.chooseTimezone('auckland', 'Pacific/Auckland');
+  await manage.button('Add store').click();
+  await expect(manage.heading('Harbour Road')).toBeVisible();
+  expect((await manager.call('GET', '/me')).body.stores).toMatchObject([
+    { name: 'Maple Street' },
+    { name: 'Harbour Road', timezone: 'Pacific/Auckland' },
+  ]);
+});
+
+test('a transparent photo is saved on white', async ({ phone, staff }) => {
+  const profile = new ProfileScreen(phone.page);
+  await phone.open(staff, '/profile');
+  await profile.openPhoto();
+  const emptyCanvas = await phone.page.evaluate(() => document.createElement('canvas').toDataURL());
+  await profile.chooseFromGallery(Buffer.from(emptyCanvas.split(',')[1], 'base64'));
+  await profile.button('Save photo').click();
+  await expect(profile.button('Change photo')).toBeVisible();
+  expect(await profile.measurePhotoOf('Sam Okafor')).toEqual({ size: [512, 512], edge: [1, 1, 1] });
+});
+
+test('an only manager who asks for deletion is told to hand over, not to carry it out', async ({
+  phone,
+  manager,
+}) => {
+  await manager.call('POST', '/me/deletion-request');
+  await phone.open(manager);
+  await expect(phone.text('Thursday, March 4')).toBeVisible();
+  await expect(phone.text(/deletion request/)).toBeHidden();
+  await phone.tab('Profile').click();
+  await expect(phone.text(/You are the only manager of Maple Street/)).toBeVisible();
+});
