@@ -14,8 +14,11 @@ module.exports = {
     bundleIdentifier: 'com.storestaff.app',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    // Local networking is for development builds; the app itself refuses it in a release.
-    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+    infoPlist: {
+      // Plain HTTP on the local network is for development builds; the app itself refuses it in a release.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      NSLocalNetworkUsageDescription: 'The app connects to your store’s server on this network.',
+    },
   },
   android: {
     package: 'com.storestaff.app',
@@ -52,5 +55,8 @@ module.exports = {
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     '@react-native-community/datetimepicker',
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './plugins/withConnectionPings',
+    './plugins/withLargerStorage',
   ],
 };

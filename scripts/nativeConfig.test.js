@@ -23,7 +23,7 @@ test('the native projects ask only for what the app uses, and keep its data off 
     Object.keys(ios.infoPlist)
       .filter((key) => key.endsWith('UsageDescription'))
       .sort(),
-    ['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription'],
+    ['NSCameraUsageDescription', 'NSLocalNetworkUsageDescription', 'NSPhotoLibraryUsageDescription'],
   );
   assert.equal(ios.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
 });
