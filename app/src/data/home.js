@@ -51,19 +51,22 @@ const watchClock = (notify) => {
   };
 };
 
-/** Home as last heard, without asking again. `hasDayEnded` once the time that it had left has gone by. */
-export const useLastHome = () => {
-  const { data: home, dataUpdatedAt: heardAt } = useHome({ enabled: false });
-  const hasDayEnded = useSyncExternalStore(
-    watchClock,
-    () => Date.now() - heardAt >= home?.minutesLeftToday * MINUTE_MS,
-  );
-  return { home, heardAt, hasDayEnded };
+const dateOf = (home) => home.businessDate;
+
+/** The `date` that Home last gave, and whether the time that it had left has gone by. It asks the server nothing. */
+export const useLastHeardDay = () => {
+  const api = useStoreApi();
+  const { data: date } = useHome({ enabled: false, select: dateOf });
+  const hasEnded = useSyncExternalStore(watchClock, () => {
+    const { data: home, dataUpdatedAt } = queryClient.getQueryState(api.key('home')) ?? {};
+    return Date.now() - dataUpdatedAt >= home?.minutesLeftToday * MINUTE_MS;
+  });
+  return { date, hasEnded };
 };
 
 /** A date that a reply called today, or undefined once the phone knows that it no longer is. */
 export const useIfStillToday = (date) => {
-  const { home, hasDayEnded } = useLastHome();
-  const isPast = date === home?.businessDate ? hasDayEnded : date < home?.businessDate;
+  const day = useLastHeardDay();
+  const isPast = date === day.date ? day.hasEnded : date < day.date;
   return isPast ? undefined : date;
 };

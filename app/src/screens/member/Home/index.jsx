@@ -3,7 +3,7 @@ import { formatDate, MINUTE_MS } from '@store-staff/core/dates';
 import { useEffect } from 'react';
 import Notice from '@/components/molecules/Notice/Notice';
 import Screen from '@/components/molecules/Screen/Screen';
-import { useHome, useLastHome } from '@/data/home';
+import { useHome, useLastHeardDay } from '@/data/home';
 import LockedNotice from '@/features/payout/LockedNotice';
 import PayNotice from '@/features/payout/PayNotice';
 import WebAppOffers from '@/features/webApp/WebAppOffers';
@@ -20,8 +20,8 @@ const Home = () => {
   const store = useStore();
   // Colleagues pay out too, and the day ends, while the phone lies on the counter.
   const query = useHome({ refetchInterval: useIsFocused() && MINUTE_MS });
-  const { home, hasDayEnded } = useLastHome();
-  const { refetch } = query;
+  const { hasEnded: hasDayEnded } = useLastHeardDay();
+  const { data: home, refetch } = query;
   useRefetchOnFocus(query);
   useEffect(() => {
     if (hasDayEnded) refetch({ cancelRefetch: false });

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { formatDate, formatRelativeDate, MINUTE_MS } from '@store-staff/core/dates';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
 import EmptyState from '@/components/molecules/EmptyState/EmptyState';
 import Screen from '@/components/molecules/Screen/Screen';
@@ -111,4 +111,4 @@ const DatedReport = ({ date, isDateChosen, onChooseDate }) => {
   );
 };
 
-export default DatedReport;
+export default memo(DatedReport);

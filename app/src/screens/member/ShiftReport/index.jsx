@@ -1,6 +1,6 @@
 import { businessDate } from '@store-staff/core/schemas/fields';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { useLastHome } from '@/data/home';
+import { useHome, useLastHeardDay } from '@/data/home';
 import { useDrafts } from '@/features/drafts/useDraft';
 import { dateToOpen } from '@/features/shift/dueReport';
 import DatedReport from './DatedReport';
@@ -20,7 +20,8 @@ const ShiftReport = ({ navigation, route }) => {
     [navigation],
   );
 
-  const { home, hasDayEnded } = useLastHome();
+  const { data: home } = useHome({ enabled: false });
+  const { hasEnded: hasDayEnded } = useLastHeardDay();
   const hadDayEnded = useRef(hasDayEnded);
   useEffect(() => {
     if (hasDayEnded && !hadDayEnded.current) navigation.setParams({ date: undefined });
