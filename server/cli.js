@@ -60,7 +60,8 @@ command('backup <file>', 'write a consistent copy, even while the server runs', 
 
 command('restore <file>', 'load a backup, ending all sessions and invitations', 'data', 'restore')
   .option('--force', 'replace the data that is there')
-  .option('--nothing-paid-since', 'keep issued vouchers valid: none was paid after the backup');
+  .option('--nothing-paid-since', 'keep the issued vouchers that are not known to be spent')
+  .addOption(publicUrl());
 
 command('check', 'recompute every total and voucher link, and name any mismatch', 'data', 'check');
 

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdir, mkdtemp, open, readdir, rename, rm, statfs, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, statfs, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { DAY_MS } from '#core/dates';
 import { COPY_RETENTION_DAYS } from '#core/limits';
@@ -14,16 +14,6 @@ export const writePrivateFile = async (file, contents) => {
 export const freeBytesAt = async (folder) => {
   const { bavail, bsize } = await statfs(folder);
   return bavail * bsize;
-};
-
-/** Runs `work(folder)` in a private folder on the same disk as `file`, and removes the folder afterwards. */
-export const inScratchFolder = async (file, work) => {
-  const folder = await mkdtemp(`${file}.partial-`);
-  try {
-    return await work(folder);
-  } finally {
-    await rm(folder, { recursive: true, force: true });
-  }
 };
 
 const flush = async (path, flags) => {

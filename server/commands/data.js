@@ -1,15 +1,14 @@
 import { statSync } from 'node:fs';
 import { dirname, join, resolve } from 'node:path';
-import { COPY_RETENTION_DAYS } from '#core/limits';
-import { formatMoney } from '#core/money';
-import { calendarDateAt } from '#core/storeTime';
 import { countOf } from '#core/text';
 import { writeBackup } from '../features/backups/backup.js';
 import { restoreBackup } from '../features/backups/restore.js';
+import { removeScratchWhenInterrupted } from '../features/backups/scratch.js';
 import { checkRecords } from '../features/check/service.js';
 import { anyUserExists } from '../features/users/queries.js';
 import { makePrivateFolder } from '../files.js';
-import { locate, refuseDemo, refuseWithoutDatabase, withDatabase } from './location.js';
+import { lastServedAddress, locate, refuseDemo, refuseWithoutDatabase, withDatabase } from './location.js';
+import { describeRestore } from './restoreReport.js';
 
 const reportMismatches = (mismatches) => {
   if (mismatches.length === 0) return console.log('Every total and voucher link matches its records.');
@@ -43,17 +42,10 @@ export const backup = async (name, options) => {
   if (existing && !options.force) throw new Error(`${file} exists. Choose another name, or add --force.`);
 
   await makePrivateFolder(dirname(file));
+  removeScratchWhenInterrupted();
   await writeBackup(location, file);
   console.log(`Backed up to ${file}`);
 };
-
-const describeVoided = (vouchers) => [
-  `Voided ${countOf(vouchers.length, 'voucher')} that may have been paid since the backup. Reissue any that was not:`,
-  ...vouchers.map(
-    ({ code, amountCents, createdAt, store }) =>
-      `  ${code}  ${formatMoney(amountCents)}  issued ${calendarDateAt(createdAt, store.timezone)}  ${store.name}`,
-  ),
-];
 
 export const restore = async (name, options) => {
   const location = locate(options);
@@ -62,17 +54,9 @@ export const restore = async (name, options) => {
   if (file === location.sqliteFile && !location.databaseUrl)
     throw new Error('That is the database itself. Name a backup of it.');
 
-  const { voided, mismatches, replacedFile } = await restoreBackup(location, file, {
-    ...options,
-    clock: () => new Date(),
-  });
-  const lines = [
-    `Restored ${file}`,
-    ...(replacedFile ? [`What it replaced is kept for ${COPY_RETENTION_DAYS} days as ${replacedFile}`] : []),
-    'Everyone is signed out and open invitations have ended. Passwords, roles and deactivations are as they',
-    'were in the backup, so review the staff list.',
-    ...(voided.length > 0 ? describeVoided(voided) : []),
-  ];
-  console.log(lines.join('\n'));
-  reportMismatches(mismatches);
+  removeScratchWhenInterrupted();
+  const outcome = await restoreBackup(location, file, { ...options, clock: () => new Date() });
+  console.log(`Restored ${file}`);
+  console.log(describeRestore(outcome, options.publicUrl ?? lastServedAddress(location)));
+  reportMismatches(outcome.mismatches);
 };

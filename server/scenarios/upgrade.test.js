@@ -3,10 +3,12 @@ import assert from 'node:assert/strict';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
+import Database from 'better-sqlite3';
 import { parse } from 'csv-parse/sync';
 import { DEFAULT_SETTINGS } from '#core/settings';
 import { sqliteFileIn } from '../db/sqlite.js';
 import { checkRecords } from '../features/check/service.js';
+import { codeDigest } from '../secrets.js';
 import { cashoutBody, createMember, TEST_PASSWORD } from '../testing/client.js';
 import { createTestLocation, runOnPostgres, TEST_DATABASE_URL } from '../testing/database.js';
 import { startTestServer } from '../testing/server.js';
@@ -21,10 +23,12 @@ const fixture = (name) =>
 
 const { now, sessions, answers, pending, retiredId, voucher, invitation } = JSON.parse(fixture('json'));
 
-const upgrade = async (t) => {
+const upgrade = async (t, sqlBefore) => {
   const location = await createTestLocation();
   if (location.databaseUrl) await runOnPostgres(String(fixture('database')), location.databaseUrl);
   else writeFileSync(sqliteFileIn(location.dataDir), fixture('database'));
+  if (sqlBefore && location.databaseUrl) await runOnPostgres(sqlBefore, location.databaseUrl);
+  else if (sqlBefore) new Database(sqliteFileIn(location.dataDir)).exec(sqlBefore).close();
   const server = await startTestServer({ now, location });
   t.after(server.close);
   return { server, manager: createMember(server, sessions.manager), sam: createMember(server, sessions.sam) };
@@ -95,4 +99,18 @@ test('what was under way in release 1 can be finished', async (t) => {
   await assertRefused(sam.attempt.put(shiftPath('2027-03-02'), { startCents: 1 }), 409, 'day_locked');
   assertFields(await submitAndLock(manager), { status: 'locked', profitCents: -8000, finalCents: 42000 });
   assert.deepEqual(await checkRecords(server.db), []);
+});
+
+test('invitations that release 1 left open beside a later one, or for a member, have lapsed', async (t) => {
+  const copyOfInvitation = (code, email) => `
+    insert into invitations (id, "storeId", email, role, "codeHash", "issuedBy", "createdAt", "expiresAt")
+    select '${code}', "storeId", '${email}', 'manager', '${codeDigest(code)}', "issuedBy", "createdAt", "expiresAt"
+    from invitations where id = '${invitation.id}';`;
+  const { server } = await upgrade(
+    t,
+    copyOfInvitation('NEXT', invitation.email) + copyOfInvitation('MEMBER', sessions.sam.user.email),
+  );
+  const statusOf = async (code) =>
+    (await server.call('POST', '/auth/lookup-invite', { body: { code } })).status;
+  assert.deepEqual(await Promise.all([invitation.code, 'NEXT', 'MEMBER'].map(statusOf)), [400, 200, 400]);
 });

@@ -11,7 +11,6 @@ import { readSnapshot } from '#server/db/transactions.js';
 import {
   datedName,
   freeBytesAt,
-  inScratchFolder,
   listDatedFiles,
   makePrivateFolder,
   moveDurably,
@@ -19,6 +18,7 @@ import {
 } from '#server/files.js';
 import { fromNow } from '#server/time.js';
 import { anyUserExists } from '../users/queries.js';
+import { inScratchFolder } from './scratch.js';
 import { copyToSqlite } from './tables.js';
 
 const DAILY_NAME = 'daily.sqlite';
@@ -54,7 +54,7 @@ const snapshotPostgres = (databaseUrl, scratchDir) =>
 
 /** Writes either database to `file` as SQLite. The file appears whole and on disk, or not at all. */
 export const writeBackup = ({ dataDir, databaseUrl }, file) =>
-  inScratchFolder(file, async (scratchDir) => {
+  inScratchFolder({ dataDir }, file, async (scratchDir) => {
     if (databaseUrl) await snapshotPostgres(databaseUrl, scratchDir);
     else await snapshotSqlite(sqliteFileIn(dataDir), sqliteFileIn(scratchDir));
     await moveDurably(sqliteFileIn(scratchDir), file);

@@ -6,18 +6,15 @@ import { MIGRATION_NAMES } from '#server/db/migrate.js';
 import { usingDatabase } from '#server/db/open.js';
 import { shutOutServers } from '#server/db/postgres.js';
 import { sqliteFileIn } from '#server/db/sqlite.js';
-import { enterStore, writeAccounts } from '#server/db/transactions.js';
-import { datedName, inScratchFolder, makePrivateFolder, moveDurably } from '#server/files.js';
-import { recordEvent } from '../audit/queries.js';
+import { writeAccounts } from '#server/db/transactions.js';
+import { datedName, makePrivateFolder, moveDurably } from '#server/files.js';
 import { checkRecords } from '../check/service.js';
-import { selectDeletionStates } from '../erasure/queries.js';
-import { carryOverDeletions, eraseDueUsers } from '../erasure/service.js';
-import { selectStores } from '../stores/queries.js';
+import { eraseDueUsers } from '../erasure/service.js';
 import { backupsOf, snapshotSqlite, writeBackup } from './backup.js';
-import { deleteCredentials, voidIssuedVouchers } from './queries.js';
+import { carryOverAccess, NO_ACCESS_KNOWN, voidVouchers } from './carryOver.js';
+import { deleteCredentials, selectAccess, selectSpentVoucherIds } from './queries.js';
+import { inScratchFolder } from './scratch.js';
 import { copyToPostgres } from './tables.js';
-
-const VOID_REASON = 'Restored from a backup, so it may have been paid since';
 
 const usingSqliteFile = (file, options, work) => {
   const database = new Database(file, { fileMustExist: true, ...options });
@@ -67,27 +64,20 @@ const whileUnserved = (target, work) =>
 
 /** What a restore would replace. A SQLite file that cannot be read still counts as data. */
 const inspectTarget = async (target) => {
+  const known = { hasData: true, access: NO_ACCESS_KNOWN, spentIds: new Set() };
   const read = async (db) => {
-    const people = await selectDeletionStates({ db });
-    return { hasData: people.length > 0, people };
+    known.access = await selectAccess({ db });
+    known.hasData = known.access.users.length > 0;
+    known.spentIds = await selectSpentVoucherIds({ db });
   };
-  if (target.databaseUrl) return whileUnserved(target, read);
-  if (!existsSync(sqliteFileIn(target.dataDir))) return { hasData: false, people: [] };
-  refuseIfServed(sqliteFileIn(target.dataDir));
-  return usingDatabase(target, read).catch(() => ({ hasData: true, people: [] }));
-};
-
-const voidVouchers = async (scope) => {
-  const voided = [];
-  for (const store of await selectStores(scope)) {
-    const inStore = await enterStore(scope, store);
-    for (const { id, ...voucher } of await voidIssuedVouchers(inStore)) {
-      const { amountCents } = voucher;
-      await recordEvent(inStore, 'voucher_voided', { subjectId: id, reason: VOID_REASON, amountCents });
-      voided.push({ ...voucher, store });
-    }
+  if (target.databaseUrl) await whileUnserved(target, read);
+  else if (!existsSync(sqliteFileIn(target.dataDir))) known.hasData = false;
+  else {
+    refuseIfServed(sqliteFileIn(target.dataDir));
+    // What was read before the damage was met still counts.
+    await usingDatabase(target, read).catch(() => {});
   }
-  return voided;
+  return known;
 };
 
 const keepReplaced = async (target, file) => {
@@ -115,33 +105,35 @@ const install = async (staged, target) => {
 
 /**
  * Makes `target` hold the backup. All changes are made to a copy first, so a restore that fails leaves the
- * target as it was. Gives `{ voided, mismatches, replacedFile }`.
+ * target as it was. Gives `{ access, voided, mismatches, replacedFile }`.
  */
 export const restoreBackup = async (target, file, { force, nothingPaidSince, clock }) => {
   refuseUnlessBackup(file);
-  const { hasData, people } = await inspectTarget(target);
+  const { hasData, access, spentIds } = await inspectTarget(target);
   if (hasData && !force)
     throw new Error(
       'This database already holds data. Restore into an empty one, or add --force to replace it.',
     );
 
   await makePrivateFolder(target.dataDir);
-  return inScratchFolder(sqliteFileIn(target.dataDir), async (scratchDir) => {
+  return inScratchFolder(target, sqliteFileIn(target.dataDir), async (scratchDir) => {
     const staged = { dataDir: scratchDir };
     await snapshotSqlite(file, sqliteFileIn(scratchDir));
     const outcome = await usingDatabase(staged, async (db) => ({
-      voided: await writeAccounts({ db, clock }, async (scope) => {
+      ...(await writeAccounts({ db, clock }, async (scope) => {
         await deleteCredentials(scope);
-        await carryOverDeletions(scope, people);
-        return nothingPaidSince ? [] : voidVouchers(scope);
-      }),
+        return {
+          access: await carryOverAccess(scope, access),
+          voided: await voidVouchers(scope, spentIds, { nothingPaidSince }),
+        };
+      })),
       mismatches: await checkRecords(db),
     }));
 
     if (!target.databaseUrl) refuseIfServed(sqliteFileIn(target.dataDir));
     const replacedFile = hasData && join(backupsOf(target.dataDir), datedName(clock(), 'replaced.sqlite'));
     if (replacedFile) await keepReplaced(target, replacedFile);
-    if (people.length > 0) await eraseOverdueIn(replacedFile, clock);
+    if (access.users.length > 0) await eraseOverdueIn(replacedFile, clock);
     await install(staged, target);
     return { ...outcome, replacedFile };
   });

@@ -2,7 +2,9 @@ import { MINUTE_MS } from '#core/dates';
 import { writeAccounts } from '#server/db/transactions.js';
 import { listExpiredCopies, removeFiles } from '#server/files.js';
 import { outboxOf } from '#server/mail/outbox.js';
+import { backupsOf } from '../backups/backup.js';
 import { attemptDailyBackup, hasDailyBackups, rotateBackups } from '../backups/rotation.js';
+import { removeAbandonedScratch } from '../backups/scratch.js';
 import { eraseDueUsers } from '../erasure/service.js';
 import { deleteExpired } from './queries.js';
 
@@ -11,6 +13,9 @@ const INTERVAL_MS = MINUTE_MS;
 const quickChores = {
   'Erasing accounts': eraseDueUsers,
   'Deleting expired tokens': (context) => writeAccounts(context, deleteExpired),
+  'Removing unfinished backups': async ({ dataDir }) => {
+    for (const folder of [backupsOf(dataDir), dataDir]) await removeAbandonedScratch(folder);
+  },
   'Emptying the outbox': async ({ dataDir, clock }) =>
     removeFiles(await listExpiredCopies(outboxOf(dataDir), clock())),
 };

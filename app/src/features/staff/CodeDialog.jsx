@@ -9,8 +9,8 @@ import { shareText } from '@/device/sharing';
 import { useScope } from '@/session/store';
 import { styles } from './styles';
 
-const QR_SIZE_DP = 216;
-const QR_QUIET_ZONE_DP = 12;
+const QR_SIZE_DP = 232;
+const QR_QUIET_ZONE_DP = 24;
 
 const share = (text) =>
   shareText(text).then(
@@ -42,7 +42,7 @@ const CodeDialog = ({ title, message, issued, screen, introduce, testID, onClose
           {code}
         </Text>
         <Text variant="caption" tone="muted" align="center">
-          {`It works once, until ${issued.expiresAtLabel}, and is not shown again.`}
+          {`It works once, until ${issued.expiresAtLabel}.\nIt is not shown again.`}
         </Text>
       </View>
       {children}
