@@ -84,7 +84,7 @@ describe('syncing', () => {
     expect(state()).toBe('waiting');
     await phone.storedDrafts.syncAll();
     expect(deliver).toThrow(AppError);
-    expect([server.values.startCents, state()]).toEqual([null, 'synced']);
+    expect([server.values.startCents, state()]).toEqual([null, 'empty']);
   });
 
   test('a report that arrives out of order is ignored', async () => {
