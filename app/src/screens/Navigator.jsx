@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@r
 import { useState } from 'react';
 import { enableScreens } from 'react-native-screens';
 import TouchRoot from '@/components/atoms/Touchable/TouchRoot';
+import OverlayHost from '@/components/molecules/Overlay/OverlayHost';
 import { useScope } from '@/session/store';
 import { colors } from '@/theme';
 import GuestNavigator, { guestLinks } from './guest/Navigator';
@@ -41,16 +42,18 @@ const Navigator = () => {
   const isSignedIn = userId !== null;
   return (
     <TouchRoot>
-      <WithMemberScreens areNeeded={isSignedIn}>
-        {(memberScreens) => (
-          <Container
-            key={`${userId}|${storeId}`}
-            memberScreens={memberScreens}
-            isSignedIn={isSignedIn}
-            hasStore={storeId !== null}
-          />
-        )}
-      </WithMemberScreens>
+      <OverlayHost>
+        <WithMemberScreens areNeeded={isSignedIn}>
+          {(memberScreens) => (
+            <Container
+              key={`${userId}|${storeId}`}
+              memberScreens={memberScreens}
+              isSignedIn={isSignedIn}
+              hasStore={storeId !== null}
+            />
+          )}
+        </WithMemberScreens>
+      </OverlayHost>
     </TouchRoot>
   );
 };

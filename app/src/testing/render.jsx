@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import OverlayHost from '@/components/molecules/Overlay/OverlayHost';
 import { queryClient } from '@/data/queryClient';
 
 const Stack = createNativeStackNavigator();
@@ -11,7 +12,9 @@ afterEach(() => queryClient.clear());
 
 export const Providers = ({ children }) => (
   <SafeAreaProvider>
-    <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+    <QueryClientProvider client={queryClient}>
+      <OverlayHost>{children}</OverlayHost>
+    </QueryClientProvider>
   </SafeAreaProvider>
 );
 

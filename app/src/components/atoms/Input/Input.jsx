@@ -3,6 +3,7 @@ import { Platform, TextInput } from 'react-native';
 import { trackControl } from '@/components/atoms/Touchable/taps';
 import { colors, maxScale } from '@/theme';
 import { styles } from './styles';
+import { useEcho } from './useEcho';
 
 // TextInput's own `selectTextOnFocus` can select in the middle of typing, and the next digit then replaces the
 // amount: Android selects at the field's next layout, and react-native-web on a timer.
@@ -30,6 +31,7 @@ const Input = ({
 }) => {
   const input = useRef(null);
   const lastTyped = useRef(null);
+  const [shown, echo] = useEcho(value);
   const [isFocused, setFocused] = useState(false);
   useImperativeHandle(ref, () => input.current, []);
   useLayoutEffect(() => trackControl(input, input.current), []);
@@ -37,13 +39,14 @@ const Input = ({
   return (
     <TextInput
       ref={input}
-      value={value}
+      value={shown}
       aria-invalid={Boolean(invalid)}
       readOnly={readOnly}
       maxFontSizeMultiplier={maxScale.heading}
       placeholderTextColor={colors.placeholder}
       onChangeText={(text) => {
         lastTyped.current = text;
+        echo(text);
         onChangeText?.(text);
       }}
       onFocus={(event) => {

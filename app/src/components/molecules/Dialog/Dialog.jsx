@@ -1,13 +1,12 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useEffect, useSyncExternalStore } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Button from '@/components/atoms/Button/Button';
 import Gradient from '@/components/atoms/Gradient/Gradient';
 import Text, { ScaleLimit } from '@/components/atoms/Text/Text';
 import Notice from '@/components/molecules/Notice/Notice';
-import { handToastBack } from '@/components/molecules/Toasts/showToast';
-import Toasts from '@/components/molecules/Toasts/Toasts';
+import Overlay from '@/components/molecules/Overlay/Overlay';
 import { useIsCrowded } from '@/hooks/scaling';
 import { maxScale } from '@/theme';
 import { clearOf, styles } from './styles';
@@ -39,62 +38,51 @@ const OpenDialog = ({
   const isBusy = Boolean(confirm?.busy) && !closesWhileBusy;
   const isCrowded = useIsCrowded();
   const button = isCrowded ? styles.wholeButton : styles.button;
-  useEffect(() => handToastBack, []);
 
   return (
-    <ScaleLimit value={maxScale.text}>
-      <Modal
-        transparent
-        statusBarTranslucent
-        navigationBarTranslucent
-        aria-label={title}
-        onRequestClose={() => !isBusy && onClose?.()}
-      >
-        {/* The scrim takes no taps: the second half of a double tap must not close what the first opened. */}
-        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-          <View style={[styles.frame, clearOf(insets)]}>
-            <View style={styles.dialog}>
-              {confirm?.variant === 'danger' ? (
-                <View style={[styles.strip, styles.dangerStrip]} />
-              ) : (
-                <Gradient variant="decor" style={styles.strip} />
-              )}
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                style={styles.scroll}
-                contentContainerStyle={styles.body}
-              >
-                <Text role="heading" aria-level={2} variant="heading" tone="title" align="center">
-                  {title}
-                </Text>
-                {message ? <Text align="center">{message}</Text> : null}
-                {children}
-              </ScrollView>
-              <ScaleLimit value={maxScale.bar}>
-                {error ? <Notice tone="bad" title={error} style={styles.error} /> : null}
-                <View style={styles.buttons}>
-                  {onClose ? (
-                    <Button
-                      variant="outline"
-                      label={closeLabel}
-                      disabled={isBusy}
-                      onPress={() => onClose()}
-                      style={button}
-                    />
-                  ) : null}
-                  {confirm ? <Button style={button} {...confirm} /> : null}
-                </View>
-              </ScaleLimit>
-            </View>
+    <Overlay label={title} onRequestClose={() => !isBusy && onClose?.()}>
+      <ScaleLimit value={maxScale.text}>
+        <View style={[styles.frame, clearOf(insets)]}>
+          <View style={styles.dialog}>
+            {confirm?.variant === 'danger' ? (
+              <View style={[styles.strip, styles.dangerStrip]} />
+            ) : (
+              <Gradient variant="decor" style={styles.strip} />
+            )}
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.scroll}
+              contentContainerStyle={styles.body}
+            >
+              <Text role="heading" aria-level={2} variant="heading" tone="title" align="center">
+                {title}
+              </Text>
+              {message ? <Text align="center">{message}</Text> : null}
+              {children}
+            </ScrollView>
+            <ScaleLimit value={maxScale.bar}>
+              {error ? <Notice tone="bad" title={error} style={styles.error} /> : null}
+              <View style={styles.buttons}>
+                {onClose ? (
+                  <Button
+                    variant="outline"
+                    label={closeLabel}
+                    disabled={isBusy}
+                    onPress={() => onClose()}
+                    style={button}
+                  />
+                ) : null}
+                {confirm ? <Button style={button} {...confirm} /> : null}
+              </View>
+            </ScaleLimit>
           </View>
-        </KeyboardAvoidingView>
-        <Toasts />
-      </Modal>
-    </ScaleLimit>
+        </View>
+      </ScaleLimit>
+    </Overlay>
   );
 };
 
-// A modal floats above every screen, so it steps aside while its own screen is covered.
+// An overlay floats above every screen, so it steps aside while its own screen is covered.
 const Dialog = ({ visible = true, ...props }) => (useIsOnTop() && visible ? <OpenDialog {...props} /> : null);
 
 export default Dialog;

@@ -7,7 +7,6 @@ export const clearOf = (insets) => ({
 });
 
 export const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
   frame: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.lg },
   dialog: {
     width: '100%',

@@ -17,7 +17,7 @@ const toastOf = (tone) =>
 
 const config = { success: toastOf('good'), error: toastOf('bad'), info: toastOf('info') };
 
-/** Where toasts are drawn: once at the root, and once in each open dialog, which would cover the root's. */
+/** Where toasts are drawn: once at the root, and in a browser once in each open dialog. */
 const Toasts = () => {
   const insets = useSafeAreaInsets();
   return <Toast config={config} topOffset={insets.top + sizes.header + space.sm} />;
