@@ -4,6 +4,7 @@ import * as Sharing from 'expo-sharing';
 import { Share } from 'react-native';
 import { html } from './html';
 import { randomUUID as randomWebUUID } from './ids.web';
+import { papers } from './papers';
 import { printHtml, sharePdf } from './printing';
 import { shareFile, shareText } from './sharing';
 
@@ -21,9 +22,15 @@ test("html keeps users' text as text, also in attributes and nested templates", 
   );
 });
 
-test('printing hands over the document; closing the dialog is no failure, a broken printer is', async () => {
-  await printHtml(html`<p>$40.00</p>`);
-  expect(Print.printAsync).toHaveBeenCalledWith({ html: '<p>$40.00</p>' });
+test('printing hands over the document with its paper; closing the dialog is no failure, a broken printer is', async () => {
+  await printHtml(html`<p>$40.00</p>`, papers.roll);
+  expect(Print.printAsync).toHaveBeenCalledWith({
+    html: '<p>$40.00</p>',
+    width: 227,
+    height: 567,
+    margins: { top: 11, right: 11, bottom: 11, left: 11 },
+    textZoom: 100,
+  });
 
   Print.printAsync.mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' });
   await expect(printHtml(html`<p></p>`)).resolves.toBeUndefined();
@@ -39,6 +46,7 @@ test('a PDF is shared under its own name, also a second time', async () => {
   });
   await sharePdf('first', 'receipt-9F3A.pdf');
   await sharePdf('second', 'receipt-9F3A.pdf');
+  expect(Print.printToFileAsync.mock.lastCall[0]).toMatchObject({ width: 595, height: 791, textZoom: 100 });
   expect(sharedFile().name).toBe('receipt-9F3A.pdf');
   expect(await sharedFile().text()).toBe('second');
 });

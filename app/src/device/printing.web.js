@@ -1,5 +1,7 @@
 const FRAME_ID = 'print-frame';
 
+export const PRINTS_TWO_SIDED = false;
+
 // expo-print's web side ignores the document and prints the app's own page.
 export const printHtml = async (markup) => {
   // The last frame is removed only now: some browsers return from print() while their dialog is open.

@@ -2,6 +2,7 @@ import { useDeferredValue, useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
 import Row from '@/components/atoms/Row/Row';
 import { showToast } from '@/components/molecules/Toasts/showToast';
+import { papers } from '@/device/papers';
 import { printHtml } from '@/device/printing';
 import { shareText } from '@/device/sharing';
 import DecisionDialog from '@/features/cashouts/DecisionCard/DecisionDialog';
@@ -23,7 +24,9 @@ const Actions = ({ cashout, isCopy }) => {
       () => showToast('The receipt could not be shared', 'error'),
     );
   const print = () =>
-    printHtml(ticketHtml(ticket)).catch(() => showToast('The receipt could not be printed', 'error'));
+    printHtml(ticketHtml(ticket), papers.roll).catch(() =>
+      showToast('The receipt could not be printed', 'error'),
+    );
 
   return (
     <>

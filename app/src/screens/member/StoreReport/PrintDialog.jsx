@@ -6,6 +6,7 @@ import Text from '@/components/atoms/Text/Text';
 import ChoiceGroup from '@/components/molecules/ChoiceGroup/ChoiceGroup';
 import Dialog from '@/components/molecules/Dialog/Dialog';
 import Notice from '@/components/molecules/Notice/Notice';
+import { papers } from '@/device/papers';
 import { printHtml, sharePdf } from '@/device/printing';
 import { useStore } from '@/session/store';
 import { detailedSheet, shortSheet } from './sheets';
@@ -16,6 +17,7 @@ const KINDS = [
     label: 'Short',
     icon: 'receipt-outline',
     sheetOf: shortSheet,
+    paper: papers.roll,
     about: 'The totals, on a narrow ticket.',
   },
   {
@@ -23,6 +25,7 @@ const KINDS = [
     label: 'Detailed',
     icon: 'document-text-outline',
     sheetOf: detailedSheet,
+    paper: papers.page,
     about: 'The totals, with every shift and machine.',
   },
 ];
@@ -31,15 +34,15 @@ const KINDS = [
 const PrintDialog = ({ report, hasUnsentFigures, onExport, onClose }) => {
   const store = useStore();
   const [kind, setKind] = useState(KINDS[0].value);
-  const { sheetOf, about } = KINDS.find(({ value }) => value === kind);
+  const { sheetOf, paper, about } = KINDS.find(({ value }) => value === kind);
   const mark = report.lock ? 'locked' : 'provisional';
 
   const handOut = useMutation({
     mutationFn: (way) => {
       const sheet = sheetOf(store.name, report);
       return way === 'print'
-        ? printHtml(sheet)
-        : sharePdf(sheet, `store-report-${report.businessDate}-${mark}.pdf`);
+        ? printHtml(sheet, paper)
+        : sharePdf(sheet, `store-report-${report.businessDate}-${mark}.pdf`, paper);
     },
   });
   const pressing = (way) => ({

@@ -103,11 +103,7 @@ export const ticketStyles = html`${shared}<style>
 
 export const pageStyles = html`${shared}<style>
     @page {
-      margin: 12mm 0;
-    }
-    /* iOS ignores the page's margins. */
-    body {
-      padding: 4mm 14mm;
+      margin: 14mm;
     }
     header {
       display: flex;

@@ -6,17 +6,22 @@ import Notice from '@/components/molecules/Notice/Notice';
 import { showToast } from '@/components/molecules/Toasts/showToast';
 import { useStoreApi } from '@/data/storeScope';
 import { keepStillIssued } from '@/data/vouchers';
-import { printHtml, sharePdf } from '@/device/printing';
+import { papers } from '@/device/papers';
+import { printHtml, PRINTS_TWO_SIDED, sharePdf } from '@/device/printing';
 import { useStore } from '@/session/store';
-import { TICKET_SIZE_PT, voucherSheet, voucherTicket } from './template';
+import { voucherSheet, voucherTicket } from './template';
 
 const NOT_CHECKED = 'No connection, so it is not known what can still be paid. Try again.';
 
+const documentOf = (storeName, vouchers, options) =>
+  vouchers.length > 1
+    ? { markup: voucherSheet(storeName, vouchers, options), paper: papers.page, fileName: 'vouchers.pdf' }
+    : { markup: voucherTicket(storeName, vouchers[0]), paper: papers.voucher, fileName: 'voucher.pdf' };
+
 const send = (way, storeName, vouchers) => {
-  const isSheet = vouchers.length > 1;
-  const markup = isSheet ? voucherSheet(storeName, vouchers) : voucherTicket(storeName, vouchers[0]);
-  if (way === 'print') return printHtml(markup);
-  return isSheet ? sharePdf(markup, 'vouchers.pdf') : sharePdf(markup, 'voucher.pdf', TICKET_SIZE_PT);
+  const blankBacks = way === 'print' && PRINTS_TWO_SIDED;
+  const { markup, paper, fileName } = documentOf(storeName, vouchers, { blankBacks });
+  return way === 'print' ? printHtml(markup, paper) : sharePdf(markup, fileName, paper);
 };
 
 /** Share and Print: one voucher as a ticket, several as a sheet. The screen may be old, so each asks the server. */

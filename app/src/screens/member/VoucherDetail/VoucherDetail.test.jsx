@@ -2,14 +2,14 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
-import { RefreshControl } from 'react-native';
+import { Platform, RefreshControl } from 'react-native';
 import VoucherBatch from '@/screens/member/VoucherBatch';
 import { renderScreen } from '@/testing/render';
 import { startScriptedServer } from '@/testing/scriptedServer';
 import { signIn } from '@/testing/session';
 import VoucherDetail from '.';
 
-jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}), printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 
 const PATIENTLY = { timeout: 15_000 };
@@ -51,6 +51,7 @@ test('Share hands over the voucher’s ticket, and says so when it cannot', asyn
   await open(VoucherDetail, () => [voucherWith('7K3M9QXD2HWA')]);
   const { name, text } = await share();
   expect(name).toBe('voucher.pdf');
+  expect(Print.printToFileAsync.mock.lastCall[0]).toMatchObject({ width: 164, height: 298 });
   for (const part of ['Maple Street', '$50.00', '7K3M 9QXD 2HWA', '<svg']) expect(text).toContain(part);
 
   Print.printToFileAsync.mockRejectedValue(new Error('No space left'));
@@ -68,6 +69,17 @@ test('a shared batch holds only the vouchers that can still be paid', async () =
   const { name, text } = await share();
   expect(name).toBe('vouchers.pdf');
   expect(text.match(/([A-C])\1{3} \1{4} \1{4}/g)).toEqual(['AAAA AAAA AAAA', 'CCCC CCCC CCCC']);
+});
+
+test('iOS, which prints two-sided, gets a blank page behind every page of vouchers', async () => {
+  const batch = Array.from({ length: 20 }, (_, index) => voucherWith(String(index).padStart(12, 'A')));
+  await open(VoucherBatch, () => batch);
+  fireEvent.press(screen.getByRole('button', { name: 'Print 20' }));
+  await waitFor(() => expect(Print.printAsync).toHaveBeenCalled(), PATIENTLY);
+  const fronts = Print.printAsync.mock.lastCall[0].html.split('class="back"');
+  expect(fronts.map((front) => front.match(/<article>/g).length)).toEqual(
+    Platform.select({ ios: [9, 9, 2], android: [20] }),
+  );
 });
 
 test.each([

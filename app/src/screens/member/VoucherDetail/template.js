@@ -3,15 +3,19 @@ import { formatDate } from '@store-staff/core/dates';
 import { formatMoney } from '@store-staff/core/money';
 import { create as encodeQr } from 'qrcode';
 import { html } from '@/device/html';
+import { papers } from '@/device/papers';
 
 // The strongest correction at which 12 characters still fit the smallest QR, whose modules print largest.
 export const QR_CORRECTION = 'Q';
 const QUIET_MODULES = 4;
 const SHEET_COLUMNS = 3;
+// A row that spilled over would put vouchers on the backs, so these pages keep room for one to spare.
+const ROWS_BEFORE_BLANK_BACK = 3;
 
-const TICKET_MM = { width: 58, height: 105 };
-const toPoints = (mm) => Math.round((mm / 25.4) * 72);
-export const TICKET_SIZE_PT = { width: toPoints(TICKET_MM.width), height: toPoints(TICKET_MM.height) };
+const inGroupsOf = (size, items) =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, group) =>
+    items.slice(group * size, (group + 1) * size),
+  );
 
 const qrOf = (code) => {
   const { size, data } = encodeQr(code, { errorCorrectionLevel: QR_CORRECTION }).modules;
@@ -94,11 +98,11 @@ export const voucherTicket = (storeName, voucher) =>
     'Voucher',
     html`<style>
       @page {
-        size: ${TICKET_MM.width}mm ${TICKET_MM.height}mm;
+        size: ${papers.voucher.width}mm ${papers.voucher.height}mm;
         margin: 0;
       }
       article {
-        width: ${TICKET_MM.width}mm;
+        width: ${papers.voucher.width}mm;
         max-width: 100%;
         margin: 0 auto;
         padding: 6mm 5mm 0;
@@ -117,16 +121,29 @@ export const voucherTicket = (storeName, voucher) =>
     faceOf(storeName, voucher),
   );
 
-/** Vouchers in rows with lines to cut along. Four rows fit both A4 and US Letter, and none is ever split. */
-export const voucherSheet = (storeName, vouchers) => {
-  const rows = Array.from({ length: Math.ceil(vouchers.length / SHEET_COLUMNS) }, (_, row) =>
-    vouchers.slice(row * SHEET_COLUMNS, (row + 1) * SHEET_COLUMNS),
+const withBlankBacks = (rows) =>
+  inGroupsOf(ROWS_BEFORE_BLANK_BACK, rows).map((page, index) => [
+    index > 0 && html`<p class="back">&nbsp;</p>`,
+    page,
+  ]);
+
+/**
+ * Vouchers in rows with lines to cut along. Four rows fit both A4 and US Letter, and none is ever split.
+ * `blankBacks` is for two-sided printing, where a ticket would otherwise carry a second code on its back.
+ */
+export const voucherSheet = (storeName, vouchers, { blankBacks }) => {
+  const rows = inGroupsOf(SHEET_COLUMNS, vouchers).map(
+    (row) => html`<section>${row.map((voucher) => faceOf(storeName, voucher))}</section>`,
   );
   return documentOf(
     'Vouchers',
     html`<style>
       @page {
         margin: 10mm;
+      }
+      .back {
+        page-break-before: always;
+        page-break-after: always;
       }
       section {
         display: flex;
@@ -146,6 +163,6 @@ export const voucherSheet = (storeName, vouchers) => {
         height: 33mm;
       }
     </style>`,
-    rows.map((row) => html`<section>${row.map((voucher) => faceOf(storeName, voucher))}</section>`),
+    blankBacks ? withBlankBacks(rows) : rows,
   );
 };
