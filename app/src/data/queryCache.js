@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { removePhotoFiles } from '@/device/photoFiles';
 import { removeOutgoingFiles } from '@/device/sharing';
 import { onReconnect } from '@/http/connection';
 import { useSessionStore } from '@/session/store';
@@ -9,6 +10,8 @@ import { PERSISTED_FOR_MS, queryClient } from './queryClient';
 import { storeIdOfKey } from './storeScope';
 
 const CACHE_KEY = 'query-cache';
+// Drafts and attempts share this storage. A browser gives it 5 MB, and Android cannot read an entry over 2 MB.
+const MAX_CACHE_CHARS = 600_000;
 
 const isWorthKeeping = ({ meta, state }) =>
   meta?.persist === true && state.data !== undefined && Date.now() - state.dataUpdatedAt < PERSISTED_FOR_MS;
@@ -19,10 +22,22 @@ const withoutFailure = (query) => ({
   state: { ...query.state, status: 'success', error: null, fetchFailureCount: 0, fetchFailureReason: null },
 });
 
+const newestThatFit = (queries) => {
+  let room = MAX_CACHE_CHARS;
+  return [...queries]
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .filter((query) => {
+      const { length } = JSON.stringify(query);
+      if (length > room) return false;
+      room -= length;
+      return true;
+    });
+};
+
 const serialize = ({ clientState, ...stamp }) =>
   JSON.stringify({
     ...stamp,
-    clientState: { mutations: [], queries: clientState.queries.map(withoutFailure) },
+    clientState: { mutations: [], queries: newestThatFit(clientState.queries.map(withoutFailure)) },
   });
 
 const ownerOf = ({ serverUrl, user }) => user && [version, serverUrl, user.id].join('|');
@@ -61,8 +76,8 @@ export const startQueryCache = () => {
     queryClient.clear();
     if (!owner) {
       removeOutgoingFiles();
-      // Where this fails, the next owner's `buster` discards it.
-      return AsyncStorage.removeItem(CACHE_KEY).catch(() => {});
+      // A cache that cannot be removed is discarded by the next owner's `buster`.
+      return Promise.allSettled([AsyncStorage.removeItem(CACHE_KEY), removePhotoFiles()]);
     }
     const [stop, restored] = persistFor(owner);
     stopPersisting = stop;

@@ -1,4 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { outgoingFile } from '@/device/sharing';
 import { currentScope, useSessionStore } from '@/session/store';
 import { signIn, store, userWith } from '@/testing/session';
@@ -73,4 +75,25 @@ test("a lost store's data leaves the phone, and the other store's stays", async 
   await session().setUser(userWith({ stores: [OAK] }));
   expect(cachedData()).toEqual(['Oak']);
   expect(await savedQueries()).toMatchObject([{ data: 'Oak' }]);
+});
+
+test('signing out removes the pictures that were taken, picked, resized or cached', async () => {
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+  const pictures = ['Camera', 'ImagePicker', 'ImageManipulator'].map((name) => {
+    new Directory(Paths.cache, name).create();
+    return new File(Paths.cache, name, 'face.jpg');
+  });
+  pictures.forEach((picture) => picture.write('a face'));
+  await session().end();
+  expect(pictures.map((picture) => picture.exists)).toEqual([false, false, false]);
+  expect(clearDiskCache).toHaveBeenCalledTimes(1);
+});
+
+test('saved replies leave room for drafts: the oldest go first, and a huge one costs no others', async () => {
+  for (let day = 1; day <= 40; day += 1) {
+    await load(`report ${day}`, () => ({ day, figures: 'x'.repeat(190_000) }));
+    await jest.advanceTimersByTimeAsync(1);
+  }
+  await load('huge', () => 'x'.repeat(7_000_000));
+  expect((await savedQueries()).map(({ data }) => data.day)).toEqual([40, 39, 38]);
 });

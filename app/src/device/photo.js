@@ -12,9 +12,23 @@ export const pickFromGallery = async () => {
   return assets?.[0].uri ?? null;
 };
 
+/** Renders a picture for `read`, then frees it: decoded, a photo takes tens of megabytes that JavaScript cannot see. */
+const withRendered = async (context, read) => {
+  let picture;
+  try {
+    picture = await context.renderAsync();
+    return await read(picture);
+  } finally {
+    context.release();
+    picture?.release();
+  }
+};
+
+const sizeOf = ({ width, height }) => ({ width, height });
+
 const squareBase64 = async (uri) => {
   // The decoded size, since a picker may report the size from before the picture was turned upright.
-  const { width, height } = await ImageManipulator.manipulate(uri).renderAsync();
+  const { width, height } = await withRendered(ImageManipulator.manipulate(uri), sizeOf);
   const side = Math.min(width, height);
   const square = ImageManipulator.manipulate(uri)
     .crop({
@@ -25,8 +39,9 @@ const squareBase64 = async (uri) => {
     })
     .resize({ width: PHOTO_SIZE_PX, height: PHOTO_SIZE_PX });
   const { context, format } = withoutBlackBackground(square, uri);
-  const picture = await context.renderAsync();
-  const { base64 } = await picture.saveAsync({ format, compress: JPEG_QUALITY, base64: true });
+  const { base64 } = await withRendered(context, (picture) =>
+    picture.saveAsync({ format, compress: JPEG_QUALITY, base64: true }),
+  );
   return base64;
 };
 

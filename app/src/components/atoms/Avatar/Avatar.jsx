@@ -1,6 +1,6 @@
-import { Image } from 'expo-image';
 import { View } from 'react-native';
 import Gradient from '@/components/atoms/Gradient/Gradient';
+import Photo from '@/components/atoms/Photo/Photo';
 import Text from '@/components/atoms/Text/Text';
 import { styles } from './styles';
 
@@ -17,7 +17,7 @@ const Avatar = ({ name, photoUri, large }) => {
   if (photoUri) {
     return (
       <View style={shape}>
-        <Image source={{ uri: photoUri }} accessibilityLabel={`Photo of ${name}`} style={styles.photo} />
+        <Photo uri={photoUri} label={`Photo of ${name}`} style={styles.photo} />
       </View>
     );
   }

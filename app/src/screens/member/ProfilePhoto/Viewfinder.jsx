@@ -1,9 +1,10 @@
-import { CameraView, useCameraPermissions } from 'expo-camera';
+import { useCameraPermissions } from 'expo-camera';
 import { useEffect, useRef, useState } from 'react';
 import { AppState, View } from 'react-native';
 import Button from '@/components/atoms/Button/Button';
 import EmptyState from '@/components/molecules/EmptyState/EmptyState';
 import PermissionExplainer from '@/components/molecules/PermissionExplainer/PermissionExplainer';
+import CameraPreview from '@/device/CameraPreview';
 import { styles } from './styles';
 
 /** The front camera behind its permission. `otherWay` is offered wherever the camera cannot be used. */
@@ -55,12 +56,12 @@ const Viewfinder = ({ onPicture, otherWay }) => {
   return (
     <View style={styles.stage}>
       <View style={styles.lens}>
-        <CameraView
+        <CameraPreview
           ref={camera}
           facing="front"
           style={styles.camera}
-          onCameraReady={() => setState((now) => (now === 'starting' ? 'ready' : now))}
-          onMountError={() => setState('failed')}
+          onReady={() => setState((now) => (now === 'starting' ? 'ready' : now))}
+          onFailure={() => setState('failed')}
         />
       </View>
       <Button

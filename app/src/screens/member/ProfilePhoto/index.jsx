@@ -1,8 +1,8 @@
-import { Image } from 'expo-image';
 import { useState } from 'react';
 import { View } from 'react-native';
 import Button from '@/components/atoms/Button/Button';
 import Icon from '@/components/atoms/Icon/Icon';
+import Photo from '@/components/atoms/Photo/Photo';
 import Notice from '@/components/molecules/Notice/Notice';
 import Screen from '@/components/molecules/Screen/Screen';
 import { showToast } from '@/components/molecules/Toasts/showToast';
@@ -70,11 +70,7 @@ const ProfilePhoto = ({ navigation }) => {
         <View style={styles.stage}>
           <View style={styles.lens}>
             {shownUri ? (
-              <Image
-                source={{ uri: shownUri }}
-                accessibilityLabel={chosenUri ? 'New photo' : 'Current photo'}
-                style={styles.camera}
-              />
+              <Photo uri={shownUri} label={chosenUri ? 'New photo' : 'Current photo'} style={styles.camera} />
             ) : (
               <Icon name="person" tone="fieldLine" size={128} />
             )}

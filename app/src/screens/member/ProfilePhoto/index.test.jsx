@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { camera } from 'expo-camera';
+import { Image } from 'expo-image';
 import { picture } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
@@ -35,13 +36,15 @@ jest.mock('expo-camera', () => {
 });
 
 jest.mock('expo-image-manipulator', () => {
-  const state = { bytes: null };
+  const state = { releasePicture: jest.fn(), bytes: null };
   const context = {
     crop: jest.fn(() => context),
     resize: jest.fn(() => context),
+    release: jest.fn(),
     renderAsync: async () => ({
       width: 3000,
       height: 4001,
+      release: state.releasePicture,
       saveAsync: async () => ({ base64: state.bytes.toString('base64') }),
     }),
   };
@@ -132,4 +135,13 @@ test('one byte over 2 MB is refused before it is sent, and 2 MB is not', async (
   await press('Save photo');
   await expectSaved();
   expect(uploads()[0].text.length).toBe(TWO_MB);
+});
+
+test('a picture is kept out of the image cache, and freed once it is resized', async () => {
+  await press('Choose from gallery');
+  expect(screen.UNSAFE_getByType(Image).props.cachePolicy).toBe('none');
+  await press('Save photo');
+  await expectSaved();
+  expect(picture.release).toHaveBeenCalledTimes(2);
+  expect(picture.releasePicture).toHaveBeenCalledTimes(2);
 });

@@ -1,7 +1,7 @@
-import { CameraView } from 'expo-camera';
 import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { claimNextStream } from '@/device/camera';
+import CameraPreview from '@/device/CameraPreview';
 import { useLayout } from '@/hooks/scaling';
 import { movedDown } from './styles';
 
@@ -20,12 +20,12 @@ const Camera = ({ aimY, isTorchOn, onRead, onFailure }) => {
   const handleScanned = useCallback(({ data }) => latestOnRead.current(data), []);
 
   return (
-    <CameraView
+    <CameraPreview
       facing="back"
       enableTorch={isTorchOn}
       barcodeScannerSettings={QR_ONLY}
       onBarcodeScanned={handleScanned}
-      onMountError={onFailure}
+      onFailure={onFailure}
       style={[StyleSheet.absoluteFill, movedDown(Math.min(0, aimY - height / 2))]}
     />
   );

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Camera } from 'expo-camera';
+import { Camera, lens } from 'expo-camera';
 import * as Haptics from 'expo-haptics';
 import * as Linking from 'expo-linking';
 import { AppState } from 'react-native';
@@ -10,9 +10,16 @@ import Scanner from '.';
 
 jest.mock('expo-camera', () => {
   const { View } = require('react-native');
+  const { useEffect } = require('react');
+  const lens = { opens: true };
+  const CameraView = ({ onCameraReady, ...props }) => {
+    useEffect(() => void (lens.opens && onCameraReady()), [onCameraReady]);
+    return <View testID="camera" {...props} />;
+  };
   return {
+    lens,
     Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
-    CameraView: (props) => <View testID="camera" {...props} />,
+    CameraView,
   };
 });
 jest.mock('expo-haptics', () => ({
@@ -41,7 +48,9 @@ const answerLookUp = (code) =>
 
 const appStateListeners = new Set();
 
+afterEach(() => jest.useRealTimers());
 beforeEach(() => {
+  lens.opens = true;
   AppState.currentState = 'active';
   AppState.addEventListener.mockImplementation((_event, listener) => {
     appStateListeners.add(listener);
@@ -159,6 +168,22 @@ describe('the camera', () => {
     Camera.requestCameraPermissionsAsync.mockResolvedValue(GRANTED);
     await tap('Try again');
     expect(camera()).not.toBeNull();
+  });
+
+  test.each([
+    ['never gets ready gives way to typing the code', false],
+    ['is ready stays on', true],
+  ])('a camera that %s', async (_what, opens) => {
+    await openScanner(GRANTED);
+    await moveApp('background');
+    lens.opens = opens;
+    jest.useFakeTimers();
+    await moveApp('active');
+    await act(() => jest.advanceTimersByTimeAsync(7999));
+    expect(camera()).not.toBeNull();
+    await act(() => jest.advanceTimersByTimeAsync(1));
+    expect(camera() !== null).toBe(opens);
+    expect(screen.queryByLabelText('Voucher code') === null).toBe(opens);
   });
 });
 

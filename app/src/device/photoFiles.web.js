@@ -1,0 +1,2 @@
+// In a browser, photos are only ever in memory.
+export const removePhotoFiles = async () => {};
