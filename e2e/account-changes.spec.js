@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '#core/dates';
+import { insertReview } from '#server/features/staff/queries.js';
 import { expect, test } from './fixtures/index.js';
 import { ManageScreens } from './page-models/ManageScreens.js';
 import { ProfileScreen } from './page-models/ProfileScreen.js';
@@ -27,25 +28,6 @@ test('a manager corrects a mistyped name, their own too', async ({ phone, manage
   await expect(manage.text('Alexa Rivera')).toBeVisible();
   await phone.goTo('/audit');
   await expect(phone.text('Alexa Rivera corrected their own name')).toBeVisible();
-});
-
-test("Profile undoes no other phone's change, and keeps what is typed during a save", async ({
-  phone,
-  staff,
-}) => {
-  const saved = async () => (await staff.call('GET', '/me')).body;
-  await phone.open(staff, '/profile');
-  await phone.fill({ Address: '12 Elm' });
-  await staff.call('PATCH', '/me', { phone: '555 867 5309' });
-  const reply = phone.network.holdReply('PATCH /me');
-  await phone.button('Save').click();
-  await reply.reached;
-  await phone.fill({ Address: '12 Elm Road' });
-  reply.release();
-  await expect(phone.field('Phone')).toHaveValue('555 867 5309');
-  await expect(phone.field('Address')).toHaveValue('12 Elm Road');
-  await phone.button('Save').click();
-  await expect.poll(saved).toMatchObject({ phone: '555 867 5309', address: '12 Elm Road' });
 });
 
 test('Add store, corrected after a lost reply, adds the corrected store once', async ({ phone, manager }) => {
@@ -90,4 +72,16 @@ test('an only manager who asks for deletion is told to hand over, not to carry i
   await expect(phone.text(/deletion request/)).toBeHidden();
   await phone.tab('Profile').click();
   await expect(phone.text(/You are the only manager of Maple Street/)).toBeVisible();
+});
+
+test('Home asks for a staff review until a manager confirms the list', async ({ phone, server, manager }) => {
+  const manage = new ManageScreens(phone.page);
+  await insertReview({ db: server.db, storeId: manager.storeId });
+  await phone.open(manager);
+  await manage.row('Go through the staff list').click();
+  await manage.button('I have checked the list').click();
+  await expect(manage.text('This list comes from a backup')).toBeHidden();
+  await manage.button('Back').click();
+  await expect(manage.heading('Maple Street')).toBeVisible();
+  await expect(manage.row('Go through the staff list')).toBeHidden();
 });

@@ -12,12 +12,14 @@ export const guestStops = {
     await guide.look('Enter your');
   },
   SetUp: async (guide) => {
-    await guide.visit('/setup', 'Set up your store');
+    await guide.visit('/setup', 'already set up');
+    guide.phone.network.refuse('GET /auth/setup', 200, { isSetUp: false });
+    await guide.visit('/setup', 'Set-up code');
     await guide.peek('Timezone', 'Choose a timezone');
   },
   AcceptInvite: (guide, { invitation }) => guide.visit(`/invite?code=${invitation.code}`, 'Your role'),
   ForgotPassword: (guide) => guide.visit('/forgot-password', 'Send code'),
-  ResetPassword: (guide) => guide.visit('/reset-password', 'Reset code'),
+  ResetPassword: (guide) => guide.visit('/reset-password?from=manager', 'sends no mail'),
 };
 
 export const storelessStops = {
@@ -147,16 +149,22 @@ export const managingStops = {
     await guide.visit('/manage/machines', 'active machines');
     await guide.peek('Add machines', 'Add a numbered run');
   },
-  Staff: async (guide) => {
+  Staff: async (guide, { colleague }) => {
     await guide.visit('/manage/staff', 'Revoke');
     await guide.tap('Invite by e-mail');
     await guide.look('Invite to');
     await guide.phone.fill({ 'E-mail': 'nia@example.com' });
     await guide.peek(/^Invite$/, 'It works once');
+    await guide.tap('Invite by e-mail');
+    await guide.phone.fill({ 'E-mail': colleague.email });
+    await guide.peek(/^Invite$/, 'needs no invitation');
   },
   StaffMember: async (guide, { colleague }) => {
     await guide.visit(`/manage/staff/${colleague.id}`, 'Asked for data deletion');
     await guide.peek('Deactivate', 'Their records stay');
+    await guide.peek('Correct name', 'all their records');
+    await guide.tap('Reset password');
+    await guide.peek('Show code', 'It works once');
   },
   Stores: async (guide) => {
     await guide.visit('/manage/stores', 'Current');
