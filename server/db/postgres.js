@@ -4,6 +4,7 @@ import { setTimeout } from 'node:timers/promises';
 import { PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { statementNames } from './prepared.js';
+import { rowMakerFor } from './rows.js';
 
 // Cents and their sums arrive as text by default. They stay far below 2^53, so a number holds them exactly.
 const types = new pg.TypeOverrides();
@@ -70,10 +71,12 @@ const keepingPlans = (pool) => ({
   end: () => pool.end(),
   connect: async () => {
     const client = await pool.connect();
-    return {
-      query: (text, values) => client.query({ name: statementNames.get(text), text, values }),
-      release: client.release,
+    const query = async (text, values) => {
+      const result = await client.query({ name: statementNames.get(text), text, values, rowMode: 'array' });
+      const { command, rowCount, rows, fields } = result;
+      return { command, rowCount, rows: rows.map(rowMakerFor(fields)) };
     };
+    return { query, release: client.release };
   },
 });
 
