@@ -90,3 +90,24 @@ test('a customer’s page has their history and totals, edits, deletes and start
   await form.confirm();
   await expect(form.dialog).toContainText('CustomerDana Ruiz-VegaPhoneends 0001');
 });
+
+test('a manager’s note undoes no other phone’s edit, and staff can only read it', async ({
+  phone,
+  newPhone,
+  manager,
+  staff,
+}) => {
+  const dana = await staff.addCustomer();
+  await phone.open(manager, `/customers/${dana.id}`);
+  await phone.button('Edit customer').click();
+  await phone.fill({ 'Note for staff (optional)': 'Ask for ID' });
+  await staff.patch(`/customers/${dana.id}`, { name: 'Dana Vega' });
+  await phone.button('Save').click();
+  await expect(phone.heading('Dana Vega')).toBeVisible();
+
+  const other = await newPhone();
+  await other.open(staff, `/customers/${dana.id}`);
+  await expect(other.text('Ask for ID')).toBeVisible();
+  await other.button('Edit customer').click();
+  await expect(other.dialog.getByRole('textbox')).toHaveCount(2);
+});

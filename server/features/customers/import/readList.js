@@ -23,6 +23,7 @@ const PROBLEMS = {
 };
 const DAMAGED = 'Some letters were damaged by a wrong encoding before the file was saved. Type them again';
 const NOT_TEXT = 'A cell holds a date or a formula’s error. Type the name and the phone again as text';
+const TOTAL = 'This row holds a total, not a customer';
 const SHIFTED =
   'This row has more cells than there are headings. Put quotation marks around text with a comma in it';
 
@@ -33,14 +34,17 @@ const FORMULA_ERROR = /^#(N\/[AD]|[¡¿]?[A-Z/0]+[!?])$/;
 // Exports, ours too, mark text in these ways so that a spreadsheet takes it for neither a formula nor a number.
 const withoutTextMark = (text) => text.replace(/^'(?=[=+\-@＝＋－＠]|\d+$)/, '').replace(/^="(.*)"$/, '$1');
 
+const textOf = (cell) => String((cell instanceof Date ? cell.toJSON()?.slice(0, 10) : cell) ?? '').trim();
+
 const textsIn = (cells, columns) =>
-  columns.map((column) => withoutTextMark(String(cells[column] ?? '').trim())).filter(Boolean);
+  columns.map((column) => withoutTextMark(textOf(cells[column]))).filter(Boolean);
 
 const couldBePhone = (text) => digitsOf(text).length >= PHONE_DIGITS.min;
 
 const misreading = (cells, header, typed) => {
   const read = [...header.name, ...header.phone].map((column) => cells[column]);
   if (read.some((cell) => cell instanceof Date || FORMULA_ERROR.test(cell))) return NOT_TEXT;
+  if (/^(grand |sub)?total(s|es)?:?$/i.test(typed.name)) return TOTAL;
   if (DAMAGED_LETTERS.test(typed.name + typed.note)) return DAMAGED;
   if (typed.phone.split('/').filter(couldBePhone).length > 1) return NOT_ONE_NUMBER;
   // A stray separator before the phone shows itself there. One after it would cut a name short unnoticed.
@@ -51,7 +55,7 @@ const misreading = (cells, header, typed) => {
 const readRow = ({ row, cells }, header) => {
   const typed = {
     name: textsIn(cells, header.name).join(' '),
-    phone: textsIn(cells, header.phone).find((text) => /\d/.test(text)) ?? '',
+    phone: textsIn(cells, header.phone).find(digitsOf) ?? '',
     note: textsIn(cells, header.note).join(' '),
   };
   const { data, error } = notedCustomerSchema.safeParse(typed);

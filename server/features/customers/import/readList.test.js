@@ -46,7 +46,7 @@ test('every separator, line end, mark, title and column order gives the same cus
 
 test('usual headings are read in English and Spanish', async () => {
   const files = [
-    'Customer,Mobile\nAna Soto,5550100',
+    `Customer,Mobile\nAna Soto,5550100${'\r\n,'.repeat(1_000_000)}`,
     'Customer ID,Customer Name,Cell Phone #\n7,Ana Soto,5550100',
     'Customer,Customer’s name,Client phone (home)\n7,Ana Soto,5550100',
     'last_name,first_name,Cell\nSoto,Ana,5550100',
@@ -62,7 +62,14 @@ test('usual headings are read in English and Spanish', async () => {
 });
 
 test('a phone is read with punctuation, or stored as a number', async () => {
-  const typed = ['(555) 201-3340', '555.201.3340', '5552013340.0', '5552013340,00', '5,552,013,340.00'];
+  const typed = [
+    '(555) 201-3340',
+    '555.201.3340',
+    '５５５２０１３３４０',
+    '5552013340.0',
+    '5552013340,00',
+    '5,552,013,340.00',
+  ];
   for (const phone of [...typed, '5.552.013.340', '5.552013340E+09', "'5552013340", '="5552013340"'])
     assert.deepEqual(await peopleIn(`Name;Phone\nAna;${phone}`), [['Ana', '5552013340']], phone);
   for (const cell of [5552013340, { stored: '5552013340.0' }, { stored: '5.55201334E9' }]) {
@@ -88,6 +95,7 @@ test('a row that cannot be read is listed with its number in the spreadsheet and
     [['5550100 ext 5', 'Ana'], 'Write the phone as one number, with no letters or extension'],
     [['555-0100 / 555-0101', 'Ana'], 'Write the phone as one number, with no letters or extension'],
     [['', 'Ana'], 'The phone number is missing'],
+    [['14143113554', 'Total'], 'This row holds a total, not a customer'],
     [['5550100', ' '], 'The name is missing'],
     [['5550100', 'x'.repeat(81)], 'The name is longer than 80 characters'],
     [['5550100', 'JosÃ©'], DAMAGED],

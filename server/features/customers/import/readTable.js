@@ -14,6 +14,9 @@ const CSV_OPTIONS = {
   skip_empty_lines: true,
   ltrim: true,
 };
+// Leaves room for an empty row after each customer.
+const MAX_RECORDS = 2 * MAX_IMPORT_ROWS + HEADER_WITHIN_ROWS;
+const BLANK_BYTES = new Set(Buffer.from(`${SEPARATORS.join('')} \r\n`));
 const MAX_UNPACKED_BYTES = 64 * 1024 * 1024;
 const ZIP = 'PK\x03\x04';
 // An .xls or a workbook with a password, and a PDF.
@@ -39,7 +42,7 @@ const parseCsv = (text, options) => {
     const row = records + emptyLines;
     if (cells.some(hasSwallowedRows)) throw refusal(REFUSALS.openQuote(row));
     if (isFilled({ cells })) rows.push({ row, cells });
-    if (rows.length > MAX_IMPORT_ROWS + HEADER_WITHIN_ROWS) throw refusal(REFUSALS.tooManyRows);
+    if (records > MAX_RECORDS) throw refusal(REFUSALS.tooManyRows);
   };
   try {
     parse(text, { ...CSV_OPTIONS, ...options, on_record: keep });
@@ -51,9 +54,10 @@ const parseCsv = (text, options) => {
 };
 
 const readCsv = (bytes) => {
-  const text = decode(bytes);
+  // A sheet whose columns were formatted whole is saved with a million empty rows at its end.
+  const text = decode(bytes.subarray(0, bytes.findLastIndex((byte) => !BLANK_BYTES.has(byte)) + 1));
   if (text.includes('\0')) throw refusal(REFUSALS.notUtf8);
-  if (text.trim() === '') throw refusal(REFUSALS.empty);
+  if (text === '') throw refusal(REFUSALS.empty);
   // Counting separators goes wrong under a title, and with names like "Lee, Ann".
   const delimiter = SEPARATORS.find((each) =>
     findHeader(parseCsv(text, { delimiter: each, to: HEADER_WITHIN_ROWS }).rows),

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
@@ -76,7 +75,6 @@ const addAll = async (scope, newcomers, lastSeq) => {
         .filter((customer) => !addedByOthers.has(customer))
         .map((each) => ({
           ...each,
-          id: randomUUID(),
           storeId,
           createdBy: userId,
           createdAt: now,

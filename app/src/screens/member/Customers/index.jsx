@@ -38,7 +38,12 @@ const Customers = ({ navigation }) => {
       scroll={false}
       right={
         isManager && (
-          <IconButton tone="inverse" icon="swap-vertical" label="Import and export" onPress={openImport} />
+          <IconButton
+            tone="inverse"
+            icon="folder-open-outline"
+            label="Import and export"
+            onPress={openImport}
+          />
         )
       }
       top={<SearchField label="Name or phone" value={text} onChangeText={setText} maxLength={200} />}
