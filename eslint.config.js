@@ -25,6 +25,7 @@ const APP_FEATURES = [
   'webApp',
   'staff',
   'payout',
+  'counter',
   'day',
   'shift',
   'drafts',
@@ -34,7 +35,7 @@ const APP_FEATURES = [
   'attempts',
 ];
 const SERVER_FEATURES = `
-  health housekeeping backups check exports home days cashouts shifts readings vouchers customers machines
+  health housekeeping backups check exports home days cashouts shifts vouchers customers machines
   accounts staff erasure invitations profile settings stores sessions users totals locks audit throttle`
   .trim()
   .split(/\s+/);

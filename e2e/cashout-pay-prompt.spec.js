@@ -1,5 +1,6 @@
-import { test } from './fixtures/cashoutForm.js';
+import { CREATE, test } from './fixtures/cashoutForm.js';
 import { expect } from './fixtures/index.js';
+import { setVisibility } from './fixtures/visibility.js';
 
 test('"Pay" does not come back by Back, Forward or a reload', async ({ phone, page, form, receipt }) => {
   await form.confirmAndSave();
@@ -14,6 +15,7 @@ test('"Pay" does not come back by Back, Forward or a reload', async ({ phone, pa
   await form.enter({ customer: 'Dana Ruiz', amount: '15' });
   await form.confirmAndSave();
   await expect(receipt.payPrompt).toBeVisible();
+  await expect(receipt.button('Share')).toBeVisible();
   await phone.restart();
   await expect(receipt.copyHeading).toBeVisible();
   await expect(receipt.slip).toContainText('This is your last cashout');
@@ -37,3 +39,31 @@ test('an open "Pay" receipt follows a reversal, and turns into a copy when left 
   await page.clock.fastForward('03:00');
   await expect(receipt.copyHeading).toBeVisible();
 });
+
+for (const isClosed of [true, false]) {
+  test(`a reply that comes in the background still prompts to pay, ${isClosed ? 'after the app is closed' : 'three minutes later'}`, async ({
+    phone,
+    page,
+    form,
+    receipt,
+  }) => {
+    await page.clock.install();
+    const reply = phone.network.holdReply(CREATE);
+    await form.enter({ amount: '92' });
+    await form.confirmAndSave();
+    await reply.reached;
+    await setVisibility(page, 'hidden');
+    reply.release();
+    await expect(receipt.slip).toBeVisible();
+
+    if (isClosed) await phone.restart();
+    else {
+      await page.clock.fastForward('03:10');
+      await setVisibility(page, 'visible');
+    }
+    await expect(receipt.slip).toContainText('Saved after all$92.00');
+    await expect(receipt.slip).toContainText('Hand over the cash only if nobody has yet');
+    await receipt.button('Got it').click();
+    await expect(receipt.slip).toBeHidden();
+  });
+}

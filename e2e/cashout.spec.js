@@ -1,4 +1,5 @@
 import { withoutProof } from '#server/testing/client.js';
+import { reconnect } from './fixtures/cashoutForm.js';
 import { expect, test } from './fixtures/index.js';
 import { CashoutScreen } from './page-models/CashoutScreen.js';
 import { ReceiptScreen } from './page-models/ReceiptScreen.js';
@@ -6,7 +7,7 @@ import { ReceiptScreen } from './page-models/ReceiptScreen.js';
 const screensOf = ({ page }) => ({ form: new CashoutScreen(page), receipt: new ReceiptScreen(page) });
 const cashoutsOf = async (member) => (await member.get('/cashouts')).items;
 
-test('a recent customer and a usual amount take 4 taps, and one request lies between Save and the receipt', async ({
+test('a recent customer and a usual amount take 4 taps and 3 requests, one of them between Save and the receipt', async ({
   phone,
   page,
   staff,
@@ -65,6 +66,12 @@ test('a recent customer and a usual amount take 4 taps, and one request lies bet
   await receipt.button('Next customer').tap();
   await expect(form.amount).toHaveValue('');
   await expect(form.recentCustomers).toContainText(['Dana Ruiz', 'Ana Soto']);
+
+  for (const name of ['Ana Soto', '$20', 'Confirm', 'Save', 'Next customer']) await form.button(name).tap();
+  await expect(form.recentCustomers).toContainText(['Ana Soto', 'Dana Ruiz']);
+  const requests = (await page.evaluate(() => window.events)).filter((event) => /^[A-Z]/.test(event));
+  expect(requests.join()).toMatch(/^((GET recent-cashouts,){1,2}POST cashouts,?){2}$/);
+  expect(Date.parse(phone.network.sent('POST /cashouts')[0].postDataJSON().phoneTime)).toBeGreaterThan(0);
 });
 
 test('chips stay where they are while the form shows, and come from the phone when the server is away', async ({
@@ -87,10 +94,8 @@ test('chips stay where they are while the form shows, and come from the phone wh
   await form.confirmAndSave();
   await expect(form.button('Next customer')).toBeVisible();
   await staff.pay(await staff.addCustomer('Ana Soto', '555 201 9000'), 2000);
-  const refresh = phone.network.holdReply('/cashouts/suggestions');
   await form.button('Next customer').click();
-  await refresh.reached;
-  refresh.release();
+  await reconnect(phone);
   await expect.poll(async () => (await phone.storage())['query-cache']).toContain('Ana Soto');
   await expect(form.recentCustomers).toContainText(['Dana Ruiz', 'Add']);
   await expect(form.button('Ana Soto')).toBeHidden();

@@ -123,7 +123,7 @@ test('a second voucher in view never swaps the amount, and a new customer keeps 
   await camera.showQr(first.code);
   await phone.open(staff, ScannerScreen.path);
   await scanner.button('Confirm').click();
-  await expect(scanner.alert('Choose the customer')).toBeVisible();
+  await expect(scanner.alert('Choose a customer')).toBeVisible();
 
   await camera.showQr(second.code);
   await expect(scanner.text('A different voucher is in view')).toBeVisible();

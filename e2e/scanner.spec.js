@@ -1,6 +1,7 @@
 import { formatCode } from '#core/codes';
 import { FAILED_LOOKUPS_PER_MINUTE } from '#core/limits';
 import { expect, test } from './fixtures/camera.js';
+import { setVisibility } from './fixtures/visibility.js';
 import { ScannerScreen } from './page-models/ScannerScreen.js';
 
 const LOOK_UP = 'POST /vouchers/lookup';
@@ -63,21 +64,16 @@ test('the camera stops in the background and off the screen, and scans again on 
 }) => {
   const voucher = await manager.issueVoucher(5000);
   const scanner = new ScannerScreen(page);
-  const setVisibility = (value) =>
-    page.evaluate((state) => {
-      Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
-      document.dispatchEvent(new Event('visibilitychange'));
-    }, value);
   const expectRunning = (isRunning) => expect.poll(() => camera.isRunning()).toBe(isRunning);
 
   await phone.open(staff);
   await phone.tab('Cashout').click();
   await page.getByRole('radio', { name: 'Voucher' }).click();
   await expectRunning(true);
-  await setVisibility('hidden');
+  await setVisibility(page, 'hidden');
   await expectRunning(false);
   await camera.showQr(voucher.code);
-  await setVisibility('visible');
+  await setVisibility(page, 'visible');
   await expect(scanner.voucher).toContainText('$50.00');
   await scanner.button('Back').click();
   await expectRunning(false);

@@ -7,9 +7,10 @@ import { createJournal, operationsIn } from './journal.js';
 import { createBooks } from './model/books.js';
 import { CLOCK_CHANGES, dateAt, DAY_MS } from './model/calendar.js';
 import { createDatabaseCheck } from './model/databaseCheck.js';
-import { createReceipts } from './model/receipts.js';
+import { createOrders } from './model/orders.js';
 import { createReplyChecker } from './model/replyChecker.js';
 import { createTyping } from './model/typing.js';
+import { createVisits } from './model/visits.js';
 import { Refusal } from './phone/api.js';
 import { createPhone } from './phone/phone.js';
 import { createScheduler } from './scheduler.js';
@@ -41,12 +42,12 @@ const createEnvironment = async (seed, dataRoot) => {
     server,
     books: createBooks(server.machines),
     phones: [],
-    visitCount: 0,
     isServerDown: false,
     // Each episode has weather of its own: some faults show only when few others get in their way.
     odds: {
       networkFault: random.pick([0.05, 0.15, 0.3, 0.5]),
       kill: random.pick([0, 0.003, 0.02]),
+      putAway: random.pick([0.02, 0.1]),
       storageFailure: random.pick([0, 0, 0.01, 0.1]),
     },
     longestPauseMs: random.pick([600, 2000, 5000]),
@@ -59,7 +60,8 @@ const createEnvironment = async (seed, dataRoot) => {
         if (!(error instanceof Refusal || error instanceof AppError)) journal.fail('no-crash', error.stack);
       }),
   };
-  environment.receipts = createReceipts(environment);
+  environment.visits = createVisits(environment);
+  environment.orders = createOrders(environment);
   environment.typing = createTyping(environment);
   environment.replyChecker = createReplyChecker(environment);
   environment.databaseCheck = createDatabaseCheck({ ...environment, databaseFile: server.databaseFile });
@@ -89,14 +91,16 @@ const work = async (environment, operations) => {
 };
 
 /** The faults stop, and what must hold in the end is checked. */
-const comeToRest = async ({ scheduler, journal, network, odds, phones, receipts, databaseCheck }) => {
+const comeToRest = async ({ scheduler, journal, network, odds, phones, visits, orders, databaseCheck }) => {
   const wait = () => {
     const untilMs = scheduler.elapsedMs() + CALM_MS;
     return scheduler.runUntil(() => scheduler.elapsedMs() >= untilMs || journal.failure);
   };
   journal.note('store: the faults stop');
-  Object.assign(odds, { networkFault: 0, kill: 0, storageFailure: 0 });
+  Object.assign(odds, { networkFault: 0, kill: 0, putAway: 0, storageFailure: 0 });
   network.releaseHeld();
+  for (const phone of phones) phone.finishUp();
+  await wait();
   await wait();
   await wait();
   for (const phone of phones) {
@@ -105,7 +109,8 @@ const comeToRest = async ({ scheduler, journal, network, odds, phones, receipts,
     reports.checkAtRest();
   }
   await wait();
-  receipts.checkAllShown();
+  visits.checkAtRest();
+  orders.checkAtRest();
   databaseCheck.checkAll();
 };
 

@@ -16,6 +16,7 @@ const MUST_OCCUR = [
   'fault: database failed within a request',
   'fault: daylight-saving change',
   'fault: midnight',
+  'fault: phone put away',
   'fault: reply heard after midnight',
   'fault: reply later than the timeout',
   'fault: reply lost',
@@ -38,14 +39,18 @@ const MUST_OCCUR = [
   'reply: shift save stale_version',
   'reply: shift submit ok',
   'reply: store submit ok',
+  'reply: voucher issue request_retired',
+  'reply: voucher settle ok',
   'reply: voucher void already_redeemed',
   'reply: voucher void ok',
+  'screen: asked for a reversal',
   'screen: attempt found',
   'screen: attempt paid',
   'screen: attempt retired',
   'screen: draft conflict',
   'screen: draft refused',
   'screen: draft synced',
+  'screen: kept voucher spent meanwhile',
 ];
 
 test('no invariant breaks in a short run that meets every important fault', async (t) => {

@@ -34,7 +34,8 @@ export const createNetwork = (environment) => {
     journal.count('run: requests');
 
     // These must change nothing, which the next reply or databaseCheck would show.
-    if (hasDiskFailed) journal.count('fault: database failed within a request');
+    // A request can succeed all the same, where the write that failed was only set off beside it.
+    if (hasDiskFailed && status >= 500) journal.count('fault: database failed within a request');
     else if (status === 401 || status === 429) journal.count(`fault: ${status} from the server`);
     else if (!path.startsWith('/auth/')) {
       if (request.sentOn !== today) journal.count('fault: request landed after midnight');

@@ -10,7 +10,7 @@ const refusalOfVoucher = (voucher) => {
 const voucherWith = (books, field, value) => books.vouchers.findLast((voucher) => voucher[field] === value);
 
 export const pay = (books, { userId, today, body, reply }) => {
-  const { clientRequestId, customerId, type, note } = body;
+  const { clientRequestId, customerId, type, note = null } = body;
   const earlier = books.requests.get(clientRequestId);
   if (earlier) return { ...earlier, replayed: true };
   const day = books.day(today);
@@ -61,10 +61,26 @@ export const decide = (books, _request, id, action) => {
 
 const voucherFields = ({ id, amountCents, status }) => ({ id, amountCents, status });
 
-export const issueVoucher = (books, { body: { clientRequestId, amountCents }, reply: { id, code } }) => {
-  if (!voucherWith(books, 'clientRequestId', clientRequestId))
+const batchOf = ({ vouchers }, id) => {
+  const items = vouchers.filter(({ clientRequestId }) => clientRequestId === id).map(voucherFields);
+  return items.length > 0 ? { items } : null;
+};
+
+export const issueVouchers = (books, { body: { clientRequestId, amountCents, count }, reply }) => {
+  if (books.requests.has(clientRequestId)) return refusal('request_retired');
+  const earlier = batchOf(books, clientRequestId);
+  if (earlier) return { ...earlier, replayed: true };
+  for (let index = 0; index < count; index++) {
+    const { id, code } = reply.items?.[index] ?? {};
     books.vouchers.push({ id, code, clientRequestId, amountCents, status: 'issued' });
-  return voucherFields(voucherWith(books, 'clientRequestId', clientRequestId));
+  }
+  return batchOf(books, clientRequestId);
+};
+
+export const settleIssue = (books, { body: { clientRequestId } }) => {
+  const batch = batchOf(books, clientRequestId);
+  if (!batch) books.requests.set(clientRequestId, null);
+  return { batch };
 };
 
 export const lookUpVoucher = (books, { body }) => {

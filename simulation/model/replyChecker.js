@@ -14,7 +14,8 @@ const ROUTES = [
   route('approve', 'POST /cashouts/*/(approve)', cashouts.decide),
   route('reject', 'POST /cashouts/*/(reject)', cashouts.decide),
   route('reverse', 'POST /cashouts/*/(reverse)', cashouts.decide),
-  route('voucher issue', 'POST /vouchers', cashouts.issueVoucher),
+  route('voucher issue', 'POST /vouchers/batch', cashouts.issueVouchers),
+  route('voucher settle', 'POST /vouchers/settle', cashouts.settleIssue),
   route('voucher look-up', 'POST /vouchers/lookup', cashouts.lookUpVoucher),
   route('voucher void', 'POST /vouchers/*/void', cashouts.voidVoucher),
   route('home', 'GET /home', cashouts.readHome),
@@ -52,7 +53,7 @@ export const firstDifference = (expected, actual, path = '') => {
 
 export const invariantOf = (difference) => (/^\S*Cents /.test(difference) ? 'totals' : 'server-rules');
 
-export const createReplyChecker = ({ books, journal, receipts, typing }) => ({
+export const createReplyChecker = ({ books, journal, visits, typing }) => ({
   /** `request` is `{ phone, userId, method, path, body, sentAtStep }`, and reached the server on `today`. */
   judge: (request, today, { status, body: reply }) => {
     const line = `${request.method} ${request.path}`;
@@ -70,7 +71,7 @@ export const createReplyChecker = ({ books, journal, receipts, typing }) => ({
     const difference = firstDifference(expected, reply);
     if (difference) return journal.fail(invariantOf(difference), `${line}: ${difference}`);
 
-    if (books.cashouts.length > cashoutCount) receipts.saved(books.cashouts.at(-1));
+    if (books.cashouts.length > cashoutCount) visits.saved(books.cashouts.at(-1));
     return overwrites.forEach((overwrite) => typing.overwritten(request, overwrite));
   },
 });

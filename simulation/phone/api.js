@@ -3,7 +3,7 @@
 export class Refusal extends Error {
   constructor({ status, body }) {
     super(body.message ?? body.code);
-    Object.assign(this, { status, code: body.code });
+    Object.assign(this, { status, code: body.code, details: body });
   }
 }
 

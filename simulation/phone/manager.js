@@ -1,9 +1,7 @@
 // What only a manager does. Records are picked from the books in any state, as from a list that is out of date.
-import { someCents } from './amounts.js';
-
 const REASON = 'Checked with the till';
 
-export const managerActions = ({ random, books, newId }, { api, reports }) => {
+export const managerActions = ({ random, books, visits }, { api, reports }) => {
   const pending = () => books.cashouts.filter(({ status }) => status === 'pending_approval');
   const decide = ({ id }, action) => api.post(`/cashouts/${id}/${action}`, { reason: REASON });
   const hasCashouts = () => books.cashouts.length > 0;
@@ -35,11 +33,6 @@ export const managerActions = ({ random, books, newId }, { api, reports }) => {
 
   return [
     {
-      name: 'issue a voucher',
-      weight: 5,
-      run: () => api.post('/vouchers', { clientRequestId: newId(), amountCents: someCents(random) }),
-    },
-    {
       name: 'void a voucher',
       weight: 1.5,
       when: () => books.vouchers.length > 0,
@@ -56,6 +49,12 @@ export const managerActions = ({ random, books, newId }, { api, reports }) => {
       weight: 2,
       when: hasCashouts,
       run: () => decide(recentCashout(), 'reverse'),
+    },
+    {
+      name: 'reverse what staff ask for',
+      weight: 10,
+      when: () => Boolean(visits.toReverse()),
+      run: () => decide(visits.toReverse(), 'reverse'),
     },
     { name: 'reopen reports', weight: 8, when: canReopen, run: reopen },
     {

@@ -1,5 +1,6 @@
 import { createApi } from './api.js';
 import { openCounter } from './counter.js';
+import { openIssuing } from './issuing.js';
 import { managerActions } from './manager.js';
 import { openReports } from './reports.js';
 import { createStorage } from './storage.js';
@@ -22,11 +23,13 @@ const launchApp = (environment, phone) => {
   app.storage = createStorage(environment, phone, app);
   app.api = createApi(environment, phone, app);
   app.counter = openCounter(environment, phone, app);
+  app.issuing = openIssuing(environment, phone, app);
   app.reports = openReports(environment, phone, app);
   app.actions = [
     ...app.counter.actions,
     ...app.reports.actions,
-    ...(phone.user.role === 'manager' ? managerActions(environment, app) : []),
+    ...(phone.user.role === 'manager' ? [...managerActions(environment, app), ...app.issuing.actions] : []),
+    { name: 'put the phone away', weight: 0.5, run: async () => phone.putAway() },
   ];
   return app;
 };
@@ -40,10 +43,15 @@ const pickByWeight = (random, choices) => {
 export const createPhone = async (environment, user, name) => {
   const { random, scheduler, journal, server } = environment;
   let app;
+  let isAway = false;
+
+  const tellView = () => [app.counter, app.issuing].forEach((part) => part.setInView(phone.isInView()));
 
   const catchUp = () => {
+    tellView();
     if (!app.isAlive || !phone.tokens) return;
     app.counter.catchUp();
+    app.issuing.catchUp();
     app.reports.catchUp();
   };
 
@@ -87,21 +95,48 @@ export const createPhone = async (environment, user, name) => {
       });
     },
 
+    isInView: () => app.isAlive && phone.tokens !== null && !isAway,
+
+    /** For up to a little longer than a receipt says "Pay". */
+    putAway: () => {
+      if (isAway) return;
+      journal.count('fault: phone put away');
+      journal.note(`${name}: is put away`);
+      isAway = true;
+      tellView();
+      scheduler.after(random.between(500, random.pick([20_000, 20_000, 240_000])), () => {
+        isAway = false;
+        catchUp();
+      });
+    },
+
     signOut: () => {
       journal.count('fault: signed out');
       journal.note(`${name}: is signed out`);
       phone.tokens = null;
+      tellView();
+      app.counter.close();
       scheduler.after(random.between(3000, 30_000), async () => {
         phone.tokens = await server.signIn(user.id);
         catchUp();
       });
     },
 
-    isUsable: () => app.isAlive && phone.tokens !== null && !app.reports.isMoving(),
+    isUsable: () => phone.isInView() && !app.reports.isMoving(),
+
+    /** Nobody new comes, and its user sees to whatever the screen still asks. */
+    finishUp: () => {
+      if (phone.isInView()) {
+        app.counter.draw();
+        for (const part of [app.counter, app.issuing]) environment.watch(part.followScreen());
+      }
+      scheduler.after(2000, phone.finishUp);
+    },
 
     act: () => {
+      app.counter.draw();
       const possible = app.counter.hasReceiptOpen()
-        ? [app.counter.leaveReceipt]
+        ? [{ name: 'leave the receipt', weight: 1, run: app.counter.followScreen }]
         : app.actions.filter(({ when }) => when?.() ?? true);
       const action = pickByWeight(random, possible);
       journal.count('run: actions');

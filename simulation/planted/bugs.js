@@ -5,7 +5,13 @@ const SHIFTS = 'server/features/shifts/service.js';
 const DAYS = 'server/features/days/service.js';
 const RECORDS = 'server/db/migrations/002-records.js';
 const GUARDS = 'server/db/migrations/003-guards.js';
-const CASHIER = 'app/src/features/payout/cashier.js';
+const ISSUING = 'server/features/vouchers/issuing.js';
+const ATTEMPTS = 'app/src/features/attempts/attempts.js';
+const STORED_RECORD = 'app/src/features/attempts/storedRecord.js';
+const COUNTER = 'app/src/features/counter/counter.js';
+const PAYOUTS = 'app/src/features/counter/payouts.js';
+const SCANNER = 'app/src/features/counter/scanner.js';
+const ISSUER = 'app/src/features/vouchers/issuer.js';
 const DRAFT = 'app/src/features/drafts/logic/draft.js';
 const LIVE_DRAFT = 'app/src/features/drafts/logic/liveDraft.js';
 
@@ -58,26 +64,61 @@ export const BUGS = {
     [DAYS, '    refuseIfEditedSince(report, version);\n    const next', '    const next'],
   ],
   'stale-reopen-accepted': [[DAYS, '  refuseIfEditedSince(shift, version);\n', '']],
+  'voucher-settle-does-not-retire': [[ISSUING, 'await claimRequest(tx, clientRequestId, tx.now);', ';']],
 
   'attempt-not-stored-first': [
-    [CASHIER, "    await write({ status: 'unknown', attempt, cashout: null });\n", ''],
+    [ATTEMPTS, '    await record.write({ attempt, unsaved: keeping(attempt) });\n', ''],
   ],
-  'server-error-is-a-refusal': [[CASHIER, 'DEFINITE_REFUSALS.includes(error.status)', 'error.status > 0']],
-  'pay-shown-before-stored': [
-    [CASHIER, "await conclude('seen', attempt, cashout);", "conclude('seen', attempt, cashout);"],
+  'server-error-is-a-refusal': [[ATTEMPTS, 'DEFINITE_REFUSALS.includes(error.status)', 'error.status > 0']],
+  'relaunch-says-pay': [[ATTEMPTS, "result ? 'seen' : 'unknown'", "result ? 'answered' : 'unknown'"]],
+  'save-goes-on-after-found': [
+    [ATTEMPTS, "state.status === 'idle' ? send", "state.status !== 'unknown' ? send"],
   ],
-  'relaunch-says-pay': [
-    [CASHIER, "conclude('seen', attempt, cashout)", "conclude('paid', attempt, cashout)"],
-  ],
-  'save-goes-on-after-found': [[CASHIER, 'if (isOpen || wouldRepeat)', "if (state.status === 'unknown')"]],
   'receipt-shows-the-form': [
     [
-      CASHIER,
-      "become('paid', { attempt, cashout });",
-      "become('paid', { attempt, cashout: { ...cashout, amountCents: request.amountCents } });",
+      ATTEMPTS,
+      "'found', attempt, result, unsaved };",
+      "'found', attempt, result: { ...result, amountCents: attempt.request.amountCents ?? 1 }, unsaved };",
     ],
   ],
-  'attempt-never-settled': [[CASHIER, '      await settleOpen(isStillStored);\n', '']],
+  'attempt-never-settled': [
+    [ATTEMPTS, "        if (state.status === 'unknown') update(await settleAttempt());\n", ''],
+  ],
+  'reply-in-background-counts-as-seen': [
+    [ATTEMPTS, "isInView ? 'answered' : 'found'", "isInView ? 'answered' : 'shown'"],
+  ],
+  'stored-as-seen-before-drawn': [
+    [STORED_RECORD, "status === 'shown' || status === 'seen' ? result : null", 'result'],
+  ],
+  'first-form-is-kept': [[ATTEMPTS, '    update({ unsaved: keeping(order) });\n', '']],
+  'outcome-clears-another-type': [
+    [
+      PAYOUTS,
+      'export const isSamePayout = (a, b) =>',
+      `export const isSamePayout = (a, b) => (!codeOf(a) && !codeOf(b) &&
+      a.request.customerId === b.request.customerId && a.request.type !== b.request.type) ||`,
+    ],
+  ],
+  'unknown-order-dismissed': [
+    [ISSUER, 'return { title, message: ', 'return { order: attempt, title, message: '],
+    [
+      ATTEMPTS,
+      '        unsaved: notReplacedBy(order),',
+      '...(!order.shown && IDLE), unsaved: notReplacedBy(order),',
+    ],
+  ],
+  'kept-voucher-not-looked-up': [
+    [COUNTER, '    update({ lookUps: { ...state.lookUps, [codeOf(attempt)]: undefined } });\n', ''],
+    [SCANNER, 'code && !isVerdict(state.lookUps[code])', 'code && !state.lookUps[code]'],
+  ],
+  'scanner-opens-old-voucher': [
+    [
+      SCANNER,
+      'unsaved.find(({ id }) => id === orderId)',
+      'unsaved.find(({ id }) => id === orderId) ?? getState().unsaved[0]',
+    ],
+  ],
+  'outcome-clears-the-correction': [[PAYOUTS, 'a.request.amountCents === b.request.amountCents', 'true']],
 
   'edit-not-stored': [[LIVE_DRAFT, '    set({ draft });\n    return persist();', '    set({ draft });']],
   'reply-replaces-typing': [

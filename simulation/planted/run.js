@@ -28,11 +28,11 @@ export const runPlantedBugs = async ({ seed, operations, workers, onlyName }) =>
       const isCaught = failure !== null && failure.invariant !== 'no-crash';
       if (isCaught) caughtCount += 1;
       const after = formatCount(operationsIn(counts)).padStart(7);
-      console.log(`${bugName.padEnd(30)} ${(isCaught ? failure.invariant : 'MISSED').padEnd(22)} ${after}`);
+      console.log(`${bugName.padEnd(36)} ${(isCaught ? failure.invariant : 'MISSED').padEnd(22)} ${after}`);
       if (failure && (onlyName || !isCaught)) console.log(failure.detail);
     }
   };
-  console.log(`${'Planted bug'.padEnd(30)} ${'Caught by'.padEnd(19)} Operations`);
+  console.log(`${'Planted bug'.padEnd(36)} ${'Caught by'.padEnd(19)} Operations`);
   await Promise.all(Array.from({ length: workers }, runRemaining));
   console.log(`\nCaught ${caughtCount} of ${names.length}, seed ${seed}`);
   return caughtCount === names.length;

@@ -2,21 +2,13 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { queryClient } from './queryClient';
 import { usePagedList, useStoreApi } from './storeScope';
 
-// A Save may have to wait for a settle, so it gives up sooner than other requests.
-const SETTLE_TIMEOUT_MS = 8000;
 // Approving is one tap. If its card left at once, a double tap would approve the one that moves up.
 const APPROVED_STAYS_MS = 800;
-
-export const attemptCalls = (api) => ({
-  create: (body) => api.post('/cashouts', body),
-  settle: (clientRequestId) =>
-    api.post('/cashouts/settle', { clientRequestId }, { timeout: SETTLE_TIMEOUT_MS }),
-});
 
 const cashoutKey = (api, id) => api.key('cashouts', 'one', id);
 const suggestionsKey = (api) => api.key('cashouts', 'suggestions');
 
-/** Makes no request, so that the receipt waits for nothing. Totals are refetched when the receipt is left. */
+/** Makes no request, so that the receipt waits for nothing. `refetchOutdated` catches up later. */
 export const noteCashoutSaved = (api, cashout, customer) => {
   queryClient.setQueryData(suggestionsKey(api), (suggestions) => {
     if (!suggestions) return undefined;
@@ -28,23 +20,39 @@ export const noteCashoutSaved = (api, cashout, customer) => {
   queryClient.setQueryData(cashoutKey(api, cashout.id), cashout);
 };
 
+export const refetchOutdated = (api) =>
+  queryClient.refetchQueries(
+    { queryKey: api.key(), type: 'active', predicate: ({ state }) => state.isInvalidated && !state.error },
+    { cancelRefetch: false },
+  );
+
 /** Recent customers, usual amounts and what counts as unusual. Kept on the phone, so the form opens offline. */
-export const useSuggestions = () => {
+export const useSuggestions = (options) => {
   const api = useStoreApi();
   return useQuery({
     queryKey: suggestionsKey(api),
     queryFn: ({ signal }) => api.get('/cashouts/suggestions', { signal }),
     staleTime: 60_000,
+    // The form and the summary mount for every payout, which must not cost a request.
+    refetchOnMount: false,
     meta: { persist: true },
+    ...options,
   });
 };
 
-/** The customer's cashouts of today from every phone, each with its `ageMs`. */
+const readRecentCashouts = async (api, customerId, signal) => {
+  const recent = await api.get(`/customers/${customerId}/recent-cashouts`, { signal });
+  const home = queryClient.getQueryData(api.key('home'));
+  if (home && (home.businessDate !== recent.today || home.locked !== recent.locked)) api.invalidate('home');
+  return recent;
+};
+
+/** The `customer`, their cashouts of `today` from every phone with each one's `ageMs`, and whether it is `locked`. */
 export const useRecentCashouts = (customerId, options) => {
   const api = useStoreApi();
   return useQuery({
     queryKey: api.key('cashouts', 'recent', customerId),
-    queryFn: ({ signal }) => api.get(`/customers/${customerId}/recent-cashouts`, { signal }),
+    queryFn: ({ signal }) => readRecentCashouts(api, customerId, signal),
     retry: false,
     ...options,
   });

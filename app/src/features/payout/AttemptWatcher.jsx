@@ -1,47 +1,58 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { getFocusedRouteNameFromRoute, StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
-import { useSuggestions } from '@/data/cashouts';
-import { onReconnect } from '@/http/connection';
-import { useAttempt, useCashier } from './cashoutAttempt';
+import { refetchOutdated, useSuggestions } from '@/data/cashouts';
+import { useHome } from '@/data/home';
+import { useStoreApi } from '@/data/storeScope';
+import { useSettling } from '@/features/attempts/useAttempts';
+import { useIssuer } from '@/features/vouchers/useIssuer';
+import { useCounter, useCounterState } from './useCounter';
 
-// Dead Wi-Fi stays "connected", and a server that answers 503 raises no event when it recovers.
-const SETTLE_EVERY_MS = 5000;
+const SUGGESTIONS_EVERY_MS = 120_000;
+const PAYING_SCREENS = ['Cashout', 'Scanner', 'Receipt'];
 
-/** Mounted once beneath every screen: settles the open attempt, and opens the receipt of a saved one. */
+const receiptToOpen = ({ status, result }) =>
+  status === 'answered' || status === 'found' ? { status, cashoutId: result.id } : {};
+
+/** Mounted once beneath every screen: settles open attempts, and opens the receipt of a saved cashout. */
 const AttemptWatcher = () => {
   const navigation = useNavigation();
-  const cashier = useCashier();
-  const { status, cashout, error } = useAttempt();
+  const api = useStoreApi();
+  const counter = useCounter();
   // Loaded ahead, so that the form has its chips at once and offline.
-  useSuggestions();
+  useSuggestions({ refetchOnMount: true, refetchInterval: SUGGESTIONS_EVERY_MS });
+  useSettling(counter);
+  useSettling(useIssuer());
+  useEffect(() => counter.close, [counter]);
 
+  const isDayLocked = useHome({ enabled: false }).data?.locked;
   useEffect(() => {
-    cashier.settle();
-    return onReconnect(cashier.settle);
-  }, [cashier]);
+    if (isDayLocked === false) counter.dayOpened();
+  }, [counter, isDayLocked]);
 
-  // Each 403 opens Access denied, so that is left to the next reconnect or Save.
-  const isWaiting = ['unknown', 'paid', 'found'].includes(status) && error?.status !== 403;
+  const { status, cashoutId } = useCounterState(receiptToOpen);
   useEffect(() => {
-    if (!isWaiting) return undefined;
-    const timer = setInterval(cashier.settle, SETTLE_EVERY_MS);
-    return () => clearInterval(timer);
-  }, [cashier, isWaiting]);
-
-  const cashoutId = cashout?.id;
-  useEffect(() => {
-    if (status !== 'paid' && status !== 'found') return undefined;
+    if (!status) return undefined;
     const openReceipt = () => {
       const top = navigation.getState().routes.at(-1);
-      if (cashier.getState().status !== status || top.params?.cashoutId === cashoutId) return;
+      if (counter.getState().status !== status || top.params?.cashoutId === cashoutId) return;
       Keyboard.dismiss();
       navigation.dispatch(StackActions.push('Receipt', { cashoutId }));
     };
     openReceipt();
     // "Saved after all" comes back until its button is tapped.
     return status === 'found' ? navigation.addListener('state', openReceipt) : undefined;
-  }, [cashier, cashoutId, navigation, status]);
+  }, [counter, cashoutId, navigation, status]);
+
+  // Totals and lists wait for the end of the queue, so that a payout costs no request for what nobody sees.
+  useEffect(
+    () =>
+      navigation.addListener('state', () => {
+        const top = navigation.getState().routes.at(-1);
+        if (!PAYING_SCREENS.includes(getFocusedRouteNameFromRoute(top) ?? top.name)) refetchOutdated(api);
+      }),
+    [api, navigation],
+  );
 
   return null;
 };

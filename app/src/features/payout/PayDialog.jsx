@@ -1,3 +1,4 @@
+import { formatCode } from '@store-staff/core/codes';
 import { cashoutTypeLabels } from '@store-staff/core/messages';
 import { formatMoney } from '@store-staff/core/money';
 import { memo, useDeferredValue } from 'react';
@@ -6,10 +7,10 @@ import Text from '@/components/atoms/Text/Text';
 import Dialog from '@/components/molecules/Dialog/Dialog';
 import Line from '@/components/molecules/Line/Line';
 import Notice from '@/components/molecules/Notice/Notice';
-import { useRecentCashouts, useSuggestions } from '@/data/cashouts';
+import { useSuggestions } from '@/data/cashouts';
 import { useHasElapsed } from '@/hooks/useHasElapsed';
 import { useUser } from '@/session/store';
-import { useAttempt } from './cashoutAttempt';
+import { useChosenCustomer, useCounter, useCounterState } from './useCounter';
 import { repeatWarning, unusualWarning } from './warnings';
 
 // Save waits for the repeat check, which a working network answers before a thumb gets there, but no longer.
@@ -19,16 +20,17 @@ const RECHECK_MS = 5000;
 const titleOf = (type) =>
   type === 'without_proof' ? 'Cashout without proof' : `${cashoutTypeLabels[type]} cashout`;
 
-const Summary = memo(function Summary({ flow, isSaving }) {
-  const { request, shown } = flow.review;
+const Summary = memo(function Summary({ review: { request, shown }, isSaving }) {
+  const counter = useCounter();
   const { customer, amountCents } = shown;
   const userId = useUser()?.id;
   const suggestions = useSuggestions().data;
-  const recent = useRecentCashouts(customer.id, { refetchInterval: !isSaving && RECHECK_MS });
+  const recent = useChosenCustomer(customer.id, { refetchInterval: !isSaving && RECHECK_MS });
   const isOutOfPatience = useHasElapsed(CHECK_PATIENCE_MS);
 
   const isCurrent = recent.isFetchedAfterMount && recent.isSuccess;
   const isChecking = !recent.isFetchedAfterMount && !isOutOfPatience;
+  const isLocked = isCurrent && Boolean(recent.data.locked);
   const repeat = repeatWarning(recent.data?.items ?? [], { amountCents, userId, isCurrent });
   // A voucher's amount was set by a manager, not typed here.
   const unusual = request.type !== 'voucher' && unusualWarning(suggestions, amountCents);
@@ -36,14 +38,15 @@ const Summary = memo(function Summary({ flow, isSaving }) {
   return (
     <Dialog
       title={titleOf(request.type)}
+      error={isLocked && 'Today is locked, so no cashout can be paid'}
       closeLabel="Back"
-      onClose={flow.back}
+      onClose={counter.closeSummary}
       confirm={{
         label: 'Save',
         busyLabel: 'Saving…',
         busy: isSaving,
-        disabled: isChecking,
-        onPress: flow.save,
+        disabled: isChecking || isLocked,
+        onPress: counter.save,
       }}
     >
       <Text variant="display" align="center">
@@ -59,6 +62,7 @@ const Summary = memo(function Summary({ flow, isSaving }) {
       <Divider />
       <Line label="Customer" value={customer.name} />
       <Line label="Phone" value={`ends ${customer.phone.slice(-4)}`} />
+      {request.voucherCode ? <Line label="Voucher" value={formatCode(request.voucherCode)} /> : null}
       {request.note ? <Line label="Note" value={request.note} /> : null}
       {request.reason ? <Line label="Reason" value={request.reason} /> : null}
       {request.type === 'without_proof' && (
@@ -74,10 +78,15 @@ const Summary = memo(function Summary({ flow, isSaving }) {
 });
 
 /** The summary between Confirm and Save. */
-const PayDialog = ({ flow }) => {
-  // Deferred, so that the request leaves before "Saving…" is drawn.
-  const isSaving = useDeferredValue(useAttempt((state) => state.isSaving));
-  return flow.review ? <Summary flow={flow} isSaving={isSaving} /> : null;
+const PayDialog = ({ place }) => {
+  const review = useCounterState((state) =>
+    (state.scanner ? 'scanner' : 'form') === place ? state.review : null,
+  );
+  // Deferred, so that the request leaves before "Saving…" is drawn. It stays so until the receipt covers it.
+  const isSaving = useDeferredValue(
+    useCounterState((state) => state.isSaving || state.status === 'answered'),
+  );
+  return review ? <Summary review={review} isSaving={isSaving} /> : null;
 };
 
 export default PayDialog;

@@ -1,39 +1,38 @@
 import { formatDecimal, formatMoneyShort, parseMoney } from '@store-staff/core/money';
-import { useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import Chip from '@/components/atoms/Chip/Chip';
 import Row from '@/components/atoms/Row/Row';
-import FormField from '@/components/molecules/FormField/FormField';
 import MoneyField from '@/components/molecules/MoneyField/MoneyField';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
+import TextField from '@/components/molecules/TextField/TextField';
 import { useSteadySuggestions } from '@/features/customers/useSteadySuggestions';
-import { usePayoutEntry } from '@/features/webApp/openPayout';
+import { useCounter, useCounterState } from '@/features/payout/useCounter';
 
-const AmountCard = ({ control, needsReason, onSubmit }) => {
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState: { error },
-  } = useController({ control, name: 'amount' });
+const AmountCard = ({ amountRef, textRef, problems, onSubmit }) => {
+  const counter = useCounter();
+  const form = useCounterState((state) => state.form);
   const usualAmounts = useSteadySuggestions()?.amountsCents ?? [];
-  const { cents: typedCents } = parseMoney(value);
-  usePayoutEntry(value !== '');
+  const { cents: typedCents } = parseMoney(form.amount);
+
+  const bind = (name) => ({
+    value: form[name],
+    error: problems[name],
+    onChangeText: (text) => counter.edit({ [name]: text }),
+  });
 
   const choose = (cents) => {
     Keyboard.dismiss();
-    onChange(formatDecimal(cents));
+    counter.edit({ amount: formatDecimal(cents) });
   };
 
   return (
     <SectionCard title="Amount">
       <MoneyField
-        ref={ref}
+        ref={amountRef}
         variant="large"
         label="Amount"
         placeholder="0.00"
-        value={value}
-        error={error?.message}
-        onChangeText={onChange}
-        onBlur={onBlur}
+        {...bind('amount')}
         onSubmitEditing={onSubmit}
       />
       <Row wrap role="group" aria-label="Usual amounts">
@@ -46,20 +45,20 @@ const AmountCard = ({ control, needsReason, onSubmit }) => {
           />
         ))}
       </Row>
-      {needsReason ? (
-        <FormField
+      {form.type === 'without_proof' ? (
+        <TextField
           key="reason"
-          control={control}
-          name="reason"
+          ref={textRef}
+          {...bind('reason')}
           label="Reason"
           hint="Why there is no proof. A manager reads this."
           enterKeyHint="done"
         />
       ) : (
-        <FormField
+        <TextField
           key="note"
-          control={control}
-          name="note"
+          ref={textRef}
+          {...bind('note')}
           label="Note (optional)"
           hideLabel
           enterKeyHint="done"

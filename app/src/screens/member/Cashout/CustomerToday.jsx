@@ -1,12 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
 import Card from '@/components/atoms/Card/Card';
 import SectionLabel from '@/components/molecules/SectionLabel/SectionLabel';
-import { useRecentCashouts } from '@/data/cashouts';
 import CashoutLine from '@/features/cashouts/CashoutRow/CashoutLine';
+import { useChosenCustomer } from '@/features/payout/useCounter';
 
 /** What this customer has had today, from any phone. Asking now also readies the summary's repeat warning. */
 const CustomerToday = ({ customer }) => {
-  const { data } = useRecentCashouts(customer.id, { enabled: useIsFocused() });
+  const { data } = useChosenCustomer(customer.id);
   const cashouts = data?.items.filter((cashout) => cashout.businessDate === data.today) ?? [];
   if (cashouts.length === 0) return null;
   return (

@@ -1,6 +1,6 @@
 import { cashoutTypeLabels } from '@store-staff/core/messages';
-import { useRef } from 'react';
-import { useController } from 'react-hook-form';
+import { useEffect, useRef } from 'react';
+import { Keyboard } from 'react-native';
 import Button from '@/components/atoms/Button/Button';
 import ChoiceGroup from '@/components/molecules/ChoiceGroup/ChoiceGroup';
 import Screen from '@/components/molecules/Screen/Screen';
@@ -8,15 +8,14 @@ import SectionCard from '@/components/molecules/SectionCard/SectionCard';
 import { TYPE_ICONS } from '@/features/cashouts/cashoutLooks';
 import CustomerPicker from '@/features/customers/CustomerPicker/CustomerPicker';
 import LockedNotice from '@/features/payout/LockedNotice';
+import { formProblemsOf } from '@/features/counter/payouts';
 import PayDialog from '@/features/payout/PayDialog';
 import PayNotice from '@/features/payout/PayNotice';
-import { usePayFlow } from '@/features/payout/usePayFlow';
-import { usePayoutEntry } from '@/features/webApp/openPayout';
+import { useCounter, useCounterState } from '@/features/payout/useCounter';
 import { useStore } from '@/session/store';
 import AmountCard from './AmountCard';
 import CustomerToday from './CustomerToday';
-import { BLANK_FORM } from './formSchema';
-import { useCashoutForm } from './useCashoutForm';
+import { useLinkedCustomer } from './useLinkedCustomer';
 
 const TYPES = Object.entries(cashoutTypeLabels).map(([value, label]) => ({
   value,
@@ -26,29 +25,34 @@ const TYPES = Object.entries(cashoutTypeLabels).map(([value, label]) => ({
 
 const Cashout = ({ navigation, route }) => {
   const store = useStore();
+  const counter = useCounter();
+  const { customer, type, formCount } = useCounterState(({ form, formCount }) => ({
+    customer: form.customer,
+    type: form.type,
+    formCount,
+  }));
+  const problems = useCounterState(formProblemsOf);
+  useLinkedCustomer(route.params?.customerId);
+
   const scrollRef = useRef(null);
-  const { control, handleSubmit, getValues, reset } = useCashoutForm(route.params?.customerId);
-  const {
-    field: { ref: searchRef, value: customer, onChange: setCustomer },
-    fieldState: customerState,
-  } = useController({ control, name: 'customer' });
-  const { field: type } = useController({ control, name: 'type' });
-  usePayoutEntry(Boolean(customer));
+  useEffect(() => {
+    if (formCount > 0) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [formCount]);
 
-  const flow = usePayFlow({
-    onSaved: (cashout, { wasJustSaved }) => {
-      const chosen = getValues('customer');
-      // A settle can find an old cashout while the next customer's is being typed.
-      if (!wasJustSaved && chosen && chosen.id !== cashout.customerId) return;
-      reset(BLANK_FORM);
-      scrollRef.current?.scrollTo({ y: 0, animated: false });
-    },
-  });
-
-  const confirm = handleSubmit((form) => flow.confirm(form.request, { customer: form.customer }));
+  const searchRef = useRef(null);
+  const amountRef = useRef(null);
+  const textRef = useRef(null);
+  const confirm = () => {
+    if (counter.confirm()) return Keyboard.dismiss();
+    const found = formProblemsOf(counter.getState());
+    const field = (found.customer && searchRef) || (found.amount && amountRef) || textRef;
+    field.current?.focus();
+  };
 
   const chooseType = (value) =>
-    value === 'voucher' ? navigation.navigate('Scanner', { customerId: customer?.id }) : type.onChange(value);
+    value === 'voucher'
+      ? navigation.navigate('Scanner', { customerId: customer?.id })
+      : counter.edit({ type: value });
 
   return (
     <Screen
@@ -58,26 +62,28 @@ const Cashout = ({ navigation, route }) => {
       scrollRef={scrollRef}
       footer={
         <>
-          <PayNotice flow={flow} />
+          <PayNotice place="form" to={1} />
           <Button label="Confirm" onPress={confirm} />
         </>
       }
     >
       <LockedNotice />
+      <PayNotice place="form" from={1} />
       <SectionCard title="Customer">
         <CustomerPicker
+          key={formCount}
           searchRef={searchRef}
           value={customer}
-          onChange={setCustomer}
-          error={customerState.error?.message}
+          onChange={counter.chooseCustomer}
+          error={problems.customer}
         />
       </SectionCard>
       <SectionCard title="Type">
-        <ChoiceGroup label="Type" options={TYPES} value={type.value} onChange={chooseType} />
+        <ChoiceGroup label="Type" options={TYPES} value={type} onChange={chooseType} />
       </SectionCard>
-      <AmountCard control={control} needsReason={type.value === 'without_proof'} onSubmit={confirm} />
+      <AmountCard amountRef={amountRef} textRef={textRef} problems={problems} onSubmit={confirm} />
       {customer && <CustomerToday customer={customer} />}
-      <PayDialog flow={flow} />
+      <PayDialog place="form" />
     </Screen>
   );
 };

@@ -1,4 +1,3 @@
-import { messages } from '@store-staff/core/messages';
 import { formatMoney } from '@store-staff/core/money';
 import { Children } from 'react';
 import { View } from 'react-native';
@@ -11,27 +10,9 @@ import { describeDecision, statusPill } from '@/features/cashouts/cashoutLooks';
 import { detailsOf } from './details';
 import { seals, styles } from './styles';
 
-const headOf = (cashout, kind) => {
-  const { status, customerName } = cashout;
-  if (kind === 'copy') return { seal: 'copy', icon: 'copy-outline', title: messages.receiptCopy };
-  if (status === 'rejected') {
-    return { seal: 'bad', icon: 'close', title: `${statusPill(cashout).label} — do not pay` };
-  }
-  if (kind === 'found') {
-    const advice = 'Don’t enter it again. Hand over the cash only if nobody has yet.';
-    return { seal: 'waiting', icon: 'cloud-done-outline', title: 'Saved after all', advice };
-  }
-  const isPending = status === 'pending_approval';
-  return {
-    seal: isPending ? 'waiting' : 'good',
-    icon: isPending ? 'time-outline' : 'checkmark',
-    title: `Pay ${customerName}`,
-  };
-};
-
 /** `kind` is `pay`, `found` or `copy`. Children go right under the amount, where no scrolling hides them. */
-const Slip = ({ cashout, kind, children }) => {
-  const { seal, icon, title, advice } = headOf(cashout, kind);
+const Slip = ({ cashout, kind, words, children }) => {
+  const { seal, icon, title, advice } = words;
   const isRejected = cashout.status === 'rejected';
   const remark =
     cashout.status === 'pending_approval'

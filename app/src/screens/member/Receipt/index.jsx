@@ -1,5 +1,5 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useDeferredValue, useEffect } from 'react';
 import Button from '@/components/atoms/Button/Button';
 import EmptyState from '@/components/molecules/EmptyState/EmptyState';
 import Notice from '@/components/molecules/Notice/Notice';
@@ -7,8 +7,8 @@ import QueryState from '@/components/molecules/QueryState/QueryState';
 import Screen from '@/components/molecules/Screen/Screen';
 import StaleNotice from '@/components/molecules/StaleNotice/StaleNotice';
 import { useCashout } from '@/data/cashouts';
-import { useStoreApi } from '@/data/storeScope';
-import { useAttempt, useCashier } from '@/features/payout/cashoutAttempt';
+import { receiptKindOf, receiptOf } from '@/features/counter/receipt';
+import { useCounter, useCounterState } from '@/features/payout/useCounter';
 import { useHasElapsed } from '@/hooks/useHasElapsed';
 import { useStore } from '@/session/store';
 import Actions from './Actions';
@@ -27,12 +27,10 @@ const AcknowledgeButton = ({ onPress }) => (
 const Receipt = ({ navigation, route }) => {
   const { cashoutId } = route.params;
   const store = useStore();
-  const api = useStoreApi();
-  const cashier = useCashier();
-  const latest = useAttempt();
-  const isLatest = latest.cashout?.id === cashoutId;
-  // Only the cashier can make a receipt more than a copy: no link, reload or Back does.
-  const kind = (isLatest && { paid: 'pay', found: 'found' }[latest.status]) || 'copy';
+  const counter = useCounter();
+  const state = useCounterState();
+  const isLatest = state.result?.id === cashoutId;
+  const kind = receiptKindOf(state, cashoutId);
 
   const query = useCashout(cashoutId, {
     enabled: useIsFocused(),
@@ -40,20 +38,21 @@ const Receipt = ({ navigation, route }) => {
     refetchInterval: RECHECK_MS,
     refetchOnWindowFocus: 'always',
   });
-  const cashout = query.data ?? (isLatest ? latest.cashout : undefined);
+  const cashout = query.data ?? (isLatest ? state.result : undefined);
+  const words = cashout && receiptOf(state, cashout);
 
-  const acknowledge = useCallback(() => {
-    cashier.acknowledge(cashier.getState().attempt?.id);
-    api.invalidate();
-  }, [api, cashier]);
+  // Deferred, so that storing this and clearing the form come after "Pay" is drawn.
+  const isPayDrawn = useDeferredValue(kind === 'pay', false);
+  useEffect(() => {
+    if (isPayDrawn) counter.receiptShown();
+  }, [counter, isPayDrawn]);
 
   useFocusEffect(
     useCallback(
       () => () => {
-        const { status, cashout: saved } = cashier.getState();
-        if (saved?.id === cashoutId && status !== 'found') acknowledge();
+        if (counter.getState().result?.id === cashoutId) counter.receiptLeft();
       },
-      [acknowledge, cashier, cashoutId],
+      [counter, cashoutId],
     ),
   );
 
@@ -61,7 +60,7 @@ const Receipt = ({ navigation, route }) => {
     kind === 'found' ? (
       <AcknowledgeButton
         onPress={() => {
-          acknowledge();
+          counter.acknowledge();
           navigation.goBack();
         }}
       />
@@ -80,7 +79,8 @@ const Receipt = ({ navigation, route }) => {
       {cashout ? (
         <>
           {kind === 'copy' && <StaleNotice query={query} />}
-          <Slip cashout={cashout} kind={kind}>
+          <Slip cashout={cashout} kind={kind} words={words}>
+            {words.warning && <Notice icon="warning-outline" {...words.warning} />}
             {kind === 'found' && <LaterCashouts cashout={cashout} />}
             {kind === 'copy' && isLatest && cashout.status !== 'rejected' && (
               <Notice message="This is your last cashout. It is saved, so don’t enter it again." />

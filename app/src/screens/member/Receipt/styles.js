@@ -14,7 +14,7 @@ export const styles = StyleSheet.create({
   seal: { width: 60, height: 60, borderRadius: radius.round, alignItems: 'center', justifyContent: 'center' },
   smallSeal: { width: 44, height: 44 },
   wrapping: { alignSelf: 'stretch' },
-  aside: { paddingHorizontal: 14, paddingBottom: 14 },
+  aside: { gap: space.sm, paddingHorizontal: 14, paddingBottom: 14 },
   later: { gap: space.sm, padding: space.md, borderRadius: radius.control },
   struck: { textDecorationLine: 'line-through' },
   pill: { alignSelf: 'center' },

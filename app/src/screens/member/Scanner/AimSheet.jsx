@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import Button from '@/components/atoms/Button/Button';
 import Text from '@/components/atoms/Text/Text';
+import LockedNotice from '@/features/payout/LockedNotice';
 import PayNotice from '@/features/payout/PayNotice';
 import Sheet from './Sheet';
 import { styles } from './styles';
@@ -15,7 +16,8 @@ const AimSheet = ({ customer, onType }) => (
         {customer ? `For ${customer.name}` : 'You choose the customer next.'}
       </Text>
     </View>
-    <PayNotice />
+    <LockedNotice />
+    <PayNotice place="scanner" to={1} />
   </Sheet>
 );
 

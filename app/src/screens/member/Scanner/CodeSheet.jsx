@@ -31,7 +31,7 @@ const CodeSheet = ({ start = '', onEnter, onCancel }) => {
               onPress={submit}
             />
           </Row>
-          <PayNotice />
+          <PayNotice place="scanner" to={1} />
         </>
       }
     >

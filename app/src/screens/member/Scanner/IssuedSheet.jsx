@@ -2,13 +2,15 @@ import { formatCode } from '@store-staff/core/codes';
 import { formatDate } from '@store-staff/core/dates';
 import { formatMoney } from '@store-staff/core/money';
 import { useContext } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import Button from '@/components/atoms/Button/Button';
 import Pill from '@/components/atoms/Pill/Pill';
 import Row from '@/components/atoms/Row/Row';
 import Text from '@/components/atoms/Text/Text';
 import CustomerPicker from '@/features/customers/CustomerPicker/CustomerPicker';
+import LockedNotice from '@/features/payout/LockedNotice';
 import PayNotice from '@/features/payout/PayNotice';
+import { useCounter, useCounterState } from '@/features/payout/useCounter';
 import VoucherStatus from '@/features/vouchers/VoucherStatus';
 import Sheet, { CrampedContext } from './Sheet';
 import { styles } from './styles';
@@ -37,26 +39,32 @@ const Worth = ({ voucher: { amountCents, code, issuedDate }, isUnconfirmed }) =>
   );
 };
 
-const IssuedSheet = ({ redemption, nextLabel }) => (
-  <Sheet
-    head={<Worth voucher={redemption.scan.voucher} isUnconfirmed={redemption.isUnconfirmed} />}
-    footer={
-      <>
-        <PayNotice flow={redemption.flow} />
-        <Row style={styles.sameHeight}>
-          <Button variant="outline" label={nextLabel} onPress={redemption.scanNext} style={styles.lesser} />
-          <Button label="Confirm" onPress={redemption.confirm} style={styles.greater} />
-        </Row>
-      </>
-    }
-  >
-    <CustomerPicker
-      compact
-      value={redemption.customer}
-      onChange={redemption.pickCustomer}
-      error={redemption.customerError}
-    />
-  </Sheet>
-);
+const IssuedSheet = ({ scan, customer, nextLabel }) => {
+  const counter = useCounter();
+  const showsProblems = useCounterState(({ scanner }) => scanner?.showsProblems);
+  const confirm = () => counter.confirm() && Keyboard.dismiss();
+  return (
+    <Sheet
+      head={<Worth voucher={scan.voucher} isUnconfirmed={scan.status === 'unconfirmed'} />}
+      footer={
+        <>
+          <PayNotice place="scanner" to={1} />
+          <Row style={styles.sameHeight}>
+            <Button variant="outline" label={nextLabel} onPress={counter.scanNext} style={styles.lesser} />
+            <Button label="Confirm" onPress={confirm} style={styles.greater} />
+          </Row>
+        </>
+      }
+    >
+      <LockedNotice />
+      <CustomerPicker
+        compact
+        value={customer}
+        onChange={counter.pickCustomer}
+        error={showsProblems ? 'Choose a customer' : undefined}
+      />
+    </Sheet>
+  );
+};
 
 export default IssuedSheet;

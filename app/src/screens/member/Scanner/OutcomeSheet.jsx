@@ -1,41 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatCode } from '@store-staff/core/codes';
-import { messages } from '@store-staff/core/messages';
-import { formatMoney } from '@store-staff/core/money';
 import { useEffect } from 'react';
 import { AccessibilityInfo, ActivityIndicator, Platform, View } from 'react-native';
 import Button from '@/components/atoms/Button/Button';
 import Icon from '@/components/atoms/Icon/Icon';
 import Row from '@/components/atoms/Row/Row';
 import Text from '@/components/atoms/Text/Text';
+import { verdictOf } from '@/features/counter/notices';
+import { useCounter } from '@/features/payout/useCounter';
 import { colors, tints } from '@/theme';
 import Sheet from './Sheet';
 import { styles } from './styles';
-
-const whoWasPaid = ({ paidByName, amountCents, customerName, cashoutStatus }) => {
-  const paid = `${paidByName} paid ${formatMoney(amountCents)} to ${customerName}.`;
-  return cashoutStatus === 'rejected'
-    ? `${paid} That cashout was reversed. Don’t pay: a manager issues a new voucher.`
-    : `${paid} Don’t pay it again.`;
-};
-
-const verdictOf = ({ status, code, error }) => {
-  if (status === 'redeemed') {
-    return { tone: 'bad', icon: 'hand-left', title: error.message, message: whoWasPaid(error.details) };
-  }
-  if (status === 'invalid') {
-    const message = code
-      ? 'It is void, or not one of this store’s. Don’t pay.'
-      : 'This QR code is not a voucher.';
-    return { tone: 'bad', icon: 'close-circle', title: messages.voucherInvalid, message };
-  }
-  return {
-    tone: 'waiting',
-    icon: error.code === 'no_connection' ? 'cloud-offline-outline' : 'time-outline',
-    title: error.message,
-    message: 'The voucher could not be checked, and may well be good. Don’t pay yet.',
-  };
-};
 
 const Verdict = ({ tone, icon, title, message }) => {
   // iOS has no live regions.
@@ -64,8 +39,9 @@ const Checking = () => (
 );
 
 /** Every state of a scan that cannot be paid. */
-const OutcomeSheet = ({ redemption: { scan, scanNext, retry }, nextLabel, onEdit }) => {
+const OutcomeSheet = ({ scan, nextLabel, onEdit }) => {
   const navigation = useNavigation();
+  const { scanNext, retryLookUp } = useCounter();
   const { status, code, typed, error } = scan;
   const openReceipt = () => navigation.navigate('Receipt', { cashoutId: error.details.redeemedCashoutId });
 
@@ -80,7 +56,7 @@ const OutcomeSheet = ({ redemption: { scan, scanNext, retry }, nextLabel, onEdit
             label={nextLabel}
             onPress={scanNext}
           />
-          {status === 'failed' && <Button label="Try again" onPress={retry} />}
+          {status === 'failed' && <Button label="Try again" onPress={retryLookUp} />}
           {/* Holds the place of the button that began the look-up, so that a double tap cancels nothing. */}
           {status === 'checking' && <Button label="Confirm" disabled />}
         </Row>

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCamera } from '@/device/useCamera';
 import PayDialog from '@/features/payout/PayDialog';
+import { useCounter } from '@/features/payout/useCounter';
 import AimSheet from './AimSheet';
 import Camera from './Camera';
 import CodeSheet from './CodeSheet';
@@ -20,6 +21,7 @@ const CRAMPED_BELOW_DP = 440;
 const Scanner = () => {
   const insets = useSafeAreaInsets();
   const camera = useCamera();
+  const counter = useCounter();
   const redemption = useRedemption();
   const [isTorchOn, setTorchOn] = useState(false);
   const [isCramped, setCramped] = useState(false);
@@ -32,7 +34,7 @@ const Scanner = () => {
   const startTyping = () => setTyping({ start: '' });
   const enter = (text) => {
     setTyping(null);
-    redemption.enter(text);
+    counter.enterCode(text);
   };
 
   const renderSheet = () => {
@@ -41,14 +43,11 @@ const Scanner = () => {
       return (
         <CodeSheet key="asked for" start={typing.start} onEnter={enter} onCancel={() => setTyping(null)} />
       );
-    if (scan?.status === 'issued') return <IssuedSheet redemption={redemption} nextLabel={nextLabel} />;
+    if (scan?.voucher)
+      return <IssuedSheet scan={scan} customer={redemption.customer} nextLabel={nextLabel} />;
     if (scan) {
       return (
-        <OutcomeSheet
-          redemption={redemption}
-          nextLabel={nextLabel}
-          onEdit={() => setTyping({ start: scan.text })}
-        />
+        <OutcomeSheet scan={scan} nextLabel={nextLabel} onEdit={() => setTyping({ start: scan.text })} />
       );
     }
     if (isReady || camera.status === 'checking')
@@ -93,7 +92,7 @@ const Scanner = () => {
           <CrampedContext value={isCramped}>{renderSheet()}</CrampedContext>
         </View>
       </KeyboardAvoidingView>
-      <PayDialog flow={redemption.flow} />
+      <PayDialog place="scanner" />
     </View>
   );
 };

@@ -16,6 +16,7 @@ export const squareOf = (side) => ({ width: side, height: side });
 export const frames = StyleSheet.create({
   checking: { borderColor: colors.inverse },
   issued: { borderColor: colors.viewfinder },
+  unconfirmed: { borderColor: colors.waitingStripe },
   failed: { borderColor: colors.waitingStripe },
   redeemed: { borderColor: colors.viewfinderBad },
   invalid: { borderColor: colors.viewfinderBad },

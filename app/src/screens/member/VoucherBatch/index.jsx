@@ -13,7 +13,8 @@ import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import HandOut from '@/screens/member/VoucherDetail/HandOut';
 import ReplayNotice from '@/screens/member/VoucherDetail/ReplayNotice';
 import VoucherRow from '@/screens/member/Vouchers/VoucherRow';
-import { describeVouchers, voidFailure } from '@/screens/member/Vouchers/wording';
+import { describeVouchers } from '@/features/vouchers/describeVouchers';
+import { voidFailure } from '@/screens/member/Vouchers/wording';
 import { useStore } from '@/session/store';
 
 const VoidAllDialog = ({ batchId, issuedCount, onClose }) => {

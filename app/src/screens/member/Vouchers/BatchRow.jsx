@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import Row from '@/components/atoms/Row/Row';
 import ListCard from '@/components/molecules/ListCard/ListCard';
 import VoucherStatus, { voucherTones } from '@/features/vouchers/VoucherStatus';
-import { describeIssue, describeVouchers } from './wording';
+import { describeVouchers } from '@/features/vouchers/describeVouchers';
+import { describeIssue } from './wording';
 
 const COUNT_LABELS = {
   issued: (count) => `${count} left`,

@@ -1,42 +1,62 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useStore } from 'zustand';
 import Button from '@/components/atoms/Button/Button';
-import Row from '@/components/atoms/Row/Row';
-import Notice from '@/components/molecules/Notice/Notice';
-import { useOpenIssue } from '@/data/voucherIssue';
+import { useStoreApi } from '@/data/storeScope';
+import { noteVouchersIssued } from '@/data/vouchers';
+import ActionNotice from '@/features/attempts/ActionNotice';
+import { issueNoticeOf } from '@/features/vouchers/issuer';
+import { useIssuer } from '@/features/vouchers/useIssuer';
 import IssueDialog from './IssueDialog';
-import { describeVouchers } from './wording';
 
+/** The way to issue vouchers. It opens them once they are issued, and says so while that is in doubt. */
 const IssueBar = () => {
   const navigation = useNavigation();
-  const { openIssue, dismiss } = useOpenIssue();
+  const api = useStoreApi();
+  const issuer = useIssuer();
+  const state = useStore(issuer.store);
   const [isIssuing, setIssuing] = useState(false);
+  const { status, result } = state;
+  const notice = issueNoticeOf(state);
 
-  const showIssued = ({ items, replayed }) => {
-    setIssuing(false);
-    const [{ id, clientRequestId }] = items;
-    const origin = replayed ? { replayed } : {};
-    if (items.length === 1) navigation.navigate('VoucherDetail', { voucherId: id, ...origin });
-    else navigation.navigate('VoucherBatch', { batchId: clientRequestId, ...origin });
-  };
+  useFocusEffect(
+    useCallback(() => {
+      if (!result) return;
+      const [{ id, clientRequestId }] = result.items;
+      const origin = status === 'found' ? { replayed: true } : {};
+      noteVouchersIssued(api, result.items);
+      setIssuing(false);
+      if (result.items.length === 1) navigation.navigate('VoucherDetail', { voucherId: id, ...origin });
+      else navigation.navigate('VoucherBatch', { batchId: clientRequestId, ...origin });
+      issuer.acknowledge();
+    }, [api, issuer, navigation, result, status]),
+  );
+
+  const open = () => setIssuing(true);
+  const actions = [
+    { label: 'Try again', onPress: open },
+    { label: 'Dismiss', onPress: () => issuer.dismiss(notice.order) },
+  ];
 
   return (
     <>
-      {openIssue && !isIssuing && (
-        <Notice
+      {notice && !isIssuing && (
+        <ActionNotice
           tone="waiting"
-          title={`Issuing ${describeVouchers(openIssue)} was not confirmed`}
-          message="Trying again cannot issue twice. If it went through, it is in the list below."
-        >
-          <Row wrap>
-            <Button variant="link" label="Try again" onPress={() => setIssuing(true)} />
-            <Button variant="link" label="Dismiss" onPress={dismiss} />
-          </Row>
-        </Notice>
+          title={notice.title}
+          message={notice.message}
+          actions={notice.order ? actions : []}
+        />
       )}
-      <Button icon="add" label="Issue vouchers" onPress={() => setIssuing(true)} />
+      <Button icon="add" label="Issue vouchers" onPress={open} />
       {isIssuing && (
-        <IssueDialog openIssue={openIssue} onIssued={showIssued} onClose={() => setIssuing(false)} />
+        <IssueDialog
+          start={(notice?.order ?? state.unsaved[0])?.request}
+          notice={notice}
+          isBusy={state.isSaving}
+          onIssue={(request) => issuer.save({ request })}
+          onClose={() => setIssuing(false)}
+        />
       )}
     </>
   );

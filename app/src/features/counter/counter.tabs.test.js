@@ -1,73 +1,85 @@
-import { acknowledge, ANA, setUpCashier, cut, DANA, loseReply, statusOf } from '@/testing/cashierSetup';
+import {
+  acknowledge,
+  ANA,
+  setUpCounter,
+  cut,
+  DANA,
+  loseReply,
+  refusalOf,
+  save,
+  statusOf,
+} from '@/testing/counterSetup';
+import { receiptKindOf } from './receipt';
 
 let setup;
-let cashier;
+let counter;
 
 beforeEach(() => {
-  setup = setUpCashier();
-  cashier = setup.launch();
+  setup = setUpCounter();
+  counter = setup.launch();
 });
 
 describe('two tabs on one storage', () => {
   test('only the tab that saved says "Pay", and only until the other has seen the receipt', async () => {
     const other = setup.launch();
-    await cashier.save(DANA);
+    await save(counter, DANA);
     await other.settle();
-    expect([statusOf(cashier), statusOf(other)]).toEqual(['paid', 'seen']);
+    expect([statusOf(counter), statusOf(other)]).toEqual(['shown', 'seen']);
     await acknowledge(other);
-    await cashier.settle();
-    expect(statusOf(cashier)).toBe('seen');
+    await counter.settle();
+    expect(receiptKindOf(counter.getState(), 'for-id1')).toBe('copy');
   });
 
   test('a kept form is not sent again after the other tab found its cashout and moved on', async () => {
     const other = setup.launch();
     setup.faults.create.push(loseReply, cut);
-    await cashier.save(DANA);
+    await save(counter, DANA);
     await other.settle();
     await acknowledge(other);
-    await other.save(ANA);
+    await save(other, ANA);
 
-    expect((await cashier.save(DANA)).outcome).toBe('held');
+    expect(await save(counter, DANA)).toBe('refused');
     expect(setup.paid()).toEqual([['dana', 4000]]);
   });
 
   test('"Save again" is withdrawn once the other tab has saved again', async () => {
     const other = setup.launch();
     setup.faults.create.push(cut);
-    await cashier.save(DANA);
-    await cashier.settle();
-    await other.save(DANA);
-    expect((await cashier.save(DANA)).outcome).toBe('held');
+    await save(counter, DANA);
+    await counter.settle();
+    await save(other, DANA);
+    expect(await save(counter, DANA)).toBe('refused');
     expect(setup.paid()).toEqual([['dana', 4000]]);
   });
 
   test.each([
     ['still unknown here', async () => {}, async () => {}],
-    ['retired here', () => cashier.settle(), async () => {}],
-    ['forgotten here before the tap', () => cashier.settle(), () => cashier.settle()],
+    ['retired here', () => counter.settle(), async () => {}],
+    ['forgotten here before the tap', () => counter.settle(), () => counter.settle()],
   ])(
     'a kept form that the other tab paid and put away is refused once, when %s',
     async (_when, before, after) => {
       const other = setup.launch();
       setup.faults.create.push(cut);
-      await cashier.save(DANA);
+      await save(counter, DANA);
       await before();
-      await other.save(DANA);
+      await save(other, DANA);
       await acknowledge(other);
       await after();
 
-      expect(await cashier.save(DANA)).toMatchObject({ outcome: 'refused', error: { code: 'other_tab' } });
+      await save(counter, DANA);
+      expect(refusalOf(counter)).toBe('other_tab');
       expect(setup.paid()).toEqual([['dana', 4000]]);
-      expect((await cashier.save(DANA)).outcome).toBe('paid');
+      expect(await save(counter, DANA)).toBe('shown');
     },
   );
 
   test('another customer’s cashout is not held up by that', async () => {
     const other = setup.launch();
     setup.faults.create.push(cut);
-    await cashier.save(DANA);
-    await other.save(DANA);
+    await save(counter, DANA);
+    await save(other, DANA);
     await acknowledge(other);
-    expect((await cashier.save(ANA)).outcome).toBe('paid');
+    expect(await save(counter, ANA)).toBe('shown');
   });
 });

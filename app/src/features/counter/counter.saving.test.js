@@ -1,28 +1,29 @@
 import {
   acknowledge,
   ANA,
-  setUpCashier,
+  setUpCounter,
   cut,
   DANA,
   fail,
   KEY,
   nextTick,
-  SHOWN,
+  refusalOf,
+  save,
   statusOf,
-} from '@/testing/cashierSetup';
-import { PAY_PROMPT_MS } from './cashier';
+} from '@/testing/counterSetup';
+import { PAY_PROMPT_MS } from './counter';
 
 let setup;
-let cashier;
+let counter;
 
 const relaunch = async () => {
-  cashier = setup.launch();
-  await cashier.settle();
+  counter = setup.launch();
+  await counter.settle();
 };
 
 beforeEach(() => {
-  setup = setUpCashier();
-  cashier = setup.launch();
+  setup = setUpCounter();
+  counter = setup.launch();
 });
 
 describe('a Save that goes through', () => {
@@ -32,21 +33,25 @@ describe('a Save that goes through', () => {
       storedAtSending = JSON.parse(setup.stored.get(KEY));
       return deliver();
     });
-    const { outcome, cashout } = await cashier.save(DANA, SHOWN);
+    const status = await save(counter, DANA);
 
-    expect(storedAtSending.attempt).toEqual({ id: 'id1', request: DANA, shown: SHOWN });
-    expect([outcome, cashout.id]).toEqual(['paid', 'for-id1']);
+    expect(storedAtSending.attempt).toEqual({
+      id: 'id1',
+      request: { customerId: 'dana', type: 'normal', amountCents: 4000, note: null },
+      shown: { customer: DANA.customer, amountCents: 4000 },
+    });
+    expect([status, counter.getState().result.id]).toEqual(['shown', 'for-id1']);
     expect(setup.requests()).toEqual(['create']);
   });
 
   test('ignores further taps until its receipt is left', async () => {
-    const taps = await Promise.all([cashier.save(DANA), cashier.save(DANA)]);
-    taps.push(await cashier.save(DANA));
-    expect(taps.map((tap) => tap.outcome)).toEqual(['paid', 'held', 'held']);
+    await Promise.all([save(counter, DANA), save(counter, DANA)]);
+    await save(counter, DANA);
+    expect(setup.requests()).toEqual(['create']);
 
-    await acknowledge(cashier);
+    await acknowledge(counter);
     expect(setup.stored.size).toBe(0);
-    await cashier.save(ANA);
+    await save(counter, ANA);
     expect(setup.paid()).toEqual([
       ['dana', 4000],
       ['ana', 1000],
@@ -54,35 +59,35 @@ describe('a Save that goes through', () => {
   });
 
   test('never says "Pay" after a relaunch, which needs no request and blocks nothing', async () => {
-    await cashier.save(DANA);
+    await save(counter, DANA);
     await relaunch();
-    expect(cashier.getState()).toMatchObject({ status: 'seen', cashout: { id: 'for-id1' } });
-    expect((await cashier.save(ANA)).outcome).toBe('paid');
+    expect(counter.getState()).toMatchObject({ status: 'seen', result: { id: 'for-id1' } });
+    expect(await save(counter, ANA)).toBe('shown');
     expect(setup.requests()).toEqual(['create', 'create']);
   });
 
   test('stops saying "Pay" when the receipt is left lying', async () => {
     let nowMs = 0;
-    cashier = setup.launch({ now: () => nowMs });
-    await cashier.save(DANA);
+    counter = setup.launch({ now: () => nowMs });
+    await save(counter, DANA);
     nowMs = PAY_PROMPT_MS - 1;
-    await cashier.settle();
-    expect(statusOf(cashier)).toBe('paid');
+    await counter.settle();
+    expect(statusOf(counter)).toBe('shown');
     nowMs = PAY_PROMPT_MS;
-    await cashier.settle();
-    expect(statusOf(cashier)).toBe('seen');
+    await counter.settle();
+    expect(statusOf(counter)).toBe('seen');
   });
 
   test('is not overtaken by a settle while its reply is late', async () => {
     let reply;
     setup.faults.create.push((deliver) => new Promise((resolve) => (reply = () => resolve(deliver()))));
-    const saving = cashier.save(DANA);
+    const saving = save(counter, DANA);
     await nextTick();
-    const settling = cashier.settle();
+    const settling = counter.settle();
     await nextTick();
     reply();
     await Promise.all([saving, settling]);
-    expect([statusOf(cashier), setup.requests()]).toEqual(['paid', ['create']]);
+    expect([statusOf(counter), setup.requests()]).toEqual(['shown', ['create']]);
   });
 });
 
@@ -91,11 +96,14 @@ describe('what closes an attempt', () => {
     [400, 'invalid'],
     [404, 'not_found'],
     [409, 'day_locked'],
+    [409, 'clock_wrong'],
     [409, 'already_redeemed'],
   ])('%i %s does', async (status, code) => {
     setup.faults.create.push(fail(status, code));
-    expect(await cashier.save(DANA)).toMatchObject({ outcome: 'refused', error: { code } });
-    expect([statusOf(cashier), setup.stored.size]).toEqual(['idle', 0]);
+    await save(counter, DANA);
+    expect(refusalOf(counter)).toBe(code);
+    await relaunch();
+    expect([statusOf(counter), setup.requests()]).toEqual(['idle', ['create']]);
   });
 
   test.each([
@@ -109,17 +117,17 @@ describe('what closes an attempt', () => {
   ])('%s does not, for the Save or for its settle', async (_name, fault) => {
     setup.faults.create.push(fault);
     setup.faults.settle.push(fault);
-    expect((await cashier.save(DANA)).outcome).toBe('unknown');
-    await cashier.settle();
-    await acknowledge(cashier);
-    expect([statusOf(cashier), setup.stored.size]).toEqual(['unknown', 1]);
+    expect(await save(counter, DANA)).toBe('unknown');
+    await counter.settle();
+    await acknowledge(counter);
+    expect([statusOf(counter), setup.stored.size]).toEqual(['unknown', 1]);
   });
 
   test('an id that turns out to be someone else’s does not block the phone for ever', async () => {
     setup.faults.create.push(cut);
     setup.faults.settle.push(fail(409, 'request_conflict'));
-    await cashier.save(DANA);
-    await cashier.settle();
-    expect(statusOf(cashier)).toBe('retired');
+    await save(counter, DANA);
+    await counter.settle();
+    expect(statusOf(counter)).toBe('retired');
   });
 });
