@@ -5,7 +5,7 @@ import { createNetwork } from './environment/network.js';
 import { startServer } from './environment/server.js';
 import { createJournal, operationsIn } from './journal.js';
 import { createBooks } from './model/books.js';
-import { CLOCK_CHANGES, dateAt, DAY_MS } from './model/calendar.js';
+import { CLOCK_CHANGES, DAY_MS, todayAt } from './model/calendar.js';
 import { createDatabaseCheck } from './model/databaseCheck.js';
 import { createOrders } from './model/orders.js';
 import { createReplyChecker } from './model/replyChecker.js';
@@ -40,7 +40,7 @@ const createEnvironment = async (seed, dataRoot) => {
     scheduler,
     journal,
     server,
-    books: createBooks(server.machines),
+    books: createBooks(server.machines, zone.timezone),
     phones: [],
     isServerDown: false,
     // Each episode has weather of its own: some faults show only when few others get in their way.
@@ -51,7 +51,7 @@ const createEnvironment = async (seed, dataRoot) => {
       storageFailure: random.pick([0, 0, 0.01, 0.1]),
     },
     longestPauseMs: random.pick([600, 2000, 5000]),
-    today: () => dateAt(zone, scheduler.nowMs()),
+    today: () => todayAt(environment.books, scheduler.nowMs()),
     newId: () => `00000000-0000-4000-8000-${String((idCount += 1)).padStart(12, '0')}`,
 
     /** A screen shows a refusal. Any other error would crash the app. */

@@ -1,13 +1,13 @@
 // What happens to the store between its people's actions.
-import { DAY_MS, nextMidnightMs } from '../model/calendar.js';
+import { DAY_MS, nextDayEndMs } from '../model/calendar.js';
 
 const MINUTE_MS = 60_000;
 
-const skipTime = ({ random, scheduler, journal, zone }, isToClosingTime = random.chance(0.5)) => {
-  const untilMidnightMs = nextMidnightMs(zone, scheduler.nowMs()) - scheduler.nowMs();
-  // Midnight itself passes at the usual pace, so that requests straddle it with tokens that are still good.
-  if (untilMidnightMs < 5 * MINUTE_MS) return;
-  const untilLateMs = untilMidnightMs - random.between(MINUTE_MS / 3, 3 * MINUTE_MS);
+const skipTime = ({ random, scheduler, journal, books }, isToClosingTime = random.chance(0.5)) => {
+  const untilDayEndMs = nextDayEndMs(books, scheduler.nowMs()) - scheduler.nowMs();
+  // The day's end itself passes at the usual pace, so that requests straddle it with tokens that are still good.
+  if (untilDayEndMs < 5 * MINUTE_MS) return;
+  const untilLateMs = untilDayEndMs - random.between(MINUTE_MS / 3, 3 * MINUTE_MS);
   const isLongClosure = random.chance(0.02);
   if (isLongClosure) journal.count('fault: store closed for 8 days');
   if (isLongClosure) scheduler.skip(8 * DAY_MS);
@@ -57,7 +57,7 @@ export const createInterruptions = (environment) => {
     }
     if (environment.today() === date) return;
     date = environment.today();
-    journal.count('fault: midnight');
+    journal.count('fault: day ended');
     journal.note(`store: it is ${date}`);
     network.releaseHeld();
   };

@@ -6,11 +6,11 @@ const UNAVAILABLE = { status: 503, body: { code: 'storage_unavailable' } };
 const INTERNAL = { status: 500, body: { code: 'internal' } };
 const THROTTLED = { status: 429, body: { code: 'too_many_attempts' } };
 
-const TWIN_AFTER_MIDNIGHT = 'request duplicated, the twin held until after midnight';
+const TWIN_AFTER_DAY_END = 'request duplicated, the twin held until after the day ended';
 
 export const createNetwork = (environment) => {
   const { random, scheduler, journal, server, replyChecker, databaseCheck, books } = environment;
-  const untilMidnight = [];
+  const untilDayEnd = [];
   const quickMs = () => random.between(10, 250);
   const slowMs = () => random.between(1000, TIMEOUT_MS - 1000);
   const lateMs = () => random.between(TIMEOUT_MS, 60_000);
@@ -21,6 +21,13 @@ export const createNetwork = (environment) => {
     if (request.wasRefused) journal.count('fault: cashout landed after its twin was refused');
     if (request.wasRefused === 'day_locked' && !books.day(environment.today()).isLocked)
       journal.count('fault: cashout landed on an open day after its twin met a locked one');
+  };
+
+  const countSettings = (todayBefore) => {
+    const today = environment.today();
+    if (books.heldDate) journal.count('fault: settings left today put');
+    else if (today !== todayBefore)
+      journal.count(`fault: settings moved today ${today < todayBefore ? 'back' : 'on'}`);
   };
 
   const handle = async (request, failingStatement) => {
@@ -38,11 +45,12 @@ export const createNetwork = (environment) => {
     if (hasDiskFailed && status >= 500) journal.count('fault: database failed within a request');
     else if (status === 401 || status === 429) journal.count(`fault: ${status} from the server`);
     else if (!path.startsWith('/auth/')) {
-      if (request.sentOn !== today) journal.count('fault: request landed after midnight');
+      if (request.sentOn !== today) journal.count('fault: request landed after the day ended');
       if (path === '/cashouts') countCashout(request);
       replyChecker.judge(request, today, response);
       if (status >= 400) request.wasRefused = answer;
       else if (path.endsWith('/lock')) databaseCheck.checkLockedDays();
+      else if (path === '/settings') countSettings(today);
     }
     return response;
   };
@@ -57,7 +65,7 @@ export const createNetwork = (environment) => {
     'request dropped': () => {},
     'request slow': (request, reply) => deliver(request, slowMs(), reply(quickMs())),
     'request later than the timeout': (request) => deliver(request, lateMs()),
-    'request held until after midnight': (request) => untilMidnight.push(request),
+    'request held until after the day ended': (request) => untilDayEnd.push(request),
     'reply lost': (request) => deliver(request, quickMs()),
     'reply cut off': (request, reply) => deliver(request, quickMs(), reply(quickMs(), NO_CONNECTION)),
     'reply slow': (request, reply) => deliver(request, quickMs(), reply(slowMs())),
@@ -66,9 +74,9 @@ export const createNetwork = (environment) => {
       deliver(request, quickMs(), reply(quickMs()));
       deliver(request, random.pick([quickMs, slowMs, lateMs])());
     },
-    [TWIN_AFTER_MIDNIGHT]: (request, reply) => {
+    [TWIN_AFTER_DAY_END]: (request, reply) => {
       deliver(request, quickMs(), reply(quickMs()));
-      untilMidnight.push(request);
+      untilDayEnd.push(request);
     },
     'request handled, then its twin answered 429 or 503': (request, reply) =>
       deliver(request, quickMs(), reply(quickMs(), random.pick([THROTTLED, UNAVAILABLE]))),
@@ -89,7 +97,7 @@ export const createNetwork = (environment) => {
         isWaiting = false;
         cancelTimeout();
         if (response.status && request.sentOn !== environment.today())
-          journal.count('fault: reply heard after midnight');
+          journal.count('fault: reply heard after the day ended');
         hear(response);
       };
       const cancelTimeout = scheduler.after(timeoutMs, () => finish(NO_CONNECTION));
@@ -99,12 +107,12 @@ export const createNetwork = (environment) => {
       if (!random.chance(environment.odds.networkFault)) return deliver(request, quickMs(), reply(quickMs()));
       // A refused cashout whose twin finds the day open would be too rare, if left to chance.
       const willBeRefused = request.path === '/cashouts' && books.day(environment.today()).isLocked;
-      const fault = willBeRefused && random.chance(0.6) ? TWIN_AFTER_MIDNIGHT : random.pick(faultNames);
+      const fault = willBeRefused && random.chance(0.6) ? TWIN_AFTER_DAY_END : random.pick(faultNames);
       journal.count(`fault: ${fault}`);
       journal.note(`network: ${request.method} ${request.path} from ${request.phone}: ${fault}`);
       return FAULTS[fault](request, reply);
     },
 
-    releaseHeld: () => untilMidnight.splice(0).forEach((request) => deliver(request, slowMs())),
+    releaseHeld: () => untilDayEnd.splice(0).forEach((request) => deliver(request, slowMs())),
   };
 };

@@ -14,7 +14,7 @@ const emptyReport = () => ({
 
 export const ensure = (map, key, create) => map.get(key) ?? map.set(key, create()).get(key);
 
-export const createBooks = (machines) => {
+export const createBooks = (machines, timezone) => {
   const days = new Map();
   const day = (date) =>
     ensure(days, date, () => ({
@@ -29,6 +29,9 @@ export const createBooks = (machines) => {
 
   return {
     machines: machines.map(({ id }) => ({ id, active: true })),
+    settings: { timezone, dayEndsAtHour: 0 },
+    // The date that stays today until a changed hour or timezone passes it.
+    heldDate: null,
     vouchers: [],
     cashouts: [],
     // By clientRequestId: its cashout, or null once it is retired.

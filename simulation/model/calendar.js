@@ -23,14 +23,32 @@ export const CLOCK_CHANGES = [
 
 const utcDateAt = (ms) => new Date(ms).toISOString().slice(0, 10);
 
-export const dateAt = ({ changeMs, hoursBefore, hoursAfter }, ms) =>
-  utcDateAt(ms + (ms < changeMs ? hoursBefore : hoursAfter) * HOUR_MS);
+// As far apart as timezones lie, and one that is off by three quarters of an hour.
+const STEADY_HOURS = { 'Pacific/Pago_Pago': -11, 'Asia/Kathmandu': 5.75, 'Pacific/Kiritimati': 14 };
+
+export const STEADY_TIMEZONES = Object.keys(STEADY_HOURS);
+
+const hoursAheadAt = (timezone, ms) => {
+  const distance = ({ changeMs }) => Math.abs(changeMs - ms);
+  const [nearest] = CLOCK_CHANGES.filter((change) => change.timezone === timezone).sort(
+    (a, b) => distance(a) - distance(b),
+  );
+  return STEADY_HOURS[timezone] ?? (ms < nearest.changeMs ? nearest.hoursBefore : nearest.hoursAfter);
+};
+
+export const dateAt = ({ timezone, dayEndsAtHour }, ms) =>
+  utcDateAt(ms + (hoursAheadAt(timezone, ms) - dayEndsAtHour) * HOUR_MS);
+
+export const todayAt = ({ settings, heldDate }, ms) => {
+  const date = dateAt(settings, ms);
+  return heldDate && heldDate > date ? heldDate : date;
+};
 
 export const plusDays = (date, days) => utcDateAt(Date.parse(date) + days * DAY_MS);
 
-export const nextMidnightMs = (zone, nowMs) => {
-  const today = dateAt(zone, nowMs);
+export const nextDayEndMs = (books, nowMs) => {
+  const today = todayAt(books, nowMs);
   let ms = nowMs - (nowMs % QUARTER_HOUR_MS);
-  while (dateAt(zone, ms) === today) ms += QUARTER_HOUR_MS;
+  while (todayAt(books, ms) === today) ms += QUARTER_HOUR_MS;
   return ms;
 };

@@ -1,6 +1,6 @@
 // Each rule takes a request that reached the server, changes the books, and gives the fields that the reply
 // must have. It reads the server's reply only to learn the random id or code of a new record.
-import { centsOf, refusal } from './books.js';
+import { refusal } from './books.js';
 
 const refusalOfVoucher = (voucher) => {
   if (!voucher || voucher.status === 'void') return refusal('voucher_invalid');
@@ -93,15 +93,4 @@ export const voidVoucher = (books, _request, id) => {
   if (voucher.status === 'redeemed') return refusal('already_redeemed');
   voucher.status = 'void';
   return voucherFields(voucher);
-};
-
-export const readHome = (books, { userId, today }) => {
-  const day = books.day(today);
-  return {
-    businessDate: today,
-    locked: day.isLocked,
-    paidTodayCents: centsOf(day, 'completed'),
-    myPaidCents: centsOf(day, 'completed', userId),
-    pendingCents: centsOf(day, 'pending_approval'),
-  };
 };

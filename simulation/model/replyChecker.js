@@ -1,5 +1,6 @@
 // Holds each of the server's replies against the rules.
 import * as cashouts from './cashoutRules.js';
+import * as days from './dayRules.js';
 import * as reports from './reportRules.js';
 
 const route = (name, pattern, rule) => ({
@@ -18,7 +19,8 @@ const ROUTES = [
   route('voucher settle', 'POST /vouchers/settle', cashouts.settleIssue),
   route('voucher look-up', 'POST /vouchers/lookup', cashouts.lookUpVoucher),
   route('voucher void', 'POST /vouchers/*/void', cashouts.voidVoucher),
-  route('home', 'GET /home', cashouts.readHome),
+  route('home', 'GET /home', days.readHome),
+  route('settings', 'PATCH /settings', days.changeSettings),
   route('shift read', 'GET /days/*/shift-report', reports.readShift),
   route('shift save', 'PUT /days/*/shift-report', reports.saveShift),
   route('shift submit', 'POST /days/*/shift-report/submit', reports.submitShift),
@@ -53,14 +55,18 @@ export const firstDifference = (expected, actual, path = '') => {
 
 export const invariantOf = (difference) => (/^\S*Cents /.test(difference) ? 'totals' : 'server-rules');
 
-export const createReplyChecker = ({ books, journal, visits, typing }) => ({
+export const createReplyChecker = ({ books, scheduler, journal, visits, typing }) => ({
   /** `request` is `{ phone, userId, method, path, body, sentAtStep }`, and reached the server on `today`. */
   judge: (request, today, { status, body: reply }) => {
     const line = `${request.method} ${request.path}`;
     const { name, pattern, rule } = ROUTES.find((each) => each.pattern.test(line));
     const cashoutCount = books.cashouts.length;
     const overwrites = [];
-    const expected = rule(books, { ...request, today, reply, overwrites }, ...pattern.exec(line).slice(1));
+    const expected = rule(
+      books,
+      { ...request, today, nowMs: scheduler.nowMs(), reply, overwrites },
+      ...pattern.exec(line).slice(1),
+    );
 
     const answer = status < 400 ? 'ok' : reply.code;
     journal.count(`reply: ${name} ${reply.replayed ? 'replayed' : answer}`);

@@ -1,7 +1,9 @@
 // What only a manager does. Records are picked from the books in any state, as from a list that is out of date.
+import { STEADY_TIMEZONES } from '../model/calendar.js';
+
 const REASON = 'Checked with the till';
 
-export const managerActions = ({ random, books, visits }, { api, reports }) => {
+export const managerActions = ({ random, zone, books, visits }, { api, reports }) => {
   const pending = () => books.cashouts.filter(({ status }) => status === 'pending_approval');
   const decide = ({ id }, action) => api.post(`/cashouts/${id}/${action}`, { reason: REASON });
   const hasCashouts = () => books.cashouts.length > 0;
@@ -55,6 +57,17 @@ export const managerActions = ({ random, books, visits }, { api, reports }) => {
       weight: 10,
       when: () => Boolean(visits.toReverse()),
       run: () => decide(visits.toReverse(), 'reverse'),
+    },
+    {
+      name: 'change the hour or the timezone',
+      weight: 0.8,
+      run: () =>
+        api.patch(
+          '/settings',
+          random.chance(0.6)
+            ? { dayEndsAtHour: random.pick([0, 0, 1, 2, 3, 6, 11]) }
+            : { timezone: random.chance(0.7) ? zone.timezone : random.pick(STEADY_TIMEZONES) },
+        ),
     },
     { name: 'reopen reports', weight: 8, when: canReopen, run: reopen },
     {

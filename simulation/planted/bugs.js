@@ -57,6 +57,13 @@ export const BUGS = {
       "today: todayAt(now, { ...rules, timezone: rules.timezone.replace('Europe/London', 'UTC').replace('America/New_York', 'Etc/GMT+5') })",
     ],
   ],
+  'day-ends-an-hour-late': [
+    ['core/storeTime.js', 'hour < dayEndsAtHour', 'dayEndsAtHour && hour <= dayEndsAtHour'],
+  ],
+  'today-moves-back': [['server/features/settings/service.js', '? scope.today : null', '? null : null']],
+  'shift-tab-keeps-yesterday': [
+    ['app/src/features/shift/dueReport.js', 'typingOn(drafts, openDate) ? openDate', 'openDate ? openDate'],
+  ],
   'stale-shift-save-accepted': [
     [SHIFTS, 'refuseIfEditedSince(shift, version,', 'refuseIfEditedSince(shift, null,'],
   ],
