@@ -53,6 +53,7 @@ test('a long list pages in name order without gaps, for rare and common terms al
   assert.deepEqual(await namesFor(sam, ''), [...inOrder, 'Dana Ruiz']);
   assert.deepEqual(await namesFor(sam, 'common'), inOrder);
   assert.deepEqual(await namesFor(sam, '0100'), inOrder);
+  assert.deepEqual(await namesFor(sam, '0100 common'), inOrder);
   assert.deepEqual(
     await namesFor(sam, 'rare'),
     inOrder.filter((name) => name.includes('rare')),

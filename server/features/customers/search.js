@@ -7,6 +7,7 @@ import { dialectOf, prepared } from '#server/db/prepared.js';
 import { CUSTOMER_COLUMNS } from './queries.js';
 
 const LAST_CHARACTER = '\u{10ffff}';
+const START = { key: '', seq: 0 };
 const TRIGRAM_LENGTH = 3;
 // With more matches than this, reading names in order fills a page sooner than sorting the matches does.
 const RARE_MATCHES = 400;
@@ -124,9 +125,16 @@ export const searchCustomerRows = async ({ db, storeId }, query, after) => {
   const prefixEnd = isNumber ? prefix : prefix + LAST_CHARACTER;
   const from = ({ key, seq }) => ({ storeId, prefix, prefixEnd, afterName: key, afterSeq: seq });
 
+  // Two whole words leave few matches, and then one query finds both kinds.
+  if (!after && terms.filter(({ text }) => text.length >= TRIGRAM_LENGTH).length > 1) {
+    const all = await containing(db, terms, { ...from(START), prefixEnd: prefix });
+    const startsName = ({ foldedName }) => foldedName.startsWith(prefix);
+    if (all.length < PAGE_PROBE) return all.sort((a, b) => startsName(b) - startsName(a));
+  }
+
   const isInFirstKind = !isNumber && (!after || after.key.startsWith(prefix));
   const first = isInFirstKind ? await startingWith(db, from(after ?? { key: prefix, seq: 0 })) : [];
   if (first.length === PAGE_PROBE || prefix === '') return first;
-  const rest = await containing(db, terms, from(after && !isInFirstKind ? after : { key: '', seq: 0 }));
+  const rest = await containing(db, terms, from(after && !isInFirstKind ? after : START));
   return [...first, ...rest];
 };

@@ -8,10 +8,11 @@ import Dialog from '@/components/molecules/Dialog/Dialog';
 import Line from '@/components/molecules/Line/Line';
 import Notice from '@/components/molecules/Notice/Notice';
 import { useSuggestions } from '@/data/cashouts';
+import CustomerNote from '@/features/customers/CustomerNote';
 import { useHasElapsed } from '@/hooks/useHasElapsed';
 import { useUser } from '@/session/store';
 import { useChosenCustomer, useCounter, useCounterState } from './useCounter';
-import { repeatWarning, unusualWarning } from './warnings';
+import { bonusWarning, repeatWarning, unusualWarning } from './warnings';
 
 // Save waits for the repeat check, which a working network answers before a thumb gets there, but no longer.
 const CHECK_PATIENCE_MS = 1200;
@@ -31,7 +32,13 @@ const Summary = memo(function Summary({ review: { request, shown }, isSaving }) 
   const isCurrent = recent.isFetchedAfterMount && recent.isSuccess;
   const isChecking = !recent.isFetchedAfterMount && !isOutOfPatience;
   const isLocked = isCurrent && Boolean(recent.data.locked);
-  const repeat = repeatWarning(recent.data?.items ?? [], { amountCents, userId, isCurrent });
+  const repeat = repeatWarning(recent.data?.items ?? [], {
+    type: request.type,
+    amountCents,
+    userId,
+    isCurrent,
+  });
+  const bonus = request.type === 'bonus' && recent.data && bonusWarning(recent.data, userId);
   // A voucher's amount was set by a manager, not typed here.
   const unusual = request.type !== 'voucher' && unusualWarning(suggestions, amountCents);
 
@@ -55,6 +62,10 @@ const Summary = memo(function Summary({ review: { request, shown }, isSaving }) 
       {/* Warnings come before the details, so that large text cannot push them out of sight. */}
       {repeat ? (
         <Notice tone="waiting" icon="warning-outline" title="Paid already?" message={repeat} />
+      ) : null}
+      <CustomerNote note={customer.note} />
+      {bonus ? (
+        <Notice tone="waiting" icon="gift-outline" title="Already had a bonus today" message={bonus} />
       ) : null}
       {unusual ? (
         <Notice tone="waiting" icon="warning-outline" title="Unusual amount" message={unusual} />

@@ -4,25 +4,17 @@ import Chip from '@/components/atoms/Chip/Chip';
 import Row from '@/components/atoms/Row/Row';
 import MoneyField from '@/components/molecules/MoneyField/MoneyField';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
-import TextField from '@/components/molecules/TextField/TextField';
 import { useSteadySuggestions } from '@/features/customers/useSteadySuggestions';
-import { useCounter, useCounterState } from '@/features/payout/useCounter';
+import { useField } from './useField';
 
-const AmountCard = ({ amountRef, textRef, problems, onSubmit }) => {
-  const counter = useCounter();
-  const form = useCounterState((state) => state.form);
+const AmountCard = ({ amountRef, onSubmit }) => {
+  const field = useField('amount');
   const usualAmounts = useSteadySuggestions()?.amountsCents ?? [];
-  const { cents: typedCents } = parseMoney(form.amount);
-
-  const bind = (name) => ({
-    value: form[name],
-    error: problems[name],
-    onChangeText: (text) => counter.edit({ [name]: text }),
-  });
+  const { cents: typedCents } = parseMoney(field.value);
 
   const choose = (cents) => {
     Keyboard.dismiss();
-    counter.edit({ amount: formatDecimal(cents) });
+    field.onChangeText(formatDecimal(cents));
   };
 
   return (
@@ -32,7 +24,7 @@ const AmountCard = ({ amountRef, textRef, problems, onSubmit }) => {
         variant="large"
         label="Amount"
         placeholder="0.00"
-        {...bind('amount')}
+        {...field}
         onSubmitEditing={onSubmit}
       />
       <Row wrap role="group" aria-label="Usual amounts">
@@ -45,25 +37,6 @@ const AmountCard = ({ amountRef, textRef, problems, onSubmit }) => {
           />
         ))}
       </Row>
-      {form.type === 'without_proof' ? (
-        <TextField
-          key="reason"
-          ref={textRef}
-          {...bind('reason')}
-          label="Reason"
-          hint="Why there is no proof. A manager reads this."
-          enterKeyHint="done"
-        />
-      ) : (
-        <TextField
-          key="note"
-          ref={textRef}
-          {...bind('note')}
-          label="Note (optional)"
-          hideLabel
-          enterKeyHint="done"
-        />
-      )}
     </SectionCard>
   );
 };

@@ -1,11 +1,8 @@
-import { cashoutTypeLabels } from '@store-staff/core/messages';
 import { useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import Button from '@/components/atoms/Button/Button';
-import ChoiceGroup from '@/components/molecules/ChoiceGroup/ChoiceGroup';
 import Screen from '@/components/molecules/Screen/Screen';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
-import { TYPE_ICONS } from '@/features/cashouts/cashoutLooks';
 import CustomerPicker from '@/features/customers/CustomerPicker/CustomerPicker';
 import LockedNotice from '@/features/payout/LockedNotice';
 import { formProblemsOf } from '@/features/counter/payouts';
@@ -15,13 +12,8 @@ import { useCounter, useCounterState } from '@/features/payout/useCounter';
 import { useStore } from '@/session/store';
 import AmountCard from './AmountCard';
 import CustomerToday from './CustomerToday';
+import TypeCard from './TypeCard';
 import { useLinkedCustomer } from './useLinkedCustomer';
-
-const TYPES = Object.entries(cashoutTypeLabels).map(([value, label]) => ({
-  value,
-  label,
-  icon: TYPE_ICONS[value],
-}));
 
 const Cashout = ({ navigation, route }) => {
   const store = useStore();
@@ -31,7 +23,7 @@ const Cashout = ({ navigation, route }) => {
     type: form.type,
     formCount,
   }));
-  const problems = useCounterState(formProblemsOf);
+  const customerProblem = useCounterState((state) => formProblemsOf(state).customer);
   useLinkedCustomer(route.params?.customerId);
 
   const scrollRef = useRef(null);
@@ -75,13 +67,13 @@ const Cashout = ({ navigation, route }) => {
           searchRef={searchRef}
           value={customer}
           onChange={counter.chooseCustomer}
-          error={problems.customer}
+          onFound={() => amountRef.current?.focus()}
+          error={customerProblem}
         />
       </SectionCard>
-      <SectionCard title="Type">
-        <ChoiceGroup label="Type" options={TYPES} value={type} onChange={chooseType} />
-      </SectionCard>
-      <AmountCard amountRef={amountRef} textRef={textRef} problems={problems} onSubmit={confirm} />
+      {/* Before the type, so that a small phone keeps the customer and the amount above its keyboard. */}
+      <AmountCard amountRef={amountRef} onSubmit={confirm} />
+      <TypeCard type={type} onChange={chooseType} textRef={textRef} />
       {customer && <CustomerToday customer={customer} />}
       <PayDialog place="form" />
     </Screen>

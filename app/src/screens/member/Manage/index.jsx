@@ -45,6 +45,12 @@ const Manage = ({ navigation }) => {
           onPress={open('Machines')}
         />
         <SettingsRow
+          icon="folder-open-outline"
+          title="Customer list"
+          subtitle="Import and export"
+          onPress={open('CustomerImport')}
+        />
+        <SettingsRow
           icon="people-outline"
           title="Staff"
           subtitle="Invitations and roles"
