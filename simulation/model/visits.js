@@ -42,6 +42,8 @@ export const createVisits = ({ books, journal }) => {
 
     waitingAt: (phone) => [...waiting].filter((visit) => visit.phone === phone),
 
+    waitingCodes: () => [...waiting].flatMap(({ code }) => code ?? []),
+
     /** Until the phone has taken a correction, it cannot be blamed for the amount before it. */
     correct: (visit, cents) => {
       Object.assign(visit, { cents, isTaken: false });

@@ -103,12 +103,17 @@ export const staffAt = (environment, phone, counter, screen) => {
     return typeAndSave(visit);
   };
 
-  // Everyone scans the same few vouchers, so that they race each other and the manager's Void.
+  // Everyone scans the same few vouchers, or a copy of one that waits at another phone, so that they race each
+  // other and the manager's Void.
+  const someCode = () => {
+    if (random.chance(0.05)) return UNKNOWN_CODE;
+    const waitingCodes = visits.waitingCodes();
+    if (waitingCodes.length > 0 && random.chance(0.4)) return random.pickOften(waitingCodes.reverse());
+    return random.pickOften(books.vouchers.slice(-5).reverse()).code;
+  };
+
   const scanVoucher = async () => {
-    const code = random.chance(0.05)
-      ? UNKNOWN_CODE
-      : random.pickOften(books.vouchers.slice(-3).reverse()).code;
-    scanned = nextVisit('voucher', { code });
+    scanned = nextVisit('voucher', { code: someCode() });
     goTo('scanner');
     counter.readCode(scanned.code);
   };
@@ -171,9 +176,10 @@ export const staffAt = (environment, phone, counter, screen) => {
     visitBeingSaved: () => beingSaved,
     actions: [
       action('Save a new cashout', 14, () => true, payNextCustomer),
-      action('correct the amount', 8, visitOnForm, correctAmount),
+      action('correct the amount', 20, visitOnForm, correctAmount),
       action('scan a voucher', 6, () => books.vouchers.length > 0, scanVoucher),
-      action('do what the screen says', 35, () => screen.scan() || screen.notices().length > 0, followScreen),
+      action('see to the scanned voucher', 120, screen.scan, followScreen),
+      action('do what a notice says', 30, () => screen.notices().length > 0, followScreen),
       action('give a payout up', 3, dismissible, giveUp),
     ],
   };

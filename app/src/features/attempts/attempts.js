@@ -168,8 +168,9 @@ export const createAttempts = ({
     save: async ({ request, shown }) => {
       if (state.isSaving || hasFreshResult(state)) return;
       const order = { id: newId(), request, shown };
-      // Whoever read a refusal and went on to something else needs no reminder of it.
-      const unsaved = state.unsaved.filter(({ id }) => id !== state.refusal?.order.id);
+      // Whoever read the server's refusal and went on to something else needs no reminder of it.
+      const refusedId = DEFINITE_REFUSALS.includes(state.refusal?.error.status) && state.refusal.order.id;
+      const unsaved = state.unsaved.filter(({ id }) => id !== refusedId);
       update({ isSaving: true, refusal: null, unsaved });
       await new Promise((resolve, reject) => {
         inTurn(async () => {

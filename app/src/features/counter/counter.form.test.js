@@ -42,7 +42,7 @@ test('the kept form is the last one tried, and the customer before is not forgot
   expect(form()).toMatchObject({ ...ANA, amount: '10.00' });
   expect(wordsAt(counter, 'form')).toEqual([
     'Checked: nothing was saved: $10.00 for Ana is not on record. To pay it, Confirm and Save again.',
-    'Checked: nothing was saved: $40.00 for Dana is not on record. Open it if it is still owed.',
+    '$40.00 for Dana is not on record: Open it if it is still owed.',
   ]);
 
   await save(counter);

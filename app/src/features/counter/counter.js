@@ -116,6 +116,10 @@ export const createCounter = ({ onChange = () => {}, now = () => Date.now(), ...
     onChange(state);
   };
 
+  const closeSummary = () => {
+    if (!state.isSaving) update({ review: null });
+  };
+
   const settle = () => {
     if (now() >= payUntilMs) attempts.lapse();
     return attempts.settle();
@@ -135,7 +139,9 @@ export const createCounter = ({ onChange = () => {}, now = () => Date.now(), ...
 
     /** A link names the form's customer, who arrives by `customerLoaded`. What is typed meanwhile is theirs. */
     linkCustomer: (customerId) => {
-      if (state.form.customer?.id !== customerId) startForm(BLANK_FORM, customerId);
+      if (state.form.customer?.id === customerId) return;
+      closeSummary();
+      startForm(BLANK_FORM, customerId);
     },
 
     linkFailed: () => update({ linkedId: null, hasLinkFailed: state.linkedId !== null }),
@@ -168,9 +174,7 @@ export const createCounter = ({ onChange = () => {}, now = () => Date.now(), ...
       return review !== null;
     },
 
-    closeSummary: () => {
-      if (!state.isSaving) update({ review: null });
-    },
+    closeSummary,
 
     save: async () => {
       if (state.review) await attempts.save(state.review);

@@ -1,5 +1,5 @@
 import {
-  acknowledge,
+  acknowledge, ANA, cut, wordsAt,
   setUpCounter,
   DANA,
   never,
@@ -71,6 +71,15 @@ describe('storage that fails', () => {
     expect(refusalOf(counter)).toBe('phone_storage');
     expect(setup.requests()).toEqual([]);
     expect(await save(counter, DANA)).toBe('shown');
+  });
+
+  test('at a second try does not make the phone forget the first', async () => {
+    setup.faults.create.push(cut);
+    await save(counter, DANA);
+    setup.faults.setItem.push(broken);
+    expect(await save(counter, DANA)).toBe('refused');
+    await save(counter, ANA);
+    expect(wordsAt(counter, 'home').join()).toContain('$40.00 for Dana is not on record');
   });
 
   test('after the reply neither hides the receipt nor brings it back', async () => {

@@ -90,13 +90,12 @@ const notOnRecord = (order, isAbove) => {
   // Typed in as a normal cashout, the amount would be paid and the voucher would still be good.
   const whereToGo = codeOf(order) ? 'To pay it, open its voucher.' : 'Open it if it is still owed.';
   const advice = isAbove ? 'To pay it, Confirm and Save again.' : whereToGo;
-  return order.isChecked
-    ? {
-        ...look,
-        title: 'Checked: nothing was saved',
-        message: `${amount} for ${name} is not on record. ${advice}`,
-      }
-    : { ...look, title: notSavedYet(order), message: advice };
+  if (!order.isChecked) return { ...look, title: notSavedYet(order), message: advice };
+  const finding = `${amount} for ${name} is not on record`;
+  // After a later Save, "nothing was saved" would be taken for that one's outcome.
+  return order.isKept || isAbove
+    ? { ...look, title: 'Checked: nothing was saved', message: `${finding}. ${advice}` }
+    : { ...look, title: finding, message: advice };
 };
 
 const spent = (lookUp, order) => {

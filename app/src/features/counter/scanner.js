@@ -86,7 +86,8 @@ export const createScanner = ({ getState, update, attempts, api, now }) => {
         const scan = scanOf(getState());
         if (isVerdict(scan)) scanNext();
         else if (unsavedWith(scan?.code)?.isKept) attempts.keepNone();
-        update({ scanner: null, review: null });
+        const stillNeeded = Object.entries(getState().lookUps).filter(([code]) => unsavedWith(code));
+        update({ scanner: null, review: null, lookUps: Object.fromEntries(stillNeeded) });
       },
 
       /** The camera sees a code. True if it was taken. */
