@@ -48,6 +48,8 @@ export const errorCatalog = {
 
   // Raised by the app alone.
   no_connection: [0, 'No connection'],
+  other_tab: [0, 'Another tab took this over. Check the list first'],
+  phone_storage: [0, 'This phone could not store it. Free some space'],
 };
 
 /** A refusal that a person can read. On the wire it is `{ code, message, ...details }`. */

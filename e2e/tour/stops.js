@@ -49,9 +49,14 @@ export const staffStops = {
     const settling = guide.phone.network.cut('POST /cashouts/settle');
     await guide.tap('Save');
     await guide.look('cashout not saved');
+    await cashout.enter({ amount: '8,888,888.88' });
+    await cashout.confirmAndSave();
+    await guide.look('has to be checked first');
     settling.stop();
     await guide.look('None, from any phone');
     await guide.tap('Got it');
+    await guide.look('Confirm and Save again');
+    await guide.tap('Dismiss');
     await cashout.enter({ customer: 'Dana Ruiz', amount: '20' });
     await cashout.confirmAndSave();
     await guide.look('Next customer');

@@ -61,6 +61,7 @@ const EXPECTED = {
     GET /vouchers
     POST /vouchers
     POST /vouchers/batch
+    POST /vouchers/settle
     POST /vouchers/search
     GET /vouchers/batches
     GET /vouchers/batch/:id

@@ -178,8 +178,9 @@ export const staffAt = (environment, phone, counter, screen) => {
       action('Save a new cashout', 14, () => true, payNextCustomer),
       action('correct the amount', 20, visitOnForm, correctAmount),
       action('scan a voucher', 6, () => books.vouchers.length > 0, scanVoucher),
-      action('see to the scanned voucher', 120, screen.scan, followScreen),
+      action('see to the scanned voucher', 120, () => screen.scan() && !scanned?.isTaken, followScreen),
       action('do what a notice says', 30, () => screen.notices().length > 0, followScreen),
+      action('scan the next voucher', 20, () => screen.scan() && scanned?.isTaken, scanVoucher),
       action('give a payout up', 3, dismissible, giveUp),
     ],
   };

@@ -122,7 +122,7 @@ export const BUGS = {
     [
       SCANNER,
       'unsaved.find(({ id }) => id === orderId)',
-      'unsaved.find(({ id }) => id === orderId) ?? getState().unsaved[0]',
+      'unsaved.find(({ id }) => id === orderId) ?? getState().unsaved.find(codeOf)',
     ],
   ],
   'outcome-clears-the-correction': [[PAYOUTS, 'a.request.amountCents === b.request.amountCents', 'true']],

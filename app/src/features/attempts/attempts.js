@@ -140,10 +140,7 @@ export const createAttempts = ({
     await adoptStored();
     if (takenOver.some((other) => kind.replaces(order, other))) {
       takenOver = notReplacedBy(order, takenOver);
-      throw new AppError('other_tab', {
-        status: 0,
-        message: 'Another tab took this over. Check the list first',
-      });
+      throw new AppError('other_tab');
     }
     if (state.status === 'found') return kind.isSame(order, state.attempt) ? {} : { unsaved: keeping(order) };
     if (state.status !== 'unknown') return send(order);

@@ -3,10 +3,7 @@ import { AppError } from '@store-staff/core/errors';
 const EMPTY = { attempt: null, result: null, unsaved: [] };
 
 const failStorage = () => {
-  throw new AppError('phone_storage', {
-    status: 0,
-    message: 'This phone could not store it. Free some space',
-  });
+  throw new AppError('phone_storage');
 };
 
 // A result is stored only once it was in view. Without one, the next launch settles the attempt and announces it.

@@ -1,5 +1,8 @@
 import {
-  acknowledge, ANA, cut, wordsAt,
+  acknowledge,
+  ANA,
+  cut,
+  wordsAt,
   setUpCounter,
   DANA,
   never,
