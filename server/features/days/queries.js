@@ -12,11 +12,6 @@ const submittedReadings = (db, $) =>
     .innerJoin('machine_readings as reading', 'reading.shiftReportId', 'shift.id')
     .where('submittedAt', 'is not', null);
 
-const readings = prepared((db, $) =>
-  submittedReadings(db, $).select(['shiftReportId', 'machineId', ...READING_FIELDS]),
-);
-export const selectSubmittedReadings = ({ db, storeId }, from, to) => readings(db, { storeId, from, to });
-
 const sums = prepared((db, $) =>
   submittedReadings(db, $)
     .select(({ fn }) => ['machineId', ...READING_FIELDS.map((field) => fn.sum(field).as(field))])

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { STORE_FIELDS } from '#core/formulas';
 import { date, each, flag, id, instant, int, object, record, text } from '#server/http/replyShapes.js';
 import { Cashout } from '../cashouts/replies.js';
+import { Finding } from '../findings/replies.js';
 import { machineTotals, report } from '../totals/replies.js';
 
 const MachineNet = object({
@@ -27,6 +28,7 @@ export const StoreReport = record('StoreReport', {
       needsLockReason: flag,
     }),
   ),
+  findings: z.array(Finding),
   ...each(['machines', 'duplicateReadings'], z.array(MachineNet)),
   ...each(['pendingCashouts', 'reversals', 'selfApprovals'], z.array(Cashout)),
 });

@@ -7,13 +7,14 @@ import { readSnapshot } from '#server/db/transactions.js';
 import { findReopening } from '../audit/service.js';
 import { presentCashout } from '../cashouts/present.js';
 import { selectNotableCashouts } from '../cashouts/queries.js';
+import { selectFindings } from '../findings/service.js';
 import { findLock, refuseFutureDate } from '../locks/dayLocks.js';
 import { selectMachines } from '../machines/queries.js';
 import { selectShifts } from '../shifts/queries.js';
 import { selectDayGroups } from '../totals/cashouts.js';
 import { findStoreReport } from '../totals/queries.js';
 import { emptyStoreReport, withTotals } from '../totals/storeReport.js';
-import { findDuplicateReadings, machineBreakdown } from './machines.js';
+import { duplicateReadingsIn, machineBreakdown } from './machines.js';
 import { describePeople } from './people.js';
 import { findUserName } from './queries.js';
 
@@ -58,6 +59,7 @@ export const describeDay = async (scope, date) => {
   const cashoutGroups = await selectDayGroups(scope, date);
   const notable = (await selectNotableCashouts(scope, date)).map((row) => presentCashout(scope, row));
   const atSubmit = totalsAtSubmit(stored);
+  const findings = await selectFindings(scope, date);
 
   return {
     ...report,
@@ -75,7 +77,8 @@ export const describeDay = async (scope, date) => {
     pendingCashouts: notable.filter(({ status }) => status === 'pending_approval'),
     reversals: notable.filter(({ decision }) => decision === 'reversed'),
     selfApprovals: notable.filter(({ selfApproved }) => selfApproved),
-    duplicateReadings: await findDuplicateReadings(scope, machines, date),
+    findings,
+    duplicateReadings: duplicateReadingsIn(findings),
     today: scope.today,
     localDate: calendarDateAt(scope.now, scope.timezone),
     localTime: formatStoreTime(scope.now, scope.timezone),

@@ -1,0 +1,77 @@
+import { addDays } from '#core/dates';
+import { groupBy } from '#core/groupBy';
+import { selectMachines } from '../machines/queries.js';
+import { selectMeterJumps, selectUnusualReadings } from '../machines/readings/history.js';
+import { selectDatedReadings } from '../machines/readings/queries.js';
+import { selectShifts } from '../shifts/queries.js';
+import { findChangedCustomers, findRepeatBonuses } from './ofCustomers.js';
+import {
+  findDrawersOff,
+  findMeterResets,
+  findSameReadings,
+  groupMeterJumps,
+  groupUnusualReadings,
+} from './ofReports.js';
+import { findPaidOverOut } from './paidOverOut.js';
+import {
+  selectCashoutsOfChangedCustomers,
+  selectCustomerChanges,
+  selectPayers,
+  selectRepeatedBonuses,
+} from './queries.js';
+
+const byDate = (records) => groupBy(records, ({ businessDate }) => businessDate);
+
+const findInReadings = async (scope, from, to, shifts) => {
+  const withDayBefore = await selectDatedReadings(scope, addDays(from, -1), to);
+  const isInRange = ({ businessDate }) => businessDate >= from;
+  const readings = withDayBefore.filter(isInRange);
+  return [
+    ...groupUnusualReadings(await selectUnusualReadings(scope, readings, from)),
+    ...findSameReadings(withDayBefore).filter(isInRange),
+    ...groupMeterJumps(await selectMeterJumps(scope, readings, from), shifts),
+    ...findMeterResets(readings),
+  ];
+};
+
+const findInCashouts = async (scope, from, to, shifts) => {
+  const shiftsOn = byDate(shifts.toSorted((one, other) => one.submittedAt.localeCompare(other.submittedAt)));
+  // A date keeps the settings of its last report, so that a later change raises or hides nothing in the past.
+  const settingsOn = (date) => shiftsOn.get(date)?.at(-1).settings ?? scope.settings;
+  const paysOut = shifts.some(({ settings }) => settings.cashoutsPayMachineOut);
+  const payers = paysOut ? await selectPayers(scope, from, to) : [];
+  const changes = await selectCustomerChanges(scope, from);
+  const ofChanged = changes.length > 0 ? await selectCashoutsOfChangedCustomers(scope, from, to) : [];
+  return [
+    ...[...byDate(payers)].flatMap(([date, ofDate]) =>
+      findPaidOverOut(ofDate, shiftsOn.get(date) ?? [], settingsOn(date)),
+    ),
+    ...findRepeatBonuses(await selectRepeatedBonuses(scope, from, to), settingsOn),
+    ...findChangedCustomers(ofChanged, changes),
+  ];
+};
+
+const largestFirst = (one, other) =>
+  Math.abs(other.amountCents) - Math.abs(one.amountCents) ||
+  ['businessDate', 'kind', 'staffName', 'machineLabel', 'customerName'].reduce(
+    (order, field) => order || (one[field] ?? '').localeCompare(other[field] ?? ''),
+    0,
+  );
+
+/** What is worth a look on these dates, largest first. `scope` is a snapshot or a transaction. */
+export const selectFindings = async (scope, from, to = from) => {
+  const shifts = (await selectShifts(scope, from, to)).filter(({ submittedAt }) => submittedAt);
+  const labelOf = new Map((await selectMachines(scope)).map(({ id, label }) => [id, label]));
+  const labelled = (record) => ({
+    ...record,
+    ...(record.machineId && { machineLabel: labelOf.get(record.machineId) }),
+    ...(record.jumps && { jumps: record.jumps.map(labelled) }),
+  });
+  return [
+    ...findDrawersOff(shifts),
+    ...(await findInReadings(scope, from, to, shifts)),
+    ...(await findInCashouts(scope, from, to, shifts)),
+  ]
+    .map(labelled)
+    .sort(largestFirst);
+};
