@@ -48,6 +48,6 @@ export const storeReportWith = (fields) => ({
   pendingCashouts: [],
   reversals: [],
   selfApprovals: [],
-  duplicateReadings: [],
+  findings: [],
   ...fields,
 });

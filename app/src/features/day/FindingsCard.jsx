@@ -1,22 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
-import SettingsRow from '@/components/molecules/SettingsRow/SettingsRow';
+import FindingRow from './FindingRow';
+import FoldedRows from './FoldedRows';
 
-const FindingsCard = ({ findings }) => {
-  const navigation = useNavigation();
-  if (findings.length === 0) return null;
-  return (
-    <SectionCard flush title="Worth a look" right={String(findings.length)}>
-      {findings.map(({ title, detail, link }, index) => (
-        <SettingsRow
-          key={index}
-          title={title}
-          subtitle={detail}
-          onPress={link && (() => navigation.navigate(...link))}
-        />
-      ))}
+/** The server's findings, in its order. A report that release 1 left on the phone has none. */
+const FindingsCard = ({ findings = [], ...rowProps }) =>
+  findings.length > 0 && (
+    <SectionCard flush title="Worth a look" right={String(findings.length)} testID="findings">
+      <FoldedRows
+        rows={findings.map((finding, index) => (
+          <FindingRow key={index} finding={finding} {...rowProps} />
+        ))}
+        showAllLabel={`Show all ${findings.length} findings`}
+      />
     </SectionCard>
   );
-};
 
 export default FindingsCard;

@@ -22,13 +22,22 @@ const shiftPills = {
   changed: { tone: 'info', icon: 'swap-vertical', label: 'Changed since submit' },
   draft: { tone: 'waiting', icon: 'create-outline', label: 'Draft · not counted' },
   missing: { tone: 'bad', label: 'Missing' },
+  notDue: { tone: 'neutral', icon: 'remove-circle-outline', label: 'No report due' },
 };
 
-/** Pill props for one person of a store report's `shifts`. */
-export const shiftPill = ({ state, changedSinceSubmit }) =>
-  shiftPills[changedSinceSubmit ? 'changed' : state];
-
 export const isCounted = ({ state }) => state === 'submitted';
+
+/** False for someone who started no report and has no completed cashout, whom a lock does not wait for. */
+export const isReportDue = (shift) => isCounted(shift) || shift.needsLockReason;
+
+/** The people whom a lock would leave out, and so needs a reason for. */
+export const shiftsLeftOut = ({ shifts }) => shifts.filter(({ needsLockReason }) => needsLockReason);
+
+/** Pill props for one person of a store report's `shifts`. */
+export const shiftPill = (shift) => {
+  if (!isReportDue(shift)) return shiftPills.notDue;
+  return shiftPills[shift.changedSinceSubmit ? 'changed' : shift.state];
+};
 
 export const describeLock = ({ lockedByName, lockedAtLabel }) =>
   `Locked by ${lockedByName}, ${lockedAtLabel}`;

@@ -17,5 +17,6 @@ export const styles = StyleSheet.create({
   words: { flex: 1, gap: space.xxs },
   tight: { rowGap: space.xxs, columnGap: space.md },
   shrink: { flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   amount: { marginLeft: 'auto' },
 });

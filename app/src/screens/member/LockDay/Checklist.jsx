@@ -4,8 +4,7 @@ import FormField from '@/components/molecules/FormField/FormField';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
 import SettingsRow from '@/components/molecules/SettingsRow/SettingsRow';
 import DecisionCard from '@/features/cashouts/DecisionCard/DecisionCard';
-import { shiftsLeftOut } from '@/features/day/findings';
-import { isCounted } from '@/features/day/labels';
+import { isCounted, shiftsLeftOut } from '@/features/day/labels';
 import ShiftRow from '@/features/day/ShiftRow';
 import { styles } from './styles';
 

@@ -6,7 +6,7 @@ import CheckRow from '@/components/molecules/CheckRow/CheckRow';
 import Dialog from '@/components/molecules/Dialog/Dialog';
 import Line from '@/components/molecules/Line/Line';
 import Notice from '@/components/molecules/Notice/Notice';
-import { shiftsLeftOut } from '@/features/day/findings';
+import { shiftsLeftOut } from '@/features/day/labels';
 import { useHasElapsed } from '@/hooks/useHasElapsed';
 import { styles } from './styles';
 import { formatTimeLeft } from './timeLeft';

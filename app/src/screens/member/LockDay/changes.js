@@ -1,6 +1,6 @@
 import { STORE_FIELDS } from '@store-staff/core/formulas';
 import { figureLabels } from '@store-staff/core/messages';
-import { describeMove } from '@/features/day/findings';
+import { describeMove } from '@/features/day/dayEvents';
 import { isCounted } from '@/features/day/labels';
 
 const FIGURES = [

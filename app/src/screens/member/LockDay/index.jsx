@@ -10,9 +10,9 @@ import EmptyState from '@/components/molecules/EmptyState/EmptyState';
 import Notice from '@/components/molecules/Notice/Notice';
 import QueryState from '@/components/molecules/QueryState/QueryState';
 import Screen from '@/components/molecules/Screen/Screen';
-import { findingsOf, shiftsLeftOut } from '@/features/day/findings';
+import EventsCard from '@/features/day/EventsCard';
 import FindingsCard from '@/features/day/FindingsCard';
-import { dayTitle, describeLock } from '@/features/day/labels';
+import { dayTitle, describeLock, shiftsLeftOut } from '@/features/day/labels';
 import { useOpenDay } from '@/features/day/useOpenDay';
 import { changesBetween } from './changes';
 import Checklist from './Checklist';
@@ -93,8 +93,9 @@ const LockDay = ({ navigation, route }) => {
                   )}
                 />
               )}
+              <FindingsCard findings={report.findings} />
               <Checklist report={report} control={control} onOpenReport={openReport} />
-              <FindingsCard findings={findingsOf(report)} />
+              <EventsCard report={report} />
             </>
           ) : (
             <Locked report={report} onOpenReport={openReport} />

@@ -8,7 +8,7 @@ import QueryState from '@/components/molecules/QueryState/QueryState';
 import Screen from '@/components/molecules/Screen/Screen';
 import StaleNotice from '@/components/molecules/StaleNotice/StaleNotice';
 import { useIfStillToday } from '@/data/home';
-import { findingsOf } from '@/features/day/findings';
+import EventsCard from '@/features/day/EventsCard';
 import FindingsCard from '@/features/day/FindingsCard';
 import { dayTitle } from '@/features/day/labels';
 import ReopenDialog from '@/features/day/ReopenDialog';
@@ -122,6 +122,7 @@ const Day = ({ date }) => {
                 totals={totals}
                 badge={(report || hasTyped) && <SyncBadge draft={draft} />}
               />
+              <FindingsCard findings={report?.findings} />
               {report && <Standing report={report} />}
               {report && <ShiftsCard shifts={report.shifts} />}
             </>
@@ -136,7 +137,7 @@ const Day = ({ date }) => {
                 chain={chain}
                 bankStartProblem={submission.bankStartProblem}
               />
-              {report?.lock && <FindingsCard findings={findingsOf(report)} />}
+              {report && <EventsCard report={report} />}
               {report?.lock && <TrailCard date={date} />}
             </>
           }

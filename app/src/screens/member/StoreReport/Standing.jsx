@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { countOf } from '@store-staff/core/text';
 import ListCard from '@/components/molecules/ListCard/ListCard';
 import Notice from '@/components/molecules/Notice/Notice';
-import { describeChangeSinceSubmit, findingsOf, shiftsLeftOut } from '@/features/day/findings';
-import { describeLock } from '@/features/day/labels';
+import { describeChangeSinceSubmit } from '@/features/day/dayEvents';
+import { describeLock, shiftsLeftOut } from '@/features/day/labels';
 import Reopened from '@/features/shift/Reopened';
 
 /** What has happened to the day, and what it still waits for. */
@@ -23,11 +23,9 @@ const Standing = ({ report }) => {
   }
 
   const missingCount = shiftsLeftOut(report).length;
-  const findingCount = findingsOf(report).length;
   const waiting = [
     pendingCashouts.length > 0 && `${countOf(pendingCashouts.length, 'cashout')} to decide`,
     missingCount > 0 && `${countOf(missingCount, 'shift')} not in`,
-    findingCount > 0 && `${countOf(findingCount, 'thing')} worth a look`,
   ].filter(Boolean);
   return (
     <>

@@ -2,8 +2,16 @@ import { formatDate } from '@store-staff/core/dates';
 import { storeFinalOf } from '@store-staff/core/formulas';
 import { cashoutStatusLabels, cashoutTypeLabels, figureLabels } from '@store-staff/core/messages';
 import { html } from '@/device/html';
-import { findingsOf } from '@/features/day/findings';
-import { describeLock, isCounted, machineLabel, moneyOrDash, shiftPill } from '@/features/day/labels';
+import { eventsOf } from '@/features/day/dayEvents';
+import { describeFinding } from '@/features/day/findingWording';
+import {
+  describeLock,
+  isCounted,
+  machineLabel,
+  moneyOrDash,
+  shiftPill,
+  shiftsLeftOut,
+} from '@/features/day/labels';
 import { EXPENSE_FIELDS } from './figures';
 import { pageStyles, ticketStyles } from './sheetStyles';
 
@@ -68,8 +76,8 @@ const cashouts = ({ byType, completedCents, pendingCents, rejectedCents }) =>
       ${row('Rejected or reversed', [rejectedCents])}
     </table>`;
 
-const uncountedNote = ({ shifts }) => {
-  const names = shifts.filter((shift) => !isCounted(shift)).map(({ staffName }) => staffName);
+const uncountedNote = (report) => {
+  const names = shiftsLeftOut(report).map(({ staffName }) => staffName);
   return names.length > 0 && html`<p class="note">No submitted shift report from: ${names.join(', ')}</p>`;
 };
 
@@ -100,11 +108,14 @@ const machinesTable = ({ businessDate, lock, machines, totalInCents, totalOutCen
       ],
     )}`;
 
-const findingsList = (findings) =>
-  findings.length > 0 &&
-  html`<h2>Worth a look</h2>
+const remarks = (heading, items) =>
+  items.length > 0 &&
+  html`<h2>${heading}</h2>
     <ul>
-      ${findings.map(({ title, detail }) => html`<li><b>${title}.</b> ${detail}</li>`)}
+      ${items.map(
+        ({ title, amount, who, detail }) =>
+          html`<li><b>${[title, amount, who].filter(Boolean).join(' · ')}.</b> ${detail}</li>`,
+      )}
     </ul>`;
 
 const sheet = (styles, storeName, report, body) =>
@@ -134,6 +145,7 @@ export const detailedSheet = (storeName, report) =>
       <section>${cashouts(report.cashouts)}</section>
     </div>`,
     shiftsTable(report),
-    findingsList(findingsOf(report)),
+    remarks('Worth a look', (report.findings ?? []).map(describeFinding)),
+    remarks('Also on this day', eventsOf(report)),
     machinesTable(report),
   ]);

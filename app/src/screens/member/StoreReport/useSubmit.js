@@ -1,7 +1,7 @@
 import { storeSubmitSchema } from '@store-staff/core/schemas/reports';
 import { useState } from 'react';
 import { useSubmitDraft } from '@/data/reports';
-import { describeMove } from '@/features/day/findings';
+import { describeMove } from '@/features/day/dayEvents';
 import { BANK_START, FIELD_ORDER } from './figures';
 
 const BANK_START_MISSING = storeSubmitSchema.shape[BANK_START].safeParse(null).error.issues[0].message;

@@ -1,22 +1,8 @@
-import { formatDate } from '@store-staff/core/dates';
 import { formatMoney } from '@store-staff/core/money';
 import { isCounted } from './labels';
 
 const shiftLink = (date, staffId) => ['StaffShift', { date, staffId }];
 const receiptLink = ({ id }) => ['Receipt', { cashoutId: id }];
-
-const duplicates = ({ businessDate, duplicateReadings }) =>
-  duplicateReadings.map(({ label, inCents, outCents, reports }) => {
-    const authors = reports.map(({ staffName, businessDate: date }) =>
-      date === businessDate ? staffName : `${staffName} (${formatDate(date, 'short')})`,
-    );
-    const { staffId } = reports.findLast((report) => report.businessDate === businessDate);
-    return {
-      title: `Same reading twice: ${label}`,
-      detail: `IN ${formatMoney(inCents)} and OUT ${formatMoney(outCents)}, from ${authors.join(' and ')}. Each report is counted.`,
-      link: shiftLink(businessDate, staffId),
-    };
-  });
 
 const negativeStoreFinal = ({ submittedAt, finalCents }) =>
   submittedAt && finalCents < 0
@@ -75,8 +61,7 @@ const selfApprovals = (report) =>
     link: receiptLink(cashout),
   }));
 
-const FINDERS = [
-  duplicates,
+const KINDS = [
   negativeStoreFinal,
   negativeShiftFinals,
   changedStoreReport,
@@ -85,8 +70,5 @@ const FINDERS = [
   selfApprovals,
 ];
 
-/** What deserves a look but does not stop a lock: `{ title, detail, link }`, a link being a screen and its params. */
-export const findingsOf = (report) => FINDERS.flatMap((find) => find(report));
-
-/** The people whom a lock would leave out, and so needs a reason for. */
-export const shiftsLeftOut = ({ shifts }) => shifts.filter(({ needsLockReason }) => needsLockReason);
+/** What happens on ordinary days too: `{ title, detail, link }`, a link being a screen and its params. */
+export const eventsOf = (report) => KINDS.flatMap((find) => find(report));
