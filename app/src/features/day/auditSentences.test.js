@@ -50,6 +50,7 @@ const sentenceOf = (action, fields) =>
         settings_changed: SETTINGS_CHANGE,
         machine_changed: MACHINE_CHANGE,
         customer_changed: CUSTOMER_CHANGE,
+        store_renamed: { from: 'Maple', to: 'Oak' },
       }[action] ?? DETAILS,
     ...fields,
   }).sentence;
@@ -80,6 +81,10 @@ test('each sentence says who did what', () => {
     'Alex deactivated Sam’s account',
     'Alex reactivated Sam’s account',
     'Alex removed Sam from the store',
+    'Alex corrected Sam’s name',
+    'Alex issued a password reset code for Sam',
+    'Alex confirmed the staff list after a restore',
+    'Alex renamed the store from Maple to Oak',
     'Alex erased Sam’s personal data',
   ]);
 });
