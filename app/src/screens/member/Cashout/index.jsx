@@ -15,6 +15,8 @@ import CustomerToday from './CustomerToday';
 import TypeCard from './TypeCard';
 import { useLinkedCustomer } from './useLinkedCustomer';
 
+const TOP = { y: 0, animated: false };
+
 const Cashout = ({ navigation, route }) => {
   const store = useStore();
   const counter = useCounter();
@@ -28,7 +30,7 @@ const Cashout = ({ navigation, route }) => {
 
   const scrollRef = useRef(null);
   useEffect(() => {
-    if (formCount > 0) scrollRef.current?.scrollTo({ y: 0, animated: false });
+    if (formCount > 0) scrollRef.current?.scrollTo(TOP);
   }, [formCount]);
 
   const searchRef = useRef(null);
@@ -39,6 +41,12 @@ const Cashout = ({ navigation, route }) => {
     const found = formProblemsOf(counter.getState());
     const field = (found.customer && searchRef) || (found.amount && amountRef) || textRef;
     field.current?.focus();
+  };
+
+  const moveOnToAmount = () => {
+    amountRef.current?.focus();
+    // Focusing scrolled to where the amount was, under the matches that are about to go.
+    scrollRef.current?.scrollTo(TOP);
   };
 
   const chooseType = (value) =>
@@ -67,7 +75,7 @@ const Cashout = ({ navigation, route }) => {
           searchRef={searchRef}
           value={customer}
           onChange={counter.chooseCustomer}
-          onFound={() => amountRef.current?.focus()}
+          onFound={moveOnToAmount}
           error={customerProblem}
         />
       </SectionCard>
