@@ -3,7 +3,8 @@ const createRowMaker = (names) => {
   const blank = JSON.parse(JSON.stringify(Object.fromEntries(names.map((name) => [name, null]))));
   return (values) => {
     const row = { ...blank };
-    for (let index = 0; index < names.length; index += 1) row[names[index]] = values[index];
+    for (let index = 0; index < names.length; index += 1)
+      if (values[index] !== null) row[names[index]] = values[index];
     return row;
   };
 };

@@ -1,6 +1,6 @@
 import { formatStoreMoment } from '#core/storeTime';
 
-/** Completes the row in place: copying each one would double the time that a list takes. */
+/** Completes the row in place: with a copy of each, a page of history takes half as much CPU time again. */
 export const presentCashout = (scope, row) => {
   row.seq = undefined;
   row.localDate ??= row.businessDate;
