@@ -28,4 +28,16 @@ test('the demo store has a locked month, a day to close, and records that add up
   assert.equal(home.approvalCount, 1);
   assert.equal(home.storeReportDate, days[1].businessDate);
   assert.deepEqual(await checkRecords(server.db), []);
+
+  const nights = createMember(server, manager.session, manager.session.user.stores[1].id);
+  const { storeReportDate } = await nights.get('/home');
+  const { shifts } = await nights.get(`/days/${storeReportDate}/store-report`);
+  assert.equal(shifts.length, 2);
+  for (const { staffId } of shifts) {
+    const report = await nights.get(`/days/${storeReportDate}/shift-reports/${staffId}`);
+    assert.equal(report.payoutCents, report.totalOutCents);
+    assert.ok(report.readings.every(({ metersNow }) => metersNow));
+    assert.ok(report.countedCents > 0 && Math.abs(report.overShortCents) <= 500);
+    assert.deepEqual(report.jumps, []);
+  }
 });
