@@ -23,3 +23,12 @@ export const summarizeCashouts = (groups, filter = {}) => {
     ),
   };
 };
+
+/** Two results of `summarizeCashouts` as one. */
+export const addCashoutTotals = (totals, more) =>
+  Object.fromEntries(
+    Object.entries(totals).map(([name, value]) => [
+      name,
+      name === 'byType' ? addCashoutTotals(value, more[name]) : value + more[name],
+    ]),
+  );

@@ -32,6 +32,8 @@ export const reportStatusLabels = { draft: 'Draft', submitted: 'Submitted', lock
 
 export const roleLabels = { staff: 'Staff', manager: 'Manager' };
 
+export const meterLabels = { metersBefore: 'Before', metersNow: 'Now' };
+
 export const figureLabels = {
   in1Cents: 'IN 1',
   in2Cents: 'IN 2',

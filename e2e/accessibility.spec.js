@@ -3,6 +3,7 @@ import { expect, test } from './fixtures/index.js';
 import { openBusyStore } from './tour/busyStore.js';
 import { Guide } from './tour/Guide.js';
 import { allowLargeText } from './tour/largeText.js';
+import { meterStops } from './tour/meterStops.js';
 import { closingStops, guestStops, managingStops, staffStops, storelessStops } from './tour/stops.js';
 
 const removedFromStore = async ({ manager }) => {
@@ -15,6 +16,7 @@ const TOURS = [
   ['a guest', guestStops, () => null],
   ['someone without a store', storelessStops, removedFromStore],
   ['staff', staffStops, ({ staff }) => staff],
+  ['a store that reads meters and counts drawers', meterStops, ({ staff }) => staff],
   ['a manager closing the day', closingStops, ({ manager }) => manager],
   ['a manager under Manage', managingStops, ({ manager }) => manager],
 ];

@@ -15,7 +15,9 @@ const zeroWhenBlank = entryCents()
   .transform((cents) => cents ?? 0);
 
 const howMany = `Enter a whole number up to ${MAX_BILL_COUNT}`;
-export const billCount = z.int(howMany).min(0, howMany).max(MAX_BILL_COUNT, howMany);
+const billCount = z.int(howMany).min(0, howMany).max(MAX_BILL_COUNT, howMany);
+
+export const typedBillCount = z.string().trim().regex(/^\d*$/, howMany).transform(Number).pipe(billCount);
 
 const cashCount = z
   .partialRecord(z.enum([...BILLS, ...COINS].map(String)), billCount, 'Send a count for each bill and coin')

@@ -19,6 +19,10 @@ export class ShiftReportScreen extends AppScreen {
     return this.#byTestId('sync-badge');
   }
 
+  get drawer() {
+    return this.#byTestId('drawer');
+  }
+
   get inputs() {
     return this.page.getByRole('textbox');
   }

@@ -1,5 +1,6 @@
 // What a user does on the Shift Report and Store Report screens.
 import { STORE_FIELDS } from '#core/formulas';
+import { DEFAULT_SETTINGS } from '#core/settings';
 import * as logic from '../../app/src/features/drafts/logic/draft.js';
 import {
   fieldsOfMachine,
@@ -28,13 +29,17 @@ export const openReports = (environment, phone, app) => {
   const isShift = () => live.kind === SHIFT_REPORT;
   const isEditable = () => live !== null && !logic.isClosed(current());
   const isRefused = () => live !== null && logic.refusalOf(current()) !== null;
-  const machines = () =>
-    shiftForm.machinesOnForm(current(), drafts.cached(live)?.machines ?? server.machines);
-  const fields = () => (isShift() ? shiftForm.fieldOrder(machines()) : STORE_FIELDS);
+  const sheet = () => ({
+    machines: shiftForm.machinesOnForm(current(), drafts.cached(live)?.machines ?? server.machines),
+    settings: DEFAULT_SETTINGS,
+  });
+  const stopsOf = (shown) => shiftForm.fieldOrder(shown).filter((name) => shiftForm.isStop(current(), shown, name));
+  const fields = () => (isShift() ? stopsOf(sheet()) : STORE_FIELDS);
+  const unreadMachine = () => shiftForm.entriesOf(current(), sheet()).find(({ isMissing }) => isMissing)?.machine;
   const valueIn = (name) => logic.shownField(current(), name).value;
   const gaps = () =>
     isShift()
-      ? shiftForm.fieldsToFix(current(), machines())
+      ? shiftForm.fieldsToFix(current(), sheet())
       : STORE_FIELDS.filter(
           (name) => valueIn(name) === undefined || (name === 'bankStartCents' && valueIn(name) === null),
         );
@@ -95,8 +100,8 @@ export const openReports = (environment, phone, app) => {
   };
 
   const markNoActivity = () => {
-    const [{ id }] = shiftForm.missingMachines(current(), machines());
-    return type(Object.fromEntries(fieldsOfMachine(id).map((name) => [name, asTyped(random, 0)])));
+    const names = Object.values(fieldsOfMachine(unreadMachine().id).amounts);
+    return type(Object.fromEntries(names.map((name) => [name, asTyped(random, 0)])));
   };
 
   const resolveConflict = () => {
@@ -191,7 +196,7 @@ export const openReports = (environment, phone, app) => {
       {
         name: 'tap No activity',
         weight: 12,
-        when: () => isEditable() && isShift() && shiftForm.missingMachines(current(), machines()).length > 0,
+        when: () => isEditable() && isShift() && Boolean(unreadMachine()),
         run: markNoActivity,
       },
       {

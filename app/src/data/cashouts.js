@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { queryClient } from './queryClient';
+import { addToKeptReport, reloadKeptReport } from './shifts';
 import { usePagedList, useStoreApi } from './storeScope';
 
 // Approving is one tap. If its card left at once, a double tap would approve the one that moves up.
@@ -16,6 +17,7 @@ export const noteCashoutSaved = (api, cashout, customer) => {
     const latest = { ...customer, lastCashoutDate: cashout.businessDate };
     return { ...suggestions, recentCustomers: [latest, ...others] };
   });
+  addToKeptReport(api, cashout);
   queryClient.invalidateQueries({ queryKey: api.key(), refetchType: 'none' });
   queryClient.setQueryData(cashoutKey(api, cashout.id), cashout);
 };
@@ -86,6 +88,7 @@ export const useDecideCashout = (id) => {
     mutationFn: ({ action, reason }) => api.post(`/cashouts/${id}/${action}`, { reason }),
     onSuccess: (cashout) => {
       queryClient.setQueryData(cashoutKey(api, id), cashout);
+      reloadKeptReport(api, cashout);
       if (cashout.decision === 'approved') setTimeout(() => api.invalidate(), APPROVED_STAYS_MS);
       else api.invalidate();
     },

@@ -15,7 +15,9 @@ const useMachineWrite = (write) => {
   return useMutation({ mutationFn: (input) => write(api, input), onSettled: () => void api.invalidate() });
 };
 
-export const useAddMachines = () => useMachineWrite((api, labels) => api.post('/machines/batch', { labels }));
+export const useAddMachines = () => useMachineWrite((api, batch) => api.post('/machines/batch', batch));
+
+export const useChangeAllMachines = () => useMachineWrite((api, changes) => api.patch('/machines', changes));
 
 export const useChangeMachine = () =>
   useMachineWrite((api, { id, ...changes }) => api.patch(`/machines/${id}`, changes));

@@ -18,10 +18,10 @@ export const useReport = (name, date, options) => {
 /** Syncs a draft at once. Resolves to its sync state. */
 export const useSaveDraft = (draft) => useMutation({ mutationFn: () => draft.saveNow() });
 
-export const useSubmitDraft = (draft) => {
+export const useSubmitDraft = (draft, body) => {
   const api = useStoreApi();
   return useMutation({
-    mutationFn: () => draft.submit(),
+    mutationFn: () => draft.submit(body),
     // After a failure too: the reply alone may have been lost. Not awaited, since offline it would take a while.
     onSettled: () => {
       api.invalidate();

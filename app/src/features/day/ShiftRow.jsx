@@ -6,6 +6,7 @@ import Pill from '@/components/atoms/Pill/Pill';
 import Row from '@/components/atoms/Row/Row';
 import Text from '@/components/atoms/Text/Text';
 import Touchable from '@/components/atoms/Touchable/Touchable';
+import { overShortLook } from '@/features/shift/overShort';
 import { moneyOrDash, shiftPill } from './labels';
 import { styles } from './styles';
 
@@ -13,6 +14,8 @@ import { styles } from './styles';
 const ShiftRow = ({ shift }) => {
   const navigation = useNavigation();
   const { businessDate: date, staffId, staffName, payoutCents, finalCents } = shift;
+  const drawer =
+    Number.isInteger(shift.overShortCents) && overShortLook(shift.overShortCents, shift.settings);
   const isShort = finalCents < 0;
   return (
     <Touchable onPress={() => navigation.navigate('StaffShift', { date, staffId })} style={styles.row}>
@@ -30,6 +33,11 @@ const ShiftRow = ({ shift }) => {
           <Text variant="caption" tone={isShort ? 'bad' : 'muted'} weight={isShort && 'bold'} numeric>
             Final {moneyOrDash(finalCents)}
           </Text>
+          {drawer && (
+            <Text variant="caption" tone={drawer.tone} weight={drawer.tone === 'bad' && 'bold'} numeric>
+              {`Drawer: ${drawer.label}`}
+            </Text>
+          )}
         </Row>
       </View>
       <Icon name="chevron-forward" tone="muted" size={18} />

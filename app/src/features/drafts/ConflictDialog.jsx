@@ -5,7 +5,7 @@ import CheckRow from '@/components/molecules/CheckRow/CheckRow';
 import Dialog from '@/components/molecules/Dialog/Dialog';
 import { conflictsOf } from './logic/draft';
 import { useDraftState } from './useDraft';
-import { fieldLabel, valueLabel } from './wording';
+import { fieldLabel, fieldValueLabel } from './wording';
 
 // A choice is about the value that was shown. If the other phone changes it again, the question is new.
 const questionOf = ({ name, theirs }) => `${name}=${theirs}`;
@@ -46,8 +46,8 @@ const ConflictDialog = ({ draft, machines, onClose }) => {
             <Text variant="strong" tone="title">
               {label}
             </Text>
-            {option('mine', 'This phone', valueLabel(conflict.value, conflict.text))}
-            {option('theirs', 'Other phone', valueLabel(conflict.theirs))}
+            {option('mine', 'This phone', fieldValueLabel(conflict.name, conflict.value, conflict.text))}
+            {option('theirs', 'Other phone', fieldValueLabel(conflict.name, conflict.theirs))}
           </View>
         );
       })}

@@ -23,17 +23,16 @@ const useTidyOnMovingOn = (draft, chain, name) =>
       chain.store.subscribe(({ current }, before) => {
         if (before.current !== name || current === name) return;
         const { text, value } = shownField(draft.getState().draft, name);
-        if (value !== undefined && text !== writeText(name, value))
-          draft.edit({ [name]: writeText(name, value) });
+        if (value !== undefined && text !== writeText(value)) draft.edit({ [name]: writeText(value) });
       }),
     [draft, chain, name],
   );
 
 /**
  * A MoneyField that types into a draft. `whenBlank` is its error while it is empty. With `outlineOnly`, errors
- * mark the field and the caller words them.
+ * mark the field, as `isWrong` does, and the caller words them.
  */
-const DraftMoneyField = ({ draft, chain, name, whenBlank, outlineOnly, ...props }) => {
+const DraftMoneyField = ({ draft, chain, name, whenBlank, outlineOnly, isWrong, ...props }) => {
   const { problem, inputProps } = useDraftInput(draft, chain, name);
   const isReadOnly = useIsReadOnly(draft);
   const error = problem ?? (inputProps.value.trim() === '' && whenBlank);
@@ -44,7 +43,7 @@ const DraftMoneyField = ({ draft, chain, name, whenBlank, outlineOnly, ...props 
       {...inputProps}
       {...RETURN_KEY}
       readOnly={isReadOnly}
-      error={outlineOnly ? Boolean(error) : error}
+      error={outlineOnly ? Boolean(error || isWrong) : error}
       onSubmitEditing={chain.next}
       {...props}
     />

@@ -9,7 +9,7 @@ import Notice from '@/components/molecules/Notice/Notice';
 import { isClosed, refusalOf, unsyncedOf } from './logic/draft';
 import { styles } from './styles';
 import { useDraftState } from './useDraft';
-import { fieldLabel, valueLabel } from './wording';
+import { fieldLabel, fieldValueLabel } from './wording';
 
 const SHOWN_AT_FIRST = 8;
 
@@ -32,7 +32,7 @@ const RefusedNotice = ({ draft, machines, children }) => {
             key={name}
             role="listitem"
             label={fieldLabel(name, machines)}
-            value={valueLabel(value, text)}
+            value={fieldValueLabel(name, value, text)}
           />
         ))}
       </View>

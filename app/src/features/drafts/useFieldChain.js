@@ -6,9 +6,12 @@ import { createStore } from 'zustand';
 const CLEAR_ABOVE_DP = 72;
 const CLEAR_BELOW_DP = 64;
 
+const everyField = () => true;
+
 const createFieldChain = () => {
   const store = createStore(() => ({
     order: [],
+    isStop: everyField,
     current: null,
     isTyping: false,
     awaited: null,
@@ -50,9 +53,10 @@ const createFieldChain = () => {
   };
 
   const step = (from, by) => {
-    const { order } = store.getState();
-    const name = order[order.indexOf(from) + by];
-    if (name) focus(name);
+    const { order, isStop } = store.getState();
+    let index = order.indexOf(from) + by;
+    while (order[index] && !isStop(order[index])) index += by;
+    if (order[index]) focus(order[index]);
     else if (by > 0) stopTyping();
   };
 
@@ -96,10 +100,10 @@ const createFieldChain = () => {
   };
 };
 
-/** Moves the focus through the fields named in `order` (keep that array stable) with the keyboard open. */
-export const useFieldChain = (order) => {
+/** Moves the focus through the fields of `order` for which `isStop` holds, with the keyboard open. Keep both stable. */
+export const useFieldChain = (order, isStop = everyField) => {
   const [chain] = useState(createFieldChain);
-  useEffect(() => chain.store.setState({ order }), [chain, order]);
+  useEffect(() => chain.store.setState({ order, isStop }), [chain, order, isStop]);
   useEffect(() => {
     // Android's Back closes the keyboard and leaves the field focused.
     const subscription = Keyboard.addListener('keyboardDidHide', chain.stopTyping);

@@ -1,18 +1,47 @@
-import { figureLabels } from '@store-staff/core/messages';
+import { BILLS, COINS } from '@store-staff/core/drawer';
+import { figureLabels, meterLabels } from '@store-staff/core/messages';
 import { formatMoney } from '@store-staff/core/money';
-import { NOTE, splitField } from './logic/kinds';
+import { CASH_COUNT, NOTE, splitField } from './logic/kinds';
+
+const LABELS = {
+  ...figureLabels,
+  [NOTE]: 'Note',
+  [CASH_COUNT]: 'Bills and coins',
+  noActivity: 'No activity',
+  resetReason: 'Meter reset',
+};
+
+/** `Start`, `IN 1` or `IN 1 Now`. */
+export const boxLabel = (name) => {
+  const { meters, figure } = splitField(name);
+  return meters ? `${LABELS[figure]} ${meterLabels[meters]}` : LABELS[figure];
+};
 
 /** `Start`, `Note` or `Machine 3 IN 1`. */
 export const fieldLabel = (name, machines = []) => {
-  if (name === NOTE) return 'Note';
-  const { machineId, figure } = splitField(name);
-  if (!machineId) return figureLabels[figure];
-  return `${machines.find(({ id }) => id === machineId)?.label ?? 'Machine'} ${figureLabels[figure]}`;
+  const { machineId } = splitField(name);
+  if (!machineId) return boxLabel(name);
+  return `${machines.find(({ id }) => id === machineId)?.label ?? 'Machine'} ${boxLabel(name)}`;
 };
+
+/** A bill or a coin: `$20` or `25¢`. */
+export const pieceLabel = (cents) => (BILLS.includes(cents) ? `$${cents / 100}` : `${cents}¢`);
+
+/** `4 × $100, 20 × 25¢` */
+export const describeCashCount = (cashCount) =>
+  [...BILLS, ...COINS]
+    .filter((cents) => cashCount[cents] > 0)
+    .map((cents) => `${cashCount[cents]}\u00a0×\u00a0${pieceLabel(cents)}`)
+    .join(', ');
 
 /** A field's value in words. Text that could not be read is quoted as typed. */
 export const valueLabel = (value, text) => {
   if (value === undefined) return `“${text}”`;
   if (value === null) return 'blank';
+  if (value === true) return 'yes';
   return typeof value === 'number' ? formatMoney(value) : value;
 };
+
+/** As `valueLabel`, for a field of any kind. */
+export const fieldValueLabel = (name, value, text) =>
+  name === CASH_COUNT && value ? describeCashCount(JSON.parse(value)) : valueLabel(value, text);

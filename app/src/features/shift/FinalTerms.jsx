@@ -2,9 +2,16 @@ import { formatMoney } from '@store-staff/core/money';
 import Line from '@/components/molecules/Line/Line';
 import Notice from '@/components/molecules/Notice/Notice';
 
-export const NEGATIVE_FINAL = 'Final is negative';
+export const negativeFinalOf = ({ cashoutsPayMachineOut }) =>
+  cashoutsPayMachineOut
+    ? {
+        title: 'Negative: OUT is subtracted twice',
+        message:
+          'Cashouts are the machines’ OUT in this store, and Final subtracts both. It need not mean that cash is missing.',
+      }
+    : { title: 'Final is negative', message: 'More went out than Start, Extra and IN together.' };
 
-const FinalTerms = ({ figures }) => (
+const FinalTerms = ({ figures, settings }) => (
   <>
     <Line label="Start" cents={figures.startCents ?? 0} />
     <Line label="Extra" sign="+" cents={figures.extraCents ?? 0} />
@@ -17,9 +24,7 @@ const FinalTerms = ({ figures }) => (
       cents={figures.payoutCents}
     />
     <Line total label="Final" cents={figures.finalCents} />
-    {figures.finalCents < 0 && (
-      <Notice tone="bad" title={NEGATIVE_FINAL} message="More went out than Start, Extra and IN together." />
-    )}
+    {figures.finalCents < 0 && <Notice tone="bad" {...negativeFinalOf(settings)} />}
   </>
 );
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { cashoutTypeLabels } from '@store-staff/core/messages';
 import Line from '@/components/molecules/Line/Line';
+import { unpaidOf } from '@/features/cashouts/unpaid';
 
 /** Payout as the sum it is. Each kind of cashout opens the ledger; `onLeave` is called first. */
 const PayoutTerms = ({ report, bonusCents, payoutCents, onLeave }) => {
@@ -11,6 +12,16 @@ const PayoutTerms = ({ report, bonusCents, payoutCents, onLeave }) => {
     navigation.navigate('Ledger', { date, staffId, ...filter });
   };
   const paidTypes = Object.entries(cashouts.byType).filter(([, cents]) => cents > 0);
+  const { rejectedCents, reversedCents } = unpaidOf(cashouts);
+  const takenBack = (label, cents) => (
+    <Line
+      label={label}
+      hint="Not in Payout, though the cash may have left the drawer"
+      tone="bad"
+      cents={cents}
+      onPress={openLedger({ status: 'rejected' })}
+    />
+  );
 
   return (
     <>
@@ -37,15 +48,8 @@ const PayoutTerms = ({ report, bonusCents, payoutCents, onLeave }) => {
           onPress={openLedger({ status: 'pending_approval' })}
         />
       )}
-      {cashouts.rejectedCents > 0 && (
-        <Line
-          label="Rejected"
-          hint="Not in Payout, though the cash may have left the drawer"
-          tone="bad"
-          cents={cashouts.rejectedCents}
-          onPress={openLedger({ status: 'rejected' })}
-        />
-      )}
+      {rejectedCents > 0 && takenBack('Rejected', rejectedCents)}
+      {reversedCents > 0 && takenBack('Reversed', reversedCents)}
     </>
   );
 };

@@ -11,7 +11,10 @@ const FULL_SIZE_CHARS = { large: 9, regular: 20, inline: 12, compact: 6 };
 const MAX_FONT_SCALE = { large: 1.1, regular: maxScale.control, inline: 1.2, compact: 1.2 };
 const ENDS_IN_CENTS = /[.,]\d\d$/;
 
-/** Holds the text as typed. The core's parser turns it into cents, so nothing is filtered or rewritten here. */
+/**
+ * Holds the text as typed. The core's parser turns it into cents, so nothing is filtered or rewritten here.
+ * A `quiet` one seldom needs typing, and stands back while it is empty.
+ */
 const MoneyField = ({
   label,
   accessibleLabel = label,
@@ -19,6 +22,7 @@ const MoneyField = ({
   value,
   error,
   hint,
+  quiet,
   style,
   ...props
 }) => {
@@ -26,7 +30,7 @@ const MoneyField = ({
   const isInline = variant === 'inline';
   const hasMessage = typeof error === 'string' || Boolean(hint);
 
-  const caption = variant !== 'large' && (
+  const caption = variant !== 'large' && label && (
     <Text
       aria-hidden
       variant={{ compact: 'caption', inline: 'body', regular: 'strong' }[variant]}
@@ -51,7 +55,8 @@ const MoneyField = ({
       style={[
         styles.money,
         inputs[variant],
-        value?.length > FULL_SIZE_CHARS[variant] && shrunkInputs[variant],
+        quiet && !value && styles.quiet,
+        (value || props.placeholder)?.length > FULL_SIZE_CHARS[variant] && shrunkInputs[variant],
       ]}
       {...props}
     />

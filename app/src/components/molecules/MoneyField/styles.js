@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { fonts, sizes, space, tabular } from '@/theme';
+import { colors, fonts, sizes, space, tabular } from '@/theme';
 
 export const inputs = StyleSheet.create({
   large: { height: 64, paddingLeft: 36, paddingVertical: 0, fontFamily: fonts.bold, fontSize: 36 },
@@ -19,6 +19,7 @@ export const styles = StyleSheet.create({
   tight: { gap: space.xxs },
   box: { justifyContent: 'center' },
   money: { textAlign: 'right', fontFamily: fonts.semibold, ...tabular },
+  quiet: { backgroundColor: colors.surface, borderColor: colors.line, fontFamily: fonts.regular },
   currency: { position: 'absolute', left: space.md, pointerEvents: 'none' },
   inline: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   inlineLabel: { flex: 1 },

@@ -16,7 +16,7 @@ export const EMPTY_DRAFT = { version: null, status: 'draft', fields: {}, edits: 
 const BLANK = { text: '', value: null };
 const REFUSAL_CODES = { submitted: 'already_submitted', locked: 'day_locked' };
 
-const fieldHolding = (name, value) => ({ text: writeText(name, value), value });
+const fieldHolding = (value) => ({ text: writeText(value), value });
 const withFields = (draft, fields) => ({ ...draft, fields: { ...draft.fields, ...fields } });
 const withUsersFields = (draft, fields) => {
   const edits = { ...draft.edits };
@@ -58,8 +58,8 @@ export const edit = (draft, name, text) => {
   return withUsersFields(draft, { [name]: settled({ text, value: readText(name, text).value, unsynced }) });
 };
 
-const mergeField = (name, field, theirs, isNewRevision) => {
-  if (!field.unsynced) return field.value === theirs ? field : fieldHolding(name, theirs);
+const mergeField = (field, theirs, isNewRevision) => {
+  if (!field.unsynced) return field.value === theirs ? field : fieldHolding(theirs);
   const { from, sent } = field.unsynced;
   if (theirs === field.unsynced.theirs && sent.length === 0) return field;
   return settled({
@@ -75,7 +75,7 @@ export const merge = (draft, { version, status }, values) => {
   const changes = {};
   for (const name of Object.keys({ ...draft.fields, ...values })) {
     const field = draft.fields[name] ?? BLANK;
-    const merged = mergeField(name, field, values[name] ?? null, isNewRevision);
+    const merged = mergeField(field, values[name] ?? null, isNewRevision);
     if (merged !== field) changes[name] = merged;
   }
   // Each reply is also read from the query cache. The second time it must cost no redraw and no write.
@@ -122,7 +122,7 @@ export const resolve = (draft, name, choice) => {
   const field = draft.fields[name];
   if (!field?.unsynced) return draft;
   const { theirs } = field.unsynced;
-  const kept = choice === 'mine' ? field : fieldHolding(name, theirs);
+  const kept = choice === 'mine' ? field : fieldHolding(theirs);
   return withUsersFields(draft, {
     [name]: settled({ ...kept, unsynced: { ...field.unsynced, from: theirs } }),
   });
@@ -133,7 +133,7 @@ export const discard = (draft, names) => {
   const dropped = unsyncedOf(draft).filter(({ name }) => !names || names.includes(name));
   const rest = withUsersFields(
     draft,
-    Object.fromEntries(dropped.map(({ name, theirs }) => [name, fieldHolding(name, theirs)])),
+    Object.fromEntries(dropped.map(({ name, theirs }) => [name, fieldHolding(theirs)])),
   );
   return isSynced(rest) ? { ...rest, refusal: null } : rest;
 };
@@ -175,7 +175,7 @@ export const syncStateOf = (draft) => {
 /** The `{ text, value }` that the form shows. A closed report shows the server's, whatever was refused. */
 export const shownField = (draft, name) => {
   const field = draft.fields[name] ?? BLANK;
-  return isClosed(draft) && field.unsynced ? fieldHolding(name, field.unsynced.theirs) : field;
+  return isClosed(draft) && field.unsynced ? fieldHolding(field.unsynced.theirs) : field;
 };
 
 /** Every value of the form by field name: null when blank, undefined when unreadable. */

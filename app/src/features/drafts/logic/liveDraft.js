@@ -144,9 +144,12 @@ export const liveDraft = ({ kind, date, api, clock, get, set, persist, onReport,
         return drafts.syncStateOf(current());
       }),
 
-    /** Submits the form as it stands at this call, and nothing else. Resolves to the server's report. */
-    submit: async () => {
-      if (!drafts.isClosed(current())) refuseUnreadable(current());
+    /**
+     * Submits the form as it stands at this call, and nothing else. Resolves to the server's report. A form that
+     * shows only some of its fields checks them itself, and gives the `body` to send.
+     */
+    submit: async (body) => {
+      if (!body && !drafts.isClosed(current())) refuseUnreadable(current());
       const reviewed = drafts.valuesOf(current());
       const { isSyncing: waitsForSync } = get();
       return inTurn(async (failure) => {
@@ -161,7 +164,7 @@ export const liveDraft = ({ kind, date, api, clock, get, set, persist, onReport,
         try {
           return await ask(() =>
             api.post(`${path}/submit`, {
-              ...kind.bodyOf(reviewed),
+              ...(body ?? kind.bodyOf(reviewed)),
               version: draft.version,
               phoneTime: clock().toISOString(),
             }),

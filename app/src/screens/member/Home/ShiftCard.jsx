@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import Pill from '@/components/atoms/Pill/Pill';
 import Text from '@/components/atoms/Text/Text';
 import ListCard from '@/components/molecules/ListCard/ListCard';
+import { useSettings } from '@/data/settings';
 import { useLastKnownMachines, useShiftReport } from '@/data/shifts';
 import { isBlank, isSynced, refusalOf } from '@/features/drafts/logic/draft';
 import { progressOf } from '@/features/drafts/logic/shiftForm';
@@ -39,13 +40,14 @@ const ShiftCard = ({ date, today, shift }) => {
     refetch({ cancelRefetch: false });
   }, [shift, refetch]);
 
-  const lastKnownMachines = useLastKnownMachines();
+  const lastKnownMachines = useLastKnownMachines(date);
   const machines = report?.machines ?? lastKnownMachines;
+  const settings = useSettings();
   const local = useDraftState(useDraft(SHIFT_REPORT, date, report), (state) => ({
     isKnown: state.draft.version !== null || !isSynced(state.draft),
     lookName: refusalOf(state.draft) ? 'refused' : lookNameOf(state),
     isBlank: isBlank(state.draft),
-    ...progressOf(state.draft, machines ?? []),
+    ...progressOf(state.draft, { machines: machines ?? [], settings }),
   }));
   const isRefused = local.lookName === 'refused';
   const isTyped = local.isKnown && machines && (!shift || OPEN_STATUSES.includes(shift.status));

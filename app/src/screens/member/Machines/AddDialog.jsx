@@ -9,15 +9,16 @@ import FormField from '@/components/molecules/FormField/FormField';
 import { showToast } from '@/components/molecules/Toasts/showToast';
 import { useAddMachines } from '@/data/machines';
 import { useServerForm } from '@/hooks/useServerForm';
+import FormCheck, { SECOND_PAIR } from './FormCheck';
 
-const AddDialog = ({ onClose }) => {
+const AddDialog = ({ hasSecondPair, onClose }) => {
   const add = useAddMachines();
-  const { control, setValue, clearErrors, submit, isSubmitting, problem } = useServerForm({
+  const { control, getValues, setValue, clearErrors, submit, isSubmitting, problem } = useServerForm({
     schema: machineRunSchema,
     mode: 'onSubmit',
-    defaultValues: { label: '', isRun: false, first: '1', last: '' },
+    defaultValues: { label: '', isRun: false, first: '1', last: '', hasSecondPair },
     send: async ({ labels }) => {
-      await add.mutateAsync(labels);
+      await add.mutateAsync({ labels, hasSecondPair: getValues('hasSecondPair') });
       showToast(`${countOf(labels.length, 'machine')} added`);
       onClose();
     },
@@ -55,6 +56,7 @@ const AddDialog = ({ onClose }) => {
       {labels?.length > 1 && (
         <Text tone="muted">{`Adds ${labels.length} machines: ${labels[0]} to ${labels.at(-1)}`}</Text>
       )}
+      <FormCheck control={control} {...SECOND_PAIR} />
     </Dialog>
   );
 };

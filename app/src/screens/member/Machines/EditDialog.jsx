@@ -1,39 +1,47 @@
 import { machineChangeSchema } from '@store-staff/core/schemas/machines';
-import { Controller } from 'react-hook-form';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import CheckRow from '@/components/molecules/CheckRow/CheckRow';
 import Dialog from '@/components/molecules/Dialog/Dialog';
 import FormField from '@/components/molecules/FormField/FormField';
-import { useChangeMachine } from '@/data/machines';
-import { useServerForm } from '@/hooks/useServerForm';
+import { useChangeAllMachines, useChangeMachine } from '@/data/machines';
+import { useEditForm } from '@/hooks/useEditForm';
+import FormCheck, { SECOND_PAIR } from './FormCheck';
 
-const EditDialog = ({ machine, onClose }) => {
+const EditDialog = ({ machine: { id, label, active, hasSecondPair }, machines, onClose }) => {
   const change = useChangeMachine();
-  const { control, submit, isSubmitting, problem } = useServerForm({
+  const changeAll = useChangeAllMachines();
+  const [isForAll, setForAll] = useState(false);
+  const { control, getValues, submit, isSubmitting, problem } = useEditForm({
     schema: machineChangeSchema,
-    defaultValues: { label: machine.label, active: machine.active },
-    send: (changes) => change.mutateAsync({ id: machine.id, ...changes }).then(onClose),
+    values: { label, active, hasSecondPair },
+    send: async (changes) => {
+      await change.mutateAsync({ id, ...changes });
+      if (isForAll) await changeAll.mutateAsync({ hasSecondPair: getValues('hasSecondPair') });
+      onClose();
+    },
   });
+  const chosen = useWatch({ control, name: 'hasSecondPair' });
+  const othersDiffer = machines.some((other) => other.id !== id && other.hasSecondPair !== chosen);
 
   return (
     <Dialog
-      title={machine.label}
+      title={label}
       error={problem}
       onClose={onClose}
       confirm={{ label: 'Save', busyLabel: 'Saving…', busy: isSubmitting, onPress: submit }}
     >
       <FormField control={control} name="label" label="Name" onSubmitEditing={submit} />
-      <Controller
+      <FormCheck
         control={control}
         name="active"
-        render={({ field }) => (
-          <CheckRow
-            label="Active"
-            hint="Shift reports need a reading of each active machine. Readings already entered always count."
-            checked={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        label="Active"
+        hint="Shift reports need a reading of each active machine. Readings already entered always count."
       />
+      <FormCheck control={control} {...SECOND_PAIR} />
+      {othersDiffer && (
+        <CheckRow label={chosen ? 'Every machine has them' : 'No machine has them'} checked={isForAll} onChange={setForAll} />
+      )}
     </Dialog>
   );
 };

@@ -15,8 +15,9 @@ import EditDialog from './EditDialog';
 const Machines = () => {
   const query = useMachines();
   const [isAdding, setAdding] = useState(false);
-  const [edited, setEdited] = useState(null);
+  const [editedId, setEditedId] = useState(null);
   const machines = query.data ?? [];
+  const edited = machines.find(({ id }) => id === editedId);
   const active = machines.filter((machine) => machine.active);
   const inactive = machines.filter((machine) => !machine.active);
 
@@ -50,14 +51,17 @@ const Machines = () => {
             icon="hardware-chip-outline"
             testID="machine"
             title={item.label}
+            subtitle={item.hasSecondPair ? undefined : 'IN 1 and OUT 1 only'}
             tone={item.active ? 'info' : 'neutral'}
             right={!item.active && <Pill label="Inactive" icon="pause-circle-outline" />}
-            onPress={() => setEdited(item)}
+            onPress={() => setEditedId(item.id)}
           />
         )}
       />
-      {isAdding && <AddDialog onClose={() => setAdding(false)} />}
-      {edited && <EditDialog machine={edited} onClose={() => setEdited(null)} />}
+      {isAdding && (
+        <AddDialog hasSecondPair={active.at(-1)?.hasSecondPair ?? true} onClose={() => setAdding(false)} />
+      )}
+      {edited && <EditDialog machine={edited} machines={machines} onClose={() => setEditedId(null)} />}
     </Screen>
   );
 };

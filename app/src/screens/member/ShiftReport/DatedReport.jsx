@@ -29,7 +29,7 @@ const DatedReport = ({ date, isDateChosen, onChooseDate }) => {
   const query = useShiftReport(date, { refetchInterval: useIsFocused() && MINUTE_MS });
   useRefetchOnFocus(query);
   const answer = useServerAnswer(query);
-  const lastKnownMachines = useLastKnownMachines();
+  const lastKnownMachines = useLastKnownMachines(date);
   const draft = useDraft(SHIFT_REPORT, date, query.data);
   const { isStarted, isRefused, isLockedEmpty } = useDraftState(draft, (state) => ({
     // Erasing the last digit must not take the form away.

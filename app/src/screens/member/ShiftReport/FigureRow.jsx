@@ -1,26 +1,24 @@
-import { figureLabels } from '@store-staff/core/messages';
 import { View } from 'react-native';
 import FieldMessage from '@/components/atoms/FieldMessage/FieldMessage';
 import DraftMoneyField from '@/features/drafts/DraftMoneyField';
-import { readText, splitField, writeText } from '@/features/drafts/logic/kinds';
+import { readText, writeText } from '@/features/drafts/logic/kinds';
 import { useDraftFields } from '@/features/drafts/useDraft';
+import { boxLabel } from '@/features/drafts/wording';
 import { useLayout } from '@/hooks/scaling';
 import { styles } from './styles';
 
 const CHARACTERS_IN_A_SLIM_FIELD = 7;
 
-const labelOf = (name) => figureLabels[splitField(name).figure];
-
 // A figure is measured as it will read once it is tidied, so that leaving it moves nothing.
-const lengthOf = (name, { text, value }) => (value === undefined ? text : writeText(name, value)).length;
+const lengthOf = ({ text, value }) => (value === undefined ? text : writeText(value)).length;
 
 const describe = (names, shown) => {
   const fields = names.map((name, index) => [name, shown[index]]);
   return {
-    hasLongFigure: fields.some(([name, field]) => lengthOf(name, field) > CHARACTERS_IN_A_SLIM_FIELD),
+    hasLongFigure: shown.some((field) => lengthOf(field) > CHARACTERS_IN_A_SLIM_FIELD),
     problems: fields
       .filter(([, { value }]) => value === undefined)
-      .map(([name, { text }]) => `${labelOf(name)}: ${readText(name, text).problem}`)
+      .map(([name, { text }]) => `${boxLabel(name)}: ${readText(name, text).problem}`)
       .join('\n'),
   };
 };
@@ -40,8 +38,8 @@ const FigureRow = ({ draft, chain, names, owner, required = [] }) => {
             chain={chain}
             name={name}
             variant="compact"
-            label={labelOf(name)}
-            accessibleLabel={owner && `${owner} ${labelOf(name)}`}
+            label={boxLabel(name)}
+            accessibleLabel={owner && `${owner} ${boxLabel(name)}`}
             outlineOnly
             whenBlank={required.includes(name)}
             style={isSlim ? styles.slimFigure : styles.wideFigure}

@@ -1,13 +1,16 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import Screen from '@/components/molecules/Screen/Screen';
+import { useSettings } from '@/data/settings';
 import DraftNotices from '@/features/drafts/DraftNotices';
 import { conflictsOf, isClosed } from '@/features/drafts/logic/draft';
-import { fieldOrder, fieldsToFix, machinesOnForm } from '@/features/drafts/logic/shiftForm';
+import { fieldOrder, fieldsToFix, isStop, machinesOnForm } from '@/features/drafts/logic/shiftForm';
 import NextBar from '@/features/drafts/NextBar';
 import { useDraftState, useIsReadOnly } from '@/features/drafts/useDraft';
 import { useFieldChain } from '@/features/drafts/useFieldChain';
+import MeterJumps from '@/features/shift/MeterJumps';
 import Actions from './Actions';
+import Drawer from './Drawer';
 import Machines from './Machines';
 import MyFigures from './MyFigures';
 import NoteField from './NoteField';
@@ -33,15 +36,27 @@ const useReturnToField = (draft, chain) =>
     }, [draft, chain]),
   );
 
+const useSheet = (draft, report, storeMachines) => {
+  const storeSettings = useSettings();
+  const settings = report?.settings ?? storeSettings;
+  const machines = useDraftState(draft, (state) =>
+    machinesOnForm(state.draft, storeMachines, report?.submittedAt),
+  );
+  return useMemo(() => ({ machines, settings }), [machines, settings]);
+};
+
 // Nothing here follows a figure: each part subscribes to its own, so a keystroke redraws little.
 const Form = ({ header, draft, query, storeMachines, refusedActions, onChooseDate }) => {
   const report = query.data;
-  const machines = useDraftState(draft, (state) => machinesOnForm(state.draft, storeMachines));
-  const chain = useFieldChain(useMemo(() => fieldOrder(machines), [machines]));
+  const sheet = useSheet(draft, report, storeMachines);
+  const chain = useFieldChain(
+    useMemo(() => fieldOrder(sheet), [sheet]),
+    useCallback((name) => isStop(draft.getState().draft, sheet, name), [draft, sheet]),
+  );
   const isReadOnly = useIsReadOnly(draft);
   const [wasSubmitTried, setSubmitTried] = useState(false);
   const [isReviewing, setReviewing] = useState(false);
-  const form = { draft, chain, machines };
+  const form = { draft, chain, sheet };
   const showsMissing = wasSubmitTried && !isReadOnly;
   useReturnToField(draft, chain);
 
@@ -54,7 +69,7 @@ const Form = ({ header, draft, query, storeMachines, refusedActions, onChooseDat
 
   const trySubmit = () => {
     const current = draft.getState().draft;
-    const [firstToFix] = fieldsToFix(current, machines);
+    const [firstToFix] = fieldsToFix(current, sheet);
     setSubmitTried(true);
     if (firstToFix) return chain.focus(firstToFix);
     chain.stopTyping();
@@ -62,6 +77,12 @@ const Form = ({ header, draft, query, storeMachines, refusedActions, onChooseDat
     // What is reviewed should hold the cashouts paid up to now.
     query.refetch();
     return setReviewing(true);
+  };
+
+  const closeReview = (fieldToCorrect) => {
+    setReviewing(false);
+    // A closing dialog hands the focus back to its button first.
+    if (fieldToCorrect) requestAnimationFrame(() => chain.focus(fieldToCorrect));
   };
 
   const footer = (
@@ -86,11 +107,13 @@ const Form = ({ header, draft, query, storeMachines, refusedActions, onChooseDat
           holdsDialog={isReviewing}
         />
         <ReportNotices query={query} onChooseDate={onChooseDate} />
-        <MyFigures {...form} bonusCashoutsCents={report?.cashouts.byType.bonus} showsMissing={showsMissing} />
+        <MeterJumps jumps={report?.jumps} report={report} />
+        <MyFigures {...form} report={report} showsMissing={showsMissing} />
         <Machines {...form} showsMissing={showsMissing} />
+        {sheet.settings.countsDrawer && <Drawer {...form} report={report} showsMissing={showsMissing} />}
         <NoteField draft={draft} chain={chain} />
       </Screen>
-      {isReviewing && <SubmitDialog {...form} report={report} onClose={() => setReviewing(false)} />}
+      {isReviewing && <SubmitDialog {...form} report={report} onClose={closeReview} />}
     </>
   );
 };

@@ -1,42 +1,62 @@
-import { machinesMissingReadings } from '@store-staff/core/formulas';
-import { memo } from 'react';
+import { figuresOfMachine } from '@store-staff/core/readings';
+import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import Card from '@/components/atoms/Card/Card';
 import Pill from '@/components/atoms/Pill/Pill';
 import Text from '@/components/atoms/Text/Text';
 import { fieldsOfMachine } from '@/features/drafts/logic/kinds';
-import { toReading } from '@/features/drafts/logic/shiftForm';
-import { useDraftFields } from '@/features/drafts/useDraft';
 import FigureRow from './FigureRow';
 import MachineFoot from './MachineFoot';
+import Meters from './Meters';
 import { styles } from './styles';
+import { useMachineEntry } from './useMachineEntry';
 
-const MachineCard = ({ draft, chain, machine, showsMissing, style }) => {
-  const names = fieldsOfMachine(machine.id);
-  const isMissing = useDraftFields(
-    draft,
-    names,
-    (fields) =>
-      showsMissing && machinesMissingReadings([machine], [toReading(machine.id, fields)]).length > 0,
+const Amounts = ({ draft, chain, machine, isMissing }) => {
+  const names = useMemo(
+    () => figuresOfMachine(machine).map((figure) => fieldsOfMachine(machine.id).amounts[figure]),
+    [machine],
   );
+  return (
+    <FigureRow
+      draft={draft}
+      chain={chain}
+      names={names}
+      owner={machine.label}
+      required={isMissing ? names : []}
+    />
+  );
+};
+
+/** `card` is `{ draft, chain, machine, readsMeters }`. */
+const MachineCard = ({ showsMissing, style, ...card }) => {
+  const { machine } = card;
+  const { kind, isMissing, isInvalid } = useMachineEntry(card, (entry) => ({
+    kind: entry.kind,
+    isMissing: showsMissing && entry.isMissing,
+    isInvalid: showsMissing && entry.toFix.length > 0,
+  }));
 
   return (
-    <Card role="group" aria-label={machine.label} invalid={isMissing} style={[styles.machine, style]}>
+    <Card role="group" aria-label={machine.label} invalid={isInvalid} style={[styles.machine, style]}>
       <View style={styles.machineHead}>
         <Text weight="bold" tone="title" style={styles.machineName}>
           {machine.label}
         </Text>
-        {!machine.active && <Pill label="Deactivated" icon="remove-circle-outline" />}
+        {!machine.active && (
+          <Pill
+            label={machine.deactivatedSince ? 'Deactivated since' : 'Deactivated'}
+            icon="remove-circle-outline"
+          />
+        )}
+        {machine.addedSince && <Pill label="Added since" icon="add-circle-outline" />}
         {isMissing && <Pill tone="bad" label="Reading missing" />}
       </View>
-      <FigureRow
-        draft={draft}
-        chain={chain}
-        names={names}
-        owner={machine.label}
-        required={isMissing ? names : []}
-      />
-      <MachineFoot draft={draft} chain={chain} machine={machine} />
+      {kind === 'amounts' ? (
+        <Amounts {...card} isMissing={isMissing} />
+      ) : (
+        <Meters {...card} kind={kind} showsMissing={showsMissing} />
+      )}
+      <MachineFoot {...card} kind={kind} />
     </Card>
   );
 };

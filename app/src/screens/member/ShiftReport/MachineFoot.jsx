@@ -1,39 +1,49 @@
-import { isReadingBlank, machineTotals } from '@store-staff/core/formulas';
+import { machineTotals } from '@store-staff/core/formulas';
+import { figuresOfMachine } from '@store-staff/core/readings';
 import { View } from 'react-native';
 import Button from '@/components/atoms/Button/Button';
-import Text from '@/components/atoms/Text/Text';
-import { fieldsOfMachine } from '@/features/drafts/logic/kinds';
-import { toReading } from '@/features/drafts/logic/shiftForm';
-import { useDraftFields, useIsReadOnly } from '@/features/drafts/useDraft';
+import { fieldsOfMachine, splitField, YES } from '@/features/drafts/logic/kinds';
+import { useIsReadOnly } from '@/features/drafts/useDraft';
 import Amount from './Amount';
+import CardNote from './CardNote';
 import { styles } from './styles';
+import { filledWith, useMachineEntry } from './useMachineEntry';
 
 /** A total is null while there is no true figure to show. */
-const totalsOf = (reading) => {
-  const { inCents, outCents } = machineTotals(reading);
-  const isInReadable = reading.in1Cents !== undefined && reading.in2Cents !== undefined;
-  const isOutReadable = reading.out1Cents !== undefined && reading.out2Cents !== undefined;
-  const isUntouched = isInReadable && isOutReadable && isReadingBlank(reading);
-  return {
-    isUntouched,
-    inCents: isInReadable && !isUntouched ? inCents : null,
-    outCents: isOutReadable && !isUntouched ? outCents : null,
+const totalsOf = ({ kind, reading, isUntouched, unreadable, goneBack }) => {
+  const totalOf = (side) => {
+    const isWrong = [...unreadable, ...goneBack].some((name) => splitField(name).figure.startsWith(side));
+    const lacksTotals = kind === 'meters' && reading[`${side}1Cents`] === null;
+    return isUntouched || isWrong || lacksTotals ? null : machineTotals(reading)[`${side}Cents`];
   };
+  return { inCents: totalOf('in'), outCents: totalOf('out') };
+};
+
+const whyClearable = ({ machine, readsMeters, kind }) => {
+  if (readsMeters && kind === 'amounts')
+    return 'Typed as amounts for the shift. Clear them to type running totals.';
+  if (!readsMeters && kind !== 'amounts')
+    return 'Typed as running totals. Clear them to type amounts for the shift.';
+  return machine.active ? null : 'A whole reading still counts.';
 };
 
 /** Under a machine's fields: its totals, or "No activity" while it has no figure. */
-const MachineFoot = ({ draft, chain, machine }) => {
+const MachineFoot = (card) => {
+  const { draft, chain, machine, kind } = card;
   const isReadOnly = useIsReadOnly(draft);
   const names = fieldsOfMachine(machine.id);
-  const { isUntouched, inCents, outCents } = useDraftFields(draft, names, (fields) =>
-    totalsOf(toReading(machine.id, fields)),
-  );
+  const { isUntouched, isTyped, inCents, outCents } = useMachineEntry(card, (entry) => ({
+    isUntouched: entry.isUntouched,
+    isTyped: entry.isTyped,
+    ...totalsOf(entry),
+  }));
+  const clearable = isTyped && !isReadOnly && whyClearable(card);
 
-  const fillWith = (text) => draft.edit(Object.fromEntries(names.map((name) => [name, text])));
   const markNoActivity = () => {
-    fillWith('0.00');
+    const amounts = figuresOfMachine(machine).map((figure) => names.amounts[figure]);
+    draft.edit(kind === 'meters' ? { [names.noActivity]: YES } : filledWith(amounts, '0.00'));
     const { isTyping, current } = chain.store.getState();
-    if (isTyping && names.includes(current)) chain.focusAfter(names.at(-1));
+    if (isTyping && names.all.includes(current)) chain.focusAfter(names.amounts.out2Cents);
   };
 
   return (
@@ -54,20 +64,17 @@ const MachineFoot = ({ draft, chain, machine }) => {
           </>
         )}
       </View>
-      {!machine.active && !isUntouched && !isReadOnly && (
-        <View style={styles.machineFoot}>
-          <Text variant="caption" tone="muted" style={styles.machineName}>
-            A whole reading still counts.
-          </Text>
-          <Button
-            variant="dangerLink"
-            label="Clear"
-            aria-label={`Clear ${machine.label}`}
-            onPress={() => fillWith('')}
-            style={styles.footAction}
-          />
-        </View>
-      )}
+      {clearable ? (
+        <CardNote
+          text={clearable}
+          action={{
+            variant: 'dangerLink',
+            label: 'Clear',
+            'aria-label': `Clear ${machine.label}`,
+            onPress: () => draft.edit(filledWith(names.all, '')),
+          }}
+        />
+      ) : null}
     </>
   );
 };

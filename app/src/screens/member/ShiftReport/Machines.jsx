@@ -1,9 +1,9 @@
-import { READING_FIELDS, SHIFT_FIELDS } from '@store-staff/core/formulas';
 import { memo, startTransition, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import Notice from '@/components/molecules/Notice/Notice';
 import SectionLabel from '@/components/molecules/SectionLabel/SectionLabel';
+import { machinesUpTo } from '@/features/drafts/logic/shiftForm';
 import { useLayout } from '@/hooks/scaling';
 import MachineCard from './MachineCard';
 import Progress from './Progress';
@@ -22,10 +22,9 @@ const CARDS_PER_STEP = 8;
 const useDrawnCount = (machines, chain) => {
   const [count, setCount] = useState(FIRST_SCREENFUL);
   // Typing can outrun the steps, and Next must always find its field.
-  const needed = useStore(chain.store, ({ furthestIndex }) => {
-    const reached = Math.ceil((furthestIndex + 1 - SHIFT_FIELDS.length) / READING_FIELDS.length);
-    return Math.min(Math.max(count, reached + CARDS_AHEAD), machines.length);
-  });
+  const needed = useStore(chain.store, ({ furthestIndex }) =>
+    Math.min(Math.max(count, machinesUpTo(furthestIndex) + CARDS_AHEAD), machines.length),
+  );
 
   useEffect(() => {
     if (needed >= machines.length) return undefined;
@@ -38,7 +37,8 @@ const useDrawnCount = (machines, chain) => {
 const pairsOf = (items) =>
   items.flatMap((_item, index) => (index % 2 ? [] : [items.slice(index, index + 2)]));
 
-const Machines = ({ draft, chain, machines, showsMissing }) => {
+const Machines = ({ draft, chain, sheet, showsMissing }) => {
+  const { machines, settings } = sheet;
   const { width, fontScale } = useLayout();
   const isPaired = width / Math.max(fontScale, 1) >= PAIRED_FROM_DP;
   const drawn = machines.slice(0, useDrawnCount(machines, chain));
@@ -48,6 +48,7 @@ const Machines = ({ draft, chain, machines, showsMissing }) => {
       draft={draft}
       chain={chain}
       machine={machine}
+      readsMeters={settings.readsMeters}
       showsMissing={showsMissing}
       style={isPaired ? styles.half : styles.stacked}
     />
@@ -59,8 +60,8 @@ const Machines = ({ draft, chain, machines, showsMissing }) => {
   return (
     <>
       <SectionLabel
-        title="Machines · this shift only"
-        right={<Progress draft={draft} chain={chain} machines={machines} />}
+        title={settings.readsMeters ? 'Machines · running totals' : 'Machines · this shift only'}
+        right={<Progress draft={draft} chain={chain} sheet={sheet} />}
         style={styles.machinesLabel}
       />
       <View style={styles.list}>

@@ -1,3 +1,4 @@
+import { formatDate } from '@store-staff/core/dates';
 import { SHIFT_FIELDS } from '@store-staff/core/formulas';
 import { formatMoney } from '@store-staff/core/money';
 import { shiftSubmitSchema } from '@store-staff/core/schemas/reports';
@@ -9,7 +10,8 @@ import FigureRow from './FigureRow';
 
 const START_REQUIRED = shiftSubmitSchema.shape.startCents.safeParse(null).error.issues[0].message;
 
-const MyFigures = ({ draft, chain, bonusCashoutsCents, showsMissing }) => {
+const MyFigures = ({ draft, chain, report, showsMissing }) => {
+  const lastCount = report?.lastCount;
   const lacksStart =
     useDraftState(draft, (state) => shownField(state.draft, 'startCents').value === null) && showsMissing;
   return (
@@ -21,9 +23,14 @@ const MyFigures = ({ draft, chain, bonusCashoutsCents, showsMissing }) => {
         required={lacksStart ? ['startCents'] : []}
       />
       <FieldMessage error={lacksStart && START_REQUIRED} />
-      {bonusCashoutsCents !== undefined && (
+      {lastCount ? (
         <FieldMessage
-          hint={`Bonus is added to Payout, which already holds ${formatMoney(bonusCashoutsCents)} in bonus cashouts.`}
+          hint={`Last count: ${formatMoney(lastCount.countedCents)}, by ${lastCount.staffName} for ${formatDate(lastCount.businessDate, 'short')}.`}
+        />
+      ) : null}
+      {report && (
+        <FieldMessage
+          hint={`Bonus is added to Payout, which already holds ${formatMoney(report.cashouts.byType.bonus)} in bonus cashouts.`}
         />
       )}
     </SectionCard>

@@ -1,26 +1,18 @@
-import { formatMoney } from '@store-staff/core/money';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import Icon from '@/components/atoms/Icon/Icon';
 import Text from '@/components/atoms/Text/Text';
 import Touchable from '@/components/atoms/Touchable/Touchable';
 import Dialog from '@/components/molecules/Dialog/Dialog';
+import { describeUnpaid } from '@/features/cashouts/unpaid';
 import PayoutTerms from '@/features/shift/PayoutTerms';
 import Amount from './Amount';
 import { styles } from './styles';
 
-const outsidePayout = ({ pendingCents, rejectedCents }) => {
-  const parts = [
-    pendingCents > 0 && `${formatMoney(pendingCents)} pending`,
-    rejectedCents > 0 && `${formatMoney(rejectedCents)} rejected`,
-  ].filter(Boolean);
-  return parts.length > 0 ? `Without ${parts.join(' and ')}` : null;
-};
-
 /** The footer's Payout, which opens into its terms. */
 const Payout = ({ report, bonusCents, payoutCents }) => {
   const [showsTerms, setShowsTerms] = useState(false);
-  const outside = report && outsidePayout(report.cashouts);
+  const outside = report && describeUnpaid(report.cashouts);
   const closeTerms = () => setShowsTerms(false);
 
   return (
@@ -30,11 +22,11 @@ const Payout = ({ report, bonusCents, payoutCents }) => {
           <Amount testID="shift-payout" label="Payout" variant="body" cents={payoutCents} />
           {report && <Icon name="chevron-forward" tone="action" size={14} />}
         </View>
-        {outside && (
+        {outside ? (
           <Text variant="caption" tone="waiting">
-            {outside}
+            {`Without ${outside}`}
           </Text>
-        )}
+        ) : null}
       </Touchable>
       {showsTerms && (
         <Dialog title="What is in Payout" onClose={closeTerms}>

@@ -4,14 +4,14 @@ import { nextGap, progressOf } from '@/features/drafts/logic/shiftForm';
 import { useDraftState, useIsReadOnly } from '@/features/drafts/useDraft';
 
 /** `31 of 40`. A tap goes to the next figure that is missing. */
-const Progress = ({ draft, chain, machines }) => {
-  const { machinesRead, machineCount } = useDraftState(draft, (state) => progressOf(state.draft, machines));
+const Progress = ({ draft, chain, sheet }) => {
+  const { machinesRead, machineCount } = useDraftState(draft, (state) => progressOf(state.draft, sheet));
   const isReadOnly = useIsReadOnly(draft);
   const label = `${machinesRead} of ${machineCount}`;
   if (isReadOnly || machineCount === 0) return null;
   if (machinesRead === machineCount) return <Pill tone="good" label={label} />;
 
-  const jump = () => chain.focus(nextGap(draft.getState().draft, machines, chain.store.getState().current));
+  const jump = () => chain.focus(nextGap(draft.getState().draft, sheet, chain.store.getState().current));
   return (
     <Button
       variant="link"

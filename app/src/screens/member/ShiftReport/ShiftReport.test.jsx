@@ -40,11 +40,11 @@ const type = (label, text) => act(async () => fireEvent.changeText(field(label),
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const lastFocused = () => TextInput.prototype.focus.mock.contexts.at(-1).props['aria-label'];
 
-const openReport = async () => {
-  const server = await startScriptedServer(({ method }) => (method === 'GET' ? [200, report] : null));
+const openReport = async (more) => {
+  const server = await startScriptedServer(({ method }) => (method === 'GET' ? [200, { ...report, ...more }] : null));
   await signIn({ serverUrl: server.url });
   renderScreen(ShiftReport, { date: DATE });
-  await screen.findByLabelText('Machine 3 OUT 2', {}, { timeout: 30_000 });
+  await screen.findByLabelText(/^Machine 3 OUT 2( Now)?$/, {}, { timeout: 30_000 });
 };
 
 test('the Next bar walks every field in order on a decimal pad, which stays open', async () => {
@@ -78,6 +78,23 @@ test('Submit comes back when the system closes the keyboard', async () => {
   fireEvent(field('Start'), 'focus');
   act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
   expect(screen.getByRole('button', { name: 'Submit' })).toBeOnTheScreen();
+});
+
+test('with meters and a drawer, Next skips each Before, and a keystroke still redraws little', async () => {
+  const meters = { in1Cents: 1000_00, in2Cents: 0, out1Cents: 0, out2Cents: 0 };
+  const lastReading = { meters, businessDate: DATE, staffName: 'Alex' };
+  await openReport({
+    settings: { readsMeters: true, countsDrawer: true },
+    machines: report.machines.map((machine) => ({ ...machine, lastReading })),
+  });
+  fireEvent(field('Machine 3 OUT 1 Now'), 'focus');
+  expect([1, 2, 3].map(() => press('Next field') || lastFocused())).toEqual(['Machine 3 OUT 2 Now', 'To safe', 'Counted']);
+
+  fireEvent(field('Machine 2 IN 1 Now'), 'focus');
+  await type('Machine 2 IN 1 Now', '1100');
+  mockDrawn.length = 0;
+  await type('Machine 2 IN 1 Now', '1100.5');
+  expect(mockDrawn.sort()).toEqual(['$100.50', '$70.50', 'Final ', 'IN ', 'Machine 2 IN 1 Now']);
 });
 
 test('a keystroke redraws only its own machine and the totals', async () => {

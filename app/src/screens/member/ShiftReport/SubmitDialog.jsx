@@ -1,20 +1,16 @@
 import { formatDate } from '@store-staff/core/dates';
-import { formatMoney } from '@store-staff/core/money';
 import { countOf } from '@store-staff/core/text';
-import { useEffect, useRef } from 'react';
-import { View } from 'react-native';
-import Text from '@/components/atoms/Text/Text';
+import { useEffect, useRef, useState } from 'react';
 import Dialog from '@/components/molecules/Dialog/Dialog';
 import Notice from '@/components/molecules/Notice/Notice';
 import { showToast } from '@/components/molecules/Toasts/showToast';
 import { useSubmitDraft } from '@/data/reports';
-import { conflictsOf, isClosed, shownField } from '@/features/drafts/logic/draft';
-import { NOTE } from '@/features/drafts/logic/kinds';
-import { fieldsToFix, progressOf } from '@/features/drafts/logic/shiftForm';
+import { useReadingsCheck } from '@/data/shifts';
+import { conflictsOf, isClosed } from '@/features/drafts/logic/draft';
+import { entriesOf, fieldsToFix, submitBodyOf } from '@/features/drafts/logic/shiftForm';
 import { useDraftState } from '@/features/drafts/useDraft';
-import FinalTerms from '@/features/shift/FinalTerms';
-import { styles } from './styles';
-import { useFigures } from './useFigures';
+import Review from './Review';
+import UnusualDialog from './UnusualDialog';
 
 const FAILURES = {
   no_connection: 'No connection — submitting is not confirmed. Your figures are kept. Try again.',
@@ -23,16 +19,19 @@ const FAILURES = {
 
 const describeFailure = (error) => FAILURES[error.code] ?? error.message;
 
-/** What will be sent. It follows the draft, and Submit sends only what it shows. */
-const SubmitDialog = ({ draft, machines, report, onClose }) => {
-  const figures = useFigures(draft, machines, report);
-  const { note, machinesRead, isBlocked, isOver } = useDraftState(draft, (state) => ({
-    note: shownField(state.draft, NOTE).value,
-    machinesRead: progressOf(state.draft, machines).machinesRead,
-    isBlocked: fieldsToFix(state.draft, machines).length + conflictsOf(state.draft).length > 0,
-    isOver: isClosed(state.draft),
-  }));
-  const submit = useSubmitDraft(draft);
+const describeUnchecked = ({ code, message }) =>
+  code === 'no_connection' ? 'No connection — not submitted. Your figures are kept. Try again.' : message;
+
+/** What will be sent. It follows the draft, and Submit sends only what it shows. `onClose` may get a field to go to. */
+const SubmitDialog = ({ draft, sheet, report, onClose }) => {
+  const current = useDraftState(draft, (state) => state.draft);
+  const isBlocked = fieldsToFix(current, sheet).length + conflictsOf(current).length > 0;
+  const isOver = isClosed(current);
+  const body = submitBodyOf(current, sheet);
+  const submit = useSubmitDraft(draft, body);
+  const check = useReadingsCheck(draft.date, isBlocked || isOver ? [] : body.readings);
+  const unusual = check.data?.unusualReadings ?? [];
+  const [confirmed, setConfirmed] = useState(null);
 
   // A customer may be waiting, so Wi-Fi that hangs must not hold the screen. The form shows how it ended.
   const hasLeft = useRef(false);
@@ -42,7 +41,6 @@ const SubmitDialog = ({ draft, machines, report, onClose }) => {
     hasLeft.current = true;
     onClose();
   };
-  const pendingCents = report?.cashouts.pendingCents;
 
   // A new machine, a conflict, a lock and the submitted report are all explained by the form beneath.
   // That another phone submitted first is said here, or it would pass for this phone's success.
@@ -61,37 +59,43 @@ const SubmitDialog = ({ draft, machines, report, onClose }) => {
       />
     );
   }
+  if (unusual.length > 0 && confirmed !== JSON.stringify(unusual)) {
+    return (
+      <UnusualDialog
+        readings={unusual}
+        entries={entriesOf(current, sheet)}
+        onCorrect={onClose}
+        onConfirm={() => setConfirmed(JSON.stringify(unusual))}
+      />
+    );
+  }
 
+  const sending = { label: 'Submit', busy: submit.isPending, busyLabel: 'Submitting…', onPress: send };
+  const checking = {
+    label: 'Try again',
+    busy: check.isFetching,
+    busyLabel: 'Checking…',
+    onPress: () => check.refetch(),
+  };
   return (
     <Dialog
       title={`Submit for ${formatDate(draft.date, 'long')}?`}
-      message={`${countOf(machinesRead, 'machine')} read. After this, only a manager can reopen it.`}
-      error={submit.error && describeFailure(submit.error)}
-      confirm={{
-        label: 'Submit',
-        busy: submit.isPending,
-        busyLabel: 'Submitting…',
-        disabled: !report,
-        onPress: send,
-      }}
+      message={`${countOf(body.readings.length, 'machine')} read. After this, only a manager can reopen it.`}
+      error={
+        check.data
+          ? submit.error && describeFailure(submit.error)
+          : check.error && describeUnchecked(check.error)
+      }
+      confirm={check.data ? { ...sending, disabled: !report } : checking}
       closesWhileBusy
       closeLabel={submit.isPending ? 'Close' : 'Back'}
       onClose={leave}
     >
-      <View style={styles.review}>
-        {report ? (
-          <FinalTerms figures={figures} />
-        ) : (
-          <Notice tone="waiting" title="No connection" message="Submit needs one. Your figures are kept." />
-        )}
-        {pendingCents > 0 && (
-          <Notice
-            tone="waiting"
-            message={`${formatMoney(pendingCents)} is pending. Payout follows if it is approved.`}
-          />
-        )}
-        {note ? <Text tone="muted">{`Note: ${note}`}</Text> : null}
-      </View>
+      {report ? (
+        <Review draft={draft} sheet={sheet} report={report} jumps={check.data?.jumps} />
+      ) : (
+        <Notice tone="waiting" title="No connection" message="Submit needs one. Your figures are kept." />
+      )}
     </Dialog>
   );
 };

@@ -3,7 +3,7 @@ import Icon from '@/components/atoms/Icon/Icon';
 import Text from '@/components/atoms/Text/Text';
 import Touchable from '@/components/atoms/Touchable/Touchable';
 import { fieldLabel } from '@/features/drafts/wording';
-import { NEGATIVE_FINAL } from '@/features/shift/FinalTerms';
+import { negativeFinalOf } from '@/features/shift/FinalTerms';
 import Amount from './Amount';
 import Payout from './Payout';
 import { styles } from './styles';
@@ -18,8 +18,8 @@ const Warning = ({ children }) => (
   </View>
 );
 
-const Totals = ({ draft, chain, machines, report }) => {
-  const { payoutCents, finalCents, bonusCents, unreadable } = useFigures(draft, machines, report);
+const Totals = ({ draft, chain, sheet, report }) => {
+  const { payoutCents, finalCents, bonusCents, unreadable } = useFigures(draft, sheet, report);
   const finalTone = finalCents < 0 ? 'bad' : 'good';
 
   return (
@@ -34,10 +34,10 @@ const Totals = ({ draft, chain, machines, report }) => {
           tone={finalCents === null ? 'muted' : finalTone}
           cents={finalCents}
         />
-        {finalCents < 0 && <Warning>{NEGATIVE_FINAL}</Warning>}
+        {finalCents < 0 && <Warning>{negativeFinalOf(sheet.settings).title}</Warning>}
         {unreadable && (
           <Touchable onPress={() => chain.focus(unreadable)} style={styles.fixLink}>
-            <Warning>{`Correct ${fieldLabel(unreadable, machines)}`}</Warning>
+            <Warning>{`Correct ${fieldLabel(unreadable, sheet.machines)}`}</Warning>
           </Touchable>
         )}
       </View>

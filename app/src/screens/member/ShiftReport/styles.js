@@ -42,6 +42,20 @@ export const styles = StyleSheet.create({
     marginBottom: space.sm - FOOT_OVERHANG,
   },
 
+  cardNote: { minHeight: FOOT_HEIGHT, flexDirection: 'row', alignItems: 'center', columnGap: space.sm },
+  noteAction: { maxWidth: '50%', marginRight: -space.xs, marginVertical: -FOOT_OVERHANG / 2 },
+  fill: { flex: 1 },
+
+  meterRow: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  meterLabel: { width: 46 },
+  meterHeading: { flex: 1, paddingRight: 6 },
+  wayOut: { flexGrow: 1, maxWidth: '100%' },
+
+  counter: { alignItems: 'flex-start', gap: space.lg },
+  counterColumn: { flex: 1, gap: space.xs },
+  counterRow: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  piece: { width: 46 },
+
   totals: {
     marginVertical: -space.sm,
     flexDirection: 'row',
@@ -62,4 +76,5 @@ export const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
   slimNotice: { paddingVertical: 6 },
   review: { gap: space.sm },
+  reviewPart: { marginTop: space.md },
 });

@@ -1,5 +1,7 @@
 import { machineTotals } from '@store-staff/core/formulas';
+import { figureLabels } from '@store-staff/core/messages';
 import { formatMoney } from '@store-staff/core/money';
+import { figuresOfMachine, resolveReading } from '@store-staff/core/readings';
 import { countOf } from '@store-staff/core/text';
 import { View } from 'react-native';
 import Text from '@/components/atoms/Text/Text';
@@ -8,29 +10,65 @@ import SectionCard from '@/components/molecules/SectionCard/SectionCard';
 import { valueLabel } from '@/features/drafts/wording';
 import { styles } from './styles';
 
-const Readings = ({ report }) => {
-  const labels = new Map(
-    report.machines.map(({ id, label, active }) => [id, active ? label : `${label} (deactivated)`]),
+const Amounts = ({ machine, reading }) => {
+  const { inCents, outCents } = machineTotals(reading);
+  const labelOf = (side, first, second) =>
+    machine.hasSecondPair ? `${side}  ${valueLabel(first)} + ${valueLabel(second)}` : side;
+  return (
+    <>
+      <Line label={labelOf('IN', reading.in1Cents, reading.in2Cents)} cents={inCents} />
+      <Line label={labelOf('OUT', reading.out1Cents, reading.out2Cents)} cents={outCents} />
+    </>
   );
+};
+
+const Meters = ({ machine, reading }) =>
+  figuresOfMachine(machine).map((figure) => {
+    const now = valueLabel(reading.metersNow[figure]);
+    return (
+      <Line
+        key={figure}
+        label={figureLabels[figure]}
+        hint={
+          reading.metersBefore
+            ? `From ${valueLabel(reading.metersBefore[figure])} to ${now}`
+            : `Now at ${now}`
+        }
+        cents={reading[figure]}
+        value="—"
+      />
+    );
+  });
+
+const Reading = ({ machine, typed }) => {
+  const reading = resolveReading(machine, typed);
+  const label = machine.active ? machine.label : `${machine.label} (deactivated)`;
+  const Figures = reading.metersNow ? Meters : Amounts;
+  return (
+    <View role="group" aria-label={label} style={styles.reading}>
+      <View style={styles.head}>
+        <Text weight="bold" tone="title" style={styles.name}>
+          {label}
+        </Text>
+        <Text
+          variant="caption"
+          tone="muted"
+          numeric
+        >{`Net ${formatMoney(machineTotals(reading).netCents)}`}</Text>
+      </View>
+      {reading.resetReason && <Text tone="waiting">{`Meter reset or replaced: ${reading.resetReason}`}</Text>}
+      <Figures machine={machine} reading={reading} />
+    </View>
+  );
+};
+
+const Readings = ({ report }) => {
+  const machineOf = new Map(report.machines.map((machine) => [machine.id, machine]));
   return (
     <SectionCard flush title="Machines · this shift only" right={countOf(report.readings.length, 'machine')}>
-      {report.readings.map((reading) => {
-        const { inCents, outCents, netCents } = machineTotals(reading);
-        const label = labels.get(reading.machineId);
-        const sum = (first, second) => `${valueLabel(first)} + ${valueLabel(second)}`;
-        return (
-          <View key={reading.machineId} role="group" aria-label={label} style={styles.reading}>
-            <View style={styles.head}>
-              <Text weight="bold" tone="title" style={styles.name}>
-                {label}
-              </Text>
-              <Text variant="caption" tone="muted" numeric>{`Net ${formatMoney(netCents)}`}</Text>
-            </View>
-            <Line label={`IN  ${sum(reading.in1Cents, reading.in2Cents)}`} cents={inCents} />
-            <Line label={`OUT  ${sum(reading.out1Cents, reading.out2Cents)}`} cents={outCents} />
-          </View>
-        );
-      })}
+      {report.readings.map((typed) => (
+        <Reading key={typed.machineId} machine={machineOf.get(typed.machineId)} typed={typed} />
+      ))}
     </SectionCard>
   );
 };

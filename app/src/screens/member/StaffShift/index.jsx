@@ -8,8 +8,11 @@ import Screen from '@/components/molecules/Screen/Screen';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
 import { useStaffShift } from '@/data/shifts';
 import ReopenDialog from '@/features/day/ReopenDialog';
+import { describeCashCount } from '@/features/drafts/wording';
 import AfterDayEnd from '@/features/shift/AfterDayEnd';
+import DrawerTerms, { DrawerVerdict } from '@/features/shift/DrawerTerms';
 import FinalTerms from '@/features/shift/FinalTerms';
+import MeterJumps from '@/features/shift/MeterJumps';
 import PayoutTerms from '@/features/shift/PayoutTerms';
 import Reopened from '@/features/shift/Reopened';
 import SinceSubmit from '@/features/shift/SinceSubmit';
@@ -64,14 +67,26 @@ const StaffShift = ({ route }) => {
             <Reopened report={report} />
             <SinceSubmit report={report} />
             <AfterDayEnd report={report} />
+            <MeterJumps jumps={report.jumps} report={report} />
             {report.note && (
               <SectionCard title="Note">
                 <Text>{report.note}</Text>
               </SectionCard>
             )}
+            {report.submittedAt && report.settings.countsDrawer && (
+              <SectionCard title="Drawer" testID="drawer">
+                <DrawerVerdict figures={report} settings={report.settings} cashouts={report.cashouts} />
+                <DrawerTerms figures={report} settings={report.settings} />
+                {report.cashCount && (
+                  <Text variant="caption" tone="muted">
+                    {describeCashCount(report.cashCount)}
+                  </Text>
+                )}
+              </SectionCard>
+            )}
             {report.id && (
               <SectionCard title="Final">
-                <FinalTerms figures={report} />
+                <FinalTerms figures={report} settings={report.settings} />
               </SectionCard>
             )}
             <SectionCard title="Payout">

@@ -5,18 +5,11 @@ import { formatMoney } from '@store-staff/core/money';
 import Divider from '@/components/atoms/Divider/Divider';
 import Line from '@/components/molecules/Line/Line';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
+import { describeUnpaid } from '@/features/cashouts/unpaid';
 import DraftMoneyField from '@/features/drafts/DraftMoneyField';
 import { BANK_START, EXPENSE_FIELDS } from './figures';
 
 const KnownLine = ({ cents, ...props }) => <Line cents={cents} value="—" {...props} />;
-
-const describeCashoutsApart = ({ pendingCents, rejectedCents }) =>
-  [
-    pendingCents > 0 && `${formatMoney(pendingCents)} pending`,
-    rejectedCents > 0 && `${formatMoney(rejectedCents)} rejected`,
-  ]
-    .filter(Boolean)
-    .join(' and ');
 
 /** The day's sum from top to bottom. `report` is missing while offline with nothing loaded. */
 const Summary = ({ date, report, totals, draft, chain, bankStartProblem }) => {
@@ -25,7 +18,7 @@ const Summary = ({ date, report, totals, draft, chain, bankStartProblem }) => {
   const previousFinal = Number.isInteger(report?.previousFinalCents)
     ? `Final on ${formatDate(addDays(date, -1), 'short')} was ${formatMoney(report.previousFinalCents)}, before cashouts`
     : undefined;
-  const apart = report && describeCashoutsApart(report.cashouts);
+  const apart = report && describeUnpaid(report.cashouts);
 
   const figure = (name, sign, props) =>
     report?.submittedAt ? (

@@ -94,6 +94,24 @@ const shiftsTable = ({ shifts }) =>
   html`<h2>Shifts</h2>
     ${grid(['Staff', 'Start', 'Extra', 'IN', 'OUT', 'Payout', 'Final'], shifts.map(shiftRow))}`;
 
+const countedDrawers = ({ shifts }) =>
+  shifts.filter(({ overShortCents }) => Number.isInteger(overShortCents));
+
+const drawerLines = (drawers) =>
+  drawers.length > 0 &&
+  html`<h2>Drawers, over or short</h2>
+    <table>
+      ${drawers.map(({ staffName, overShortCents }) => row(staffName, [overShortCents]))}
+    </table>`;
+
+const drawerRow = ({ staffName, toSafeCents, expectedCashCents, countedCents, overShortCents }) =>
+  row(staffName, [toSafeCents, expectedCashCents, countedCents, overShortCents]);
+
+const drawersTable = (drawers) =>
+  drawers.length > 0 &&
+  html`<h2>Drawers</h2>
+    ${grid(['Staff', 'To safe', 'Expected', 'Counted', 'Over or short'], drawers.map(drawerRow))}`;
+
 const machinesTable = ({ businessDate, lock, machines, totalInCents, totalOutCents }) =>
   machines.length > 0 &&
   html`<h2>Machines</h2>
@@ -135,7 +153,12 @@ const sheet = (styles, storeName, report, body) =>
 
 /** The day's totals as a narrow ticket. */
 export const shortSheet = (storeName, report) =>
-  sheet(ticketStyles, storeName, report, [summary(report), uncountedNote(report), cashouts(report.cashouts)]);
+  sheet(ticketStyles, storeName, report, [
+    summary(report),
+    uncountedNote(report),
+    cashouts(report.cashouts),
+    drawerLines(countedDrawers(report)),
+  ]);
 
 /** The totals with every shift and machine behind them, on full pages. */
 export const detailedSheet = (storeName, report) =>
@@ -145,6 +168,7 @@ export const detailedSheet = (storeName, report) =>
       <section>${cashouts(report.cashouts)}</section>
     </div>`,
     shiftsTable(report),
+    drawersTable(countedDrawers(report)),
     remarks('Worth a look', (report.findings ?? []).map(describeFinding)),
     remarks('Also on this day', eventsOf(report)),
     machinesTable(report),

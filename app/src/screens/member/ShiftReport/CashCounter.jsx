@@ -1,0 +1,107 @@
+import { BILLS, COINS, sumCashCount } from '@store-staff/core/drawer';
+import { formatMoney } from '@store-staff/core/money';
+import { typedBillCount } from '@store-staff/core/schemas/reports';
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import Row from '@/components/atoms/Row/Row';
+import Text from '@/components/atoms/Text/Text';
+import Dialog from '@/components/molecules/Dialog/Dialog';
+import Line from '@/components/molecules/Line/Line';
+import MoneyField from '@/components/molecules/MoneyField/MoneyField';
+import { shownField } from '@/features/drafts/logic/draft';
+import { CASH_COUNT, writeText } from '@/features/drafts/logic/kinds';
+import { pieceLabel } from '@/features/drafts/wording';
+import { styles } from './styles';
+
+const PIECES = [...BILLS, ...COINS];
+
+const readCounts = (texts) => {
+  const parsed = Object.entries(texts).map(([cents, text]) => [cents, typedBillCount.safeParse(text)]);
+  return {
+    cashCount: Object.fromEntries(
+      parsed.filter(([, { data }]) => data > 0).map(([cents, { data }]) => [cents, data]),
+    ),
+    problem: parsed.find(([, { error }]) => error)?.[1].error.issues[0].message,
+  };
+};
+
+const savedTexts = (draft) => {
+  const saved = JSON.parse(shownField(draft.getState().draft, CASH_COUNT).value) ?? {};
+  return Object.fromEntries(PIECES.map((cents) => [cents, String(saved[cents] ?? '')]));
+};
+
+/** Adds up bills and coins into Counted. Each count is kept in the draft, so a customer can interrupt it. */
+const CashCounter = ({ draft, onClose }) => {
+  const [texts, setTexts] = useState(() => savedTexts(draft));
+  const inputs = useRef({});
+  const { cashCount, problem } = readCounts(texts);
+  const totalCents = sumCashCount(cashCount);
+
+  const type = (cents, text) => {
+    const typed = { ...texts, [cents]: text };
+    const counted = readCounts(typed).cashCount;
+    setTexts(typed);
+    draft.edit({ [CASH_COUNT]: sumCashCount(counted) > 0 ? JSON.stringify(counted) : '' });
+  };
+
+  const finish = () => {
+    if (problem) return;
+    draft.edit({ countedCents: writeText(totalCents) });
+    onClose();
+  };
+
+  const leave = (cents) => {
+    const next = PIECES[PIECES.indexOf(cents) + 1];
+    return next ? inputs.current[next].focus() : finish();
+  };
+
+  const column = (title, pieces) => (
+    <View style={styles.counterColumn}>
+      <Text variant="label" tone="muted">
+        {title}
+      </Text>
+      {pieces.map((cents) => (
+        <View key={cents} style={styles.counterRow}>
+          <Text aria-hidden variant="strong" numeric scaleLimit={1.2} style={styles.piece}>
+            {pieceLabel(cents)}
+          </Text>
+          <MoneyField
+            ref={(input) => {
+              inputs.current[cents] = input;
+            }}
+            variant="compact"
+            accessibleLabel={`How many of ${pieceLabel(cents)}`}
+            inputMode="numeric"
+            enterKeyHint="next"
+            placeholder="0"
+            autoFocus={cents === PIECES[0]}
+            blurOnSubmit={false}
+            value={texts[cents]}
+            error={!typedBillCount.safeParse(texts[cents]).success}
+            onChangeText={(text) => type(cents, text)}
+            onSubmitEditing={() => leave(cents)}
+            style={styles.slimFigure}
+          />
+        </View>
+      ))}
+    </View>
+  );
+
+  return (
+    <Dialog
+      title="How many of each?"
+      error={problem}
+      confirm={{ label: `Use ${formatMoney(totalCents)}`, disabled: Boolean(problem), onPress: finish }}
+      closeLabel="Later"
+      onClose={onClose}
+    >
+      <Row style={styles.counter}>
+        {column('Bills', BILLS)}
+        {column('Coins', COINS)}
+      </Row>
+      <Line total label="Counted" {...(problem ? { value: '—' } : { cents: totalCents })} />
+    </Dialog>
+  );
+};
+
+export default CashCounter;

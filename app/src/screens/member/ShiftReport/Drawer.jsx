@@ -1,0 +1,61 @@
+import { DRAWER_FIELDS } from '@store-staff/core/drawer';
+import { messages } from '@store-staff/core/messages';
+import { memo, useState } from 'react';
+import Button from '@/components/atoms/Button/Button';
+import FieldMessage from '@/components/atoms/FieldMessage/FieldMessage';
+import SectionCard from '@/components/molecules/SectionCard/SectionCard';
+import { useDraftFields, useIsReadOnly } from '@/features/drafts/useDraft';
+import DrawerTerms, { DrawerVerdict } from '@/features/shift/DrawerTerms';
+import CashCounter from './CashCounter';
+import FigureRow from './FigureRow';
+import { useFigures } from './useFigures';
+
+const NOT_YET = <FieldMessage hint="Over or short shows once Start, every machine and Counted are in." />;
+const NOT_LOADED = <FieldMessage hint="Over or short shows once your cashouts have loaded." />;
+
+const Outcome = ({ draft, sheet, report }) => {
+  const figures = useFigures(draft, sheet, report);
+  if (!report) return NOT_LOADED;
+  if (report.status === 'locked' && !report.submittedAt) return null;
+  if (figures.overShortCents === null) return NOT_YET;
+  return (
+    <>
+      <DrawerVerdict figures={figures} settings={sheet.settings} cashouts={report.cashouts} />
+      <DrawerTerms figures={figures} settings={sheet.settings} />
+    </>
+  );
+};
+
+const Drawer = ({ draft, chain, sheet, report, showsMissing }) => {
+  const isReadOnly = useIsReadOnly(draft);
+  const [isCounting, setCounting] = useState(false);
+  const lacksCount = useDraftFields(
+    draft,
+    DRAWER_FIELDS,
+    ([, counted]) => showsMissing && counted.value === null,
+  );
+
+  const count = () => {
+    chain.stopTyping();
+    setCounting(true);
+  };
+
+  return (
+    <SectionCard title="My drawer" testID="drawer">
+      <FigureRow
+        draft={draft}
+        chain={chain}
+        names={DRAWER_FIELDS}
+        required={lacksCount ? ['countedCents'] : []}
+      />
+      <FieldMessage error={lacksCount && messages.countRequired} />
+      {!isReadOnly && (
+        <Button variant="soft" icon="calculator-outline" label="Count bills and coins" onPress={count} />
+      )}
+      <Outcome draft={draft} sheet={sheet} report={report} />
+      {isCounting && !isReadOnly && <CashCounter draft={draft} onClose={() => setCounting(false)} />}
+    </SectionCard>
+  );
+};
+
+export default memo(Drawer);
