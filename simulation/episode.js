@@ -4,6 +4,7 @@ import { createInterruptions } from './environment/interruptions.js';
 import { createNetwork } from './environment/network.js';
 import { startServer } from './environment/server.js';
 import { createJournal, operationsIn } from './journal.js';
+import { runMeterStore } from './meters/meterStore.js';
 import { createBooks } from './model/books.js';
 import { CLOCK_CHANGES, DAY_MS, todayAt } from './model/calendar.js';
 import { createDatabaseCheck } from './model/databaseCheck.js';
@@ -24,6 +25,8 @@ const TEAM = [
 
 // Longer than any outage, sign-out or late request.
 const CALM_MS = 150_000;
+
+const OPERATIONS_PER_METER_ACTION = 40;
 
 const createEnvironment = async (seed, dataRoot) => {
   const random = seededRandom(seed);
@@ -121,6 +124,7 @@ export const runEpisode = async ({ seed, operations, dataRoot }) => {
   try {
     await work(environment, operations);
     await comeToRest(environment);
+    await runMeterStore(environment, { actionCount: operations / OPERATIONS_PER_METER_ACTION, dataRoot });
   } catch (error) {
     journal.fail('no-crash', error.stack);
   } finally {

@@ -1,3 +1,4 @@
+import { pickByWeight } from '../pickByWeight.js';
 import { createApi } from './api.js';
 import { openCounter } from './counter.js';
 import { openIssuing } from './issuing.js';
@@ -32,11 +33,6 @@ const launchApp = (environment, phone) => {
     { name: 'put the phone away', weight: 0.5, run: async () => phone.putAway() },
   ];
   return app;
-};
-
-const pickByWeight = (random, choices) => {
-  let rest = random.fraction() * choices.reduce((total, { weight }) => total + weight, 0);
-  return choices.find(({ weight }) => (rest -= weight) < 0);
 };
 
 /** A phone and its user. An action is `{ name, weight, when, run }`. */

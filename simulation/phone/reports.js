@@ -33,9 +33,11 @@ export const openReports = (environment, phone, app) => {
     machines: shiftForm.machinesOnForm(current(), drafts.cached(live)?.machines ?? server.machines),
     settings: DEFAULT_SETTINGS,
   });
-  const stopsOf = (shown) => shiftForm.fieldOrder(shown).filter((name) => shiftForm.isStop(current(), shown, name));
+  const stopsOf = (shown) =>
+    shiftForm.fieldOrder(shown).filter((name) => shiftForm.isStop(current(), shown, name));
   const fields = () => (isShift() ? stopsOf(sheet()) : STORE_FIELDS);
-  const unreadMachine = () => shiftForm.entriesOf(current(), sheet()).find(({ isMissing }) => isMissing)?.machine;
+  const unreadMachine = () =>
+    shiftForm.entriesOf(current(), sheet()).find(({ isMissing }) => isMissing)?.machine;
   const valueIn = (name) => logic.shownField(current(), name).value;
   const gaps = () =>
     isShift()

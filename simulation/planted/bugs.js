@@ -1,4 +1,6 @@
 // Bugs that the simulation must catch. Each edit is `[file, text, replacement]`, made as the file is loaded.
+import { METER_BUGS } from './meterBugs.js';
+
 const CASHOUTS = 'server/features/cashouts/service.js';
 const VOUCHERS = 'server/features/vouchers/service.js';
 const SHIFTS = 'server/features/shifts/service.js';
@@ -144,4 +146,6 @@ export const BUGS = {
       'return field.value === theirs || field !== BLANK ? field :',
     ],
   ],
+
+  ...METER_BUGS,
 };

@@ -21,7 +21,10 @@ const cashout = (id, time, more) => ({
 
 test('a kept report takes each new cashout once, and none that it was loaded with', () => {
   const loaded = [cashout('a', '18:00'), cashout('b', '18:05')];
-  const since = [cashout('c', '18:05'), cashout('d', '18:10', { type: 'without_proof', status: 'pending_approval' })];
+  const since = [
+    cashout('c', '18:05'),
+    cashout('d', '18:10', { type: 'without_proof', status: 'pending_approval' }),
+  ];
   queryClient.setQueryData(key, {
     payoutCents: 2000,
     finalCents: 8000,

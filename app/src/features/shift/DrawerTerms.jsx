@@ -28,12 +28,14 @@ const possibleCauses = (cashouts, paidAfterCountCents) => {
 export const DrawerVerdict = ({ figures: { overShortCents, paidAfterCountCents }, settings, cashouts }) => {
   const { label, ...look } = overShortLook(overShortCents, settings);
   return (
-    <ScaleLimit value={maxScale.control}><Notice
-      testID="drawer-verdict"
-      {...look}
-      title={`Drawer: ${label}`}
-      message={overShortCents === 0 ? undefined : possibleCauses(cashouts, paidAfterCountCents)}
-    /></ScaleLimit>
+    <ScaleLimit value={maxScale.control}>
+      <Notice
+        testID="drawer-verdict"
+        {...look}
+        title={`Drawer: ${label}`}
+        message={overShortCents === 0 ? undefined : possibleCauses(cashouts, paidAfterCountCents)}
+      />
+    </ScaleLimit>
   );
 };
 

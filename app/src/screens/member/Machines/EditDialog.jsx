@@ -40,7 +40,11 @@ const EditDialog = ({ machine: { id, label, active, hasSecondPair }, machines, o
       />
       <FormCheck control={control} {...SECOND_PAIR} />
       {othersDiffer && (
-        <CheckRow label={chosen ? 'Every machine has them' : 'No machine has them'} checked={isForAll} onChange={setForAll} />
+        <CheckRow
+          label={chosen ? 'Every machine has them' : 'No machine has them'}
+          checked={isForAll}
+          onChange={setForAll}
+        />
       )}
     </Dialog>
   );

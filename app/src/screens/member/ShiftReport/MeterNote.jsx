@@ -60,12 +60,12 @@ const MeterNote = ({ isReadOnly, onReset, ...card }) => {
       />
     );
   }
-  const source = lastReading ? `Before: ${lastReading.staffName}, ${date}` : 'No earlier reading, so type Before too';
+  const source = lastReading
+    ? `Before: ${lastReading.staffName}, ${date}`
+    : 'No earlier reading, so type Before too';
   return (
     <CardNote
-      text={
-        lastReading && isCorrected ? 'Before is as typed' : source
-      }
+      text={lastReading && isCorrected ? 'Before is as typed' : source}
       action={
         isCurrent && { label: 'Meter reset', 'aria-label': `Meter reset on ${label}`, onPress: onReset }
       }

@@ -38,7 +38,9 @@ const Offline = ({ query }) =>
       icon="cloud-offline-outline"
       title="No connection"
       message={`What you type is kept on this phone and syncs by itself. ${
-        query.data ? 'Payout is as last loaded, with this phone’s cashouts since.' : 'Payout and Final show once your cashouts have loaded.'
+        query.data
+          ? 'Payout is as last loaded, with this phone’s cashouts since.'
+          : 'Payout and Final show once your cashouts have loaded.'
       }`}
     />
   ) : (

@@ -41,7 +41,9 @@ const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const lastFocused = () => TextInput.prototype.focus.mock.contexts.at(-1).props['aria-label'];
 
 const openReport = async (more) => {
-  const server = await startScriptedServer(({ method }) => (method === 'GET' ? [200, { ...report, ...more }] : null));
+  const server = await startScriptedServer(({ method }) =>
+    method === 'GET' ? [200, { ...report, ...more }] : null,
+  );
   await signIn({ serverUrl: server.url });
   renderScreen(ShiftReport, { date: DATE });
   await screen.findByLabelText(/^Machine 3 OUT 2( Now)?$/, {}, { timeout: 30_000 });
@@ -88,7 +90,11 @@ test('with meters and a drawer, Next skips each Before, and a keystroke still re
     machines: report.machines.map((machine) => ({ ...machine, lastReading })),
   });
   fireEvent(field('Machine 3 OUT 1 Now'), 'focus');
-  expect([1, 2, 3].map(() => press('Next field') || lastFocused())).toEqual(['Machine 3 OUT 2 Now', 'To safe', 'Counted']);
+  expect([1, 2, 3].map(() => press('Next field') || lastFocused())).toEqual([
+    'Machine 3 OUT 2 Now',
+    'To safe',
+    'Counted',
+  ]);
 
   fireEvent(field('Machine 2 IN 1 Now'), 'focus');
   await type('Machine 2 IN 1 Now', '1100');
