@@ -5,6 +5,7 @@ import { cashoutRoutes } from './features/cashouts/routes.js';
 import { customerRoutes } from './features/customers/routes.js';
 import { dayRoutes } from './features/days/routes.js';
 import { exportRoutes } from './features/exports/routes.js';
+import { findingRoutes } from './features/findings/routes.js';
 import { healthRoutes } from './features/health/routes.js';
 import { homeRoutes } from './features/home/routes.js';
 import { invitationRoutes, inviteeRoutes } from './features/invitations/routes.js';
@@ -39,6 +40,7 @@ const storeRoutes = [
   issuingRoutes,
   machineRoutes,
   shiftRoutes,
+  findingRoutes,
   dayRoutes,
   exportRoutes,
   staffRoutes,

@@ -1,5 +1,7 @@
 import { addDays } from '#core/dates';
+import { findingsOfReport } from '#core/findings';
 import { groupBy } from '#core/groupBy';
+import { readSnapshot } from '#server/db/transactions.js';
 import { selectMachines } from '../machines/queries.js';
 import { selectMeterJumps, selectUnusualReadings } from '../machines/readings/history.js';
 import { selectDatedReadings } from '../machines/readings/queries.js';
@@ -75,3 +77,8 @@ export const selectFindings = async (scope, from, to = from) => {
     .map(labelled)
     .sort(largestFirst);
 };
+
+export const listOwnFindings = (scope, date) =>
+  readSnapshot(scope, async (snapshot) => ({
+    findings: findingsOfReport(await selectFindings(snapshot, date), scope.userId),
+  }));
