@@ -14,7 +14,7 @@ export const errorCatalog = {
   already_redeemed: [409, 'Already redeemed'],
   already_set_up: [409, 'This server is already set up. Sign in instead'],
   already_submitted: [409, 'This report was already submitted'],
-  author_inactive: [409, 'Its author is no longer active, so nobody could submit it again'],
+  author_active: [409, 'Its author is still active, so only they can change it'],
   account_erased: [409, 'This account was erased'],
   clock_wrong: [409, 'The server’s clock is wrong. Tell whoever runs it'],
   customer_has_transactions: [409, messages.customerHasTransactions],

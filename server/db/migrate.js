@@ -10,6 +10,7 @@ import clockAndStaffIndex from './migrations/007-clock-and-staff-index.js';
 import settings from './migrations/009-settings.js';
 import metersAndDrawer from './migrations/010-meters-and-drawer.js';
 import customers from './migrations/011-customers.js';
+import findings from './migrations/013-findings.js';
 import { dialectOf } from './prepared.js';
 
 // A released migration never changes. Add the next number instead.
@@ -24,6 +25,7 @@ const statementsOf = {
   '009-settings': settings,
   '010-meters-and-drawer': metersAndDrawer,
   '011-customers': customers,
+  '013-findings': findings,
 };
 
 export const MIGRATION_NAMES = Object.keys(statementsOf);

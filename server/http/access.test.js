@@ -52,6 +52,7 @@ const EXPECTED = {
     GET /days/:date/cashout-totals
     GET /days/:date/shift-report
     PUT /days/:date/shift-report
+    GET /days/:date/shift-report/findings
     POST /days/:date/shift-report/review
     POST /days/:date/shift-report/submit`),
   ownManager: inStore(`
@@ -76,6 +77,9 @@ const EXPECTED = {
     GET /unlocked-days
     GET /trends
     GET /days/:date/shift-reports/:staffId
+    PUT /days/:date/shift-reports/:staffId
+    POST /days/:date/shift-reports/:staffId/review
+    POST /days/:date/shift-reports/:staffId/submit
     GET /days/:date/store-report
     PUT /days/:date/store-report
     POST /days/:date/store-report/submit
@@ -169,7 +173,15 @@ test("a store's records are not found through another store", async () => {
     staff,
     days: staff,
   };
-  const change = { name: 'Taken', phone: '5550001111', label: 'Taken', reason: 'Taken over', active: false };
+  const change = {
+    name: 'Taken',
+    phone: '5550001111',
+    label: 'Taken',
+    reason: 'Taken over',
+    active: false,
+    startCents: 0,
+    readings: [],
+  };
   for (const route of [...EXPECTED.ownStaff, ...EXPECTED.ownManager].filter((text) =>
     /:(id|staffId)/.test(text),
   )) {

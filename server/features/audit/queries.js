@@ -41,7 +41,7 @@ const lastReopening = preparedRow((db, $) =>
   db
     .selectFrom('audit_events as event')
     .innerJoin('users', 'users.id', 'event.actorId')
-    .select(['users.displayName as byName', 'event.createdAt as at', 'event.reason'])
+    .select(['users.displayName as byName', 'event.createdAt as at', 'event.reason', 'event.details'])
     .where('event.storeId', '=', $.storeId)
     .where('event.businessDate', '=', $.businessDate)
     .where('event.subjectId', '=', $.id)

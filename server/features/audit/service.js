@@ -16,5 +16,7 @@ export const listEvents = async (scope, { businessDate, cursor }) =>
 /** Who returned this report to draft, when and why. Null unless it has stayed a draft since. */
 export const findReopening = async (scope, report) => {
   const event = report.id && !report.submittedAt && (await selectLastReopening(scope, report));
-  return event ? { ...event, atLabel: formatStoreMoment(event.at, scope) } : null;
+  if (!event) return null;
+  const { byName, at, reason } = event;
+  return { byName, at, reason, atLabel: formatStoreMoment(at, scope) };
 };

@@ -122,14 +122,13 @@ test('a late copy of a reopen leaves the reports that were submitted again since
   assertFields(await manager.get(storePath()), { status: 'submitted', totalInCents: 15000 });
 });
 
-test('reopen is refused whole when an author is no longer active', async () => {
+test('reopen is refused whole when one of its reports has moved on', async () => {
   const { manager, sam, machines } = await openStore();
   for (const person of [manager, sam]) await person.post(SUBMIT_SHIFT, shiftForm(machines));
-  await manager.patch(`/staff/${sam.id}`, { active: false });
   await assertRefused(
-    manager.attempt.post(REOPEN, { staffIds: [manager.id, sam.id] }),
+    manager.attempt.post(REOPEN, { staffIds: [manager.id, sam.id], shiftVersions: { [sam.id]: '0' } }),
     409,
-    'author_inactive',
+    'stale_version',
   );
   assert.equal((await manager.get(storePath())).totalInCents, 30000);
 });

@@ -4,9 +4,6 @@ import { prepared, preparedRow } from '#server/db/prepared.js';
 import { ofDates } from '../totals/queries.js';
 import { DATED_TABLES, writtenRows } from '../totals/writtenRows.js';
 
-export const findUserName = async ({ db }, id) =>
-  (await db.selectFrom('users').select('displayName').where('id', '=', id).executeTakeFirst()).displayName;
-
 const submittedReadings = (db, $) =>
   ofDates(db.selectFrom('shift_reports as shift'), $)
     .innerJoin('machine_readings as reading', 'reading.shiftReportId', 'shift.id')

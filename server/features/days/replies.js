@@ -15,6 +15,7 @@ export const StoreReport = record('StoreReport', {
   ...report,
   ...each([...STORE_FIELDS, 'previousFinalCents'], int.nullable()),
   profitCents: int,
+  note: text.nullable(),
   submittedBy: id.nullable(),
   lock: object({ lockedBy: id, lockedAt: instant, reason: text.nullable() }).nullable(),
   shifts: z.array(

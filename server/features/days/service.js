@@ -3,11 +3,13 @@ import { AppError, orNotFound } from '#core/errors';
 import { STORE_FIELDS } from '#core/formulas';
 import { refuseIfEditedSince } from '#core/versions';
 import { writeInStore } from '#server/db/transactions.js';
+import { changesBetween, figuresOf, findBeforeReopening } from '../audit/corrections.js';
 import { recordEvent } from '../audit/queries.js';
 import { checkClock } from '../locks/clock.js';
 import { insertLock, refuseFutureDate, refuseIfLocked } from '../locks/dayLocks.js';
 import { returnShiftToDraft, selectShifts } from '../shifts/queries.js';
 import { refreshStoreTotals } from '../shifts/storeTotals.js';
+import { recordReopening } from '../shifts/trail.js';
 import { findStoreReport, saveStoreReport } from '../totals/queries.js';
 import { emptyStoreReport, withTotals } from '../totals/storeReport.js';
 import { describeDay } from './view.js';
@@ -27,6 +29,8 @@ const nextRevision = async (tx, report, changes) =>
     { ...report, ...changes, id: report.id ?? randomUUID(), revision: report.revision + 1 },
     await selectShifts(tx, report.businessDate),
   );
+
+const auditedFigures = (report) => figuresOf(report, [...STORE_FIELDS, 'profitCents', 'finalCents', 'note']);
 
 export const saveStoreDraft = (scope, date, { version, ...figures }) =>
   changeDay(scope, date, async (tx, report) => {
@@ -52,24 +56,21 @@ export const submitStoreReport = (scope, date, { version, phoneTime, ...figures 
       totalInAtSubmitCents: next.totalInCents,
       totalOutAtSubmitCents: next.totalOutCents,
     });
+    const before = await findBeforeReopening(tx, next);
     await recordEvent(tx, 'store_report_submitted', {
       businessDate: date,
       subjectId: id,
       profitCents,
       finalCents,
+      ...(before.figures && { changes: changesBetween(before.figures, auditedFigures(next)) }),
     });
   });
 
 const reopenShift = async (tx, shift, version, reason) => {
-  const { id, staffId, staffName, businessDate } = shift;
   if (!shift.submittedAt) return;
   refuseIfEditedSince(shift, version);
-  if (!shift.authorActive) {
-    const message = `${staffName} is no longer active, so nobody could submit this report again`;
-    throw new AppError('author_inactive', { message, staffId });
-  }
+  await recordReopening(tx, shift, reason);
   await returnShiftToDraft(tx, shift);
-  await recordEvent(tx, 'shift_reopened', { businessDate, subjectId: id, staffId, reason });
 };
 
 const UNSUBMITTED = {
@@ -94,7 +95,12 @@ export const reopenReports = (scope, date, { staffIds, shiftVersions, storeRepor
     if (storeReport && report.submittedAt) {
       refuseIfEditedSince(report, version);
       await saveStoreReport(tx, await nextRevision(tx, report, UNSUBMITTED));
-      await recordEvent(tx, 'store_report_reopened', { businessDate: date, subjectId: report.id, reason });
+      await recordEvent(tx, 'store_report_reopened', {
+        businessDate: date,
+        subjectId: report.id,
+        reason,
+        figures: auditedFigures(report),
+      });
     } else {
       await refreshStoreTotals(tx, date);
     }

@@ -10,13 +10,12 @@ import { selectNotableCashouts } from '../cashouts/queries.js';
 import { selectFindings } from '../findings/service.js';
 import { findLock, refuseFutureDate } from '../locks/dayLocks.js';
 import { selectMachines } from '../machines/queries.js';
-import { selectShifts } from '../shifts/queries.js';
+import { findUserName, selectShifts } from '../shifts/queries.js';
 import { selectDayGroups } from '../totals/cashouts.js';
 import { findStoreReport } from '../totals/queries.js';
 import { emptyStoreReport, withTotals } from '../totals/storeReport.js';
 import { duplicateReadingsIn, machineBreakdown } from './machines.js';
 import { describePeople } from './people.js';
-import { findUserName } from './queries.js';
 
 /**
  * The report's own revision, then a digest of everything else on the date. Revisions only rise and a cashout's

@@ -82,7 +82,10 @@ test('a date keeps the settings that its reports were submitted under', async ()
 });
 
 test('drawer_off is a drawer over or short by more than the tolerance', async () => {
-  const { manager, sam, lee, dana, submit } = await openPayingStore({ countsDrawer: true, toleranceCents: 500 });
+  const { manager, sam, lee, dana, submit } = await openPayingStore({
+    countsDrawer: true,
+    toleranceCents: 500,
+  });
   await submit(manager, 10000, 0, { countedCents: 9500 });
   await submit(lee, 10000, 0, { countedCents: 10501 });
   await sam.put(shiftPath(), { startCents: 90000, countedCents: 0 });
@@ -155,16 +158,24 @@ test('customer_changed needs both the name and the phone to change after the cas
 });
 
 test('staff see only the findings about their own report, and none stops the lock', async () => {
-  const { manager, sam, lee, dana, submit } = await openPayingStore({ cashoutsPayMachineOut: true, countsDrawer: true });
+  const { manager, sam, lee, dana, submit } = await openPayingStore({
+    cashoutsPayMachineOut: true,
+    countsDrawer: true,
+  });
   await sam.pay(dana, 70000);
   for (const cents of [3000, 3000]) await sam.pay(dana, cents, BONUS);
   await submit(sam, 90000, 60000, { countedCents: 14000 });
   await submit(lee, 50000, 0, { countedCents: 0 });
 
-  const kindsSeenBy = async (person) => (await person.get(`${shiftPath()}/findings`)).findings.map(({ kind }) => kind);
+  const kindsSeenBy = async (person) =>
+    (await person.get(`${shiftPath()}/findings`)).findings.map(({ kind }) => kind);
   assert.deepEqual(await kindsSeenBy(sam), ['paid_over_out']);
   assert.deepEqual(await kindsSeenBy(lee), ['drawer_off']);
 
   assert.equal((await submitAndLock(manager)).status, 'locked');
-  await assertFindings(manager, [{ kind: 'drawer_off' }, { kind: 'paid_over_out' }, { kind: 'repeat_bonus' }]);
+  await assertFindings(manager, [
+    { kind: 'drawer_off' },
+    { kind: 'paid_over_out' },
+    { kind: 'repeat_bonus' },
+  ]);
 });

@@ -111,7 +111,11 @@ test('a late report gives the next one a meter_jump, which goes once that is cor
   await assertFindings(manager, [], WEDNESDAY);
 
   await submit(manager, TUESDAY, between(1000_00, 1200_00));
-  await assertFindings(manager, [{ kind: 'meter_jump', staffId: sam.id, machineId, amountCents: -200_00 }], WEDNESDAY);
+  await assertFindings(
+    manager,
+    [{ kind: 'meter_jump', staffId: sam.id, machineId, amountCents: -200_00 }],
+    WEDNESDAY,
+  );
   await resubmit(sam, WEDNESDAY, between(1200_00, 1500_00));
   for (const date of [MONDAY, TUESDAY, WEDNESDAY]) await assertFindings(manager, [], date);
 });
@@ -129,7 +133,11 @@ test('a report’s jumps are one finding, when their sizes together pass the tol
     figure: 'in1Cents',
     cents: [10_01, -10_00][index],
   }));
-  await assertFindings(manager, [{ kind: 'meter_jump', machineId: undefined, amountCents: 20_01, jumps }], TUESDAY);
+  await assertFindings(
+    manager,
+    [{ kind: 'meter_jump', machineId: undefined, amountCents: 20_01, jumps }],
+    TUESDAY,
+  );
 });
 
 test('a meter_reset is a finding however small, and the next report goes on from it', async () => {

@@ -50,10 +50,13 @@ export const findAuthor = ({ db, storeId }, staffId) =>
   db
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
-    .select('displayName')
+    .select(['displayName', 'active'])
     .where('storeId', '=', storeId)
     .where('userId', '=', staffId)
     .executeTakeFirst();
+
+export const findUserName = async ({ db }, id) =>
+  (await db.selectFrom('users').select('displayName').where('id', '=', id).executeTakeFirst()).displayName;
 
 export const saveShift = ({ db }, shift) =>
   db
@@ -88,6 +91,7 @@ export const returnShiftToDraft = async (tx, shift) => {
       finalAtSubmitCents: null,
       expectedCashCents: null,
       countedThroughSeq: null,
+      finishedBy: null,
       revision: shift.revision + 1,
     })
     .where('id', '=', shift.id)

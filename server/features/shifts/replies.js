@@ -34,6 +34,8 @@ const MeterJump = record('MeterJump', {
 export const ShiftReport = record('ShiftReport', {
   ...report,
   staffId: id,
+  authorActive: flag,
+  finishedBy: id.nullable().describe('The manager who submitted it, where its author was no longer active'),
   ...each([...SHIFT_FIELDS, 'payoutAtSubmitCents', 'finalAtSubmitCents'], int.nullable()),
   ...each(['payoutCents', 'paidAfterMidnightCents'], int),
   note: text.nullable(),

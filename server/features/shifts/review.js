@@ -25,13 +25,13 @@ export const jumpsOfShift = async (scope, { id, businessDate: date, submittedAt 
 
 /** Changes nothing. The jumps include those that the readings would give to another report. */
 export const reviewReadings = async (scope, shift, sent) => {
-  const { businessDate: date, staffId } = shift;
+  const { businessDate: date, staffId, staffName } = shift;
   const saved = await selectReadings(scope, shift);
   const machines = await machinesOfShift(scope, shift, saved, sent);
   refuseUnknownMachines(machines, sent);
   const own = readingsToSubmit(machines, saved, sent)
     .filter(isReadingComplete)
-    .map((reading) => ({ ...reading, businessDate: date, staffId, staffName: scope.userName }));
+    .map((reading) => ({ ...reading, businessDate: date, staffId, staffName }));
 
   const lastDate = own.some(({ metersNow }) => metersNow) ? scope.today : date;
   const others = (await selectDatedReadings(scope, date, lastDate)).filter(

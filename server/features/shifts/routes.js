@@ -3,39 +3,53 @@ import { ok } from '#server/http/replyShapes.js';
 import { forManagers, forMembers } from '#server/http/routeOptions.js';
 import { ShiftReport, ShiftReview } from './replies.js';
 import { saveShiftDraft, submitShift } from './service.js';
-import { getOwnShift, getShiftOf, reviewOwnShift } from './view.js';
+import { getOwnShift, getShiftOf, reviewShift } from './view.js';
 
-export const shiftRoutes = async (store) => {
-  store.get(
-    '/days/:date/shift-report',
-    forMembers('Read your shift report', { response: ok(ShiftReport) }),
-    ({ scope, params }) => getOwnShift(scope, params.date),
-  );
+const onReport =
+  (action) =>
+  ({ scope, params, body }) =>
+    action(scope, params.date, body, params.staffId);
 
+const addWritingRoutes = (store, path, forWriters, whose) => {
   store.put(
-    '/days/:date/shift-report',
-    forMembers('Save figures into your draft', { body: shiftDraftSchema, response: ok(ShiftReport) }),
-    ({ scope, params, body }) => saveShiftDraft(scope, params.date, body),
+    path,
+    forWriters(`Save figures into the draft of ${whose}`, {
+      body: shiftDraftSchema,
+      response: ok(ShiftReport),
+    }),
+    onReport(saveShiftDraft),
   );
 
   store.post(
-    '/days/:date/shift-report/review',
-    forMembers('Find the meter jumps and unusual readings that submitting would make', {
+    `${path}/review`,
+    forWriters(`Find the meter jumps and unusual readings that ${whose} would make`, {
       body: shiftReviewSchema,
       response: ok(ShiftReview),
     }),
-    ({ scope, params, body }) => reviewOwnShift(scope, params.date, body),
+    onReport(reviewShift),
   );
 
   store.post(
-    '/days/:date/shift-report/submit',
-    forMembers('Submit your shift report', { body: shiftSubmitSchema, response: ok(ShiftReport) }),
-    ({ scope, params, body }) => submitShift(scope, params.date, body),
+    `${path}/submit`,
+    forWriters(`Submit ${whose}`, { body: shiftSubmitSchema, response: ok(ShiftReport) }),
+    onReport(submitShift),
   );
+};
 
+export const shiftRoutes = async (store) => {
+  const ownPath = '/days/:date/shift-report';
   store.get(
-    '/days/:date/shift-reports/:staffId',
+    ownPath,
+    forMembers('Read your shift report', { response: ok(ShiftReport) }),
+    ({ scope, params }) => getOwnShift(scope, params.date),
+  );
+  addWritingRoutes(store, ownPath, forMembers, 'your shift report');
+
+  const othersPath = '/days/:date/shift-reports/:staffId';
+  store.get(
+    othersPath,
     forManagers('Read someone’s shift report', { response: ok(ShiftReport) }),
     ({ scope, params }) => getShiftOf(scope, params.staffId, params.date),
   );
+  addWritingRoutes(store, othersPath, forManagers, 'an inactive person’s shift report');
 };

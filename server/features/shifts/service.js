@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { DRAWER_FIELDS, overShortOf } from '#core/drawer';
+import { DRAWER_FIELDS } from '#core/drawer';
 import { AppError, invalidFields } from '#core/errors';
 import { readingsTotals, SHIFT_FIELDS } from '#core/formulas';
 import { messages } from '#core/messages';
 import { refuseIfEditedSince } from '#core/versions';
 import { writeInStore } from '#server/db/transactions.js';
-import { recordEvent } from '../audit/queries.js';
 import { checkClock } from '../locks/clock.js';
 import { refuseIfLocked } from '../locks/dayLocks.js';
 import { dateMeters, selectReadings } from '../machines/readings/queries.js';
@@ -24,12 +23,13 @@ import {
 } from './readings.js';
 import { reportSettingsOf } from './rows.js';
 import { refreshStoreTotals } from './storeTotals.js';
-import { describeShift, ownShift } from './view.js';
+import { recordSubmit } from './trail.js';
+import { describeShift, shiftToWrite } from './view.js';
 
-const openForWriting = async (tx, date, sentReadings, phoneTime) => {
+const openForWriting = async (tx, { date, staffId, phoneTime }, sentReadings) => {
   await refuseIfLocked(tx, date);
   await checkClock(tx, phoneTime);
-  const shift = await ownShift(tx, date);
+  const shift = await shiftToWrite(tx, date, staffId);
   const saved = await selectReadings(tx, shift);
   const machines = await machinesOfShift(tx, shift, saved, sentReadings);
   refuseUnknownMachines(machines, sentReadings);
@@ -44,9 +44,10 @@ const nextRevision = async (tx, shift, figures, readings) => {
   return { ...next, ...(await currentTotals(tx, next)), revision: shift.revision + 1 };
 };
 
-export const saveShiftDraft = (scope, date, { version, readings: edits, ...figures }) =>
+/** The report is the caller's own, here and in `submitShift`, unless `staffId` names a former colleague. */
+export const saveShiftDraft = (scope, date, { version, readings: edits, ...figures }, staffId) =>
   writeInStore(scope, async (tx) => {
-    const { shift, machines, saved } = await openForWriting(tx, date, edits);
+    const { shift, machines, saved } = await openForWriting(tx, { date, staffId }, edits);
     if (shift.submittedAt) throw new AppError('already_submitted');
     refuseIfStale(shift, version);
 
@@ -65,6 +66,7 @@ const asSubmitted = async (tx, draft) => {
     ...draft,
     status: 'submitted',
     submittedAt: tx.now,
+    finishedBy: draft.staffId === tx.userId ? null : tx.userId,
     settings: reportSettingsOf(tx.settings),
     payoutAtSubmitCents: draft.payoutCents,
     finalAtSubmitCents: draft.finalCents,
@@ -72,20 +74,9 @@ const asSubmitted = async (tx, draft) => {
   return { ...shift, ...(await expectationAtSubmit(tx, shift)) };
 };
 
-const recordSubmit = (tx, shift) => {
-  const { id, businessDate, payoutCents, finalCents, countedCents } = shift;
-  return recordEvent(tx, 'shift_submitted', {
-    businessDate,
-    subjectId: id,
-    payoutCents,
-    finalCents,
-    ...(shift.settings.countsDrawer && { countedCents, overShortCents: overShortOf(shift) }),
-  });
-};
-
-export const submitShift = (scope, date, { version, phoneTime, readings: sent, ...form }) =>
+export const submitShift = (scope, date, { version, phoneTime, readings: sent, ...form }, staffId) =>
   writeInStore(scope, async (tx) => {
-    const { shift, machines, saved } = await openForWriting(tx, date, sent, phoneTime);
+    const { shift, machines, saved } = await openForWriting(tx, { date, staffId, phoneTime }, sent);
     const figures = { ...form, ...countToSubmit(form, shift.settings ?? tx.settings) };
     if (shift.submittedAt) {
       if (repeatsFigures(shift, figures) && repeatsReadings(machines, saved, sent))
@@ -103,6 +94,6 @@ export const submitShift = (scope, date, { version, phoneTime, readings: sent, .
     await replaceReadings(tx, submitted.id, saved, readings);
     await dateMeters(tx, submitted);
     await refreshStoreTotals(tx, date);
-    await recordSubmit(tx, submitted);
+    await recordSubmit(tx, submitted, readings, machines);
     return describeShift(tx, submitted);
   });

@@ -1,6 +1,6 @@
 import { summarizeCashouts } from '#core/cashoutTotals';
 import { shiftDates } from '#core/dates';
-import { invalidFields, orNotFound } from '#core/errors';
+import { AppError, invalidFields, orNotFound } from '#core/errors';
 import { readingsTotals, shiftTotals } from '#core/formulas';
 import { SHIFT_LOOKBACK_DAYS } from '#core/limits';
 import { formatStoreMoment } from '#core/storeTime';
@@ -12,7 +12,7 @@ import { selectDayGroups } from '../totals/cashouts.js';
 import { sumPaidAfterDayEnd } from './afterDayEnd.js';
 import { describeDrawer } from './drawer.js';
 import { machinesOfShift } from './machines.js';
-import { findAuthor, findShift, findWrittenShift, selectLatestCashouts } from './queries.js';
+import { findAuthor, findShift, findUserName, findWrittenShift, selectLatestCashouts } from './queries.js';
 import { inMachineOrder, resolveReadings } from './readings.js';
 import { jumpsOfShift, reviewReadings } from './review.js';
 import { reportSettingsOf } from './rows.js';
@@ -38,11 +38,12 @@ export const emptyShift = ({ storeId }, staffId, businessDate) => ({
   finalAtSubmitCents: null,
   status: 'draft',
   submittedAt: null,
+  finishedBy: null,
   revision: 0,
 });
 
 /** The caller's report, or an empty one where the date still allows starting it or is locked. */
-export const ownShift = async (scope, date) => {
+const ownShift = async (scope, date) => {
   // A blank draft does not keep a new hour from moving today back, which leaves it in the future.
   const saved = await (date > scope.today ? findWrittenShift : findShift)(scope, scope.userId, date);
   if (saved) return saved;
@@ -51,6 +52,31 @@ export const ownShift = async (scope, date) => {
     throw invalidFields({ date: `A shift report is for today or the ${SHIFT_LOOKBACK_DAYS} days before` });
   }
   return emptyShift(scope, scope.userId, date);
+};
+
+/** Only for someone who can no longer do it themselves, on a date for which they have a report or a cashout. */
+const shiftToFinish = async (scope, staffId, date) => {
+  if (orNotFound(await findAuthor(scope, staffId)).active) throw new AppError('author_active');
+  refuseFutureDate(scope, date);
+  const saved = await findShift(scope, staffId, date);
+  if (saved) return saved;
+  orNotFound((await selectLatestCashouts(scope, staffId, date))[0]);
+  return emptyShift(scope, staffId, date);
+};
+
+export const shiftToWrite = (scope, date, staffId = scope.userId) =>
+  staffId === scope.userId ? ownShift(scope, date) : shiftToFinish(scope, staffId, date);
+
+const describeAuthor = async (scope, { staffId, finishedBy }) => {
+  const author =
+    staffId === scope.userId
+      ? { displayName: scope.userName, active: true }
+      : await findAuthor(scope, staffId);
+  return {
+    staffName: orNotFound(author).displayName,
+    authorActive: Boolean(author.active),
+    finishedByName: finishedBy && (await findUserName(scope, finishedBy)),
+  };
 };
 
 export const hasChangedSinceSubmit = (shift) =>
@@ -63,11 +89,7 @@ const withCurrentTotals = (shift, readings, cashouts) => {
   return { ...figures, ...shiftTotals({ ...figures, cashoutsCents: cashouts.completedCents }) };
 };
 
-export const describeShift = async (
-  scope,
-  { revision, countedThroughSeq, ...shift },
-  staffName = scope.userName,
-) => {
+export const describeShift = async (scope, { revision, countedThroughSeq, ...shift }) => {
   const { staffId, businessDate, submittedAt } = shift;
   const saved = await selectReadings(scope, shift);
   const machines = await machinesOfShift(scope, shift, saved);
@@ -81,7 +103,7 @@ export const describeShift = async (
     settings,
     status: locked ? 'locked' : shift.status,
     version: String(revision),
-    staffName,
+    ...(await describeAuthor(scope, shift)),
     submittedAtLabel: formatStoreMoment(submittedAt, scope),
     changedSinceSubmit: hasChangedSinceSubmit(shift),
     readings: inMachineOrder(machines, saved).map(({ keepsSecondPair, ...reading }) => reading),
@@ -98,13 +120,18 @@ export const describeShift = async (
 export const getOwnShift = (scope, date) =>
   readSnapshot(scope, async (snapshot) => describeShift(snapshot, await ownShift(snapshot, date)));
 
-export const reviewOwnShift = (scope, date, { readings }) =>
-  readSnapshot(scope, async (snapshot) => reviewReadings(snapshot, await ownShift(snapshot, date), readings));
+export const reviewShift = (scope, date, { readings }, staffId) =>
+  readSnapshot(scope, async (snapshot) => {
+    const shift = await shiftToWrite(snapshot, date, staffId);
+    return reviewReadings(snapshot, { ...shift, ...(await describeAuthor(snapshot, shift)) }, readings);
+  });
 
 export const getShiftOf = (scope, staffId, date) =>
   readSnapshot(scope, async (snapshot) => {
     refuseFutureDate(scope, date);
-    const { displayName } = orNotFound(await findAuthor(snapshot, staffId));
-    const shift = (await findWrittenShift(snapshot, staffId, date)) ?? emptyShift(scope, staffId, date);
-    return describeShift(snapshot, shift, displayName);
+    const written = await findWrittenShift(snapshot, staffId, date);
+    if (written) return describeShift(snapshot, written);
+    // A draft that is blank again reads as none, but a write to it must still carry its version.
+    const revision = (await findShift(snapshot, staffId, date))?.revision ?? 0;
+    return describeShift(snapshot, { ...emptyShift(scope, staffId, date), revision });
   });

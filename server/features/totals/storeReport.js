@@ -8,6 +8,7 @@ export const emptyStoreReport = ({ storeId }, businessDate) => ({
   laborCents: null,
   bonusCents: null,
   foodSupplyCents: null,
+  note: null,
   totalInAtSubmitCents: null,
   totalOutAtSubmitCents: null,
   submittedBy: null,

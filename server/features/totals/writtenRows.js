@@ -11,7 +11,7 @@ const conditions = {
   shift_reports: (alias) =>
     `${anyFilled(alias, [...SHIFT_FIELDS, ...DRAWER_FIELDS, 'cashCount', 'note'])}
       or exists (select 1 from machine_readings where "shiftReportId" = ${alias}.id)`,
-  store_reports: (alias) => anyFilled(alias, STORE_FIELDS),
+  store_reports: (alias) => anyFilled(alias, [...STORE_FIELDS, 'note']),
 };
 
 export const DATED_TABLES = Object.keys(conditions);
