@@ -82,7 +82,7 @@ test('a batch of 100 prints as nine sheets, and a reprint leaves out what is spe
   await expect(vouchers.button('Print 98')).toBeVisible();
 });
 
-test('nothing is printed while the server cannot say what is still good', async ({
+test('a voucher redeemed while its screen was open is not printed, with or without a connection', async ({
   phone,
   page,
   manager,
@@ -92,22 +92,14 @@ test('nothing is printed while the server cannot say what is still good', async 
   await expect(phone.button('Print')).toBeVisible();
   await redeem(manager, voucher);
 
-  phone.network.cut();
+  const outage = phone.network.cut(/\/batch\//);
+  // Or the app would notice that the server is back, and read the voucher again by itself.
+  phone.network.cut('/health');
   await phone.button('Print').click();
   await expect(phone.alert('it is not known what can still be paid')).toBeVisible();
   await expect(page.locator('#print-frame')).toHaveCount(0);
-});
 
-test('a voucher that was redeemed while its screen was open is not printed', async ({
-  phone,
-  page,
-  manager,
-}) => {
-  const voucher = await manager.issueVoucher(5000);
-  await phone.open(manager, `${VouchersScreen.path}/${voucher.id}`);
-  await expect(phone.button('Print')).toBeVisible();
-  await redeem(manager, voucher);
-
+  outage.stop();
   await phone.button('Print').click();
   await expect(phone.text('1 voucher left out: already redeemed or void')).toBeVisible();
   await expect(phone.text('Redeemed')).toBeVisible();
