@@ -108,7 +108,7 @@ test('a correction that finds the wrong amount saved shows both, and what to do'
   await receipt.button('Got it').click();
   await receipt.tab('Cashout').click();
   await expect(form.amount).toHaveValue('63.00');
-  await expect(saveAgainNotice(form)).toContainText(whatToDo);
+  await expect(saveAgainNotice(form)).toContainText('If the saved $630.00 is wrong, have it reversed');
   expect(await amountsOnRecord()).toEqual([63000]);
 });
 

@@ -55,7 +55,7 @@ export const staffStops = {
     settling.stop();
     await guide.look('None, from any phone');
     await guide.tap('Got it');
-    await guide.look('Confirm and Save again');
+    await guide.look('Then Save again');
     await guide.tap('Dismiss');
     await cashout.enter({ customer: 'Dana Ruiz', amount: '20' });
     await cashout.confirmAndSave();

@@ -3,7 +3,7 @@
 import { messages } from '@store-staff/core/messages';
 import { formatMoney } from '@store-staff/core/money';
 import { codeOf, isOnForm, isSamePayout, mayCorrect, payoutOfForm } from './payouts.js';
-import { ifWrong, notSavedYet, wordsOf } from './receipt.js';
+import { notSavedYet, wordsOf } from './receipt.js';
 import { isVerdict, payoutOfScan } from './scans.js';
 
 const sentences = (...all) => all.filter(Boolean).join(' ');
@@ -83,8 +83,7 @@ const notOnRecord = (order, isAbove) => {
   const look = { tone: 'waiting', icon: 'refresh' };
   if (order.savedBefore) {
     const saved = formatMoney(order.savedBefore.amountCents);
-    const advice = isAbove && `To pay ${amount}, Confirm and Save again.`;
-    const message = sentences(`${saved} was saved.`, ifWrong(saved), advice);
+    const message = sentences(`If the saved ${saved} is wrong, have it reversed.`, isAbove && 'Then Save again.');
     return { ...look, title: notSavedYet(order), message, cashoutId: order.savedBefore.id };
   }
   // Typed in as a normal cashout, the amount would be paid and the voucher would still be good.

@@ -34,16 +34,13 @@ export const notSavedYet = (payout) => {
   return `${amount} for ${name} is not saved yet`;
 };
 
-export const ifWrong = (savedAmount) =>
-  `If ${savedAmount} is wrong, don’t pay it, and have a manager reverse it.`;
-
 const foundReceipt = (state, cashout) => {
   const head = { seal: 'waiting', icon: 'cloud-done-outline', title: 'Saved after all' };
   const saved = formatMoney(cashout.amountCents);
   const correction = correctionOf(state, cashout);
   if (correction) {
     const title = `${saved} was saved, and the form says ${wordsOf(correction).amount}`;
-    const message = `${ifWrong(saved)} If it is right, pay it only if nobody has yet.`;
+    const message = `If ${saved} is wrong, don’t pay it, and have a manager reverse it. If it is right, pay it only if nobody has yet.`;
     return { ...head, warning: { tone: 'bad', title, message } };
   }
   const advice = 'Don’t enter it again. Hand over the cash only if nobody has yet.';
