@@ -76,7 +76,9 @@ test('a correction that was only typed is shown beside what was saved, and outli
   await acknowledge(counter);
   await relaunch();
   expect(form().amount).toBe('63.00');
-  expect(wordsAt(counter, 'form')).toEqual([expect.stringContaining('If the saved $630.00 is wrong, have it reversed')]);
+  expect(wordsAt(counter, 'form')).toEqual([
+    expect.stringContaining('If the saved $630.00 is wrong, have it reversed'),
+  ]);
 });
 
 test('Change keeps what was typed for a wrong customer, and nothing that staff tried to pay', async () => {

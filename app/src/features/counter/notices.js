@@ -83,7 +83,10 @@ const notOnRecord = (order, isAbove) => {
   const look = { tone: 'waiting', icon: 'refresh' };
   if (order.savedBefore) {
     const saved = formatMoney(order.savedBefore.amountCents);
-    const message = sentences(`If the saved ${saved} is wrong, have it reversed.`, isAbove && 'Then Save again.');
+    const message = sentences(
+      `If the saved ${saved} is wrong, have it reversed.`,
+      isAbove && 'Then Save again.',
+    );
     return { ...look, title: notSavedYet(order), message, cashoutId: order.savedBefore.id };
   }
   // Typed in as a normal cashout, the amount would be paid and the voucher would still be good.

@@ -81,6 +81,7 @@ test('four taps lead to a receipt that says whom to pay', async () => {
       type: 'normal',
       amountCents: 4000,
       note: null,
+      phoneTime: expect.any(String),
     },
   ]);
 });
