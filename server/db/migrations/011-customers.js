@@ -39,7 +39,15 @@ const createTrigrams = {
   ],
   postgres: [
     `create index customer_trigrams on customers using gin ("searchName" gin_trgm_ops, phone gin_trgm_ops)
-       with (fastupdate = off)`,
+       with (fastupdate = on, gin_pending_list_limit = 512)`,
+    // New entries wait in a list, from which an import's hundreds are merged at once. Every search reads that
+    // list whole, so it is emptied after each statement.
+    `create function index_customers() returns trigger language plpgsql as $$ begin
+       perform gin_clean_pending_list('customer_trigrams');
+       return null;
+     end $$`,
+    `create trigger index_customers after insert or update of "searchName", phone on customers
+       for each statement execute function index_customers()`,
   ],
 };
 
