@@ -37,6 +37,13 @@ const refuseUnlessReady = ({ root }) => {
   }
 };
 
+// Its settings would be lost, and without DATABASE_URL the server would start afresh.
+const refuseHandWrittenUnit = ({ root }) => {
+  const unit = join(root, UNIT);
+  if (existsSync(unit) && !readFileSync(unit, 'utf8').includes('store-staff install'))
+    throw new Error(`${UNIT} was written by hand. Move its settings to ${SETTINGS}, delete it, and run this again.`);
+};
+
 const writeFiles = ({ root }, domain, port) => {
   const place = (path, mode) => {
     const packaged = readFileSync(new URL(`../deploy/${basename(path)}`, import.meta.url), 'utf8');
@@ -96,6 +103,7 @@ const startHttps = async (machine, domain) => {
 /** Safe to repeat. Gives the lines to print. */
 export const installOn = async (machine, domain, port) => {
   refuseUnlessReady(machine);
+  refuseHandWrittenUnit(machine);
   writeFiles(machine, domain, port);
   const [setupLine, setupLink] = /^Set up .*: (\S+)$/m.exec(await startService(machine)) ?? [];
   await startHttps(machine, domain);

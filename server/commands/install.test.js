@@ -116,6 +116,14 @@ test('a machine that lacks something is told what, and is left as it was', async
   assert.deepEqual(readdirSync(join(machine.root, 'etc/systemd/system')), []);
 });
 
+test('a unit that the owner wrote is not replaced', async (t) => {
+  const machine = await machineThatPrints(t, '');
+  const unit = join(machine.root, 'etc/systemd/system/store-staff.service');
+  appendFileSync(unit, '[Service]\n');
+  await assert.rejects(installOn(machine, DOMAIN, 8080), /written by hand\. Move its settings/);
+  assert.equal(readFileSync(unit, 'utf8'), '[Service]\n');
+});
+
 test('the unit waits for the network and never stops restarting', () => {
   const lines = readFileSync(new URL('../deploy/store-staff.service', import.meta.url), 'utf8').split('\n');
   for (const start of [

@@ -20,7 +20,7 @@ const inTurn = pLimit(1);
 
 // In a thread with a heap of its own: a few kilobytes of workbook can describe billions of cells.
 const readInWorker = async (bytes) => {
-  const worker = new Worker(new URL('readWorker.js', import.meta.url), {
+  const worker = new Worker(new URL('./readWorker.js', import.meta.url), {
     workerData: bytes,
     resourceLimits: READER_LIMITS,
   });
