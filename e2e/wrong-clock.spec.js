@@ -24,14 +24,24 @@ const expectRefusal = async ({ server, page }, tap) => {
   server.clock.set(TEST_NOW);
 };
 
-test('a cashout refused for the server’s clock keeps its form', async ({ server, page, form, amountsOnRecord }) => {
+test('a cashout refused for the server’s clock keeps its form', async ({
+  server,
+  page,
+  form,
+  amountsOnRecord,
+}) => {
   await expectRefusal({ server, page }, () => form.confirmAndSave());
   expect(await amountsOnRecord()).toEqual([100]);
   await form.confirmAndSave();
   await expect.poll(amountsOnRecord).toEqual([4000, 100]);
 });
 
-test('a shift report refused for the server’s clock keeps its figures', async ({ server, page, phone, staff }) => {
+test('a shift report refused for the server’s clock keeps its figures', async ({
+  server,
+  page,
+  phone,
+  staff,
+}) => {
   await phone.open(staff, '/shift');
   const shift = new ShiftReportScreen(page);
   await shift.fillMachine('Machine 1', ['500', '0', '1', '0']);
@@ -45,7 +55,13 @@ test('a shift report refused for the server’s clock keeps its figures', async 
   await expect(shift.badge).toContainText('Submitted');
 });
 
-test('the store report and the lock wait for the server’s clock', async ({ server, page, phone, manager, staff }) => {
+test('the store report and the lock wait for the server’s clock', async ({
+  server,
+  page,
+  phone,
+  manager,
+  staff,
+}) => {
   await submitShift(staff, TODAY, [[machine, [50000, 0, 100, 0]]]);
   await phone.open(manager, `/store-report?date=${TODAY}`);
   const screen = new StoreReportScreen(page);

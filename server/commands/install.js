@@ -41,7 +41,9 @@ const refuseUnlessReady = ({ root }) => {
 const refuseHandWrittenUnit = ({ root }) => {
   const unit = join(root, UNIT);
   if (existsSync(unit) && !readFileSync(unit, 'utf8').includes('store-staff install'))
-    throw new Error(`${UNIT} was written by hand. Move its settings to ${SETTINGS}, delete it, and run this again.`);
+    throw new Error(
+      `${UNIT} was written by hand. Move its settings to ${SETTINGS}, delete it, and run this again.`,
+    );
 };
 
 const writeFiles = ({ root }, domain, port) => {
