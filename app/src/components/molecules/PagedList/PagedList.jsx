@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useEffect, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import Button from '@/components/atoms/Button/Button';
 import QueryState from '@/components/molecules/QueryState/QueryState';
@@ -21,6 +22,17 @@ const Footer = ({ query }) => {
   ) : null;
 };
 
+/** The list reports its end only once, and a refresh may be under way then, so the wish is kept until rows come. */
+const useLoadMore = ({ hasNextPage, fetchStatus, isFetchNextPageError, fetchNextPage }, rowCount) => {
+  const [rowCountAtEnd, setRowCountAtEnd] = useState(null);
+  if (rowCountAtEnd !== null && (rowCountAtEnd !== rowCount || !hasNextPage)) setRowCountAtEnd(null);
+  const isDue = rowCountAtEnd !== null && fetchStatus === 'idle' && !isFetchNextPageError;
+  useEffect(() => {
+    if (isDue) fetchNextPage();
+  }, [isDue, fetchNextPage]);
+  return () => hasNextPage && setRowCountAtEnd(rowCount);
+};
+
 /** A long list over a query whose data is its items, paged or not. `items` stands in for that data if given. */
 const PagedList = ({ query, items = query.data, renderItem, header, empty, singleColumn, ...props }) => {
   const { columns } = useLayout();
@@ -28,10 +40,7 @@ const PagedList = ({ query, items = query.data, renderItem, header, empty, singl
   const pull = usePullToRefresh(() => query.refetch());
   const hasData = query.data !== undefined;
   const isStale = hasData && (query.isError || query.isPaused);
-
-  const loadMore = () => {
-    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) query.fetchNextPage();
-  };
+  const loadMore = useLoadMore(query, items?.length);
 
   return (
     <FlashList
