@@ -79,6 +79,13 @@ const byDate = (readings) => [...groupBy(readings, ({ businessDate }) => busines
 const followMeter = (dates, figure, onJump = () => {}) =>
   dates.reduce((carried, readings) => followDate(carried, readings, figure, onJump), NEVER_READ);
 
+// Nearly every machine's readings follow on like this, which is far quicker to see than to follow each meter.
+const isUnbroken = (readings) =>
+  readings.every(({ metersBefore: before }, index) => {
+    const last = index === 0 ? before : readings[index - 1].metersNow;
+    return before && READING_FIELDS.every((figure) => before[figure] === last[figure]);
+  });
+
 /**
  * `readings` are submitted ones of any machines, each with its `businessDate`, by date and then by time of submit.
  * Gives `{ reading, figure, cents }` for each jump: above 0 it was missed, and below 0 it was counted twice.
@@ -86,7 +93,7 @@ const followMeter = (dates, figure, onJump = () => {}) =>
 export const findMeterJumps = (readings) => {
   const jumps = [];
   for (const ofMachine of groupBy(readings, ({ machineId }) => machineId).values()) {
-    if (!ofMachine.some(({ metersNow }) => metersNow)) continue;
+    if (!ofMachine.some(({ metersNow }) => metersNow) || isUnbroken(ofMachine)) continue;
     const dates = byDate(ofMachine);
     for (const figure of READING_FIELDS)
       followMeter(dates, figure, (reading, cents) => jumps.push({ reading, figure, cents }));

@@ -20,8 +20,10 @@ const medianOf = (amounts) => {
 
 const isUnusual = (cents, recent) => {
   if (recent.length < FEWEST_READINGS) return cents > FLOOR_WITHOUT_HISTORY_CENTS;
-  // The first test spares a busy store's month thousands of sorts.
-  return cents > TIMES_THE_MEDIAN * Math.min(...recent) && cents > TIMES_THE_MEDIAN * medianOf(recent);
+  // Counting first spares a busy store's month thousands of sorts.
+  let dwarfedCount = 0;
+  for (const earlier of recent) if (cents > TIMES_THE_MEDIAN * earlier) dwarfedCount += 1;
+  return 2 * dwarfedCount >= recent.length && cents > TIMES_THE_MEDIAN * medianOf(recent);
 };
 
 /**

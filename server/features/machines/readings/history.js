@@ -39,12 +39,12 @@ export const selectMeterJumps = async (scope, readings, from) => {
 
 /** As the core's `findUnusualReadings`. */
 export const selectUnusualReadings = async (scope, readings, from) => {
-  const earlier = new Map();
+  const earlier = {};
   for (const side of SIDES) {
-    for (const machineId of byMachine(readings.filter((reading) => mayBeUnusual(reading, side))).keys())
-      earlier.set(machineId + side, await selectEarlierAmounts(scope, machineId, side, from));
+    const machineIds = [...byMachine(readings.filter((reading) => mayBeUnusual(reading, side))).keys()];
+    earlier[side] = await selectEarlierAmounts(scope, machineIds, side, from);
   }
-  return findUnusualReadings(readings, (machineId, side) => earlier.get(machineId + side) ?? []);
+  return findUnusualReadings(readings, (machineId, side) => earlier[side].get(machineId) ?? []);
 };
 
 /** By machine: the totals that a report for `date` starts from, with whose they were and of which date. */

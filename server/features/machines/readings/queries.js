@@ -109,24 +109,26 @@ const lastMeterDates = prepared((db, $) =>
 /** For each machine, the last date before `date` on which its running totals were submitted, or null. */
 export const selectLastMeterDates = ({ db, storeId }, date) => lastMeterDates(db, { storeId, date });
 
-const latestNonZero = (cents) =>
-  prepared((db, $) =>
-    withReadings(submittedShifts(db))
-      .select(cents.as('cents'))
-      .where('storeId', '=', $.storeId)
-      .where('businessDate', '<', $.date)
-      .where('machineId', '=', $.machineId)
-      .where(cents, '>', sql.lit(0))
-      .orderBy('businessDate', 'desc')
-      .orderBy('submittedAt', 'desc')
-      .orderBy('staffId', 'desc')
-      .limit(sql.lit(USUAL_READINGS)),
-  );
-const latestOfSide = {
-  inCents: latestNonZero(sql`"in1Cents" + "in2Cents"`),
-  outCents: latestNonZero(sql`"out1Cents" + "out2Cents"`),
-};
+const AMOUNT_OF_SIDE = { inCents: sql`"in1Cents" + "in2Cents"`, outCents: sql`"out1Cents" + "out2Cents"` };
 
-/** A machine's latest non-zero INs or OUTs before `date`, oldest first. */
-export const selectEarlierAmounts = async ({ db, storeId }, machineId, side, date) =>
-  (await latestOfSide[side](db, { storeId, machineId, date })).map(({ cents }) => cents).reverse();
+/** By machine: its latest non-zero INs or OUTs before `date`, oldest first. */
+export const selectEarlierAmounts = async ({ db, storeId }, machineIds, side, date) => {
+  if (machineIds.length === 0) return new Map();
+  const latest = withReadings(submittedShifts(db))
+    .select([AMOUNT_OF_SIDE[side].as('cents'), 'businessDate', 'submittedAt', 'staffId'])
+    .where('storeId', '=', storeId)
+    .where('businessDate', '<', date)
+    .whereRef('machineId', '=', 'machines.id')
+    .where(AMOUNT_OF_SIDE[side], '>', sql.lit(0))
+    .orderBy('businessDate', 'desc')
+    .orderBy('submittedAt', 'desc')
+    .orderBy('staffId', 'desc')
+    .limit(sql.lit(USUAL_READINGS));
+  const listed = sql`string_agg(cast(cents as text), ',' order by "businessDate", "submittedAt", "staffId")`;
+  const rows = await db
+    .selectFrom('machines')
+    .select(['id', db.selectFrom(latest.as('latest')).select(listed.as('amounts')).as('amounts')])
+    .where('id', 'in', machineIds)
+    .execute();
+  return new Map(rows.map(({ id, amounts }) => [id, amounts?.split(',').map(Number)]));
+};
