@@ -44,6 +44,7 @@ test('a manager closes yesterday, with a late shift and a pending cashout', asyn
   await submitShift(lee, YESTERDAY, [[machine, [25000, 0, 5000, 0]]]);
   await screen.button('Lock day').click();
   await expect(screen.text('No shift report missing')).toBeVisible();
+  await screen.row('Also on this day').click();
   await expect(screen.text(/Profit went from \$480\.00 to \$680\.00/)).toBeVisible();
   await screen.button('Lock day').click();
   await expect(screen.alert('Approve or reject the pending cashouts first')).toBeVisible();
@@ -52,6 +53,7 @@ test('a manager closes yesterday, with a late shift and a pending cashout', asyn
   await expect(screen.row('Changed since submit: Sam Okafor')).toContainText(
     'Payout went from $0.00 to $20.00. Final went from $800.00 to $780.00.',
   );
+  await expect(screen.alert('Approve or reject')).toBeHidden();
   await screen.button('Lock day').click();
   await expect(screen.dialog).toContainText(/Lock Wed, Mar 3\?.*Profit\$680\.00.*Final\$1,180\.00.*\$50\.00/);
   await screen.confirm('Lock');

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { daysBetween } from '../dates.js';
 import { BILLS, COINS, DRAWER_FIELDS } from '../drawer.js';
 import { SHIFT_FIELDS, STORE_FIELDS } from '../formulas.js';
-import { MAX_BILL_COUNT, MAX_RANGE_DAYS, MAX_SHIFT_NOTE_LENGTH, REASON_LENGTH } from '../limits.js';
+import { MAX_BILL_COUNT, MAX_RANGE_DAYS, MAX_REPORT_NOTE_LENGTH, REASON_LENGTH } from '../limits.js';
 import { body, businessDate, cursor, entryCents, flag, id, optionalText, reason, version } from './fields.js';
 import { phoneTime } from './phoneTime.js';
 import { draftReadings, submittedReadings } from './readings.js';
@@ -24,13 +24,13 @@ const cashCount = z
   .nullish()
   .describe('How many of each bill and coin, by its value in cents');
 
-export const shiftNote = optionalText(MAX_SHIFT_NOTE_LENGTH);
+export const reportNote = optionalText(MAX_REPORT_NOTE_LENGTH);
 
 export const shiftDraftSchema = body({
   version: version.nullish(),
   ...draftFigures([...SHIFT_FIELDS, ...DRAWER_FIELDS]),
   cashCount,
-  note: shiftNote,
+  note: reportNote,
   readings: draftReadings,
 });
 
@@ -43,13 +43,17 @@ export const shiftSubmitSchema = body({
   toSafeCents: zeroWhenBlank,
   countedCents: entryCents().nullish().describe('Required where the store counts drawers'),
   cashCount,
-  note: shiftNote,
+  note: reportNote,
   readings: submittedReadings,
 });
 
 export const shiftReviewSchema = body({ readings: submittedReadings });
 
-export const storeDraftSchema = body({ version: version.nullish(), ...draftFigures(STORE_FIELDS) });
+export const storeDraftSchema = body({
+  version: version.nullish(),
+  ...draftFigures(STORE_FIELDS),
+  note: reportNote,
+});
 
 export const storeSubmitSchema = body({
   phoneTime,
@@ -58,6 +62,7 @@ export const storeSubmitSchema = body({
   laborCents: zeroWhenBlank,
   bonusCents: zeroWhenBlank,
   foodSupplyCents: zeroWhenBlank,
+  note: reportNote,
 });
 
 export const reopenReasonSchema = body({ reason: optionalText(REASON_LENGTH.max) });

@@ -47,4 +47,13 @@ export const meterStops = {
     await guide.visit('/manage/machines', 'IN 1 and OUT 1 only');
     await guide.peek('Machine 2', 'No machine has them');
   },
+  StoreReport: async (guide, { dates }) => {
+    await guide.phone.goTo(`/store-report?date=${dates.today}`);
+    for (const name of ['Also on this day', 'Add a note']) await guide.tap(name);
+    await guide.look('Drawer short');
+  },
+  FinishShift: async (guide, { manager, staff, dates }) => {
+    await manager.patch(`/staff/${staff.id}`, { active: false });
+    await guide.visit(`/days/${dates.today}/shifts/${staff.id}/finish`, 'Their figures');
+  },
 };

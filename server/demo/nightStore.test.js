@@ -25,7 +25,10 @@ const generateMonth = async (options) => {
     timezone: 'America/New_York',
   }));
   const present = new Date(TEST_NOW);
-  const storeId = await fillNightStore({ manager: owner, staff }, { present, nightCount: NIGHTS, setClock: clock.set, ...options });
+  const storeId = await fillNightStore(
+    { manager: owner, staff },
+    { present, nightCount: NIGHTS, setClock: clock.set, ...options },
+  );
   clock.set(present);
   return {
     manager: createMember(server, manager.session, storeId),
@@ -51,11 +54,18 @@ test('each misdeed in such a month is named with its person and amount, by day a
   ];
   for (const [date, kind, staffName, cents] of expected) {
     const found = findings.filter((finding) => finding.businessDate === date && finding.kind === kind);
-    assert.deepEqual(found.map((finding) => finding.staffName), [staffName], `${kind} on ${date}`);
+    assert.deepEqual(
+      found.map((finding) => finding.staffName),
+      [staffName],
+      `${kind} on ${date}`,
+    );
     const [{ staffId, amountCents }] = found;
     const { readings } = await manager.get(`/days/${date}/shift-reports/${staffId}`);
     const runningTotalCents = readings.at(-1).metersNow.in1Cents;
-    assert.ok(Math.abs(amountCents - (cents ?? runningTotalCents)) <= LARGEST_SLIP_CENTS, `${kind}: ${amountCents}`);
+    assert.ok(
+      Math.abs(amountCents - (cents ?? runningTotalCents)) <= LARGEST_SLIP_CENTS,
+      `${kind}: ${amountCents}`,
+    );
   }
   // The typed running total is a meter jump as well.
   assert.ok(findings.length <= expected.length + 1 + NIGHTS / 7);

@@ -7,6 +7,7 @@ import { reportKey, useReport } from './reports';
 import { useStoreApi } from './storeScope';
 
 const SHIFT_REPORT = 'shift-report';
+const NOT_KEPT = { meta: { persist: false } };
 
 /** The signed-in user's report for a date. */
 export const useShiftReport = (date, options) => useReport(SHIFT_REPORT, date, options);
@@ -57,14 +58,14 @@ export const reloadKeptReport = (api, { staffId, businessDate }) =>
 const NOTHING_FOUND = { jumps: [], unusualReadings: [] };
 
 /** The jumps and unusual readings that submitting these would make. Small amounts can make none, and ask nothing. */
-export const useReadingsCheck = (date, readings) => {
+export const useReadingsCheck = ({ kind, date }, readings) => {
   const api = useStoreApi();
   const isNeeded = readings.some(
     (reading) => reading.metersNow || SIDES.some((side) => mayBeUnusual(reading, side)),
   );
   const query = useQuery({
-    queryKey: api.key('days', date, 'readings-check', JSON.stringify(readings)),
-    queryFn: ({ signal }) => api.post(`/days/${date}/shift-report/review`, { readings }, { signal }),
+    queryKey: api.key('days', date, 'readings-check', kind.name, JSON.stringify(readings)),
+    queryFn: ({ signal }) => api.post(`/days/${date}/${kind.name}/review`, { readings }, { signal }),
     enabled: isNeeded,
     retry: false,
     gcTime: 0,
@@ -72,11 +73,8 @@ export const useReadingsCheck = (date, readings) => {
   return isNeeded ? query : { data: NOTHING_FOUND };
 };
 
+/** `{ findings }` that concern the signed-in user's report. */
+export const useOwnFindings = (date) => useReport(`${SHIFT_REPORT}/findings`, date, NOT_KEPT);
+
 /** Anyone's report, for a manager. */
-export const useStaffShift = (date, staffId) => {
-  const api = useStoreApi();
-  return useQuery({
-    queryKey: api.key('days', date, 'shift-reports', staffId),
-    queryFn: ({ signal }) => api.get(`/days/${date}/shift-reports/${staffId}`, { signal }),
-  });
-};
+export const useStaffShift = (date, staffId) => useReport(`shift-reports/${staffId}`, date, NOT_KEPT);

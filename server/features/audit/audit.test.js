@@ -46,11 +46,12 @@ test('so does the store report', async () => {
   const { manager } = await openStore();
   await manager.post(`${storePath()}/submit`, STORE_FORM);
   await manager.post(REOPEN, { storeReport: true });
-  await manager.post(`${storePath()}/submit`, { ...STORE_FORM, laborCents: 10000 });
+  await manager.post(`${storePath()}/submit`, { ...STORE_FORM, laborCents: 10000, note: 'Ice' });
   assert.deepEqual(await lastChanges(manager), [
     { figure: 'laborCents', from: 12000, to: 10000 },
     { figure: 'profitCents', from: -20000, to: -18000 },
     { figure: 'finalCents', from: 30000, to: 32000 },
+    { figure: 'note', from: null, to: 'Ice' },
   ]);
 });
 

@@ -68,6 +68,14 @@ test('Bank Start is required, the rest mean 0, and yesterday’s Final is only s
   await assertRefused(manager.attempt.post(`${storePath('2027-03-05')}/submit`, STORE_FORM), 400, 'invalid');
 });
 
+test('a note alone is a draft, outlasts a submit that leaves it out, and is locked with the day', async () => {
+  const { manager } = await openStore();
+  await assertRefused(manager.attempt.put(storePath(), { note: 'x'.repeat(501) }), 400, 'invalid');
+  await manager.put(storePath(), { note: ' Ice and cups ' });
+  assert.equal((await manager.get('/days')).items[0].status, 'draft');
+  assertFields(await submitAndLock(manager), { status: 'locked', note: 'Ice and cups' });
+});
+
 test('a store draft clashes with another edit of it, not with a cashout', async () => {
   const { manager, sam, dana } = await openStore();
   const { version } = await manager.get(storePath());

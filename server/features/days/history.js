@@ -18,7 +18,7 @@ const SUMMARY_FIGURES = [...STORE_FIELDS, 'totalInCents', 'totalOutCents', 'prof
 const summarizeDay = async (scope, date, saved, shifts) => {
   const report = saved ?? withTotals(emptyStoreReport(scope, date), shifts);
   const hasActivity =
-    STORE_FIELDS.some((name) => report[name] !== null) ||
+    [...STORE_FIELDS, 'note'].some((name) => report[name] !== null) ||
     shifts.length > 0 ||
     (await hasCashouts(scope, date));
   return {

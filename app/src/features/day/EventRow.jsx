@@ -9,7 +9,7 @@ const DATED_ACTION = /^(cashout|shift|store_report|day)_/;
 const EventRow = ({ event, withDate }) => {
   const navigation = useNavigation();
   const { action, businessDate, createdAtLabel, reason, subjectId } = event;
-  const { icon, tone, sentence } = describeEvent(event);
+  const { icon, tone, sentence, corrections } = describeEvent(event);
   const notes = [
     createdAtLabel,
     withDate && DATED_ACTION.test(action) && `for ${formatDate(businessDate)}`,
@@ -21,7 +21,7 @@ const EventRow = ({ event, withDate }) => {
       icon={icon}
       iconTone={tone}
       title={sentence}
-      subtitle={notes.filter(Boolean).join(' · ')}
+      subtitle={[notes.filter(Boolean).join(' · '), ...corrections].join('\n')}
       onPress={action.startsWith('cashout_') ? openReceipt : undefined}
     />
   );

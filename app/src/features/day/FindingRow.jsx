@@ -12,7 +12,10 @@ import { styles } from './styles';
 const FindingRow = ({ finding, withDate, besideEvidence }) => {
   const navigation = useNavigation();
   const { title, who, amount, detail, link } = describeFinding(finding);
-  const byline = [who, withDate && formatDate(finding.businessDate)].filter(Boolean).join(' · ');
+  const isAuthorKnown = besideEvidence && who === finding.staffName;
+  const byline = [!isAuthorKnown && who, withDate && formatDate(finding.businessDate)]
+    .filter(Boolean)
+    .join(' · ');
   const words = (
     <View style={styles.words}>
       <Row between wrap style={styles.tight}>

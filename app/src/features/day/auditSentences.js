@@ -1,6 +1,7 @@
-import { roleLabels } from '@store-staff/core/messages';
+import { figureLabels, roleLabels } from '@store-staff/core/messages';
 import { formatMoney } from '@store-staff/core/money';
 import { countOf, formatPhone } from '@store-staff/core/text';
+import { describeMove } from './dayEvents';
 import { describeChanges } from './settingChanges';
 
 const whose = ({ actorId, staffId, staffName }) => (actorId === staffId ? 'their own' : `${staffName}’s`);
@@ -10,6 +11,13 @@ const decided = (verb) => (event) =>
 
 const dayFigures = ({ profitCents, finalCents }) =>
   `Profit ${formatMoney(profitCents)}, Final ${formatMoney(finalCents)}`;
+
+const shiftSubmitted = ({ staffName, details }) => {
+  const figures = `Payout ${formatMoney(details.payoutCents)}, Final ${formatMoney(details.finalCents)}`;
+  return staffName
+    ? `finished and submitted ${staffName}’s shift report: ${figures}`
+    : `submitted their shift report: ${figures}`;
+};
 
 const machineChanges = ({ details: { label, to } }) =>
   [
@@ -48,12 +56,7 @@ export const ACTIONS = {
     'waiting',
     ({ details }) => `voided a voucher of ${formatMoney(details.amountCents)}`,
   ],
-  shift_submitted: [
-    'document-text-outline',
-    'info',
-    ({ details }) =>
-      `submitted their shift report: Payout ${formatMoney(details.payoutCents)}, Final ${formatMoney(details.finalCents)}`,
-  ],
+  shift_submitted: ['document-text-outline', 'info', shiftSubmitted],
   shift_reopened: ['refresh-outline', 'waiting', (event) => `reopened ${whose(event)} shift report`],
   store_report_submitted: [
     'stats-chart-outline',
@@ -113,7 +116,20 @@ export const ACTIONS = {
 // A server can be newer than the app on a phone, and no line of the trail may go missing for that.
 const UNKNOWN = ['ellipse-outline', 'neutral', ({ action }) => `recorded “${action.replaceAll('_', ' ')}”`];
 
+const LABELS = { ...figureLabels, payoutCents: 'Payout', profitCents: 'Profit', finalCents: 'Final' };
+
+const describeCorrection = ({ machineLabel, figure, from, to }) =>
+  figure === 'note'
+    ? `The note went from “${from ?? ''}” to “${to ?? ''}”`
+    : describeMove([machineLabel, LABELS[figure]].filter(Boolean).join(' '), from ?? 0, to ?? 0);
+
+/** `corrections` say, for a report that was submitted again, what each changed figure was and is. */
 export const describeEvent = (event) => {
   const [icon, tone, words] = ACTIONS[event.action] ?? UNKNOWN;
-  return { icon, tone, sentence: `${event.actorName ?? 'The server'} ${words(event)}` };
+  return {
+    icon,
+    tone,
+    sentence: `${event.actorName ?? 'The server'} ${words(event)}`,
+    corrections: (event.details.changes ?? []).map(describeCorrection),
+  };
 };

@@ -66,7 +66,7 @@ test('each sentence says who did what', () => {
     'Alex reversed Sam’s cashout of $20.00',
     'Alex issued 3 vouchers of $20.00',
     'Alex voided a voucher of $20.00',
-    'Alex submitted their shift report: Payout $35.00, Final $900.00',
+    'Alex finished and submitted Sam’s shift report: Payout $35.00, Final $900.00',
     'Alex reopened Sam’s shift report',
     'Alex submitted the store report: Profit $400.00, Final $900.00',
     'Alex reopened the store report',
@@ -95,6 +95,19 @@ test('a self-approval, the server’s own act and an action from a newer server 
     'The server erased Sam’s personal data',
   );
   expect(sentenceOf('safe_opened')).toBe('Alex recorded “safe opened”');
+});
+
+test('a report that its author submits again lists its figures as old and new', () => {
+  const changes = [
+    { machineLabel: 'Machine 2', figure: 'in1Cents', from: null, to: 4000 },
+    { figure: 'finalCents', from: 86000, to: 90000 },
+  ];
+  expect(
+    describeEvent({ action: 'shift_submitted', actorName: 'Sam', details: { ...DETAILS, changes } }),
+  ).toMatchObject({
+    sentence: 'Sam submitted their shift report: Payout $35.00, Final $900.00',
+    corrections: ['Machine 2 IN 1 went from $0.00 to $40.00', 'Final went from $860.00 to $900.00'],
+  });
 });
 
 test('a line cannot break between a minus and its amount', () => {

@@ -19,6 +19,7 @@ export const dayPills = {
 
 const shiftPills = {
   submitted: { tone: 'good', label: 'Submitted' },
+  finished: { tone: 'info', icon: 'people-outline', label: 'Finished by a manager' },
   changed: { tone: 'info', icon: 'swap-vertical', label: 'Changed since submit' },
   draft: { tone: 'waiting', icon: 'create-outline', label: 'Draft · not counted' },
   missing: { tone: 'bad', label: 'Missing' },
@@ -36,6 +37,7 @@ export const shiftsLeftOut = ({ shifts }) => shifts.filter(({ needsLockReason })
 /** Pill props for one person of a store report's `shifts`. */
 export const shiftPill = (shift) => {
   if (!isReportDue(shift)) return shiftPills.notDue;
+  if (shift.finishedBy) return shiftPills.finished;
   return shiftPills[shift.changedSinceSubmit ? 'changed' : shift.state];
 };
 

@@ -6,6 +6,7 @@ import Row from '@/components/atoms/Row/Row';
 import Dialog from '@/components/molecules/Dialog/Dialog';
 import Line from '@/components/molecules/Line/Line';
 import Notice from '@/components/molecules/Notice/Notice';
+import { useIsManager } from '@/session/store';
 import { isClosed, refusalOf, unsyncedOf } from './logic/draft';
 import { styles } from './styles';
 import { useDraftState } from './useDraft';
@@ -18,14 +19,13 @@ const RefusedNotice = ({ draft, machines, children }) => {
   const state = useDraftState(draft, (whole) => whole);
   const [showsAll, setShowsAll] = useState(false);
   const [isAsking, setAsking] = useState(false);
+  const message = useIsManager()
+    ? 'What you typed below is on this phone only and does not count.'
+    : 'What you typed below is on this phone only and does not count. Show it to your manager.';
   const entries = unsyncedOf(state.draft);
 
   return (
-    <Notice
-      tone="bad"
-      title={`Not accepted: ${refusalOf(state.draft)?.message}`}
-      message="What you typed below is on this phone only and does not count. Show it to your manager."
-    >
+    <Notice tone="bad" title={`Not accepted: ${refusalOf(state.draft)?.message}`} message={message}>
       <View role="list" aria-label="Kept on this phone" style={styles.refused}>
         {entries.slice(0, showsAll ? undefined : SHOWN_AT_FIRST).map(({ name, text, value }) => (
           <Line

@@ -34,6 +34,7 @@ export const routes = [
   { name: 'AuditTrail', path: 'audit', load: () => require('./AuditTrail'), managerOnly: true },
   { name: 'Exports', path: 'days/export', load: () => require('./Exports'), managerOnly: true },
   { name: 'StaffShift', path: 'days/:date/shifts/:staffId', load: () => require('./StaffShift'), managerOnly: true },
+  { name: 'FinishShift', path: 'days/:date/shifts/:staffId/finish', load: () => require('./FinishShift'), managerOnly: true },
   { name: 'Days', path: 'days', load: () => require('./Days'), managerOnly: true },
 
   // Stores and accounts

@@ -3,7 +3,7 @@ import { DRAWER_FIELDS } from '@store-staff/core/drawer';
 import { READING_FIELDS, SHIFT_FIELDS, STORE_FIELDS } from '@store-staff/core/formulas';
 import { formatDecimal, parseMoney } from '@store-staff/core/money';
 import { byFigure } from '@store-staff/core/readings';
-import { shiftNote } from '@store-staff/core/schemas/reports';
+import { reportNote } from '@store-staff/core/schemas/reports';
 
 export const NOTE = 'note';
 export const CASH_COUNT = 'cashCount';
@@ -37,7 +37,7 @@ export const splitField = (name) => {
 };
 
 const readNote = (text) => {
-  const { data, error } = shiftNote.safeParse(text);
+  const { data, error } = reportNote.safeParse(text);
   return error ? { problem: error.issues[0].message } : { value: data };
 };
 
@@ -103,8 +103,12 @@ export const SHIFT_REPORT = {
 
 export const STORE_REPORT = {
   name: 'store-report',
-  valuesOf: (report) => Object.fromEntries(pick(report, STORE_FIELDS)),
+  valuesOf: (report) => Object.fromEntries(pick(report, [...STORE_FIELDS, NOTE])),
   bodyOf: (values) => values,
 };
 
-export const kindNamed = (name) => [SHIFT_REPORT, STORE_REPORT].find((kind) => kind.name === name);
+/** The shift report of someone who is no longer active, in a manager's hands. */
+export const shiftReportOf = (staffId) => ({ ...SHIFT_REPORT, name: `shift-reports/${staffId}` });
+
+export const kindNamed = (name) =>
+  [SHIFT_REPORT, STORE_REPORT, shiftReportOf(name?.split('/')[1])].find((kind) => kind.name === name);

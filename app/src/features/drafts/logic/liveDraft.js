@@ -5,8 +5,8 @@ import { readText } from './kinds.js';
 // Each round is a save that found the report changed. After this many, the next sync takes over.
 const MAX_ROUNDS = 4;
 
-const isRefusal = ({ status }) => [400, 403, 404, 413].includes(status);
-const isOvertaken = ({ status }) => status === 409;
+const isRefusal = ({ status, code }) => [400, 403, 404, 413].includes(status) || code === 'author_active';
+const isOvertaken = (error) => error.status === 409 && !isRefusal(error);
 
 const haveSameValues = (one, other) =>
   Object.keys({ ...one, ...other }).every(

@@ -1,8 +1,11 @@
+import { formatDate } from '@store-staff/core/dates';
+import { businessDate } from '@store-staff/core/schemas/fields';
 import { countOf } from '@store-staff/core/text';
 import { useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
 import IconButton from '@/components/atoms/IconButton/IconButton';
 import EmptyState from '@/components/molecules/EmptyState/EmptyState';
+import Notice from '@/components/molecules/Notice/Notice';
 import PagedList from '@/components/molecules/PagedList/PagedList';
 import QueryState from '@/components/molecules/QueryState/QueryState';
 import Screen from '@/components/molecules/Screen/Screen';
@@ -19,9 +22,10 @@ import Summary from './Summary';
 
 const CustomerDetail = ({ navigation, route }) => {
   const { customerId } = route.params;
+  const { data: date } = businessDate.safeParse(route.params.date);
   const store = useStore();
   const query = useCustomer(customerId);
-  const history = useCashouts({ customerId });
+  const history = useCashouts({ customerId, businessDate: date });
   const pull = usePullToRefresh(() => Promise.all([query.refetch(), history.refetch()]));
   const [openDialog, setOpenDialog] = useState(null);
   useRefetchOnFocus(query);
@@ -77,7 +81,17 @@ const CustomerDetail = ({ navigation, route }) => {
         header={
           <>
             <Summary customer={customer} />
-            {count > 0 && <SectionLabel title="History" right={countOf(count, 'cashout')} />}
+            {date && (
+              <Notice
+                icon="calendar-outline"
+                title={`Cashouts of ${formatDate(date)} only`}
+                action={{
+                  label: 'Show every date',
+                  onPress: () => navigation.setParams({ date: undefined }),
+                }}
+              />
+            )}
+            {count > 0 && !date && <SectionLabel title="History" right={countOf(count, 'cashout')} />}
           </>
         }
         renderItem={({ item }) => <CashoutRow cashout={item} ofCustomer />}

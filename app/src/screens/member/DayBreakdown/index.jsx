@@ -2,6 +2,7 @@ import FilterChips from '@/components/molecules/FilterChips/FilterChips';
 import QueryState from '@/components/molecules/QueryState/QueryState';
 import Screen from '@/components/molecules/Screen/Screen';
 import { dayTitle } from '@/features/day/labels';
+import OnRouteDate from '@/features/day/OnRouteDate';
 import { useOpenDay } from '@/features/day/useOpenDay';
 import ByMachine from './ByMachine';
 import ByShift from './ByShift';
@@ -13,8 +14,8 @@ const PARTS = [
   { value: 'cashouts', label: 'Cashouts', Part: Cashouts },
 ];
 
-const DayBreakdown = ({ navigation, route }) => {
-  const query = useOpenDay(route.params?.date);
+const Parts = ({ navigation, route, date }) => {
+  const query = useOpenDay(date);
   const { value, Part } = PARTS.find((part) => part.value === route.params?.part) ?? PARTS[0];
 
   return (
@@ -36,5 +37,9 @@ const DayBreakdown = ({ navigation, route }) => {
     </Screen>
   );
 };
+
+const DayBreakdown = (props) => (
+  <OnRouteDate title="Breakdown">{(date) => <Parts {...props} date={date} />}</OnRouteDate>
+);
 
 export default DayBreakdown;

@@ -13,6 +13,7 @@ import Screen from '@/components/molecules/Screen/Screen';
 import EventsCard from '@/features/day/EventsCard';
 import FindingsCard from '@/features/day/FindingsCard';
 import { dayTitle, describeLock, shiftsLeftOut } from '@/features/day/labels';
+import OnRouteDate from '@/features/day/OnRouteDate';
 import { useOpenDay } from '@/features/day/useOpenDay';
 import { changesBetween } from './changes';
 import Checklist from './Checklist';
@@ -37,12 +38,13 @@ const Locked = ({ report, onOpenReport }) => (
   />
 );
 
-const LockDay = ({ navigation, route }) => {
-  const date = route.params?.date;
+const DayToLock = ({ navigation, date }) => {
   const query = useOpenDay(date);
   const report = query.data;
   const lock = useLock(date);
-  const [wasTried, setTried] = useState(false);
+  const [refusal, setRefusal] = useState(null);
+  const blocker = report && blockerOf(report);
+  if (refusal && refusal !== blocker) setRefusal(null);
   const { control, handleSubmit } = useForm({ resolver: reasonResolver, defaultValues: { reason: '' } });
   const openReport = () => navigation.popTo('StoreReport', { date });
   const isOpen = report && !report.lock;
@@ -58,15 +60,15 @@ const LockDay = ({ navigation, route }) => {
     lock.ask(report, values?.reason);
   };
   const review = () => {
-    setTried(true);
-    if (blockerOf(report)) return;
+    setRefusal(blocker);
+    if (blocker) return;
     if (shiftsLeftOut(report).length > 0) handleSubmit(ask)();
     else ask();
   };
 
   const footer = isOpen && (
     <>
-      {wasTried && blockerOf(report) && <Notice tone="bad" title={blockerOf(report)} />}
+      {refusal && <Notice tone="bad" title={refusal} />}
       <Button icon="lock-closed-outline" label="Lock day" onPress={review} />
     </>
   );
@@ -114,5 +116,11 @@ const LockDay = ({ navigation, route }) => {
     </Screen>
   );
 };
+
+const LockDay = ({ navigation }) => (
+  <OnRouteDate title="Lock day">
+    {(date) => <DayToLock key={date} navigation={navigation} date={date} />}
+  </OnRouteDate>
+);
 
 export default LockDay;

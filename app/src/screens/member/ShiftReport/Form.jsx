@@ -6,6 +6,7 @@ import DraftNotices from '@/features/drafts/DraftNotices';
 import { conflictsOf, isClosed } from '@/features/drafts/logic/draft';
 import { fieldOrder, fieldsToFix, isStop, machinesOnForm } from '@/features/drafts/logic/shiftForm';
 import NextBar from '@/features/drafts/NextBar';
+import NoteField from '@/features/drafts/NoteField';
 import { useDraftState, useIsReadOnly } from '@/features/drafts/useDraft';
 import { useFieldChain } from '@/features/drafts/useFieldChain';
 import MeterJumps from '@/features/shift/MeterJumps';
@@ -13,7 +14,6 @@ import Actions from './Actions';
 import Drawer from './Drawer';
 import Machines from './Machines';
 import MyFigures from './MyFigures';
-import NoteField from './NoteField';
 import Problems from './Problems';
 import Progress from './Progress';
 import ReportNotices from './ReportNotices';
@@ -111,7 +111,7 @@ const Form = ({ header, draft, query, storeMachines, refusedActions, onChooseDat
         <MyFigures {...form} report={report} showsMissing={showsMissing} />
         <Machines {...form} showsMissing={showsMissing} />
         {sheet.settings.countsDrawer && <Drawer {...form} report={report} showsMissing={showsMissing} />}
-        <NoteField draft={draft} chain={chain} />
+        <NoteField draft={draft} chain={chain} label="Note for the manager (optional)" />
       </Screen>
       {isReviewing && <SubmitDialog {...form} report={report} onClose={closeReview} />}
     </>

@@ -15,7 +15,7 @@ const MyFigures = ({ draft, chain, report, showsMissing }) => {
   const lacksStart =
     useDraftState(draft, (state) => shownField(state.draft, 'startCents').value === null) && showsMissing;
   return (
-    <SectionCard title="My figures">
+    <SectionCard title={report?.authorActive === false ? 'Their figures' : 'My figures'}>
       <FigureRow
         draft={draft}
         chain={chain}

@@ -3,16 +3,24 @@ import Notice from '@/components/molecules/Notice/Notice';
 import StaleNotice, { isOffline } from '@/components/molecules/StaleNotice/StaleNotice';
 import { useIfStillToday } from '@/data/home';
 import AfterDayEnd from '@/features/shift/AfterDayEnd';
+import FinishedBy from '@/features/shift/FinishedBy';
 import Reopened from '@/features/shift/Reopened';
 import SinceSubmit from '@/features/shift/SinceSubmit';
+import { useIsManager, useScope } from '@/session/store';
+import OwnFindings from './OwnFindings';
 
 const WhyReadOnly = ({ report }) => {
+  const isManager = useIsManager();
   if (report.status === 'submitted') {
     return (
       <Notice
         tone="good"
         title={`Submitted at ${report.submittedAtLabel}`}
-        message="It is read-only now. To change it, ask a manager to reopen it."
+        message={
+          isManager
+            ? 'It is read-only now. To change it, reopen it from the store report.'
+            : 'It is read-only now. To change it, ask a manager to reopen it.'
+        }
       />
     );
   }
@@ -49,6 +57,7 @@ const Offline = ({ query }) =>
 
 const ReportNotices = ({ query, onChooseDate }) => {
   const report = query.data;
+  const isOwn = report?.staffId === useScope().userId;
   const today = useIfStillToday(report?.today);
   return (
     <>
@@ -56,9 +65,10 @@ const ReportNotices = ({ query, onChooseDate }) => {
       {report && (
         <>
           <WhyReadOnly report={report} />
+          <FinishedBy report={report} />
           <Reopened report={report} />
           <SinceSubmit report={report} />
-          {report.businessDate !== today && (
+          {onChooseDate && report.businessDate !== today && (
             <Notice
               icon="calendar-outline"
               title={`This is the report for ${formatDate(report.businessDate, 'long')}`}
@@ -66,6 +76,7 @@ const ReportNotices = ({ query, onChooseDate }) => {
             />
           )}
           <AfterDayEnd report={report} />
+          {isOwn && report.submittedAt && <OwnFindings date={report.businessDate} />}
         </>
       )}
     </>

@@ -29,7 +29,7 @@ const SubmitDialog = ({ draft, sheet, report, onClose }) => {
   const isOver = isClosed(current);
   const body = submitBodyOf(current, sheet);
   const submit = useSubmitDraft(draft, body);
-  const check = useReadingsCheck(draft.date, isBlocked || isOver ? [] : body.readings);
+  const check = useReadingsCheck(draft, isBlocked || isOver ? [] : body.readings);
   const unusual = check.data?.unusualReadings ?? [];
   const [confirmed, setConfirmed] = useState(null);
 

@@ -62,10 +62,10 @@ const Reading = ({ machine, typed }) => {
   );
 };
 
-const Readings = ({ report }) => {
+const Readings = ({ report, title = 'Machines · this shift only' }) => {
   const machineOf = new Map(report.machines.map((machine) => [machine.id, machine]));
   return (
-    <SectionCard flush title="Machines · this shift only" right={countOf(report.readings.length, 'machine')}>
+    <SectionCard flush title={title} right={countOf(report.readings.length, 'machine')}>
       {report.readings.map((typed) => (
         <Reading key={typed.machineId} machine={machineOf.get(typed.machineId)} typed={typed} />
       ))}

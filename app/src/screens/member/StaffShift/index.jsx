@@ -12,11 +12,14 @@ import { describeCashCount } from '@/features/drafts/wording';
 import AfterDayEnd from '@/features/shift/AfterDayEnd';
 import DrawerTerms, { DrawerVerdict } from '@/features/shift/DrawerTerms';
 import FinalTerms from '@/features/shift/FinalTerms';
+import FinishedBy from '@/features/shift/FinishedBy';
 import MeterJumps from '@/features/shift/MeterJumps';
+import NoteCard from '@/features/shift/NoteCard';
 import PayoutTerms from '@/features/shift/PayoutTerms';
 import Reopened from '@/features/shift/Reopened';
 import SinceSubmit from '@/features/shift/SinceSubmit';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
+import Evidence from './Evidence';
 import Readings from './Readings';
 
 const Standing = ({ report }) => {
@@ -35,13 +38,27 @@ const Standing = ({ report }) => {
   );
 };
 
-/** A manager's view of anyone's shift report. Only its author edits it. */
-const StaffShift = ({ route }) => {
-  const { date, staffId } = route.params;
+/** A manager's view of anyone's shift report. */
+const StaffShift = ({ navigation, route }) => {
+  const { date, staffId, machineId } = route.params;
   const query = useStaffShift(date, staffId);
   const [isReopening, setReopening] = useState(false);
   const loaded = query.data;
   useRefetchOnFocus(query);
+
+  const action = {
+    submitted: {
+      variant: 'outline',
+      icon: 'arrow-undo-outline',
+      label: 'Reopen',
+      onPress: () => setReopening(true),
+    },
+    draft: !loaded?.authorActive && {
+      icon: 'create-outline',
+      label: 'Finish this report',
+      onPress: () => navigation.navigate('FinishShift', { date, staffId }),
+    },
+  }[loaded?.status];
 
   return (
     <Screen
@@ -49,30 +66,19 @@ const StaffShift = ({ route }) => {
       title={loaded?.staffName ?? 'Shift report'}
       subtitle={loaded && `Shift report · ${formatDate(date)}`}
       onRefresh={query.refetch}
-      footer={
-        loaded?.status === 'submitted' && (
-          <Button
-            variant="outline"
-            icon="arrow-undo-outline"
-            label="Reopen"
-            onPress={() => setReopening(true)}
-          />
-        )
-      }
+      footer={action && <Button {...action} />}
     >
       <QueryState query={query}>
         {(report) => (
           <>
             <Standing report={report} />
+            <FinishedBy report={report} />
             <Reopened report={report} />
             <SinceSubmit report={report} />
             <AfterDayEnd report={report} />
             <MeterJumps jumps={report.jumps} report={report} />
-            {report.note && (
-              <SectionCard title="Note">
-                <Text>{report.note}</Text>
-              </SectionCard>
-            )}
+            {report.submittedAt && <Evidence report={report} machineId={machineId} />}
+            <NoteCard report={report} />
             {report.submittedAt && report.settings.countsDrawer && (
               <SectionCard title="Drawer" testID="drawer">
                 <DrawerVerdict figures={report} settings={report.settings} cashouts={report.cashouts} />
@@ -98,8 +104,16 @@ const StaffShift = ({ route }) => {
                 date={date}
                 reports={{ staffIds: [staffId], shiftVersions: { [staffId]: report.version } }}
                 title="Reopen this report?"
-                message={`It returns to draft and leaves the store’s totals until ${report.staffName} submits it again.`}
-                hint={`${report.staffName} sees this on Home.`}
+                message={
+                  report.authorActive
+                    ? `It returns to draft and leaves the store’s totals until ${report.staffName} submits it again.`
+                    : `${report.staffName} is no longer active. It leaves the store’s totals until a manager finishes it.`
+                }
+                hint={
+                  report.authorActive
+                    ? `${report.staffName} sees this on Home.`
+                    : 'It goes in the audit trail'
+                }
                 onClose={() => setReopening(false)}
               />
             )}

@@ -21,8 +21,9 @@ import { useFieldChain } from '@/features/drafts/useFieldChain';
 import { useServerAnswer } from '@/features/drafts/useServerAnswer';
 import Actions from './Actions';
 import Columns from './Columns';
-import { FIELD_ORDER, shownTotals } from './figures';
+import { FIELD_ORDER, isFigure, shownTotals } from './figures';
 import Hero from './Hero';
+import Note from './Note';
 import PrintDialog from './PrintDialog';
 import RunningProfit from './RunningProfit';
 import ShiftsCard from './ShiftsCard';
@@ -49,10 +50,10 @@ const Day = ({ date }) => {
   const report = query.data;
   const isBlind = useIsBlind(query);
   const draft = useDraft(STORE_REPORT, date, report);
-  const chain = useFieldChain(FIELD_ORDER);
+  const chain = useFieldChain(FIELD_ORDER, isFigure);
   const typed = useDraftValues(draft, FIELD_ORDER);
   const totals = shownTotals(report, typed);
-  const submission = useSubmit({ draft, chain, report, typed, totals });
+  const submission = useSubmit({ draft, chain, query, typed, totals });
   const [dialog, setDialog] = useState(null);
 
   const closeDialog = () => setDialog(null);
@@ -72,10 +73,7 @@ const Day = ({ date }) => {
           date={date}
           status={report?.status}
           submission={submission}
-          onReopen={() => {
-            submission.reset();
-            setDialog('reopen');
-          }}
+          onReopen={() => setDialog('reopen')}
           onPrint={() => setDialog('print')}
         />
       </NextBar>
@@ -137,6 +135,7 @@ const Day = ({ date }) => {
                 chain={chain}
                 bankStartProblem={submission.bankStartProblem}
               />
+              <Note report={report} draft={draft} chain={chain} />
               {report && <EventsCard report={report} />}
               {report?.lock && <TrailCard date={date} />}
             </>

@@ -52,7 +52,7 @@ test('a team of twelve is folded, with whoever is missing in sight', async () =>
     shiftWith({
       staffId: `${index}`,
       staffName: `Person ${index + 1}`,
-      ...(index === 11 && { state: 'missing' }),
+      ...(index === 11 && { state: 'missing', needsLockReason: true }),
     }),
   );
   await openReport(storeReportWith({ shifts }));

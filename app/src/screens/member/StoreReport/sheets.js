@@ -65,7 +65,8 @@ const summary = (report) =>
       ${row('Profit', [report.profitCents], 'total')}
       ${row(figureLabels.bankStartCents, [report.bankStartCents])}
       ${row('Final', [storeFinalOf(report)], 'total')}
-    </table>`;
+    </table>
+    ${report.note && html`<p class="note">Note: ${report.note}</p>`}`;
 
 const cashouts = ({ byType, completedCents, pendingCents, rejectedCents }) =>
   html`<h2>Cashouts, not part of Profit</h2>

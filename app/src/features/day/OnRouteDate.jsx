@@ -1,4 +1,6 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { formatDate } from '@store-staff/core/dates';
+import { businessDate } from '@store-staff/core/schemas/fields';
 import { useEffect, useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
 import DatePicker from '@/components/molecules/DatePicker/DatePicker';
@@ -9,7 +11,7 @@ import { useHome } from '@/data/home';
 import { useServerAnswer } from '@/features/drafts/useServerAnswer';
 
 /** Asks the server which day is due. Without an answer the last known one is only proposed. */
-const Opening = ({ onOpen }) => {
+const Opening = ({ title, onOpen }) => {
   const home = useHome({ refetchOnMount: 'always' });
   const answer = useServerAnswer(home);
   const [isPicking, setPicking] = useState(false);
@@ -21,7 +23,7 @@ const Opening = ({ onOpen }) => {
   }, [isConfirmed, dueDate, onOpen]);
 
   return (
-    <Screen title="Store Report">
+    <Screen title={title}>
       {dueDate && answer === 'silent' ? (
         <EmptyState
           tone="waiting"
@@ -40,4 +42,18 @@ const Opening = ({ onOpen }) => {
   );
 };
 
-export default Opening;
+/**
+ * Shows `children(date)` for the route's date, or else for the day that is due. The date lives in the route and
+ * nowhere else, so neither the day's end nor a restart moves an open form.
+ */
+const OnRouteDate = ({ title, children }) => {
+  const navigation = useNavigation();
+  const { data: date } = businessDate.safeParse(useRoute().params?.date);
+  return date ? (
+    children(date)
+  ) : (
+    <Opening title={title} onOpen={(chosen) => navigation.setParams({ date: chosen })} />
+  );
+};
+
+export default OnRouteDate;
