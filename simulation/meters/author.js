@@ -3,6 +3,7 @@ import { fieldsOfMachine, splitField, YES } from '../../app/src/features/drafts/
 import { entriesOf, fieldsToFix, machinesOnForm } from '../../app/src/features/drafts/logic/shiftForm.js';
 import { asTyped } from '../phone/amounts.js';
 
+const DRAWER = ['toSafeCents', 'countedCents'];
 const TRUTH_OF_PART = { metersBefore: 'before', metersNow: 'now' };
 
 const typoIn = (random, cents) =>
@@ -47,14 +48,15 @@ export const openForm = ({ random, journal }, shift, live, report) => {
     sheet,
 
     fillIn: async () => {
-      for (const name of ['startCents', 'bonusCents', 'extraCents', 'toSafeCents', 'countedCents'])
+      for (const name of ['startCents', 'bonusCents', 'extraCents', ...DRAWER])
         await type(name, random.between(0, 90_000));
       for (const { id } of sheet.machines) await readMachine(id);
     },
 
     /** Answers whatever the form objects to with the truth: first in Now, then in Before. */
     correct: async () => {
-      if (fieldsToFix(draft(), sheet).includes('countedCents')) await type('countedCents', 0);
+      if (fieldsToFix(draft(), sheet).includes('countedCents'))
+        for (const name of DRAWER) await type(name, 0);
       await copy(entries().flatMap(({ blank }) => blank));
       const goneBack = () => entries().flatMap((entry) => entry.goneBack);
       if (goneBack().length > 0) journal.count('meters: Now below Before');

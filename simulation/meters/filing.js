@@ -79,7 +79,7 @@ export const createFiling = (store) => {
 
       const body = submitBodyOf(draft, form.sheet);
       // Reading every report twice over is slow, so only some submits are watched that closely.
-      const known = store.random.chance(0.1) && (await checkAll());
+      const known = store.random.chance(0.25) && (await checkAll());
       const review = known && (await shift.person.api.post(`${pathOf(shift)}/review`, body));
       const reply = await live
         .submit(body)

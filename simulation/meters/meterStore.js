@@ -18,7 +18,8 @@ const NO_STORAGE = { getAllKeys: async () => [], setItem: async () => {} };
 const createPerson = async (server, user, clock) => {
   const session = {};
   const call = (method) => async (path, body) => {
-    if (session.at !== +clock()) Object.assign(session, await server.signIn(user.id), { at: +clock() });
+    const day = clock().getUTCDate();
+    if (session.day !== day) Object.assign(session, await server.signIn(user.id), { day });
     const reply = await server.handle({ method, path, body, accessToken: session.accessToken });
     if (reply.status >= 400)
       throw Object.assign(new Error(`${method} ${path}: ${reply.body.code}`), reply.body, reply);
@@ -109,8 +110,8 @@ const actionsIn = (store, filing) => {
     },
     {
       name: 'change a setting',
-      weight: 6,
-      among: () => YES_NO_SETTINGS,
+      weight: 8,
+      among: () => ['readsMeters', 'readsMeters', ...YES_NO_SETTINGS],
       run: async (name) =>
         Object.assign(settings, await manager.patch('/settings', { [name]: random.chance(0.7) })),
     },
@@ -124,8 +125,9 @@ const actionsIn = (store, filing) => {
 };
 
 export const runMeterStore = async ({ random, journal, newId }, { actionCount, dataRoot }) => {
-  const store = { random, journal, newId, today: '2027-03-01', people: [], shifts: [] };
-  const clock = () => new Date(`${store.today}T12:00Z`);
+  const store = { random, journal, newId, today: '2027-03-01', done: 0, people: [], shifts: [] };
+  // Each action has a millisecond of its own, or the server's random ids would order a date's submits.
+  const clock = () => new Date(Date.parse(`${store.today}T12:00Z`) + store.done);
   const server = await startServer({ dataRoot, clock, timezone: 'UTC', team: TEAM });
   try {
     for (const user of server.users) store.people.push(await createPerson(server, user, clock));
@@ -134,7 +136,7 @@ export const runMeterStore = async ({ random, journal, newId }, { actionCount, d
     const filing = createFiling(store);
     const actions = actionsIn(store, filing);
 
-    for (let done = 0; done < actionCount && !journal.failure; done += 1) {
+    for (; store.done < actionCount && !journal.failure; store.done += 1) {
       const action = pickByWeight(
         random,
         actions.filter(({ among }) => among().length > 0),

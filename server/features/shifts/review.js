@@ -33,8 +33,7 @@ export const reviewReadings = async (scope, shift, sent) => {
     .filter(isReadingComplete)
     .map((reading) => ({ ...reading, businessDate: date, staffId, staffName }));
 
-  const lastDate = own.some(({ metersNow }) => metersNow) ? scope.today : date;
-  const others = (await selectDatedReadings(scope, date, lastDate)).filter(
+  const others = (await selectDatedReadings(scope, date, scope.today)).filter(
     ({ shiftReportId }) => shiftReportId !== shift.id,
   );
   const ofDate = [...others.filter(({ businessDate }) => businessDate === date), ...own];

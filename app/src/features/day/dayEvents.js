@@ -1,4 +1,5 @@
 import { formatMoney } from '@store-staff/core/money';
+import { negativeFinalOf } from '@/features/shift/FinalTerms';
 import { isCounted } from './labels';
 
 const shiftLink = (date, staffId) => ['StaffShift', { date, staffId }];
@@ -12,9 +13,14 @@ const negativeStoreFinal = ({ submittedAt, finalCents }) =>
 const negativeShiftFinals = ({ businessDate, shifts }) =>
   shifts
     .filter((shift) => isCounted(shift) && shift.finalCents < 0)
-    .map(({ staffId, staffName, finalCents }) => ({
+    .map(({ staffId, staffName, finalCents, settings }) => ({
       title: `Negative Final: ${staffName}`,
-      detail: `Final is ${formatMoney(finalCents)}.`,
+      detail: [
+        `Final is ${formatMoney(finalCents)}.`,
+        settings?.cashoutsPayMachineOut && negativeFinalOf(settings).message,
+      ]
+        .filter(Boolean)
+        .join(' '),
       link: shiftLink(businessDate, staffId),
     }));
 
