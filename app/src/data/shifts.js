@@ -57,11 +57,11 @@ export const reloadKeptReport = (api, { staffId, businessDate }) =>
 
 const NOTHING_FOUND = { jumps: [], unusualReadings: [] };
 
-/** The jumps and unusual readings that submitting these would make. Small amounts can make none, and ask nothing. */
-export const useReadingsCheck = ({ kind, date }, readings) => {
+/** The jumps and unusual readings that submitting these would make. Without meters, small amounts ask nothing. */
+export const useReadingsCheck = ({ kind, date }, { readings, readsMeters }) => {
   const api = useStoreApi();
   const isNeeded = readings.some(
-    (reading) => reading.metersNow || SIDES.some((side) => mayBeUnusual(reading, side)),
+    (reading) => readsMeters || reading.metersNow || SIDES.some((side) => mayBeUnusual(reading, side)),
   );
   const query = useQuery({
     queryKey: api.key('days', date, 'readings-check', kind.name, JSON.stringify(readings)),

@@ -29,7 +29,10 @@ const SubmitDialog = ({ draft, sheet, report, onClose }) => {
   const isOver = isClosed(current);
   const body = submitBodyOf(current, sheet);
   const submit = useSubmitDraft(draft, body);
-  const check = useReadingsCheck(draft, isBlocked || isOver ? [] : body.readings);
+  const check = useReadingsCheck(draft, {
+    readings: isBlocked || isOver ? [] : body.readings,
+    readsMeters: sheet.settings.readsMeters,
+  });
   const unusual = check.data?.unusualReadings ?? [];
   const [confirmed, setConfirmed] = useState(null);
 
