@@ -26,6 +26,7 @@ const APP_FEATURES = [
   'staff',
   'payout',
   'counter',
+  'period',
   'day',
   'shift',
   'drafts',
@@ -35,7 +36,7 @@ const APP_FEATURES = [
   'attempts',
 ];
 const SERVER_FEATURES = `
-  health housekeeping backups check exports home days findings cashouts shifts vouchers customers machines
+  health housekeeping backups check exports summaries home days findings cashouts shifts vouchers customers machines
   accounts staff erasure invitations profile settings stores sessions users totals locks audit throttle`
   .trim()
   .split(/\s+/);

@@ -1,6 +1,7 @@
 export const READING_FIELDS = ['in1Cents', 'in2Cents', 'out1Cents', 'out2Cents'];
 export const SHIFT_FIELDS = ['startCents', 'bonusCents', 'extraCents'];
-export const STORE_FIELDS = ['bankStartCents', 'laborCents', 'bonusCents', 'foodSupplyCents'];
+export const EXPENSE_FIELDS = ['laborCents', 'bonusCents', 'foodSupplyCents'];
+export const STORE_FIELDS = ['bankStartCents', ...EXPENSE_FIELDS];
 
 // A blank figure (null) adds nothing to a running total. Whether it may stay blank is Submit's question.
 const orZero = (cents) => cents ?? 0;

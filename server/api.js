@@ -16,6 +16,7 @@ import { settingsRoutes } from './features/settings/routes.js';
 import { shiftRoutes } from './features/shifts/routes.js';
 import { staffRoutes } from './features/staff/routes.js';
 import { newStoreRoutes, storeNameRoutes } from './features/stores/routes.js';
+import { overviewRoutes, summaryRoutes } from './features/summaries/routes.js';
 import { issuingRoutes } from './features/vouchers/issuingRoutes.js';
 import { voucherRoutes } from './features/vouchers/routes.js';
 import { enforceAccess } from './http/access.js';
@@ -30,6 +31,7 @@ const serverRoutes = [
   profileRoutes,
   photoRoutes,
   newStoreRoutes,
+  overviewRoutes,
 ];
 const storeRoutes = [
   homeRoutes,
@@ -42,6 +44,7 @@ const storeRoutes = [
   shiftRoutes,
   findingRoutes,
   dayRoutes,
+  summaryRoutes,
   exportRoutes,
   staffRoutes,
   invitationRoutes,

@@ -32,7 +32,7 @@ const EXPECTED = {
     POST /me/deletion-request
     DELETE /me/deletion-request
     POST /auth/sign-out`),
-  anyManager: ['POST /stores'],
+  anyManager: ['POST /stores', 'GET /overview'],
   ownStaff: inStore(`
     GET /home
     GET /settings
@@ -76,6 +76,8 @@ const EXPECTED = {
     GET /days
     GET /unlocked-days
     GET /trends
+    GET /summary
+    GET /summary/machine
     GET /days/:date/shift-reports/:staffId
     PUT /days/:date/shift-reports/:staffId
     POST /days/:date/shift-reports/:staffId/review
@@ -88,6 +90,8 @@ const EXPECTED = {
     GET /exports/cashouts.csv
     GET /exports/shifts.csv
     GET /exports/days.csv
+    GET /exports/machines.csv
+    GET /exports/vouchers.csv
     GET /exports/customers.csv
     POST /customers/import
     GET /customers/count

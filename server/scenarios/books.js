@@ -35,6 +35,33 @@ export const openBooks = (utcOffsetHours) => {
     return { totalInCents, totalOutCents, profitCents, finalCents: form.bankStartCents + profitCents };
   };
 
+  const datesWithin = (from, to) => [...days.keys()].filter((date) => from <= date && date <= to);
+
+  const paidWithin = (from, to, isWanted) =>
+    total(datesWithin(from, to), (date) => paid(date, 'completed', isWanted));
+
+  const periodFigures = (from, to) => {
+    const figures = datesWithin(from, to).map(storeFigures);
+    return {
+      from,
+      to,
+      totalInCents: total(figures, (day) => day.totalInCents),
+      totalOutCents: total(figures, (day) => day.totalOutCents),
+      profitCents: total(figures, (day) => day.profitCents),
+      cashoutsCents: paidWithin(from, to),
+    };
+  };
+
+  const machineFigures = (from, to, machineId) => {
+    const readings = datesWithin(from, to)
+      .flatMap((date) => [...dayOf(date).shifts.values()])
+      .flatMap(({ submitted, form }) => (submitted ? form.readings : []))
+      .filter((reading) => reading.machineId === machineId);
+    const inCents = total(readings, (reading) => reading.in1Cents + reading.in2Cents);
+    const outCents = total(readings, (reading) => reading.out1Cents + reading.out2Cents);
+    return { inCents, outCents, netCents: inCents - outCents };
+  };
+
   return {
     cashouts,
     days,
@@ -42,6 +69,9 @@ export const openBooks = (utcOffsetHours) => {
     paid,
     shiftFigures,
     storeFigures,
+    paidWithin,
+    periodFigures,
+    machineFigures,
     dateAt: (instantMs) =>
       new Date(instantMs + utcOffsetHours(instantMs) * 3_600_000).toISOString().slice(0, 10),
   };

@@ -117,7 +117,7 @@ const assertReports = async ({ manager, books }) => {
   }
 };
 
-const assertExports = async ({ manager, books }) => {
+const assertExports = async ({ manager, team, books }) => {
   const sheet = async (name, columns) =>
     parse(await manager.get(`/exports/${name}.csv?from=2027-03-01&to=2027-03-31`), { columns: true }).map(
       (row) => columns.map((column) => row[column]),
@@ -151,17 +151,61 @@ const assertExports = async ({ manager, books }) => {
     ]),
   );
   const shiftRows = [...books.days].flatMap(([date, { shifts }]) =>
-    [...shifts].map(([staffId, { name, submitted }]) => [
-      date,
-      name,
-      submitted ? 'Yes' : 'No',
-      ...dollars(books.shiftFigures(date, staffId)),
-    ]),
+    team.flatMap(({ id, displayName }) => {
+      const isTheirs = (cashout) => cashout.date === date && cashout.staffId === id;
+      const uncounted = (payoutCents) => [[date, displayName, 'No', '', '', ...dollars([payoutCents]), '']];
+      if (!shifts.has(id))
+        return books.cashouts.some(isTheirs) ? uncounted(books.paid(date, 'completed', isTheirs)) : [];
+      const figures = books.shiftFigures(date, id);
+      if (!shifts.get(id).submitted) return uncounted(figures.payoutCents);
+      return [[date, displayName, 'Yes', ...dollars(figures)]];
+    }),
   );
   assert.deepEqual(
     await sheet('shifts', ['Date', 'Staff', 'Counted', ...machines, 'Payout', 'Final']),
     shiftRows.sort(),
   );
+
+  const sums = async (name, columns) => {
+    const rows = await sheet(name, columns);
+    return columns.map((_, index) => rows.reduce((cents, row) => cents + Math.round(row[index] * 100), 0));
+  };
+  const { totalInCents, totalOutCents, cashoutsCents } = books.periodFigures('2027-03-01', '2027-03-31');
+  for (const name of ['days', 'shifts'])
+    assert.deepEqual(await sums(name, [...machines, 'Completed cashouts']), [
+      totalInCents,
+      totalOutCents,
+      cashoutsCents,
+    ]);
+  assert.deepEqual(await sums('machines', ['IN', 'OUT']), [totalInCents, totalOutCents]);
+};
+
+const assertSummaries = async ({ manager, team, machines, books }) => {
+  for (const [from, to, before] of [
+    ['2027-03-01', '2027-03-31', ['2027-02-01', '2027-02-28']],
+    ['2027-03-15', '2027-03-21', ['2027-03-08', '2027-03-14']],
+    ['2027-02-10', '2027-03-30', ['2026-12-23', '2027-02-09']],
+  ]) {
+    const summary = await manager.get(`/summary?from=${from}&to=${to}`);
+    assertFields(summary, books.periodFigures(from, to));
+    assertFields(summary.previous, books.periodFigures(...before));
+    for (const { id } of team) {
+      const { cashouts } = summary.staff.find(({ staffId }) => staffId === id);
+      for (const [type, cents] of Object.entries(cashouts.byType))
+        assert.equal(
+          cents,
+          books.paidWithin(from, to, (each) => each.staffId === id && each.type === type),
+        );
+    }
+    for (const { id } of machines) {
+      const figures = books.machineFigures(from, to, id);
+      assertFields(
+        summary.machines.find(({ machineId }) => machineId === id),
+        figures,
+      );
+      assertFields(await manager.get(`/summary/machine?machineId=${id}&from=${from}&to=${to}`), figures);
+    }
+  }
 };
 
 test('a month in two stores, across a change of the clocks, equals an independent calculation to the cent', async () => {
@@ -176,6 +220,7 @@ test('a month in two stores, across a change of the clocks, equals an independen
     assert.equal(store.books.days.size, DAYS);
     await assertReports(store);
     await assertExports(store);
+    await assertSummaries(store);
   }
   assert.deepEqual(await checkRecords(stores[0].server.db), []);
 });

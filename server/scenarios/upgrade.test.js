@@ -50,7 +50,15 @@ const asReleased = (actual, released) => {
   );
 };
 
-const readable = (answer) => (typeof answer === 'string' ? parse(answer).map((row) => ({ ...row })) : answer);
+// Release 1's Shifts file gave a draft's figures, which count nowhere, and left out payers without a report.
+const isNotUncounted = ([, , , counted]) => counted !== 'No';
+
+const readable = (answer) =>
+  typeof answer === 'string'
+    ? parse(answer)
+        .filter(isNotUncounted)
+        .map((row) => ({ ...row }))
+    : answer;
 
 test('every record, figure and export reads as it did in release 1', async (t) => {
   const { server, manager } = await upgrade(t);

@@ -9,6 +9,8 @@ export const machineBreakdown = async (scope, machines, from, to) => {
     .map(({ id, label, active }) => ({ machineId: id, label, active, ...machineTotals(sums.get(id)) }));
 };
 
+export const rankedByNet = (machines) => machines.toSorted((one, other) => other.netCents - one.netCents);
+
 /** The `same_reading` findings, in the shape that release 1's app and API have. */
 export const duplicateReadingsIn = (findings) =>
   findings

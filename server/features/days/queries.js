@@ -4,16 +4,14 @@ import { prepared, preparedRow } from '#server/db/prepared.js';
 import { ofDates } from '../totals/queries.js';
 import { DATED_TABLES, writtenRows } from '../totals/writtenRows.js';
 
-const submittedReadings = (db, $) =>
+export const readingSumsBy = (db, $, column) =>
   ofDates(db.selectFrom('shift_reports as shift'), $)
     .innerJoin('machine_readings as reading', 'reading.shiftReportId', 'shift.id')
-    .where('submittedAt', 'is not', null);
+    .where('submittedAt', 'is not', null)
+    .select(({ fn }) => [column, ...READING_FIELDS.map((field) => fn.sum(field).as(field))])
+    .groupBy(column);
 
-const sums = prepared((db, $) =>
-  submittedReadings(db, $)
-    .select(({ fn }) => ['machineId', ...READING_FIELDS.map((field) => fn.sum(field).as(field))])
-    .groupBy('machineId'),
-);
+const sums = prepared((db, $) => readingSumsBy(db, $, 'machineId'));
 /** For each machine, its submitted readings added into one. */
 export const sumReadingsByMachine = ({ db, storeId }, from, to) => sums(db, { storeId, from, to });
 

@@ -5,7 +5,7 @@ import { Cashout } from '../cashouts/replies.js';
 import { Finding } from '../findings/replies.js';
 import { machineTotals, report } from '../totals/replies.js';
 
-const MachineNet = object({
+export const MachineNet = object({
   machineId: id,
   label: text,
   ...each(['inCents', 'outCents', 'netCents'], int),

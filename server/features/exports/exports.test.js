@@ -1,7 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { parse } from 'csv-parse/sync';
-import { assertFields, assertRefused, shareServer, submitAndLock } from '#server/testing/store.js';
+import { formatCode } from '#core/codes';
+import {
+  assertFields,
+  assertRefused,
+  shareServer,
+  shiftForm,
+  shiftPath,
+  storePath,
+  submitAndLock,
+} from '#server/testing/store.js';
 
 const openStore = shareServer();
 
@@ -46,3 +55,78 @@ test('a range that is backwards, open or too long is refused', async () => {
     assert.deepEqual(fields, { to: problem });
   }
 });
+
+const rowsOf = async (manager, sheet, range = RANGE) =>
+  parse(await manager.get(`/exports/${sheet}.csv${range}`), { columns: true });
+
+test('Shifts lists whoever paid without a report, and holds no figures of a draft that was locked', async () => {
+  const { manager, sam, dana, machines } = await openStore();
+  await manager.pay(dana, 40_00);
+  await sam.put(shiftPath(), shiftForm(machines));
+  await submitAndLock(manager);
+  const [missing, draft] = await rowsOf(manager, 'shifts');
+  assertFields(missing, { Staff: 'Alex Rivera', Status: 'No report', 'Completed cashouts': '40.00' });
+  assertFields(draft, { Status: 'Draft', Counted: 'No', Start: '', 'Machines IN': '', Final: '' });
+});
+
+test('Vouchers holds those issued or redeemed on the store’s dates, each once', async () => {
+  const { server, manager, sam, dana } = await openStore();
+  const redeem = ({ code }) => sam.pay(dana, undefined, { type: 'voucher', voucherCode: code });
+  // Still March 4 in the store.
+  server.clock.set('2027-03-05T03:00:00.000Z');
+  const [older] = [await manager.issueVoucher(10_00), await manager.issueVoucher(20_00)];
+  server.clock.set('2027-03-05T18:00:00.000Z');
+  await redeem(await manager.issueVoucher(30_00));
+  await redeem(older);
+  await manager.issueVoucher(40_00);
+
+  const rows = await rowsOf(manager, 'vouchers', '?from=2027-03-05&to=2027-03-05');
+  assert.deepEqual(
+    rows.map((row) => [row.Issued, row.Status, row.Amount, row.Redeemed, row['Paid by']]),
+    [
+      ['2027-03-04', 'Redeemed', '10.00', '2027-03-05', 'Sam Okafor'],
+      ['2027-03-05', 'Redeemed', '30.00', '2027-03-05', 'Sam Okafor'],
+      ['2027-03-05', 'Issued', '40.00', '', ''],
+    ],
+  );
+  assert.equal(rows[0]['Spent code'], formatCode(older.code));
+});
+
+test('no file holds a code that can still be paid, wherever and however it was typed', async () => {
+  const { server, manager, sam, dana, machines } = await openStore();
+  const { id, code } = await manager.issueVoucher(50_00);
+  const elsewhere = await (await server.openStore()).issueVoucher(50_00);
+  const typed = formatCode(code).toLowerCase().replaceAll('0', 'o').replaceAll('1', 'l').replace(' ', '-');
+  await sam.pay(dana, 5_00, { note: `Torn: ${typed}, and #${elsewhere.code}` });
+  await sam.post(`${shiftPath()}/submit`, shiftForm(machines, { note: code }));
+  await manager.patch(`/customers/${dana.id}`, { note: `Has ${code}` });
+  await manager.patch(`/machines/${machines[0].id}`, { label: code });
+  const { version } = await manager.post(`${storePath()}/submit`, { bankStartCents: 0 });
+  await manager.post('/days/2027-03-04/lock', { version, reason: code });
+
+  for (const sheet of ['cashouts', 'shifts', 'days', 'machines', 'vouchers', 'customers']) {
+    const file = await manager.get(`/exports/${sheet}.csv${RANGE}`);
+    assert.ok(!file.replaceAll(' ', '').includes(code), sheet);
+  }
+  const note = async () => (await rowsOf(manager, 'cashouts'))[0].Note;
+  assert.equal(await note(), 'Torn: ****-**** ****, and #************');
+  server.clock.set('2027-03-05T18:00:00.000Z');
+  await manager.post(`/vouchers/${id}/void`, {});
+  assert.equal(await note(), `Torn: ${typed}, and #************`);
+});
+
+for (const [storeName, plain, whole = plain] of [
+  ['Joe’s Café "No. 2"; ../a\\b', 'joes-cafe-no-2-a-b'],
+  ['東京 1', '__-1', '%E6%9D%B1%E4%BA%AC-1'],
+  ['🎰 & ★', 'store'],
+]) {
+  test(`the file of ${storeName} is named after it and the dates`, async () => {
+    const { manager } = await openStore({ storeName });
+    const { headers } = await manager.attempt.get(`/exports/machines.csv${RANGE}`);
+    const rest = 'machines-2027-03-01-to-2027-03-31.csv';
+    assert.equal(
+      headers.get('content-disposition'),
+      `attachment; filename="${plain}-${rest}"; filename*=UTF-8''${whole}-${rest}`,
+    );
+  });
+}

@@ -1,19 +1,19 @@
-// Each sheet: its columns, and its rows in small batches. In a column, a number is always cents.
 import { summarizeCashouts } from '#core/cashoutTotals';
 import { formatReceiptId } from '#core/codes';
-import { datesFromTo } from '#core/dates';
 import { SHIFT_FIELDS, STORE_FIELDS } from '#core/formulas';
 import { cashoutStatusLabels, cashoutTypeLabels, figureLabels, reportStatusLabels } from '#core/messages';
-import { readSnapshot } from '#server/db/transactions.js';
 import { selectCashoutsAfter } from '../cashouts/queries.js';
 import { summarizeDays } from '../days/history.js';
+import { machineBreakdown } from '../days/machines.js';
+import { describePeople } from '../days/people.js';
 import { findLock } from '../locks/dayLocks.js';
+import { selectMachines } from '../machines/queries.js';
 import { selectShifts } from '../shifts/queries.js';
 import { selectDayGroups } from '../totals/cashouts.js';
+import { dateByDate, field, ROWS_PER_BATCH } from './parts.js';
+import { voucherSheet } from './voucherSheet.js';
 
-const CASHOUTS_PER_BATCH = 250;
-
-const field = (name) => (row) => row[name];
+const yesOrNo = (isSo) => (isSo ? 'Yes' : 'No');
 const figures = (names) => Object.fromEntries(names.map((name) => [figureLabels[name], field(name)]));
 
 const machineColumns = { 'Machines IN': field('totalInCents'), 'Machines OUT': field('totalOutCents') };
@@ -24,11 +24,6 @@ const cashoutColumns = {
   'Pending cashouts': ({ cashouts }) => cashouts.pendingCents,
   'Rejected cashouts': ({ cashouts }) => cashouts.rejectedCents,
 };
-
-const dateByDate = (rowsOf) =>
-  async function* (scope, from, to) {
-    for (const date of datesFromTo(from, to)) yield readSnapshot(scope, (snapshot) => rowsOf(snapshot, date));
-  };
 
 const cashouts = {
   columns: {
@@ -52,19 +47,31 @@ const cashouts = {
   async *batches(scope, from, to) {
     let last = { businessDate: from, seq: 0 };
     while (last) {
-      const rows = await selectCashoutsAfter(scope, last, to, CASHOUTS_PER_BATCH);
+      const rows = await selectCashoutsAfter(scope, last, to, ROWS_PER_BATCH);
       yield rows;
       last = rows.at(-1);
     }
   },
 };
 
+/** Only what the day's totals hold of someone without a submitted report, so that the columns add up to them. */
+const uncounted = ({ businessDate, staffName, state, payoutCents, cashouts, note }) => ({
+  businessDate,
+  staffName,
+  status: state,
+  payoutCents,
+  cashouts,
+  note,
+});
+
+const shiftStatusLabels = { ...reportStatusLabels, missing: 'No report' };
+
 const shifts = {
   columns: {
     Date: field('businessDate'),
     Staff: field('staffName'),
-    Status: ({ status }) => reportStatusLabels[status],
-    Counted: ({ submittedAt }) => (submittedAt ? 'Yes' : 'No'),
+    Status: ({ status }) => shiftStatusLabels[status],
+    Counted: ({ submittedAt }) => yesOrNo(submittedAt),
     ...figures(SHIFT_FIELDS),
     ...machineColumns,
     Payout: field('payoutCents'),
@@ -80,9 +87,8 @@ const shifts = {
   },
   batches: dateByDate(async (scope, date) => {
     const groups = await selectDayGroups(scope, date);
-    return (await selectShifts(scope, date))
-      .map((shift) => ({ ...shift, cashouts: summarizeCashouts(groups, { staffId: shift.staffId }) }))
-      .sort((a, b) => a.staffName.localeCompare(b.staffName));
+    const people = describePeople(scope, date, await selectShifts(scope, date), groups);
+    return people.map((person) => (person.submittedAt ? person : uncounted(person)));
   }),
 };
 
@@ -97,6 +103,7 @@ const days = {
     ...cashoutColumns,
     'Locked by': ({ lock }) => lock?.lockedByName,
     'Lock reason': ({ lock }) => lock?.reason,
+    Note: field('note'),
   },
   batches: dateByDate(async (scope, date) => {
     const [day] = await summarizeDays(scope, date, date);
@@ -111,4 +118,21 @@ const days = {
   }),
 };
 
-export const sheets = { cashouts, shifts, days };
+const machines = {
+  columns: {
+    Date: field('businessDate'),
+    Machine: field('label'),
+    IN: field('inCents'),
+    OUT: field('outCents'),
+    Net: field('netCents'),
+    'Day locked': ({ lock }) => yesOrNo(lock),
+    UUID: field('machineId'),
+  },
+  batches: dateByDate(async (scope, date) => {
+    const day = { businessDate: date, lock: await findLock(scope, date) };
+    const breakdown = await machineBreakdown(scope, await selectMachines(scope), date, date);
+    return breakdown.map((machine) => ({ ...day, ...machine }));
+  }),
+};
+
+export const sheets = { cashouts, shifts, days, machines, vouchers: voucherSheet };

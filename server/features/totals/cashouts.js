@@ -14,15 +14,17 @@ const groupedBy = (db, columns) =>
 const ofCustomer = prepared((db, $) => groupedBy(db, []).where('customerId', '=', $.customerId));
 export const selectCustomerGroups = ({ db }, customerId) => ofCustomer(db, { customerId });
 
+const staffName = (eb) =>
+  eb.selectFrom('users').select('displayName').whereRef('users.id', '=', 'cashouts.staffId').as('staffName');
+
+const ofEachDay = prepared((db, $) =>
+  ofDates(groupedBy(db, ['businessDate', 'staffId']), $).select(staffName),
+);
+export const selectDatedGroups = ({ db, storeId }, from, to) => ofEachDay(db, { storeId, from, to });
+
 const ofDay = prepared((db, $) =>
   groupedBy(db, ['staffId'])
-    .select((eb) =>
-      eb
-        .selectFrom('users')
-        .select('displayName')
-        .whereRef('users.id', '=', 'cashouts.staffId')
-        .as('staffName'),
-    )
+    .select(staffName)
     .where('storeId', '=', $.storeId)
     .where('businessDate', '=', $.date)
     .orderBy('staffId')

@@ -1,7 +1,7 @@
 import { PAGE_PROBE } from '#server/db/paging.js';
 import { prepared, preparedRow } from '#server/db/prepared.js';
 
-const withRedemption = (db) =>
+export const withRedemption = (db) =>
   db
     .selectFrom('vouchers as voucher')
     .leftJoin('users as issuer', 'issuer.id', 'voucher.issuedBy')
