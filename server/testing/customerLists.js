@@ -8,7 +8,8 @@ const RELATION = `${SCHEMAS}/officeDocument/2006/relationships`;
 
 const cellXml = (value, at) => {
   if (value === null) return '';
-  if (typeof value !== 'string') return `<c r="${at}"><v>${value.stored ?? value}</v></c>`;
+  const style = value.format === undefined ? '' : ` s="${value.format}"`;
+  if (typeof value !== 'string') return `<c r="${at}"${style}><v>${value.stored ?? value}</v></c>`;
   return `<c r="${at}" t="inlineStr"><is><t>${value.replaceAll('&', '&amp;').replaceAll('<', '&lt;')}</t></is></c>`;
 };
 
@@ -17,8 +18,18 @@ const rowXml = (cells, index) => {
   return `<row r="${index + 1}">${cells.map(toXml).join('')}</row>`;
 };
 
-/** An .xlsx of `{ sheetName: rows }`. A cell is text, a number, null or `{ stored }`; rows may also be XML. */
-export const workbookOf = (sheets) => {
+const stylesXml = (formats) => {
+  const each = (toXml) => formats.map((code, index) => toXml(164 + index, code.replaceAll('"', '&quot;'))).join('');
+  const codes = each((id, code) => `<numFmt numFmtId="${id}" formatCode="${code}"/>`);
+  const styles = each((id) => `<xf numFmtId="${id}"/>`);
+  return `<styleSheet ${MAIN}><numFmts>${codes}</numFmts><cellXfs>${styles}</cellXfs></styleSheet>`;
+};
+
+/**
+ * An .xlsx of `{ sheetName: rows }`, where rows may also be XML. A cell is text, a number, null or
+ * `{ stored, format }`, whose format is an index into `formats`.
+ */
+export const workbookOf = (sheets, formats = []) => {
   const each = (toXml) => Object.keys(sheets).map(toXml).join('');
   const files = {
     'xl/workbook.xml': `<workbook ${MAIN} xmlns:r="${RELATION}"><sheets>${each(
@@ -27,7 +38,8 @@ export const workbookOf = (sheets) => {
     'xl/_rels/workbook.xml.rels': `<Relationships xmlns="${SCHEMAS}/package/2006/relationships">${each(
       (_name, index) =>
         `<Relationship Id="r${index}" Type="${RELATION}/worksheet" Target="worksheets/sheet${index}.xml"/>`,
-    )}</Relationships>`,
+    )}<Relationship Id="styles" Type="${RELATION}/styles" Target="styles.xml"/></Relationships>`,
+    'xl/styles.xml': stylesXml(formats),
   };
   for (const [index, rows] of Object.values(sheets).entries()) {
     const xml = typeof rows === 'string' ? rows : rows.map(rowXml).join('');

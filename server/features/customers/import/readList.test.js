@@ -85,6 +85,26 @@ test('a phone is read with punctuation, or stored as a number', async () => {
     assert.deepEqual(await peopleIn(`Name,Phone\nAna,${phone}`), [['Ana', phone.replaceAll('.', '')]]);
 });
 
+test('a leading zero that only a number format draws is kept', async () => {
+  const cases = [
+    ['General', 5552013344, '5552013344'],
+    ['#,##0.00', 5552013344, '5552013344'],
+    ['[<=9999999]###\\-####;\\(###\\)\\ ###\\-####', 5550100, '5550100'],
+    ['000\\-000\\-0000', 5552013344, '5552013344'],
+    ['00000\\ 000000', 7700900123, '07700900123'],
+    ['00000000000', '7.700900123E9', '07700900123'],
+    ['0#"."##"."##"."##"."##', 123456789, '0123456789'],
+    ['"0"#', 7700900123, '07700900123'],
+    ['\\(\\0#\\)\\ ####\\ ####', 255501234, '0255501234'],
+  ];
+  const rows = cases.map(([, stored], format) => ['Ana', { stored, format }]);
+  const formats = cases.map(([format]) => format);
+  assert.deepEqual(
+    await peopleIn(workbookOf({ List: [['Name', 'Phone'], ...rows] }, formats)),
+    cases.map(([, , phone]) => ['Ana', phone]),
+  );
+});
+
 test('a row that cannot be read is listed with its number in the spreadsheet and its cause', async () => {
   const ROUNDED = 'A spreadsheet has rounded this number. Type it again in full, as text';
   const DAMAGED = 'Some letters were damaged by a wrong encoding before the file was saved. Type them again';

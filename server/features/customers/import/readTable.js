@@ -4,6 +4,7 @@ import { unzipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/universal';
 import { MAX_IMPORT_ROWS } from '#core/limits';
 import { findHeader, HEADER_WITHIN_ROWS } from './columns.js';
+import { withDrawnZeros } from './numberFormats.js';
 import { refusal, REFUSALS } from './refusals.js';
 
 const SEPARATORS = [',', ';', '\t'];
@@ -75,10 +76,10 @@ const unpackedBytes = (bytes) => {
 };
 
 // A spreadsheet shows a rounded number as 5.55201E+09. Some store an exact one as 5.5520133E9.
-const parseNumber = (stored) => (/e\+/i.test(stored) ? stored : String(Number(stored)));
+const parseNumber = (stored) => (/e\+|^0\d/i.test(stored) ? stored : String(Number(stored)));
 
 const readSheets = async (bytes) =>
-  unpackedBytes(bytes) > MAX_UNPACKED_BYTES ? null : readWorkbook(bytes, { parseNumber });
+  unpackedBytes(bytes) > MAX_UNPACKED_BYTES ? null : readWorkbook(withDrawnZeros(bytes), { parseNumber });
 
 const readXlsx = async (bytes) => {
   const sheets = await readSheets(bytes).catch(() => Promise.reject(refusal(REFUSALS.otherFormat)));
