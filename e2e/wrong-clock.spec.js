@@ -55,6 +55,28 @@ test('a shift report refused for the server’s clock keeps its figures', async 
   await expect(shift.badge).toContainText('Submitted');
 });
 
+test('a draft typed while the clock is days back is told so, and goes through once it is right', async ({
+  server,
+  page,
+  phone,
+  staff,
+}) => {
+  await phone.open(staff, '/shift');
+  const shift = new ShiftReportScreen(page);
+  await expect(shift.field('Start')).toBeVisible();
+  await expect(shift.text('Machine 1').first()).toBeVisible();
+  server.clock.advance(-3 * DAY_MS);
+  await shift.fillMachine('Machine 1', ['500', '0', '1', '0']);
+  await shift.fill({ Start: '200' });
+  await shift.button('Done').tap();
+  await shift.button('Submit').tap();
+  await shift.dialog.getByRole('button', { name: 'Submit' }).tap();
+  await expect(shift.dialog).toContainText('The server’s clock is wrong');
+  server.clock.set(TEST_NOW);
+  await shift.dialog.getByRole('button', { name: 'Submit' }).tap();
+  await expect(shift.badge).toContainText('Submitted');
+});
+
 test('the store report and the lock wait for the server’s clock', async ({
   server,
   page,

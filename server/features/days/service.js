@@ -5,8 +5,8 @@ import { refuseIfEditedSince } from '#core/versions';
 import { writeInStore } from '#server/db/transactions.js';
 import { changesBetween, figuresOf, findBeforeReopening } from '../audit/corrections.js';
 import { recordEvent } from '../audit/queries.js';
-import { checkClock } from '../locks/clock.js';
-import { insertLock, refuseFutureDate, refuseIfLocked } from '../locks/dayLocks.js';
+import { checkClock, refuseFutureReport } from '../locks/clock.js';
+import { insertLock, refuseIfLocked } from '../locks/dayLocks.js';
 import { returnShiftToDraft, selectShifts } from '../shifts/queries.js';
 import { refreshStoreTotals } from '../shifts/storeTotals.js';
 import { recordReopening } from '../shifts/trail.js';
@@ -19,7 +19,7 @@ const changeDay = ({ phoneTime, ...scope }, date, change) =>
   writeInStore(scope, async (tx) => {
     await refuseIfLocked(tx, date);
     await checkClock(tx, phoneTime);
-    refuseFutureDate(tx, date);
+    await refuseFutureReport(tx, date);
     await change(tx, (await findStoreReport(tx, date)) ?? emptyStoreReport(tx, date));
     return describeDay(tx, date);
   });

@@ -8,7 +8,8 @@ import { findReopening } from '../audit/service.js';
 import { presentCashout } from '../cashouts/present.js';
 import { selectNotableCashouts } from '../cashouts/queries.js';
 import { selectFindings } from '../findings/service.js';
-import { findLock, refuseFutureDate } from '../locks/dayLocks.js';
+import { refuseFutureReport } from '../locks/clock.js';
+import { findLock } from '../locks/dayLocks.js';
 import { selectMachines } from '../machines/queries.js';
 import { findUserName, selectShifts } from '../shifts/queries.js';
 import { selectDayGroups } from '../totals/cashouts.js';
@@ -49,7 +50,7 @@ const describeLock = (scope, lock) =>
     : null;
 
 export const describeDay = async (scope, date) => {
-  refuseFutureDate(scope, date);
+  await refuseFutureReport(scope, date);
   const shifts = await selectShifts(scope, date);
   const stored = (await findStoreReport(scope, date)) ?? withTotals(emptyStoreReport(scope, date), shifts);
   const { revision, totalInAtSubmitCents, totalOutAtSubmitCents, ...report } = stored;

@@ -3,6 +3,7 @@ import { clocksAgree, hasClockJumped } from '#core/clockCheck';
 import { AppError } from '#core/errors';
 import { messages } from '#core/messages';
 import { prepared } from '#server/db/prepared.js';
+import { refuseFutureDate } from './dayLocks.js';
 
 const recordAgreement = prepared((db, $) =>
   db
@@ -30,4 +31,12 @@ export const checkClock = async (tx, phoneTime) => {
   if (clocksAgree(tx.now, phoneTime)) return recordAgreement(tx.db, tx);
   const last = await findAgreement(tx);
   if (last && hasClockJumped(tx.now, last.agreedAt)) throw clockWrong(tx, phoneTime);
+};
+
+/** A report's date also looks future once the clock has gone back. Blaming the date would have staff move their figures. */
+export const refuseFutureReport = async (scope, date) => {
+  const last = date > scope.today && (await findAgreement(scope));
+  if (last && last.agreedAt > scope.now && hasClockJumped(scope.now, last.agreedAt))
+    throw new AppError('clock_wrong', { serverTime: scope.now });
+  refuseFutureDate(scope, date);
 };

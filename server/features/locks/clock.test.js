@@ -107,6 +107,22 @@ test('both submits and the lock are refused while the clock is wrong, and pass o
   );
 });
 
+test('with the clock days back, today’s drafts blame the clock and not their date', async () => {
+  const { server, manager } = await openAgreedStore();
+  const expectRefusals = async (date, status, code) => {
+    for (const path of [`/days/${date}/shift-report`, `/days/${date}/store-report`]) {
+      await assertRefused(manager.attempt.get(path), status, code);
+      await assertRefused(manager.attempt.put(path, { bonusCents: 100 }), status, code);
+    }
+  };
+  server.clock.set(after(-3 * DAY_MS));
+  await expectRefusals(TEST_TODAY, 409, 'clock_wrong');
+  for (const pauseMs of [9 * DAY_MS, 0]) {
+    server.clock.set(after(pauseMs));
+    await expectRefusals('2027-04-01', 400, 'invalid');
+  }
+});
+
 test('a phone’s time may have an offset, and must be a time', async () => {
   const { sam, dana } = await openStore();
   await sam.pay(dana, 100, { phoneTime: '2027-03-04T13:00:00-05:00' });

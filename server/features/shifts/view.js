@@ -6,7 +6,8 @@ import { SHIFT_LOOKBACK_DAYS } from '#core/limits';
 import { formatStoreMoment } from '#core/storeTime';
 import { readSnapshot } from '#server/db/transactions.js';
 import { findReopening } from '../audit/service.js';
-import { findLock, refuseFutureDate } from '../locks/dayLocks.js';
+import { refuseFutureReport } from '../locks/clock.js';
+import { findLock } from '../locks/dayLocks.js';
 import { selectReadings } from '../machines/readings/queries.js';
 import { selectDayGroups } from '../totals/cashouts.js';
 import { sumPaidAfterDayEnd } from './afterDayEnd.js';
@@ -47,7 +48,7 @@ const ownShift = async (scope, date) => {
   // A blank draft does not keep a new hour from moving today back, which leaves it in the future.
   const saved = await (date > scope.today ? findWrittenShift : findShift)(scope, scope.userId, date);
   if (saved) return saved;
-  refuseFutureDate(scope, date);
+  await refuseFutureReport(scope, date);
   if (!shiftDates(scope.today).includes(date) && !(await findLock(scope, date))) {
     throw invalidFields({ date: `A shift report is for today or the ${SHIFT_LOOKBACK_DAYS} days before` });
   }
@@ -57,7 +58,7 @@ const ownShift = async (scope, date) => {
 /** Only for someone who can no longer do it themselves, on a date for which they have a report or a cashout. */
 const shiftToFinish = async (scope, staffId, date) => {
   if (orNotFound(await findAuthor(scope, staffId)).active) throw new AppError('author_active');
-  refuseFutureDate(scope, date);
+  await refuseFutureReport(scope, date);
   const saved = await findShift(scope, staffId, date);
   if (saved) return saved;
   orNotFound((await selectLatestCashouts(scope, staffId, date))[0]);
@@ -128,7 +129,7 @@ export const reviewShift = (scope, date, { readings }, staffId) =>
 
 export const getShiftOf = (scope, staffId, date) =>
   readSnapshot(scope, async (snapshot) => {
-    refuseFutureDate(scope, date);
+    await refuseFutureReport(snapshot, date);
     const written = await findWrittenShift(snapshot, staffId, date);
     if (written) return describeShift(snapshot, written);
     // A draft that is blank again reads as none, but a write to it must still carry its version.
