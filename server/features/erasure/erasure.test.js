@@ -109,6 +109,27 @@ test('the server erases on day 21 by itself, and no backup holds the details on 
   assert.deepEqual(await tracesOf(server, { email: person.email.split('@')[0] }), []);
 });
 
+test('a clock years ahead erases nobody until a phone agrees with it, and an idle store delays nothing', async (t) => {
+  const { server, manager, tidy } = await openStore(t);
+  const [sam, jo] = [await manager.hire('Sam Lee'), await manager.hire('Jo Park')];
+  const dana = await manager.addCustomer();
+  const agree = () => manager.pay(dana, 100, { phoneTime: server.clock().toISOString() });
+  const signInAfter = async (days, person) => {
+    server.clock.advance(days * DAY_MS);
+    await tidy();
+    return (await signIn(server, person)).status;
+  };
+  await agree();
+  await askForDeletion(sam);
+  assert.equal(await signInAfter(1461, sam), 200);
+  await agree();
+  assert.equal(await signInAfter(0, sam), 401);
+
+  server.clock.advance(365 * DAY_MS);
+  await askForDeletion(jo);
+  assert.equal(await signInAfter(21, jo), 401);
+});
+
 test('a withdrawn request is carried out neither by a manager nor by the server', async (t) => {
   const { server, manager, tidy, erase } = await openStore(t);
   const staff = await manager.hire('Sam Lee');

@@ -14,6 +14,15 @@ export const selectRequestedBy = ({ db }, instant) =>
     .orderBy('deletionRequestedAt')
     .execute();
 
+/** When a phone in any store last agreed with the server's clock, or null. */
+export const selectLastAgreement = async ({ db }) => {
+  const { agreedAt } = await db
+    .selectFrom('clock_agreements')
+    .select(({ fn }) => fn.max('agreedAt').as('agreedAt'))
+    .executeTakeFirstOrThrow();
+  return agreedAt;
+};
+
 export const selectDeletionStates = ({ db }) =>
   db.selectFrom('users').select(['id', 'deletionRequestedAt', 'erasedAt']).orderBy('erasedAt').execute();
 

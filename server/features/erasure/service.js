@@ -11,7 +11,9 @@ import { deleteSessionsOf } from '../sessions/queries.js';
 import { forgetAttemptsOn } from '../throttle/service.js';
 import { deleteResetsOf, selectUser, updateUser } from '../users/queries.js';
 import { inEachStoreOf } from '../users/user.js';
-import { countErased, deactivateEverywhere, selectRequestedBy } from './queries.js';
+import { countErased, deactivateEverywhere, selectLastAgreement, selectRequestedBy } from './queries.js';
+
+const LONGEST_LIKELY_DOWNTIME_MS = 180 * DAY_MS;
 
 /** Within `writeAccounts`. Records hold only the user's id, so from here on they show the stand-in name. */
 export const eraseUser = async (scope, { id, email }) => {
@@ -49,10 +51,18 @@ export const removeCopies = async ({ db, dataDir }, { email }) => {
   await dropOldRowVersions(db);
 };
 
-/** Carries out every request that is due, however long ago it fell due. */
+// An erasure cannot be undone, and a request that looks months overdue more likely means a clock that jumped ahead
+// than a server that was off. It waits until a phone agrees with that clock.
+const selectDue = async (scope) => {
+  const due = await selectRequestedBy(scope, fromNow(scope, -ERASURE_AFTER_DAYS * DAY_MS));
+  const longAgo = fromNow(scope, -LONGEST_LIKELY_DOWNTIME_MS);
+  const isClockInDoubt = ((await selectLastAgreement(scope)) ?? scope.now) < longAgo;
+  return isClockInDoubt ? due.filter(({ deletionRequestedAt }) => deletionRequestedAt > longAgo) : due;
+};
+
 export const eraseDueUsers = async (context) => {
   const erased = await writeAccounts(context, async (scope) => {
-    const due = await selectRequestedBy(scope, fromNow(scope, -ERASURE_AFTER_DAYS * DAY_MS));
+    const due = await selectDue(scope);
     for (const user of due) await eraseUser(scope, user);
     return due;
   });
