@@ -66,6 +66,26 @@ test('deactivations, removals, demotions and new passwords outlast a restore, an
   }
 });
 
+test('Profile still tells of reset codes issued since the backup, once each', async (t) => {
+  const { server, backUp, restore } = await openServer(t);
+  const manager = await server.openStore();
+  const [ann, bo, cy] = [await manager.hire('Ann'), await manager.hire('Bo'), await manager.hire('Cy')];
+  await manager.post(`/staff/${ann.id}/reset-code`);
+  const file = await backUp();
+  await manager.post(`/staff/${bo.id}/reset-code`);
+  await (await manager.hire('Dee', 'manager')).post(`/staff/${cy.id}/reset-code`);
+  await manager.post(`/staff/${(await manager.hire('Eve')).id}/reset-code`);
+
+  await restore(file);
+  await restore(file);
+  const issuers = [];
+  for (const person of [ann, bo, cy])
+    issuers.push((await signIn(server, person)).body.user.resetCodesIssued.map((code) => code.issuedByName));
+  assert.deepEqual(issuers, [['Alex Rivera'], ['Alex Rivera'], [null]]);
+  const { items } = await manager.get('/audit');
+  assert.equal(items.filter(({ action }) => action === 'reset_code_issued').length, 3);
+});
+
 test('a voucher paid or voided since the backup is void, even with --nothing-paid-since', async (t) => {
   const { server, backUp, restore } = await openServer(t);
   const manager = await server.openStore();

@@ -12,10 +12,10 @@ import {
   updateMembership,
 } from '../staff/queries.js';
 import { selectStores } from '../stores/queries.js';
-import { selectUser, updateUser } from '../users/queries.js';
+import { selectStoresOf, selectUser, updateUser } from '../users/queries.js';
 import { manages } from '../users/user.js';
 import { markVoid } from '../vouchers/queries.js';
-import { selectIssuedVouchers } from './queries.js';
+import { selectIssuedVouchers, selectResetCodeEvents } from './queries.js';
 
 const REASONS = {
   access: 'Carried over when a backup was restored',
@@ -23,7 +23,7 @@ const REASONS = {
   unknown: 'Restored from a backup, so it may have been paid since',
 };
 
-export const NO_ACCESS_KNOWN = { users: [], memberships: [], removals: [], reviews: [] };
+export const NO_ACCESS_KNOWN = { users: [], memberships: [], removals: [], resetCodes: [], reviews: [] };
 
 // The replaced database is the older of the two when a backup is restored onto a spare machine.
 const hasLaterPassword = (user, inBackup) =>
@@ -44,6 +44,21 @@ const carryOverAccounts = async (scope, users) => {
     }
   }
   return changes;
+};
+
+// A password chosen with a manager's code is carried over, so its owner's Profile must go on telling of that code.
+const carryOverResetCodes = async (scope, resetCodes) => {
+  const keyOf = ({ staffId, createdAt }) => staffId + createdAt;
+  const inBackup = new Set((await selectResetCodeEvents(scope)).map(keyOf));
+  for (const { storeId, actorId, staffId, createdAt, businessDate } of resetCodes) {
+    const stores = await selectStoresOf(scope, staffId);
+    const store = stores.find(({ id }) => id === storeId) ?? stores[0];
+    if (!store || inBackup.has(keyOf({ staffId, createdAt }))) continue;
+    // The backup may be older than the manager's account.
+    const issuer = await selectUser(scope, actorId);
+    const event = { staffId, businessDate, reason: REASONS.access };
+    await recordEvent({ ...scope, storeId: store.id, userId: issuer?.id, now: createdAt }, 'reset_code_issued', event);
+  }
 };
 
 /** Leaves the member with the lesser of their two standings, and names what that changed. */
@@ -105,6 +120,7 @@ const carryOverStaff = async (scope, replaced) => {
 /** Gives `{ accounts, stores }`: the changes to accounts, and each store with what `carryOverStaff` gives. */
 export const carryOverAccess = async (scope, replaced) => {
   const accounts = await carryOverAccounts(scope, replaced.users);
+  await carryOverResetCodes(scope, replaced.resetCodes);
   const stores = [];
   for (const store of await selectStores(scope))
     stores.push({ store, ...(await carryOverStaff(await enterStore(scope, store), replaced)) });

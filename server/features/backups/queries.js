@@ -20,6 +20,9 @@ export const selectSpentVoucherIds = async ({ db }) =>
     ),
   );
 
+export const selectResetCodeEvents = ({ db }) =>
+  db.selectFrom('audit_events').selectAll().where('action', '=', 'reset_code_issued').orderBy('seq').execute();
+
 /** All that decides who can get into which store. */
 export const selectAccess = async ({ db }) => ({
   users: await db.selectFrom('users').selectAll().orderBy('erasedAt').execute(),
@@ -29,5 +32,6 @@ export const selectAccess = async ({ db }) => ({
     .select(['storeId', 'staffId as userId', 'createdAt'])
     .where('action', '=', 'staff_removed')
     .execute(),
+  resetCodes: await selectResetCodeEvents({ db }),
   reviews: await db.selectFrom('staff_reviews').select('storeId').execute(),
 });

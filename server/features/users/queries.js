@@ -80,7 +80,7 @@ export const deleteResetsOf = ({ db }, userId) =>
 export const selectResetIssuers = ({ db }, userId, since) =>
   db
     .selectFrom('audit_events as event')
-    .innerJoin('users', 'users.id', 'event.actorId')
+    .leftJoin('users', 'users.id', 'event.actorId')
     .select(({ fn }) => [
       'users.id as issuedBy',
       'users.displayName as issuedByName',

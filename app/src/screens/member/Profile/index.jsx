@@ -53,7 +53,7 @@ const Profile = ({ navigation }) => {
         <Notice
           key={issuedBy}
           icon="key-outline"
-          message={`${issuedByName} issued a password reset code for you on ${formatDate(issuedOn, 'long')}. If you did not ask for it, change your password.`}
+          message={`${issuedByName ?? 'A manager'} issued a password reset code for you on ${formatDate(issuedOn, 'long')}. If you did not ask for it, change your password.`}
         />
       ))}
       <SectionCard title="Contact">
