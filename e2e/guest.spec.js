@@ -105,8 +105,14 @@ test('sign-in names what went wrong, keeps what was typed, and then opens the wa
 test('a forgotten password is replaced with the mailed code', async ({ phone, server, staff }) => {
   const guest = new GuestScreens(phone.page);
   await phone.goTo('/');
+  // The letter still goes to the outbox, where the test can read it.
+  server.app.context.mailer.sendsMail = true;
+  await guest.fill({ 'E-mail': staff.email });
   await guest.button('Forgot password?').click();
-  await guest.askForResetCode(staff.email);
+  await expect(guest.button('Send code')).toBeVisible();
+  await expect(guest.field('E-mail')).toHaveValue(staff.email);
+  await guest.button('Send code').click();
+  await expect(guest.text(/a code is on its way/)).toBeVisible();
   await guest.resetPassword({ code: 'WRONG', password: 'a new password' });
   await expect(guest.text('This code is not valid, or has expired. Ask for a new one')).toBeVisible();
 

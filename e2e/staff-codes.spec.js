@@ -42,12 +42,12 @@ test("a forgotten password is replaced from the manager's screen, and Profile sa
   const sams = await newPhone();
   const sam = new GuestScreens(sams.page);
   await sams.goTo('/');
-  await sam.fill({ 'E-mail': staff.email });
   await sam.button('Forgot password?').click();
   await expect(sam.heading('Forgot password')).toBeVisible();
-  await expect(sam.field('E-mail')).toHaveValue(staff.email);
-  await sam.button('Send code').click();
   await expect(sam.text('Ask your manager for a reset code')).toBeVisible();
+  await expect(sam.button('Send code')).toBeHidden();
+  await sam.button('Enter the code').click();
+  await expect(sam.field('Reset code')).toBeVisible();
 
   const manage = new ManageScreens(phone.page);
   await phone.open(manager, `/manage/staff/${staff.id}`);

@@ -33,11 +33,6 @@ export class GuestScreens extends AppScreen {
     await this.button('Join store').click();
   }
 
-  async askForResetCode(email) {
-    await this.field('E-mail').fill(email);
-    await this.button('Send code').click();
-  }
-
   async resetPassword({ code, password }) {
     if (code) await this.field('Reset code').fill(code);
     await this.field('New password').fill(password);

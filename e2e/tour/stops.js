@@ -18,8 +18,13 @@ export const guestStops = {
     await guide.peek('Timezone', 'Choose a timezone');
   },
   AcceptInvite: (guide, { invitation }) => guide.visit(`/invite?code=${invitation.code}`, 'Your role'),
-  ForgotPassword: (guide) => guide.visit('/forgot-password', 'Send code'),
-  ResetPassword: (guide) => guide.visit('/reset-password?from=manager', 'sends no mail'),
+  ForgotPassword: async (guide) => {
+    await guide.visit('/forgot-password', 'sends no mail');
+    await guide.phone.network.restore();
+    guide.phone.network.refuse('GET /auth/setup', 200, { isSetUp: true, sendsMail: true }, { times: 1 });
+    await guide.visit('/forgot-password', 'Send code');
+  },
+  ResetPassword: (guide) => guide.visit('/reset-password?from=mail', 'a code is on its way'),
 };
 
 export const storelessStops = {

@@ -19,7 +19,8 @@ const rowXml = (cells, index) => {
 };
 
 const stylesXml = (formats) => {
-  const each = (toXml) => formats.map((code, index) => toXml(164 + index, code.replaceAll('"', '&quot;'))).join('');
+  const each = (toXml) =>
+    formats.map((code, index) => toXml(164 + index, code.replaceAll('"', '&quot;'))).join('');
   const codes = each((id, code) => `<numFmt numFmtId="${id}" formatCode="${code}"/>`);
   const styles = each((id) => `<xf numFmtId="${id}"/>`);
   return `<styleSheet ${MAIN}><numFmts>${codes}</numFmts><cellXfs>${styles}</cellXfs></styleSheet>`;

@@ -170,6 +170,6 @@ test('a password change that is repeated after a lost reply succeeds again', asy
 test('without a mail server, Forgot password says to ask a manager', async () => {
   assert.deepEqual((await postAuth(server, 'forgot-password', { email: 'anyone@example.com' })).body, {
     message: 'This server sends no mail. Ask your manager for a reset code',
-    sendsMail: false,
   });
+  assert.equal((await server.call('GET', '/auth/setup')).body.sendsMail, false);
 });

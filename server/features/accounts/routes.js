@@ -14,8 +14,10 @@ import { setUp } from './setup.js';
 export const accountRoutes = async (api) => {
   api.get(
     '/auth/setup',
-    forAnyone('See whether the server is set up', { response: ok(object({ isSetUp: flag })) }),
-    async ({ scope }) => ({ isSetUp: await anyUserExists(scope) }),
+    forAnyone('See whether the server is set up, and sends mail', {
+      response: ok(object({ isSetUp: flag, sendsMail: flag })),
+    }),
+    async ({ scope }) => ({ isSetUp: await anyUserExists(scope), sendsMail: api.context.mailer.sendsMail }),
   );
 
   api.post(
@@ -28,15 +30,14 @@ export const accountRoutes = async (api) => {
     '/auth/forgot-password',
     forAnyone('Ask for a password-reset mail', {
       body: forgotPasswordSchema,
-      response: { 202: object({ message: text, sendsMail: flag }) },
+      response: { 202: object({ message: text }) },
     }),
     async ({ scope, body }, reply) => {
       await requestPasswordReset(scope, api.context, body);
-      const { sendsMail } = api.context.mailer;
-      const message = sendsMail
+      const message = api.context.mailer.sendsMail
         ? 'If this e-mail has an account, a code is on its way'
         : 'This server sends no mail. Ask your manager for a reset code';
-      return reply.code(202).send({ message, sendsMail });
+      return reply.code(202).send({ message });
     },
   );
 

@@ -57,7 +57,11 @@ const carryOverResetCodes = async (scope, resetCodes) => {
     // The backup may be older than the manager's account.
     const issuer = await selectUser(scope, actorId);
     const event = { staffId, businessDate, reason: REASONS.access };
-    await recordEvent({ ...scope, storeId: store.id, userId: issuer?.id, now: createdAt }, 'reset_code_issued', event);
+    await recordEvent(
+      { ...scope, storeId: store.id, userId: issuer?.id, now: createdAt },
+      'reset_code_issued',
+      event,
+    );
   }
 };
 

@@ -21,7 +21,12 @@ export const selectSpentVoucherIds = async ({ db }) =>
   );
 
 export const selectResetCodeEvents = ({ db }) =>
-  db.selectFrom('audit_events').selectAll().where('action', '=', 'reset_code_issued').orderBy('seq').execute();
+  db
+    .selectFrom('audit_events')
+    .selectAll()
+    .where('action', '=', 'reset_code_issued')
+    .orderBy('seq')
+    .execute();
 
 /** All that decides who can get into which store. */
 export const selectAccess = async ({ db }) => ({

@@ -16,6 +16,10 @@ export const User = record('User', {
   role: role.nullable(),
   stores: z.array(object({ id, name: text, timezone: text, role })),
   resetCodesIssued: z
-    .array(object({ issuedBy: id.nullable(), issuedByName: text.nullable(), issuedAt: instant, issuedOn: date }))
-    .describe('The managers who lately issued a reset code for this account. Null where a restore lost the manager'),
+    .array(
+      object({ issuedBy: id.nullable(), issuedByName: text.nullable(), issuedAt: instant, issuedOn: date }),
+    )
+    .describe(
+      'The managers who lately issued a reset code for this account. Null where a restore lost the manager',
+    ),
 });

@@ -1,32 +1,27 @@
-import { forgotPasswordSchema } from '@store-staff/core/schemas/accounts';
-import FormField from '@/components/molecules/FormField/FormField';
-import { useForgotPassword } from '@/data/account';
-import { emailField } from '@/screens/guest/shared/fields';
-import GuestForm from '@/screens/guest/shared/GuestForm/GuestForm';
-import { useTypedEmail } from '@/screens/guest/shared/typedEmail';
-import { useGuestForm } from '@/screens/guest/shared/useGuestForm';
+import EmptyState from '@/components/molecules/EmptyState/EmptyState';
+import QueryState from '@/components/molecules/QueryState/QueryState';
+import Screen from '@/components/molecules/Screen/Screen';
+import { useSetUpStatus } from '@/data/account';
+import MailForm from './MailForm';
 
 const ForgotPassword = ({ navigation }) => {
-  const askForCode = useForgotPassword().mutateAsync;
-  const [email] = useTypedEmail();
-  const enterCode = (from) => navigation.navigate('ResetPassword', from && { from });
-  const form = useGuestForm({
-    schema: forgotPasswordSchema,
-    defaultValues: { email },
-    send: (values) => askForCode(values).then(({ sendsMail }) => enterCode(sendsMail ? 'mail' : 'manager')),
-  });
-
+  const status = useSetUpStatus();
+  const title = 'Forgot password';
+  const enterCode = (params) => navigation.navigate('ResetPassword', params);
+  if (status.data?.sendsMail) return <MailForm title={title} enterCode={enterCode} />;
   return (
-    <GuestForm
-      title="Forgot password"
-      form={form}
-      action="Send code"
-      busyLabel="Sending…"
-      intro="Enter the e-mail that you sign in with. Your manager can also show you a reset code."
-      links={[{ label: 'I already have a code', onPress: () => enterCode() }]}
-    >
-      <FormField {...form.field('email')} {...emailField} autoFocus />
-    </GuestForm>
+    <Screen title={title} narrow>
+      <QueryState query={status}>
+        {() => (
+          <EmptyState
+            icon="key-outline"
+            title="Ask your manager for a reset code"
+            message="This server sends no mail. If you are a manager, ask whoever runs the server."
+            action={{ label: 'Enter the code', onPress: () => enterCode() }}
+          />
+        )}
+      </QueryState>
+    </Screen>
   );
 };
 

@@ -12,23 +12,16 @@ import { useUser } from '@/session/store';
 
 const TITLE = 'Reset password';
 
-const CODE_SOURCES = {
-  mail: {
-    icon: 'mail-outline',
-    message: `If your e-mail has an account, a code is on its way and works for ${RESET_CODE_MINUTES} minutes. If none comes, ask your manager for one.`,
-  },
-  manager: {
-    tone: 'waiting',
-    icon: 'key-outline',
-    title: 'Ask your manager for a reset code',
-    message: 'This server sends no mail. If you are a manager, ask whoever runs the server.',
-  },
-};
+const MailNotice = () => (
+  <Notice
+    icon="mail-outline"
+    message={`If your e-mail has an account, a code is on its way and works for ${RESET_CODE_MINUTES} minutes. If none comes, ask your manager for one.`}
+  />
+);
 
 const ResetPassword = ({ navigation, route }) => {
   const isSignedIn = useUser() !== null;
   const reset = useResetPassword();
-  const source = CODE_SOURCES[route.params?.from];
   const form = useGuestForm({
     schema: resetPasswordSchema,
     defaultValues: { code: route.params?.code ?? '', password: '' },
@@ -57,7 +50,7 @@ const ResetPassword = ({ navigation, route }) => {
       form={form}
       action="Change password"
       busyLabel="Changing…"
-      above={source && <Notice {...source} />}
+      above={route.params?.from === 'mail' && <MailNotice />}
     >
       <FormField {...form.field('code', 'password')} {...codeField} label="Reset code" />
       <FormField {...form.field('password')} {...newPasswordField} label="New password" />
