@@ -54,3 +54,9 @@ export const acceptInput = (api) => {
     text === '' ? done(null, undefined) : parseJson(request, text, done),
   );
 };
+
+/** Bodies arrive as bytes, which decide what an upload is: Windows, for one, calls a CSV an Excel file. */
+export const acceptUploads = (api) => {
+  api.removeAllContentTypeParsers();
+  api.addContentTypeParser('*', { parseAs: 'buffer' }, async (_request, bytes) => bytes);
+};

@@ -5,6 +5,7 @@ import {
   customerSearchSchema,
   newCustomerSchema,
 } from '#core/schemas/customers';
+import { acceptUploads } from '#server/http/input.js';
 import { int, listOf, NO_CONTENT, object, ok, repeatable } from '#server/http/replyShapes.js';
 import { createdOrReplayed, forManagers, forMembers } from '#server/http/routeOptions.js';
 import { importCustomers } from './import/service.js';
@@ -13,9 +14,7 @@ import { Customer, CustomerImport } from './replies.js';
 import { addCustomer, changeCustomer, getCustomer, removeCustomer, searchCustomers } from './service.js';
 
 const importRoute = async (store) => {
-  // The bytes decide what an upload is: Windows calls a CSV an Excel file.
-  store.removeAllContentTypeParsers();
-  store.addContentTypeParser('*', { parseAs: 'buffer' }, async (_request, bytes) => bytes);
+  acceptUploads(store);
 
   store.post(
     '/customers/import',

@@ -1,5 +1,6 @@
 import { MAX_PHOTO_BYTES } from '#core/limits';
 import { profileSchema } from '#core/schemas/accounts';
+import { acceptUploads } from '#server/http/input.js';
 import { file, NO_CONTENT, object, ok, text } from '#server/http/replyShapes.js';
 import { forUsers } from '#server/http/routeOptions.js';
 import { User } from '../users/replies.js';
@@ -38,9 +39,7 @@ export const profileRoutes = async (api) => {
 };
 
 export const photoRoutes = async (api) => {
-  // The bytes decide what an upload is, whatever its content type claims.
-  api.removeAllContentTypeParsers();
-  api.addContentTypeParser('*', { parseAs: 'buffer' }, async (_request, bytes) => bytes);
+  acceptUploads(api);
 
   api.put(
     '/me/photo',
