@@ -105,6 +105,16 @@ test('a leading zero that only a number format draws is kept', async () => {
   );
 });
 
+test('quotation marks are read, whether or not the file doubles them', async () => {
+  const note = '"Red" to friends\nAsk for ID';
+  const exported = stringify([
+    ['Name', 'Phone', 'Note'],
+    ['Pat', '5550100', note],
+  ]);
+  assert.equal((await read(exported)).customers[0].note, note);
+  assert.deepEqual(await peopleIn('Name,Phone\nPat "Red" Lee,5550100'), [['Pat "Red" Lee', '5550100']]);
+});
+
 test('a row that cannot be read is listed with its number in the spreadsheet and its cause', async () => {
   const ROUNDED = 'A spreadsheet has rounded this number. Type it again in full, as text';
   const DAMAGED = 'Some letters were damaged by a wrong encoding before the file was saved. Type them again';

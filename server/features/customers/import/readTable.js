@@ -1,4 +1,4 @@
-import { parse } from 'csv-parse/sync';
+import { CsvError, parse } from 'csv-parse/sync';
 import { unzipSync } from 'fflate';
 // Unlike the library's Node entry, this one unpacks no more than the sizes that the archive states.
 import readWorkbook from 'read-excel-file/universal';
@@ -11,7 +11,6 @@ const SEPARATORS = [',', ';', '\t'];
 const CSV_OPTIONS = {
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
-  relax_quotes: true,
   skip_empty_lines: true,
   ltrim: true,
 };
@@ -41,7 +40,7 @@ const parseCsv = (text, options) => {
   const rows = [];
   const keep = (cells, { records, empty_lines: emptyLines }) => {
     const row = records + emptyLines;
-    if (cells.some(hasSwallowedRows)) throw refusal(REFUSALS.openQuote(row));
+    if (options.relax_quotes && cells.some(hasSwallowedRows)) throw refusal(REFUSALS.openQuote(row));
     if (isFilled({ cells })) rows.push({ row, cells });
     if (records > MAX_RECORDS) throw refusal(REFUSALS.tooManyRows);
   };
@@ -61,10 +60,13 @@ const readCsv = (bytes) => {
   if (text === '') throw refusal(REFUSALS.empty);
   // Counting separators goes wrong under a title, and with names like "Lee, Ann".
   const delimiter = SEPARATORS.find((each) =>
-    findHeader(parseCsv(text, { delimiter: each, to: HEADER_WITHIN_ROWS }).rows),
+    findHeader(parseCsv(text, { delimiter: each, relax_quotes: true, to: HEADER_WITHIN_ROWS }).rows),
   );
   if (!delimiter) throw refusal(REFUSALS.noHeader);
-  const { rows, failure } = parseCsv(text, { delimiter });
+  // Strictly first, since a well-formed note can look just like rows that a stray quote has swallowed.
+  const strict = parseCsv(text, { delimiter });
+  const { rows, failure } =
+    strict.failure instanceof CsvError ? parseCsv(text, { delimiter, relax_quotes: true }) : strict;
   if (failure) throw failure;
   return rows;
 };
