@@ -40,11 +40,13 @@ test('past days show a loss, empty days, the ranking and what is not locked', as
   await expect(screen.netRow('1. Machine 2', ['$600.00', '$100.00', '$500.00'])).toBeVisible();
   await expect(screen.netRow('2. Machine 1', ['$100.00', '$300.50', '−\u2060$200.50'])).toBeVisible();
 
-  await screen.button('Last 30 days').click();
-  await expect(screen.text('$1,299.50')).toBeVisible();
+  await screen.row('First day').click();
+  await screen.pickDate('2027-02-03');
+  await expect(screen.part('profit')).toContainText('$1,299.50');
   await expect(screen.netRow('1. Machine 1', ['$1,100.00', '$300.50', '$799.50'])).toBeVisible();
 
   await expect(screen.notice('1 past day is not locked')).toBeVisible();
+  await screen.scrollToDays();
   await expect(screen.row('Tue, Mar 2')).toContainText(
     /Submitted · not locked.*Profit −\u2060\$200\.50.*Final \$299\.50/,
   );
@@ -58,11 +60,11 @@ test('past days show a loss, empty days, the ranking and what is not locked', as
 test('a shared CSV holds the server’s very bytes, for the chosen dates', async ({ phone, manager }) => {
   await manager.pay(await manager.addCustomer('=María López'), 1999);
   await phone.open(manager, '/days');
-  await screen.button('Export CSV').click();
   await screen.button('This month').click();
+  await screen.openExport();
 
   const cashouts = await screen.downloadCsv('Cashouts');
-  expect(cashouts.name).toBe('cashouts-2027-03-01-to-2027-03-04.csv');
+  expect(cashouts.name).toBe('maple-street-cashouts-2027-03-01-to-2027-03-04.csv');
   expect([...cashouts.bytes.subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
   expect(cashouts.bytes.toString()).toContain(",19.99,'=María López,");
   const path = '/exports/cashouts.csv?from=2027-03-01&to=2027-03-04';
@@ -74,7 +76,7 @@ test('a shared CSV holds the server’s very bytes, for the chosen dates', async
   await screen.row('Last day').click();
   await screen.pickDate('2027-03-02');
   const days = await screen.downloadCsv('Days');
-  expect(days.name).toBe('days-2027-03-01-to-2027-03-02.csv');
+  expect(days.name).toBe('maple-street-days-2027-03-01-to-2027-03-02.csv');
   expect(days.bytes.toString()).toContain(
     '2027-03-02,Submitted,100.00,300.50,500.00,0.00,0.00,0.00,-200.50,299.50,',
   );

@@ -11,7 +11,29 @@ export class DaysScreen extends StoreReportScreen {
     return this.chart.locator('rect');
   }
 
-  /** Shares the Days, Shifts or Cashouts file: `{ name, bytes }`. */
+  /** The period's `profit`, `totals` or `cashouts`, or each `person`. */
+  part(name) {
+    return this.page.getByTestId(`period-${name}`).filter({ visible: true });
+  }
+
+  /** The list draws only the days near the screen. */
+  scrollToDays() {
+    return this.button('Audit trail').evaluate((button) => button.scrollIntoView());
+  }
+
+  async printPeriod() {
+    await this.button('Print, share or export').click();
+    await this.confirm('Print');
+    await this.confirm('Close');
+    return this.page.frameLocator('#print-frame').locator('body');
+  }
+
+  async openExport() {
+    await this.button('Print, share or export').click();
+    await this.confirm('Export CSV');
+  }
+
+  /** Shares one of the files: `{ name, bytes }`. */
   async downloadCsv(records) {
     await this.page.getByRole('radio', { name: records }).click();
     const [download] = await Promise.all([

@@ -1,15 +1,12 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { queryClient } from './queryClient';
 import { reportKey, useReport } from './reports';
-import { usePagedList, useStoreApi } from './storeScope';
+import { useStoreApi } from './storeScope';
 
 const STORE_REPORT = 'store-report';
 
 /** The date's store report with all its parts. */
 export const useStoreReport = (date, options) => useReport(STORE_REPORT, date, options);
-
-/** One summary for each date, today first. */
-export const useDays = () => usePagedList('/days');
 
 /** `{ count, oldestDate }` of the past days that still need a lock. */
 export const useUnlockedDays = () => {

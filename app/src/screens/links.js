@@ -3,6 +3,12 @@ import * as Linking from 'expo-linking';
 
 let isLaunch = true;
 let pathAwaitingSignIn = null;
+let stateInNextStore;
+
+/** Makes the store that is about to be selected open on these screens, with Home beneath them. */
+export const openInNextStore = (routes) => {
+  stateInNextStore = { routes: [{ name: 'Tabs' }, ...routes] };
+};
 
 /** Makes the next container start at its beginning, whatever link the app was opened with. */
 export const forgetLinks = () => {
@@ -27,10 +33,12 @@ export const linkingProps = (config, { isSignedIn }) => {
 
   return {
     linking: { prefixes: [Linking.createURL('/'), 'storestaff://'], config, getStateFromPath: followLink },
-    initialState: isSignedIn && pathAwaitingSignIn ? getStateFromPath(pathAwaitingSignIn, config) : undefined,
+    initialState:
+      isSignedIn && pathAwaitingSignIn ? getStateFromPath(pathAwaitingSignIn, config) : stateInNextStore,
     onReady: () => {
       isLaunch = false;
       isReady = true;
+      stateInNextStore = undefined;
       if (isSignedIn) pathAwaitingSignIn = null;
     },
   };

@@ -10,7 +10,7 @@ import { selectShifts } from '../shifts/queries.js';
 import { hasCashouts } from '../totals/cashouts.js';
 import { selectStoreReports } from '../totals/queries.js';
 import { emptyStoreReport, withTotals } from '../totals/storeReport.js';
-import { machineBreakdown } from './machines.js';
+import { machineBreakdown, rankedByNet } from './machines.js';
 import { findFirstDate, selectReportDates } from './queries.js';
 
 const SUMMARY_FIGURES = [...STORE_FIELDS, 'totalInCents', 'totalOutCents', 'profitCents'];
@@ -26,6 +26,7 @@ const summarizeDay = async (scope, date, saved, shifts) => {
     status: hasActivity ? report.status : 'none',
     ...Object.fromEntries(SUMMARY_FIGURES.map((name) => [name, report[name]])),
     finalCents: storeFinalOf(report),
+    note: report.note,
     submittedShifts: shifts.filter(({ submittedAt }) => submittedAt).length,
   };
 };
@@ -78,6 +79,6 @@ export const getTrends = (scope, { days, to = scope.today }) =>
       from,
       to,
       days: await summarizeDays(snapshot, from, to),
-      machines: machines.sort((a, b) => b.netCents - a.netCents),
+      machines: rankedByNet(machines),
     };
   });

@@ -101,13 +101,17 @@ test('no file holds a code that can still be paid, wherever and however it was t
   await sam.post(`${shiftPath()}/submit`, shiftForm(machines, { note: code }));
   await manager.patch(`/customers/${dana.id}`, { note: `Has ${code}` });
   await manager.patch(`/machines/${machines[0].id}`, { label: code });
-  const { version } = await manager.post(`${storePath()}/submit`, { bankStartCents: 0 });
+  const { version } = await manager.post(`${storePath()}/submit`, {
+    bankStartCents: 0,
+    note: `Ice, ${code}`,
+  });
   await manager.post('/days/2027-03-04/lock', { version, reason: code });
 
   for (const sheet of ['cashouts', 'shifts', 'days', 'machines', 'vouchers', 'customers']) {
     const file = await manager.get(`/exports/${sheet}.csv${RANGE}`);
     assert.ok(!file.replaceAll(' ', '').includes(code), sheet);
   }
+  assert.equal((await rowsOf(manager, 'days'))[0].Note, 'Ice, ************');
   const note = async () => (await rowsOf(manager, 'cashouts'))[0].Note;
   assert.equal(await note(), 'Torn: ****-**** ****, and #************');
   server.clock.set('2027-03-05T18:00:00.000Z');

@@ -1,5 +1,4 @@
 import { formatDate } from '@store-staff/core/dates';
-import { sumOf } from '@store-staff/core/formulas';
 import { formatMoney } from '@store-staff/core/money';
 import { countOf } from '@store-staff/core/text';
 
@@ -14,7 +13,6 @@ export const summarizeTrend = (days) => {
     .filter(({ status }) => status !== 'draft')
     .sort((a, b) => b.profitCents - a.profitCents);
   return {
-    totalCents: sumOf(active, 'profitCents'),
     best: ranked[0],
     worst: ranked.at(-1),
     activeCount: active.length,

@@ -33,9 +33,11 @@ export const routes = [
   { name: 'LockDay', path: 'store-report/lock', load: () => require('./LockDay'), managerOnly: true },
   { name: 'AuditTrail', path: 'audit', load: () => require('./AuditTrail'), managerOnly: true },
   { name: 'Exports', path: 'days/export', load: () => require('./Exports'), managerOnly: true },
+  { name: 'MachineDays', path: 'days/machines/:machineId', load: () => require('./MachineDays'), managerOnly: true },
   { name: 'StaffShift', path: 'days/:date/shifts/:staffId', load: () => require('./StaffShift'), managerOnly: true },
   { name: 'FinishShift', path: 'days/:date/shifts/:staffId/finish', load: () => require('./FinishShift'), managerOnly: true },
   { name: 'Days', path: 'days', load: () => require('./Days'), managerOnly: true },
+  { name: 'AllStores', path: 'all-stores', load: () => require('./AllStores'), managerOnly: true },
 
   // Stores and accounts
   { name: 'Manage', path: 'manage', load: () => require('./Manage'), managerOnly: true },

@@ -1,5 +1,4 @@
 import { formatDate } from '@store-staff/core/dates';
-import { formatMoney } from '@store-staff/core/money';
 import { countOf } from '@store-staff/core/text';
 import { View } from 'react-native';
 import Divider from '@/components/atoms/Divider/Divider';
@@ -9,6 +8,8 @@ import Line from '@/components/molecules/Line/Line';
 import ProfitBars from '@/components/molecules/ProfitBars/ProfitBars';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
 import { describeTrend, hasActivity, summarizeTrend } from '@/features/day/trend';
+import ProfitHeadline from '@/features/period/ProfitHeadline';
+import { formatRange } from '@/features/period/wording';
 import { styles } from './styles';
 
 const CHART_HEIGHT = 104;
@@ -41,8 +42,9 @@ const Extreme = ({ label, day }) => (
   />
 );
 
-const ProfitCard = ({ trend: { from, to, days } }) => {
-  const { totalCents, best, worst, activeCount, unlockedCount } = summarizeTrend(days);
+const ProfitCard = ({ summary }) => {
+  const { days, today } = summary;
+  const { best, worst, activeCount, unlockedCount } = summarizeTrend(days);
   const bars = days.map((day) => ({
     key: day.businessDate,
     cents: hasActivity(day) ? day.profitCents : null,
@@ -50,25 +52,23 @@ const ProfitCard = ({ trend: { from, to, days } }) => {
   }));
 
   return (
-    <SectionCard title="Profit" right={`${formatDate(from, 'short')} – ${formatDate(to, 'short')}`}>
+    <SectionCard title="Profit" right={formatRange(summary, today)}>
       {activeCount === 0 ? (
         <Text tone="muted">No cashouts or reports on these days.</Text>
       ) : (
         <>
-          <View>
-            <Text variant="display" tone={totalCents < 0 ? 'bad' : 'title'}>
-              {formatMoney(totalCents)}
-            </Text>
-            {unlockedCount > 0 && (
-              <Text variant="caption" tone="muted">
-                Includes {countOf(unlockedCount, 'day')} not locked yet, drawn hollow
-              </Text>
-            )}
-          </View>
-          <View style={styles.chart}>
-            <ProfitBars bars={bars} label={describeTrend(days)} height={CHART_HEIGHT} />
-            <Axis days={days} />
-          </View>
+          <ProfitHeadline totals={summary} today={today} />
+          {days.length > 1 && (
+            <View style={styles.chart}>
+              <ProfitBars bars={bars} label={describeTrend(days)} height={CHART_HEIGHT} />
+              <Axis days={days} />
+              {unlockedCount > 0 && (
+                <Text variant="caption" tone="muted">
+                  Includes {countOf(unlockedCount, 'day')} not locked yet, drawn hollow
+                </Text>
+              )}
+            </View>
+          )}
           {best !== worst && (
             <>
               <Divider />

@@ -4,7 +4,7 @@ import SectionCard from '@/components/molecules/SectionCard/SectionCard';
 import { machineLabel } from '@/features/day/labels';
 import NetRow from '@/features/day/NetRow';
 
-const Ranking = ({ machines }) => {
+const Ranking = ({ machines, onOpen }) => {
   const [isWhole, setWhole] = useState(false);
   if (machines.length === 0) return null;
   const ranked = machines.map((machine, index) => ({ ...machine, place: index + 1 }));
@@ -19,6 +19,7 @@ const Ranking = ({ machines }) => {
           label={`${machine.place}. ${machineLabel(machine)}`}
           inCents={machine.inCents}
           outCents={machine.outCents}
+          onPress={() => onOpen(machine.machineId)}
         />
       ))}
       {ranked.length > 3 && (

@@ -1,19 +1,13 @@
-import { formatDate } from '@store-staff/core/dates';
-import { dateRangeSchema } from '@store-staff/core/schemas/reports';
 import { useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
-import Chip from '@/components/atoms/Chip/Chip';
-import Row from '@/components/atoms/Row/Row';
 import Text from '@/components/atoms/Text/Text';
 import ChoiceGroup from '@/components/molecules/ChoiceGroup/ChoiceGroup';
-import DatePicker from '@/components/molecules/DatePicker/DatePicker';
-import Line from '@/components/molecules/Line/Line';
 import Notice from '@/components/molecules/Notice/Notice';
 import Screen from '@/components/molecules/Screen/Screen';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
 import { useShareCsv } from '@/data/exports';
+import PeriodFilter from '@/features/period/PeriodFilter';
 import { useStore } from '@/session/store';
-import { usualRanges } from './ranges';
 
 const SHEETS = [
   {
@@ -26,7 +20,7 @@ const SHEETS = [
     value: 'shifts',
     label: 'Shifts',
     icon: 'people-outline',
-    about: 'A row for each shift report, with its IN, OUT, Payout and Final.',
+    about: 'A row for each person and day, with their IN, OUT, Payout and Final.',
   },
   {
     value: 'cashouts',
@@ -34,19 +28,25 @@ const SHEETS = [
     icon: 'cash-outline',
     about: 'A row for each cashout, pending and rejected ones too. It holds customers’ names.',
   },
+  {
+    value: 'machines',
+    label: 'Machines',
+    icon: 'hardware-chip-outline',
+    about: 'A row for each machine and day, with its IN, OUT and net.',
+  },
+  {
+    value: 'vouchers',
+    label: 'Vouchers',
+    icon: 'qr-code-outline',
+    about: 'A row for each voucher issued or redeemed. It holds no code that can still be paid.',
+  },
 ];
 
-const END_LABELS = { from: 'First day', to: 'Last day' };
-
-const ExportForm = ({ today, firstRange }) => {
+const ExportForm = ({ period }) => {
   const store = useStore();
-  const ranges = usualRanges(today);
   const [sheet, setSheet] = useState(SHEETS[0].value);
-  const [{ from, to }, setRange] = useState(() => dateRangeSchema.safeParse(firstRange).data ?? ranges[0]);
-  const [endToPick, setEndToPick] = useState(null);
   const share = useShareCsv();
-  const range = { from, to };
-  const rangeProblem = dateRangeSchema.safeParse(range).error?.issues[0].message;
+  const { from, to, problem } = period;
 
   return (
     <Screen
@@ -55,8 +55,7 @@ const ExportForm = ({ today, firstRange }) => {
       subtitle={store.name}
       footer={
         <>
-          {rangeProblem ? <Notice tone="bad" title={rangeProblem} /> : null}
-          {share.isError && !rangeProblem && (
+          {share.isError && !problem && (
             <Notice tone="bad" title="The file was not shared" message={share.error.message} />
           )}
           <Button
@@ -64,44 +63,17 @@ const ExportForm = ({ today, firstRange }) => {
             label="Share CSV"
             busy={share.isPending}
             busyLabel="Preparing…"
-            onPress={() => !rangeProblem && share.mutate({ sheet, from, to })}
+            disabled={Boolean(problem)}
+            onPress={() => share.mutate({ sheet, from, to })}
           />
         </>
       }
     >
+      <PeriodFilter period={period} />
       <SectionCard title="Records">
         <ChoiceGroup label="Records" options={SHEETS} value={sheet} onChange={setSheet} />
         <Text tone="muted">{SHEETS.find(({ value }) => value === sheet).about}</Text>
       </SectionCard>
-      <SectionCard title="Dates">
-        <Row wrap>
-          {ranges.map((usual) => (
-            <Chip
-              key={usual.label}
-              label={usual.label}
-              selected={usual.from === from && usual.to === to}
-              onPress={() => setRange(usual)}
-            />
-          ))}
-        </Row>
-        {Object.entries(END_LABELS).map(([end, label]) => (
-          <Line
-            key={end}
-            label={label}
-            value={formatDate(range[end], 'withYear')}
-            onPress={() => setEndToPick(end)}
-          />
-        ))}
-      </SectionCard>
-      {endToPick && (
-        <DatePicker
-          title={END_LABELS[endToPick]}
-          value={range[endToPick]}
-          max={today}
-          onPick={(date) => setRange({ ...range, [endToPick]: date })}
-          onClose={() => setEndToPick(null)}
-        />
-      )}
     </Screen>
   );
 };

@@ -5,10 +5,11 @@ import SectionCard from '@/components/molecules/SectionCard/SectionCard';
 import SettingsRow from '@/components/molecules/SettingsRow/SettingsRow';
 import { useHome } from '@/data/home';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
-import { useStore } from '@/session/store';
+import { useStore, useUser } from '@/session/store';
 
 const Manage = ({ navigation }) => {
   const store = useStore();
+  const managedCount = useUser().stores.filter(({ role }) => role === 'manager').length;
   const home = useHome();
   const { approvalCount, deletionRequestCount } = home.data ?? {};
   const open = (screen) => () => navigation.navigate(screen);
@@ -36,6 +37,14 @@ const Manage = ({ navigation }) => {
           subtitle="Profit, locks and exports"
           onPress={open('Days')}
         />
+        {managedCount > 1 && (
+          <SettingsRow
+            icon="stats-chart-outline"
+            title="All stores"
+            subtitle="Their sum, and what waits in each"
+            onPress={open('AllStores')}
+          />
+        )}
       </SectionCard>
       <SectionCard flush title="Store">
         <SettingsRow

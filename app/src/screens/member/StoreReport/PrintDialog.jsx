@@ -1,13 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
+import { fileStemOf } from '@store-staff/core/fileNames';
 import { useState } from 'react';
-import Button from '@/components/atoms/Button/Button';
-import Row from '@/components/atoms/Row/Row';
 import Text from '@/components/atoms/Text/Text';
 import ChoiceGroup from '@/components/molecules/ChoiceGroup/ChoiceGroup';
-import Dialog from '@/components/molecules/Dialog/Dialog';
 import Notice from '@/components/molecules/Notice/Notice';
 import { papers } from '@/device/papers';
-import { printHtml, sharePdf } from '@/device/printing';
+import SheetDialog from '@/features/day/paper/SheetDialog';
 import { useStore } from '@/session/store';
 import { detailedSheet, shortSheet } from './sheets';
 
@@ -37,23 +34,13 @@ const PrintDialog = ({ report, hasUnsentFigures, onExport, onClose }) => {
   const { sheetOf, paper, about } = KINDS.find(({ value }) => value === kind);
   const mark = report.lock ? 'locked' : 'provisional';
 
-  const handOut = useMutation({
-    mutationFn: (way) => {
-      const sheet = sheetOf(store.name, report);
-      return way === 'print'
-        ? printHtml(sheet, paper)
-        : sharePdf(sheet, `store-report-${report.businessDate}-${mark}.pdf`, paper);
-    },
-  });
-  const pressing = (way) => ({
-    busy: handOut.isPending && handOut.variables === way,
-    onPress: () => handOut.mutate(way),
-  });
-
   return (
-    <Dialog
+    <SheetDialog
       title="Print or share this day"
-      error={handOut.error && `Could not ${handOut.variables}: ${handOut.error.message}`}
+      sheetOf={() => sheetOf(store.name, report)}
+      fileStem={fileStemOf(store.name, `store-report-${report.businessDate}-${mark}`)}
+      paper={paper}
+      onExport={onExport}
       onClose={onClose}
     >
       <ChoiceGroup label="Printout" options={KINDS} value={kind} onChange={setKind} />
@@ -66,12 +53,7 @@ const PrintDialog = ({ report, hasUnsentFigures, onExport, onClose }) => {
           message="Some figures on this phone have not reached the server, so the printout lacks them."
         />
       )}
-      <Row equal>
-        <Button compact icon="share-outline" label="Share PDF" {...pressing('share')} />
-        <Button compact icon="print-outline" label="Print" {...pressing('print')} />
-      </Row>
-      <Button variant="link" icon="download-outline" label="Export CSV" onPress={onExport} />
-    </Dialog>
+    </SheetDialog>
   );
 };
 

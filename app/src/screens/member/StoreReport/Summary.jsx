@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { addDays, formatDate } from '@store-staff/core/dates';
+import { EXPENSE_FIELDS } from '@store-staff/core/formulas';
 import { figureLabels } from '@store-staff/core/messages';
 import { formatMoney } from '@store-staff/core/money';
 import Divider from '@/components/atoms/Divider/Divider';
@@ -7,7 +8,7 @@ import Line from '@/components/molecules/Line/Line';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
 import { describeUnpaid } from '@/features/cashouts/unpaid';
 import DraftMoneyField from '@/features/drafts/DraftMoneyField';
-import { BANK_START, EXPENSE_FIELDS } from './figures';
+import { BANK_START } from './figures';
 
 const KnownLine = ({ cents, ...props }) => <Line cents={cents} value="—" {...props} />;
 

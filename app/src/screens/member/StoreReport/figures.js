@@ -1,8 +1,7 @@
-import { STORE_FIELDS, storeFinalOf, storeTotals } from '@store-staff/core/formulas';
+import { EXPENSE_FIELDS, storeFinalOf, storeTotals } from '@store-staff/core/formulas';
 import { NOTE } from '@/features/drafts/logic/kinds';
 
 export const BANK_START = 'bankStartCents';
-export const EXPENSE_FIELDS = STORE_FIELDS.filter((field) => field !== BANK_START);
 
 /** The order of the sum: the expenses lead to Profit, and Bank Start from there to Final. */
 export const FIELD_ORDER = [...EXPENSE_FIELDS, BANK_START, NOTE];

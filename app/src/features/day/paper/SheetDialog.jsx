@@ -1,0 +1,33 @@
+import { useMutation } from '@tanstack/react-query';
+import Button from '@/components/atoms/Button/Button';
+import Row from '@/components/atoms/Row/Row';
+import Dialog from '@/components/molecules/Dialog/Dialog';
+import { printHtml, sharePdf } from '@/device/printing';
+
+/** Prints `sheetOf()` or shares it as a PDF, and leads on to the same dates as CSV. */
+const SheetDialog = ({ sheetOf, fileStem, paper, onExport, children, ...dialogProps }) => {
+  const handOut = useMutation({
+    mutationFn: (way) =>
+      way === 'print' ? printHtml(sheetOf(), paper) : sharePdf(sheetOf(), `${fileStem}.pdf`, paper),
+  });
+  const pressing = (way) => ({
+    busy: handOut.isPending && handOut.variables === way,
+    onPress: () => handOut.mutate(way),
+  });
+
+  return (
+    <Dialog
+      error={handOut.error && `Could not ${handOut.variables}: ${handOut.error.message}`}
+      {...dialogProps}
+    >
+      {children}
+      <Row equal>
+        <Button compact icon="share-outline" label="Share PDF" {...pressing('share')} />
+        <Button compact icon="print-outline" label="Print" {...pressing('print')} />
+      </Row>
+      <Button variant="link" icon="download-outline" label="Export CSV" onPress={onExport} />
+    </Dialog>
+  );
+};
+
+export default SheetDialog;

@@ -1,0 +1,20 @@
+import Line from '@/components/molecules/Line/Line';
+import SectionCard from '@/components/molecules/SectionCard/SectionCard';
+import { describePrevious, formatRange, PROFIT_TERMS } from './wording';
+
+const TotalsCard = ({ totals, today }) => {
+  const compared = (field, factor = 1) => ({
+    cents: factor * totals[field],
+    hint: describePrevious(factor * totals.previous[field]),
+  });
+  return (
+    <SectionCard title="Totals" right={formatRange(totals, today)} testID="period-totals">
+      {PROFIT_TERMS.map(({ field, label, factor }) => (
+        <Line key={field} label={label} {...compared(field, factor)} />
+      ))}
+      <Line total label="Profit" {...compared('profitCents')} />
+    </SectionCard>
+  );
+};
+
+export default TotalsCard;

@@ -1,0 +1,51 @@
+import { formatMoney } from '@store-staff/core/money';
+import { countOf } from '@store-staff/core/text';
+import Pill from '@/components/atoms/Pill/Pill';
+import Row from '@/components/atoms/Row/Row';
+import Text from '@/components/atoms/Text/Text';
+import Line from '@/components/molecules/Line/Line';
+import ListCard from '@/components/molecules/ListCard/ListCard';
+import { describePrevious, markProvisional } from '@/features/period/wording';
+
+const waitingIn = ({ findings, daysToLock, pendingCount }) =>
+  [
+    findings.length > 0 && {
+      tone: 'bad',
+      icon: 'search-outline',
+      label: countOf(findings.length, 'finding'),
+    },
+    daysToLock > 0 && {
+      tone: 'waiting',
+      icon: 'lock-open-outline',
+      label: countOf(daysToLock, 'day to lock', 'days to lock'),
+    },
+    pendingCount > 0 && { tone: 'waiting', label: countOf(pendingCount, 'pending cashout') },
+  ].filter(Boolean);
+
+const StoreCard = ({ store, onPress }) => {
+  const waiting = waitingIn(store);
+  const pills = waiting.length > 0 ? waiting : [{ tone: 'good', label: 'Nothing waits' }];
+  const figures = { IN: store.totalInCents, OUT: store.totalOutCents, Cashouts: store.cashoutsCents };
+  return (
+    <ListCard title={store.storeName} tone={pills[0].tone} onPress={onPress}>
+      <Line
+        label={markProvisional('Profit', store.provisional)}
+        hint={describePrevious(store.previous.profitCents)}
+        cents={store.profitCents}
+        tone={store.profitCents < 0 ? 'bad' : undefined}
+      />
+      <Text variant="caption" tone="muted" numeric>
+        {Object.entries(figures)
+          .map(([label, cents]) => `${label} ${formatMoney(cents)}`)
+          .join(' · ')}
+      </Text>
+      <Row wrap>
+        {pills.map((pill) => (
+          <Pill key={pill.label} {...pill} />
+        ))}
+      </Row>
+    </ListCard>
+  );
+};
+
+export default StoreCard;

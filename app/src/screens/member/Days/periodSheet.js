@@ -1,0 +1,89 @@
+import { formatDate } from '@store-staff/core/dates';
+import { EXPENSE_FIELDS } from '@store-staff/core/formulas';
+import { cashoutTypeLabels, figureLabels } from '@store-staff/core/messages';
+import { html } from '@/device/html';
+import { describeFinding } from '@/features/day/findingWording';
+import { cashoutsTable, grid, machinesTable, remarks, row, sheet } from '@/features/day/paper/parts';
+import { pageStyles } from '@/features/day/paper/styles';
+import { hasActivity, isUnlocked } from '@/features/day/trend';
+import { formatRange, markProvisional, PROFIT_TERMS } from '@/features/period/wording';
+
+const totalsTable = (summary) => {
+  const periods = [summary, summary.previous];
+  const amounts = (field, factor = 1) => periods.map((period) => factor * period[field]);
+  return html`<h2>Summary</h2>
+    ${grid(
+      ['', ...periods.map((period) => formatRange(period, summary.to))],
+      [
+        PROFIT_TERMS.map(({ field, label, factor }) => row(label, amounts(field, factor))),
+        row('Profit', amounts('profitCents'), 'total'),
+      ],
+    )}`;
+};
+
+const CHECK_HEADINGS = { overShortCents: 'Over or short', paidOverOutCents: 'Paid over OUT' };
+
+const peopleTable = ({ staff }) => {
+  const types = Object.keys(cashoutTypeLabels);
+  const checks = Object.keys(CHECK_HEADINGS).filter((field) =>
+    staff.some((person) => person[field] !== null),
+  );
+  const headings = [
+    'Staff',
+    ...Object.values(cashoutTypeLabels),
+    'All cashouts',
+    ...checks.map((field) => CHECK_HEADINGS[field]),
+  ];
+  const personRow = (person) =>
+    row(person.staffName, [
+      ...types.map((type) => person.cashouts.byType[type]),
+      person.cashoutsCents,
+      ...checks.map((field) => person[field]),
+    ]);
+  return (
+    staff.length > 0 &&
+    html`<h2>People</h2>
+      ${grid(headings, staff.map(personRow))}`
+  );
+};
+
+const daysTable = (summary) => {
+  const amounts = (day) => [...PROFIT_TERMS.map(({ field }) => day[field]), day.profitCents];
+  const labelOf = (day) => markProvisional(formatDate(day.businessDate), isUnlocked(day));
+  return html`<h2>Days</h2>
+    ${grid(
+      ['Date', 'IN', 'OUT', ...EXPENSE_FIELDS.map((field) => figureLabels[field]), 'Profit'],
+      [
+        summary.days.filter(hasActivity).map((day) => row(labelOf(day), amounts(day))),
+        row('All days', amounts(summary), 'total'),
+      ],
+    )}`;
+};
+
+const describeDated = (finding) => {
+  const words = describeFinding(finding);
+  return { ...words, title: `${formatDate(finding.businessDate)} · ${words.title}` };
+};
+
+/** A period's summary on full pages. */
+export const periodSheet = (storeName, summary) => {
+  const dates = `${formatDate(summary.from, 'withYear')} – ${formatDate(summary.to, 'withYear')}`;
+  const isLocked = !summary.provisional;
+  const standing = isLocked
+    ? 'Every day with activity is locked.'
+    : 'Not every day is locked. These figures can still change.';
+  return sheet(
+    pageStyles,
+    { storeName, title: `Summary, ${dates}`, isLocked, notes: [standing], asOf: summary },
+    [
+      html`<div class="pair">
+        <section>${totalsTable(summary)}</section>
+        <section>${cashoutsTable(summary.cashouts)}</section>
+      </div>`,
+      remarks('Worth a look', summary.findings.map(describeDated)),
+      peopleTable(summary),
+      daysTable(summary),
+      machinesTable(dates, isLocked, summary),
+    ],
+  );
+};
