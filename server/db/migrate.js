@@ -11,6 +11,7 @@ import settings from './migrations/009-settings.js';
 import metersAndDrawer from './migrations/010-meters-and-drawer.js';
 import customers from './migrations/011-customers.js';
 import findings from './migrations/013-findings.js';
+import periodTotals from './migrations/014-period-totals.js';
 import { dialectOf } from './prepared.js';
 
 // A released migration never changes. Add the next number instead.
@@ -26,6 +27,7 @@ const statementsOf = {
   '010-meters-and-drawer': metersAndDrawer,
   '011-customers': customers,
   '013-findings': findings,
+  '014-period-totals': periodTotals,
 };
 
 export const MIGRATION_NAMES = Object.keys(statementsOf);
