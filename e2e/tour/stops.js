@@ -120,7 +120,15 @@ export const closingStops = {
   },
   StaffShift: (guide, { dates, colleague }) =>
     guide.visit(`/days/${dates.submitted}/shifts/${colleague.id}`, 'Final is negative'),
-  Days: (guide) => guide.visit('/days', 'Machines ranked'),
+  Days: async (guide) => {
+    await guide.visit('/days', 'Machines ranked');
+    await guide.peek('Print, share or export', 'Share PDF');
+  },
+  MachineDays: async (guide, { manager }) => {
+    const { items } = await manager.get('/machines');
+    await guide.visit(`/days/machines/${items[0].id}`, 'All days');
+  },
+  AllStores: (guide) => guide.visit('/all-stores', 'Profit of all stores'),
   AuditTrail: (guide) => guide.visit('/audit', 'submitted their shift report'),
   Exports: (guide) => guide.visit('/days/export', 'Last month'),
 };
