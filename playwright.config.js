@@ -1,6 +1,9 @@
 import os from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { launchOptionsWith } from './scripts/chromium.js';
+import { findHeadlessShell, launchOptionsWith } from './scripts/chromium.js';
+
+// Without a graphics card, emulating one only costs CPU.
+const { executablePath, args } = await launchOptionsWith(['--disable-gpu']);
 
 export default defineConfig({
   testDir: 'e2e',
@@ -23,7 +26,6 @@ export default defineConfig({
     serviceWorkers: 'block',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    // Without a graphics card, emulating one only costs CPU.
-    launchOptions: await launchOptionsWith(['--disable-gpu']),
+    launchOptions: { executablePath: findHeadlessShell() ?? executablePath, args },
   },
 });

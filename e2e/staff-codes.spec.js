@@ -1,17 +1,7 @@
 import { expect, test } from './fixtures/index.js';
-import { photograph, readQrCodes } from './fixtures/pictures.js';
+import { scanLink } from './fixtures/pictures.js';
 import { GuestScreens } from './page-models/GuestScreens.js';
 import { ManageScreens } from './page-models/ManageScreens.js';
-
-/** Opens on `phone` the link that its camera reads from a tilted, blurred picture of the whole other screen. */
-const scan = async (phone, shownOn, server) => {
-  await expect(shownOn.page.getByRole('img', { name: 'QR code of the link' })).toBeInViewport({ ratio: 1 });
-  const pose = { heightPx: 640, degrees: 8, blurPx: 0.5 };
-  const { png } = await photograph(phone.page, await shownOn.page.screenshot(), pose);
-  const link = new URL((await readQrCodes(png))[0]);
-  expect(link.origin).toBe(server.url);
-  await phone.goTo(link.pathname + link.search);
-};
 
 test('someone points their camera at an invitation, chooses a password and is in', async ({
   phone,
@@ -23,7 +13,7 @@ test('someone points their camera at an invitation, chooses a password and is in
   await phone.open(manager, '/manage/staff');
   await manage.invite('lee@example.com');
   const lees = await newPhone();
-  await scan(lees, phone, server);
+  await scanLink(lees, phone, server);
   await new GuestScreens(lees.page).join({ displayName: 'Lee Park', password: 'a long password' });
   await expect(lees.heading('Maple Street')).toBeVisible();
 
@@ -56,7 +46,7 @@ test("a forgotten password is replaced from the manager's screen, and Profile sa
   await manage.confirm('Show code');
   await expect(manage.alert('No connection')).toBeVisible();
   await manage.confirm('Show code');
-  await scan(sams, phone, server);
+  await scanLink(sams, phone, server);
   await sam.resetPassword({ password: 'a new password' });
   await sam.button('Go to sign in').click();
   await sam.signIn({ email: staff.email, password: 'a new password' });

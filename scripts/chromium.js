@@ -8,14 +8,19 @@ const USUAL_PLACES = [
   'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
 ];
 
+const placesOnPath = (command) =>
+  process.env.PATH.split(path.delimiter).map((folder) => path.join(folder, command));
+
 /** The browser for the tests: CHROMIUM_PATH, an installed Chromium or Chrome, or Playwright's own. */
 export const findChromium = async () => {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
   const { chromium } = await import('@playwright/test');
-  const folders = process.env.PATH.split(path.delimiter);
-  const onPath = COMMANDS.flatMap((command) => folders.map((folder) => path.join(folder, command)));
-  return [...onPath, ...USUAL_PLACES, chromium.executablePath()].find((file) => fs.existsSync(file));
+  return [...COMMANDS.flatMap(placesOnPath), ...USUAL_PLACES, chromium.executablePath()].find(fs.existsSync);
 };
+
+/** Chromium without its windows and profiles, which are much of what a short test costs. It installs no apps. */
+export const findHeadlessShell = () =>
+  process.env.CHROMIUM_PATH ? undefined : placesOnPath('chromium-headless-shell').find(fs.existsSync);
 
 const DISABLED_FEATURES = [
   // Each new window would spend a second of CPU on an address bar that nobody sees.

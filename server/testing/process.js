@@ -52,6 +52,7 @@ export const startServerProcess = async (location, { args = [], ...options } = {
     stop: () => end('SIGTERM'),
     kill: () => end('SIGKILL'),
     output: () => run.output,
+    setUpLink: () => /^Set up your first store: (\S+)$/m.exec(run.output)[1],
     pid: () => run.child.pid,
     call: (method, path, request) => callApi(server.url, method, path, request),
 
