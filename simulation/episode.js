@@ -117,14 +117,20 @@ const comeToRest = async ({ scheduler, journal, network, odds, phones, visits, o
   databaseCheck.checkAll();
 };
 
-/** A new store, `operations` operations in it, and its end. The result depends on nothing but the arguments. */
-export const runEpisode = async ({ seed, operations, dataRoot }) => {
+/**
+ * A new store, `operations` operations on its phones, and its end; then the store with meters. `parts` can leave
+ * either out. The result depends on nothing but the arguments.
+ */
+export const runEpisode = async ({ seed, operations, dataRoot, parts = ['phones', 'meters'] }) => {
   const environment = await createEnvironment(seed, dataRoot);
   const { journal, server } = environment;
   try {
-    await work(environment, operations);
-    await comeToRest(environment);
-    await runMeterStore(environment, { actionCount: operations / OPERATIONS_PER_METER_ACTION, dataRoot });
+    if (parts.includes('phones')) {
+      await work(environment, operations);
+      await comeToRest(environment);
+    }
+    if (parts.includes('meters'))
+      await runMeterStore(environment, { actionCount: operations / OPERATIONS_PER_METER_ACTION, dataRoot });
   } catch (error) {
     journal.fail('no-crash', error.stack);
   } finally {

@@ -12,7 +12,7 @@ const positive = (text) => {
 
 const { operations, seed, episode, workers, events, planted } = program
   .name('npm run simulate --')
-  .option('--operations <count>', 'how many actions and requests to run in all', positive, 100_000)
+  .option('--operations <count>', 'how many actions and requests to run: 100000, or at most 500000 for a planted bug', positive)
   .option('--seed <number>', 'the same seed gives the same run', positive, 1)
   .option('--episode <number>', 'the episode to start with', positive, 1)
   .option('--workers <count>', 'how many processes run episodes', positive, 2)
@@ -30,7 +30,7 @@ const runPlain = async () => {
   };
   const { counts, digest, failure } = await simulate({
     seed,
-    operations,
+    operations: operations ?? 100_000,
     firstEpisode: episode,
     workers,
     onEpisode,

@@ -36,7 +36,7 @@ const startWorker = async (bugName) => {
  * Runs `operations` operations as episodes numbered from `firstEpisode`, and stops at the first failure.
  * Gives `{ counts, digest, failure }`, which for a run that passes do not depend on the number of `workers`.
  */
-export const simulate = async ({ seed, operations, firstEpisode = 1, workers = 1, bugName, onEpisode }) => {
+export const simulate = async ({ seed, operations, firstEpisode = 1, workers = 1, bugName, parts, onEpisode }) => {
   const episodeCount = Math.ceil(operations / EPISODE_OPERATIONS);
   const results = [];
   let started = 0;
@@ -50,7 +50,7 @@ export const simulate = async ({ seed, operations, firstEpisode = 1, workers = 1
         const size = Math.min(EPISODE_OPERATIONS, operations - index * EPISODE_OPERATIONS);
         const episodeSeed = sha256(`${seed}/${episode}`).readInt32BE();
         const result = await worker
-          .run({ seed: episodeSeed, operations: size, dataRoot: DATA_ROOT })
+          .run({ seed: episodeSeed, operations: size, dataRoot: DATA_ROOT, parts })
           .catch((error) => {
             throw new Error(`${error.message}, in episode ${episode} of seed ${seed}`);
           });

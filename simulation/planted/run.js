@@ -4,6 +4,10 @@ import { operationsIn } from '../journal.js';
 import { simulate } from '../simulate.js';
 import { BUGS } from './bugs.js';
 import { applyEdit, urlOf } from './hooks.js';
+import { METER_BUGS } from './meterBugs.js';
+
+// Far more than any bug needs, so that no seed is unlucky. A caught bug ends its run, so this costs nothing.
+const MOST_OPERATIONS = 500_000;
 
 const refuseOutdated = (name) => {
   if (!Object.hasOwn(BUGS, name)) throw new Error(`No bug is named ${name}: ${Object.keys(BUGS).join(', ')}`);
@@ -15,7 +19,7 @@ const refuseOutdated = (name) => {
 };
 
 /** Runs each bug until an invariant fails, for at most `operations`. True if every one was caught. */
-export const runPlantedBugs = async ({ seed, operations, workers, onlyName }) => {
+export const runPlantedBugs = async ({ seed, operations = MOST_OPERATIONS, workers, onlyName }) => {
   const names = onlyName ? [onlyName] : Object.keys(BUGS);
   names.forEach(refuseOutdated);
   const waiting = [...names];
@@ -23,7 +27,8 @@ export const runPlantedBugs = async ({ seed, operations, workers, onlyName }) =>
 
   const runRemaining = async () => {
     for (let bugName; (bugName = waiting.shift());) {
-      const { failure, counts } = await simulate({ seed, operations, bugName });
+      const parts = [Object.hasOwn(METER_BUGS, bugName) ? 'meters' : 'phones'];
+      const { failure, counts } = await simulate({ seed, operations, bugName, parts });
       // A crash would show that the edit is broken, not that the checks see the bug.
       const isCaught = failure !== null && failure.invariant !== 'no-crash';
       if (isCaught) caughtCount += 1;
