@@ -61,6 +61,7 @@ test('cashout totals keep pending and rejected amounts apart, under any filter',
     pendingCents: 2000,
     pendingCount: 1,
     rejectedCents: 700,
+    reversedCents: 0,
     byType: { voucher: 0, normal: 3000, bonus: 500, without_proof: 0 },
   });
   assert.equal(summarizeCashouts(groups, { staffId: 'lee', type: undefined }).completedCents, 500);

@@ -8,8 +8,7 @@ import Navigator from './Navigator';
 
 jest.mock('expo-linking', () => ({ createURL: () => 'storestaff://' }));
 
-const PATIENT = { timeout: 30_000 };
-const seesTitle = (name) => screen.findByRole('heading', { name }, PATIENT);
+const seesTitle = (name) => screen.findByRole('heading', { name });
 const openLink = (url) => act(async () => Linking.addEventListener.mock.calls.at(-1)[1]({ url }));
 
 test('the phone’s links are guarded at launch, wait for sign-in, and are followed while the app runs', async () => {

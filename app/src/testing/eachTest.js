@@ -1,3 +1,10 @@
+// A passing test never waits this out, and a busy machine is not a failure. Only files that render load the library.
+jest.mock('@testing-library/react-native', () => {
+  const library = jest.requireActual('@testing-library/react-native');
+  library.configure({ asyncUtilTimeout: 30_000 });
+  return library;
+});
+
 beforeEach(async () => {
   jest.clearAllMocks();
   require('expo-secure-store').keychain.clear();

@@ -7,7 +7,6 @@ import { startScriptedServer } from '@/testing/scriptedServer';
 
 jest.mock('expo-linking', () => ({ createURL: () => 'storestaff://' }));
 
-const PATIENT = { timeout: 30_000 };
 const INVITATION = { storeName: 'Maple Street', email: 'sam@example.com', role: 'staff', hasAccount: false };
 
 const connectTo = (address) => {
@@ -22,10 +21,10 @@ test('a new phone asks for its server once, then follows the invitation link tha
   await useSessionStore.getState().restore();
   render(<Navigator />, { wrapper: Providers });
 
-  await screen.findByLabelText('Server address', {}, PATIENT);
+  await screen.findByLabelText('Server address');
   connectTo(website.url);
-  await screen.findByText(/No Store Staff server answers there/, {}, PATIENT);
+  await screen.findByText(/No Store Staff server answers there/);
   connectTo(`${server.url}/invite?code=ABCD`);
-  await screen.findByText('Your role: Staff', {}, PATIENT);
+  await screen.findByText('Your role: Staff');
   expect(server.requests.at(-1)).toMatchObject({ path: '/auth/lookup-invite', text: '{"code":"ABCD"}' });
 });

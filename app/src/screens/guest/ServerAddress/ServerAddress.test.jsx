@@ -5,7 +5,6 @@ import { useSessionStore } from '@/session/store';
 import { Providers } from '@/testing/render';
 import { startScriptedServer } from '@/testing/scriptedServer';
 
-const PATIENT = { timeout: 30_000 };
 const INVITATION = { storeName: 'Maple Street', email: 'sam@example.com', role: 'staff', hasAccount: false };
 
 test.each([
@@ -20,11 +19,11 @@ test.each([
     </NavigationContainer>,
     { wrapper: Providers },
   );
-  if (serverUrl) fireEvent.press(await screen.findByRole('button', { name: 'Change server' }, PATIENT));
+  if (serverUrl) fireEvent.press(await screen.findByRole('button', { name: 'Change server' }));
 
   const shared = `Join Maple Street on Store Staff. Your invitation code is ABCD ${server.url}/invite?code=ABCD`;
-  fireEvent.changeText(await screen.findByLabelText('Server address', {}, PATIENT), shared);
+  fireEvent.changeText(await screen.findByLabelText('Server address'), shared);
   fireEvent.press(screen.getByRole('button', { name: 'Connect' }));
-  await screen.findByText('Your role: Staff', {}, PATIENT);
+  await screen.findByText('Your role: Staff');
   expect(server.requests.at(-1)).toMatchObject({ path: '/auth/lookup-invite', text: '{"code":"ABCD"}' });
 });

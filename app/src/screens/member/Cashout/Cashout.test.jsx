@@ -56,11 +56,10 @@ const openCashout = async (write) => {
   );
 };
 
-const PATIENCE = { timeout: 20_000 };
 
 const tap = async (...names) => {
   for (const name of names) {
-    fireEvent.press(await waitFor(() => screen.getByRole('button', { name, disabled: false }), PATIENCE));
+    fireEvent.press(await waitFor(() => screen.getByRole('button', { name, disabled: false })));
   }
 };
 
@@ -72,7 +71,7 @@ test('four taps lead to a receipt that says whom to pay', async () => {
   });
   await tap('Dana Ruiz', '$40', 'Confirm', 'Save');
 
-  expect(await screen.findByText('Pay Dana Ruiz', {}, PATIENCE)).toBeOnTheScreen();
+  expect(await screen.findByText('Pay Dana Ruiz')).toBeOnTheScreen();
   expect(screen.getByText('9F3A-61C2')).toBeOnTheScreen();
   expect(bodies).toEqual([
     {
@@ -96,12 +95,12 @@ test('a lost reply keeps the form, and the next Save finds the cashout instead o
   });
   await tap('Dana Ruiz', '$40', 'Confirm', 'Save');
 
-  expect(await screen.findByText('No connection — cashout not saved', {}, PATIENCE)).toBeOnTheScreen();
+  expect(await screen.findByText('No connection — cashout not saved')).toBeOnTheScreen();
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('40.00');
   expect((await AsyncStorage.getAllKeys()).filter((key) => key.endsWith('cashout-attempt'))).toHaveLength(1);
 
   await tap('Confirm', 'Save');
   canSettle = true;
-  expect(await screen.findByText('Saved after all', {}, PATIENCE)).toBeOnTheScreen();
+  expect(await screen.findByText('Saved after all')).toBeOnTheScreen();
   expect(bodies).toHaveLength(1);
 });

@@ -56,15 +56,14 @@ jest.mock('expo-image-manipulator', () => {
 });
 
 const TWO_MB = 2 * 1024 * 1024;
-const PATIENT = { timeout: 30_000 };
 const press = async (name) => {
-  const button = await screen.findByRole('button', { name, disabled: false }, PATIENT);
+  const button = await screen.findByRole('button', { name, disabled: false });
   await act(async () => fireEvent.press(button));
 };
-const sees = (text) => screen.findByText(text, {}, PATIENT);
+const sees = (text) => screen.findByText(text);
 const goBack = jest.fn();
 const expectSaved = async () => {
-  await waitFor(() => expect(goBack).toHaveBeenCalled(), PATIENT);
+  await waitFor(() => expect(goBack).toHaveBeenCalled());
   expect(useSessionStore.getState().user.photoUrl).toBe('/api/v1/photos/1');
 };
 

@@ -29,7 +29,6 @@ jest.mock('expo-haptics', () => ({
 }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 
-const PATIENCE = { timeout: 15_000 };
 
 const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
 const UNASKED = { status: 'undetermined', granted: false, canAskAgain: true };
@@ -80,7 +79,7 @@ const openScanner = async (permission, lookUp = answerLookUp) => {
 };
 
 const camera = () => screen.queryByTestId('camera');
-const shown = (text) => screen.findByText(text, {}, PATIENCE);
+const shown = (text) => screen.findByText(text);
 const tap = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 /** Reports the codes as the camera does: all before React has drawn the first. */
@@ -213,7 +212,7 @@ describe('the latch', () => {
     await waitFor(() => {
       act(() => camera().props.onBarcodeScanned({ data: FIFTY }));
       expect(screen.getByText('$50.00')).toBeOnTheScreen();
-    }, PATIENCE);
+    });
     expect(lookedUp).toEqual([UNKNOWN, FIFTY, FIFTY]);
   });
 

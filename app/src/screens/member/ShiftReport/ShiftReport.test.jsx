@@ -46,7 +46,7 @@ const openReport = async (more) => {
   );
   await signIn({ serverUrl: server.url });
   renderScreen(ShiftReport, { date: DATE });
-  await screen.findByLabelText(/^Machine 3 OUT 2( Now)?$/, {}, { timeout: 30_000 });
+  await screen.findByLabelText(/^Machine 3 OUT 2( Now)?$/);
 };
 
 test('the Next bar walks every field in order on a decimal pad, which stays open', async () => {

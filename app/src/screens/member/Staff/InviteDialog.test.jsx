@@ -8,7 +8,6 @@ import InviteDialog from './InviteDialog';
 
 jest.mock('@/components/molecules/Toasts/showToast');
 
-const PATIENTLY = { timeout: 15_000 };
 const INVITATION = {
   email: 'lee@example.com',
   code: 'WMN1PPANEZJQTSSY',
@@ -24,14 +23,13 @@ test('Share sends the code with its link, and the code stays on the screen when 
 
   fireEvent.changeText(screen.getByLabelText('E-mail'), 'lee@example.com');
   fireEvent.press(screen.getByRole('button', { name: 'Invite' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Share' }, PATIENTLY));
+  fireEvent.press(await screen.findByRole('button', { name: 'Share' }));
 
   expect(shareSheet).toHaveBeenCalledWith({
     message: `Join Maple Street on Store Staff. Your invitation code is WMN1 PPAN EZJQ TSSY\n${INVITATION.link}`,
   });
   await waitFor(
     () => expect(showToast).toHaveBeenCalledWith(expect.stringContaining('Read the code out'), 'error'),
-    PATIENTLY,
   );
   expect(screen.getByTestId('invitation-code')).toHaveTextContent('WMN1 PPAN EZJQ TSSY');
 });

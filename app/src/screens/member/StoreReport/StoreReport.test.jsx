@@ -13,7 +13,6 @@ jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 
 const DATE = '2027-03-04';
-const PATIENTLY = { timeout: 15_000 };
 const TRENDS = { days: [{ businessDate: DATE, status: 'draft', profitCents: 60000 }], machines: [] };
 
 const serve = async (reply) => {
@@ -25,13 +24,13 @@ const serve = async (reply) => {
 const openReport = async (report) => {
   await serve(({ path }) => [200, path.includes('/trends') ? TRENDS : report]);
   renderScreen(StoreReport, { date: DATE });
-  await screen.findByLabelText(/^Profit for 1 day/, {}, PATIENTLY);
+  await screen.findByLabelText(/^Profit for 1 day/);
 };
 
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 const sharedFile = async () => {
-  await waitFor(() => expect(Sharing.shareAsync).toHaveBeenCalled(), PATIENTLY);
+  await waitFor(() => expect(Sharing.shareAsync).toHaveBeenCalled());
   return new File(Sharing.shareAsync.mock.lastCall[0]);
 };
 
@@ -90,7 +89,7 @@ test('a CSV reaches the share sheet with its byte order mark and accents', async
       : [200, '\ufeffé\r\n', 'text/csv; charset=utf-8'],
   );
   renderScreen(Exports);
-  fireEvent.press(await screen.findByRole('button', { name: 'Last month' }, PATIENTLY));
+  fireEvent.press(await screen.findByRole('button', { name: 'Last month' }));
   press('Share CSV');
 
   const file = await sharedFile();

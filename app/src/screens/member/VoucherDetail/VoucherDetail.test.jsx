@@ -12,7 +12,6 @@ import VoucherDetail from '.';
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}), printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 
-const PATIENTLY = { timeout: 15_000 };
 
 const voucherWith = (code, status = 'issued') => ({
   id: code,
@@ -31,7 +30,7 @@ const open = async (Screen, read) => {
   ]);
   await signIn({ role: 'manager', serverUrl: url });
   renderScreen(Screen, { voucherId: read()[0].id, batchId: 'batch' });
-  await screen.findByRole('button', { name: 'Share' }, PATIENTLY);
+  await screen.findByRole('button', { name: 'Share' });
 };
 
 const share = async () => {
@@ -42,7 +41,7 @@ const share = async () => {
     return { uri: printed.uri };
   });
   fireEvent.press(screen.getByRole('button', { name: 'Share' }));
-  await waitFor(() => expect(Sharing.shareAsync).toHaveBeenCalled(), PATIENTLY);
+  await waitFor(() => expect(Sharing.shareAsync).toHaveBeenCalled());
   const file = new File(Sharing.shareAsync.mock.lastCall[0]);
   return { name: file.name, text: await file.text() };
 };
@@ -55,8 +54,8 @@ test('Share hands over the voucher’s ticket, and says so when it cannot', asyn
   for (const part of ['Maple Street', '$50.00', '7K3M 9QXD 2HWA', '<svg']) expect(text).toContain(part);
 
   Print.printToFileAsync.mockRejectedValue(new Error('No space left'));
-  fireEvent.press(await screen.findByRole('button', { name: 'Share', busy: false }, PATIENTLY));
-  expect(await screen.findByText('Could not share', {}, PATIENTLY)).toBeOnTheScreen();
+  fireEvent.press(await screen.findByRole('button', { name: 'Share', busy: false }));
+  expect(await screen.findByText('Could not share')).toBeOnTheScreen();
 });
 
 test('a shared batch holds only the vouchers that can still be paid', async () => {
@@ -75,7 +74,7 @@ test('iOS, which prints two-sided, gets a blank page behind every page of vouche
   const batch = Array.from({ length: 20 }, (_, index) => voucherWith(String(index).padStart(12, 'A')));
   await open(VoucherBatch, () => batch);
   fireEvent.press(screen.getByRole('button', { name: 'Print 20' }));
-  await waitFor(() => expect(Print.printAsync).toHaveBeenCalled(), PATIENTLY);
+  await waitFor(() => expect(Print.printAsync).toHaveBeenCalled());
   const fronts = Print.printAsync.mock.lastCall[0].html.split('class="back"');
   expect(fronts.map((front) => front.match(/<article>/g).length)).toEqual(
     Platform.select({ ios: [9, 9, 2], android: [20] }),
@@ -94,6 +93,6 @@ test.each([
   status = 'void';
   act(() => void control().onRefresh());
   expect(control().refreshing).toBe(true);
-  expect(await screen.findByText('Void', {}, PATIENTLY)).toBeOnTheScreen();
-  await waitFor(() => expect(control().refreshing).toBe(false), PATIENTLY);
+  expect(await screen.findByText('Void')).toBeOnTheScreen();
+  await waitFor(() => expect(control().refreshing).toBe(false));
 });
