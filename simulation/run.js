@@ -12,7 +12,11 @@ const positive = (text) => {
 
 const { operations, seed, episode, workers, events, planted } = program
   .name('npm run simulate --')
-  .option('--operations <count>', 'how many actions and requests to run: 100000, or at most 500000 for a planted bug', positive)
+  .option(
+    '--operations <count>',
+    'how many actions and requests to run: 100000, or at most 500000 for a planted bug',
+    positive,
+  )
   .option('--seed <number>', 'the same seed gives the same run', positive, 1)
   .option('--episode <number>', 'the episode to start with', positive, 1)
   .option('--workers <count>', 'how many processes run episodes', positive, 2)

@@ -36,7 +36,15 @@ const startWorker = async (bugName) => {
  * Runs `operations` operations as episodes numbered from `firstEpisode`, and stops at the first failure.
  * Gives `{ counts, digest, failure }`, which for a run that passes do not depend on the number of `workers`.
  */
-export const simulate = async ({ seed, operations, firstEpisode = 1, workers = 1, bugName, parts, onEpisode }) => {
+export const simulate = async ({
+  seed,
+  operations,
+  firstEpisode = 1,
+  workers = 1,
+  bugName,
+  parts,
+  onEpisode,
+}) => {
   const episodeCount = Math.ceil(operations / EPISODE_OPERATIONS);
   const results = [];
   let started = 0;

@@ -123,6 +123,8 @@ export const staffAt = (environment, phone, counter, screen) => {
     if (!waiting().includes(scanned)) return counter.scanNext();
     if (!voucher) return counter.retryLookUp();
     counter.pickCustomer(scanned.customer);
+    // A voucher that is spent elsewhere while its Save is in doubt would be too rare, if left to chance.
+    if (random.chance(0.1)) phone.goOffline(random.between(20_000, 120_000));
     return confirmAndSave(scanned);
   };
 

@@ -56,7 +56,6 @@ const openCashout = async (write) => {
   );
 };
 
-
 const tap = async (...names) => {
   for (const name of names) {
     fireEvent.press(await waitFor(() => screen.getByRole('button', { name, disabled: false })));

@@ -29,7 +29,6 @@ jest.mock('expo-haptics', () => ({
 }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 
-
 const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
 const UNASKED = { status: 'undetermined', granted: false, canAskAgain: true };
 const DENIED_ONCE = { status: 'denied', granted: false, canAskAgain: true };

@@ -28,8 +28,8 @@ test('Share sends the code with its link, and the code stays on the screen when 
   expect(shareSheet).toHaveBeenCalledWith({
     message: `Join Maple Street on Store Staff. Your invitation code is WMN1 PPAN EZJQ TSSY\n${INVITATION.link}`,
   });
-  await waitFor(
-    () => expect(showToast).toHaveBeenCalledWith(expect.stringContaining('Read the code out'), 'error'),
+  await waitFor(() =>
+    expect(showToast).toHaveBeenCalledWith(expect.stringContaining('Read the code out'), 'error'),
   );
   expect(screen.getByTestId('invitation-code')).toHaveTextContent('WMN1 PPAN EZJQ TSSY');
 });

@@ -12,7 +12,6 @@ import VoucherDetail from '.';
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}), printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 
-
 const voucherWith = (code, status = 'issued') => ({
   id: code,
   code,
