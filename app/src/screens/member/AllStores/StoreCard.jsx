@@ -5,6 +5,7 @@ import Row from '@/components/atoms/Row/Row';
 import Text from '@/components/atoms/Text/Text';
 import Line from '@/components/molecules/Line/Line';
 import ListCard from '@/components/molecules/ListCard/ListCard';
+import { styles } from '@/features/day/styles';
 import { describePrevious, markProvisional } from '@/features/period/wording';
 
 const waitingIn = ({ findings, daysToLock, pendingCount }) =>
@@ -34,11 +35,13 @@ const StoreCard = ({ store, onPress }) => {
         cents={store.profitCents}
         tone={store.profitCents < 0 ? 'bad' : undefined}
       />
-      <Text variant="caption" tone="muted" numeric>
-        {Object.entries(figures)
-          .map(([label, cents]) => `${label} ${formatMoney(cents)}`)
-          .join(' · ')}
-      </Text>
+      <Row wrap style={styles.tight}>
+        {Object.entries(figures).map(([label, cents]) => (
+          <Text key={label} variant="caption" tone="muted" numeric>
+            {label} {formatMoney(cents)}
+          </Text>
+        ))}
+      </Row>
       <Row wrap>
         {pills.map((pill) => (
           <Pill key={pill.label} {...pill} />
