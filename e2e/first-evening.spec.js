@@ -121,7 +121,7 @@ test('from an empty server over HTTPS to an invited phone that redeems a voucher
     await camera.show(await vouchers.qr.screenshot(), { degrees: 8 });
 
     const scanner = new ScannerScreen(sam.page);
-    await sam.tab('Cashout').click();
+    await sam.tab('Home').click();
     await sam.button('Scan voucher').click();
     await expect(scanner.voucher).toContainText('$50.00');
     await new CashoutScreen(sam.page).chooseCustomer('Dana Ruiz');

@@ -37,6 +37,7 @@ test('sign-in ignores the case of the e-mail and gives the user with their store
     phone: null,
     address: null,
     photoUrl: null,
+    resetCodesIssued: [],
     deletionRequestedAt: null,
     deletionDueDate: null,
     storeId: manager.storeId,
