@@ -4,6 +4,7 @@ import js from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
+import { catalogRules, convertedFolders } from './scripts/catalogs/lintRules.js';
 
 const APP_TESTS = ['app/**/*.test.{js,jsx}', 'app/src/testing/**'];
 
@@ -104,7 +105,7 @@ export default defineConfig([
     files: ['app/**/*.{js,jsx}'],
     extends: [expo],
     settings: {
-      'import/core-modules': ['web-fonts'],
+      'import/core-modules': ['catalogs', 'web-fonts'],
       // Only to resolve the @/ alias: nothing checks types.
       'import/resolver': {
         typescript: { project: fileURLToPath(new URL('app/jsconfig.json', import.meta.url)) },
@@ -136,8 +137,12 @@ export default defineConfig([
     rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
   { files: ['app/src/**/*.{js,jsx}'], ignores: APP_TESTS, rules: { 'no-console': 'error' } },
+  { ...catalogRules, files: convertedFolders },
 
-  restrictImports(['core/**/*.js'], [refuse('^(?!zod$|\\.\\.?/)', 'The core is pure: it imports only zod.')]),
+  restrictImports(
+    ['core/**/*.js'],
+    [refuse('^(?!zod$|@lingui/|\\.\\.?/)', 'The core is pure: it imports only zod and Lingui.')],
+  ),
   restrictImports(['server/**/*.js'], [NO_APP]),
   ...foldersIn('server/features').flatMap(serverFeature),
   ...APP_LAYERS.map((layer) => appFolder(layer)),

@@ -16,9 +16,15 @@ const project = (platform) => ({
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/src/testing/nativeModules.js'],
   setupFilesAfterEnv: ['<rootDir>/src/testing/eachTest.js'],
   transformIgnorePatterns: [`/node_modules/(?!${PUBLISHED_UNCOMPILED.join('|')})`],
-  // Jest has no XMLHttpRequest, so requests leave through axios's Node build.
-  moduleNameMapper: { '^axios$': require.resolve('axios') },
+  moduleNameMapper: {
+    // Jest has no XMLHttpRequest, so requests leave through axios's Node build.
+    '^axios$': require.resolve('axios'),
+    '^catalogs$': '<rootDir>/generated/catalogs.js',
+  },
 });
 
-// The first render in a file compiles React Native, which is slow on a busy machine.
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 60_000 };
+module.exports = async () => {
+  (await import('../scripts/catalogs/forApp.js')).writeAppCatalogs();
+  // The first render in a file compiles React Native, which is slow on a busy machine.
+  return { projects: ['ios', 'android'].map(project), testTimeout: 60_000 };
+};

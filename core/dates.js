@@ -1,14 +1,10 @@
 // Calendar arithmetic on `YYYY-MM-DD` text. No timezone or clock enters here, so the phone may use it too.
+import { t } from './language.js';
 import { SHIFT_LOOKBACK_DAYS } from './limits.js';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
-
-const WEEKDAYS = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
-const MONTHS = 'January February March April May June July August September October November December'.split(
-  ' ',
-);
 
 export const addDays = (date, days) => new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
 
@@ -21,19 +17,30 @@ export const datesFromTo = (from, to) =>
 /** The dates a shift report may be started for, today first. */
 export const shiftDates = (today) => datesFromTo(addDays(today, -SHIFT_LOOKBACK_DAYS), today).reverse();
 
+const longNames = () => ({
+  weekdays: t('Sunday Monday Tuesday Wednesday Thursday Friday Saturday'),
+  months: t('January February March April May June July August September October November December'),
+});
+
+const shortNames = () => ({
+  weekdays: t('Sun Mon Tue Wed Thu Fri Sat'),
+  months: t('Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'),
+});
+
 const dateStyles = {
-  long: ({ weekday, month, day }) => `${weekday}, ${month} ${day}`,
-  medium: ({ weekday, month, day }) => `${weekday.slice(0, 3)}, ${month.slice(0, 3)} ${day}`,
-  short: ({ month, day }) => `${month.slice(0, 3)} ${day}`,
-  withYear: ({ month, day, year }) => `${month.slice(0, 3)} ${day}, ${year}`,
+  long: ({ weekday, month, day }) => t('long|{weekday}, {month} {day}', { weekday, month, day }),
+  medium: ({ weekday, month, day }) => t('{weekday}, {month} {day}', { weekday, month, day }),
+  short: ({ month, day }) => t('{month} {day}', { month, day }),
+  withYear: ({ month, day, year }) => t('{month} {day}, {year}', { month, day, year }),
 };
 
 /** long: `Thursday, March 4`; medium: `Thu, Mar 4`; short: `Mar 4`; withYear: `Mar 4, 2027`. */
 export const formatDate = (date, style = 'medium') => {
   const utc = new Date(date);
+  const { weekdays, months } = style === 'long' ? longNames() : shortNames();
   return dateStyles[style]({
-    weekday: WEEKDAYS[utc.getUTCDay()],
-    month: MONTHS[utc.getUTCMonth()],
+    weekday: weekdays.split(' ')[utc.getUTCDay()],
+    month: months.split(' ')[utc.getUTCMonth()],
     day: utc.getUTCDate(),
     year: utc.getUTCFullYear(),
   });
@@ -46,8 +53,8 @@ export const formatNearDate = (date, today) =>
 /** `today`, `yesterday` or `Mar 4`, which it always is where today is not known. */
 export const formatRelativeDate = (date, today) =>
   today
-    ? (['today', 'yesterday'][daysBetween(date, today)] ?? formatNearDate(date, today))
+    ? ([t('today'), t('yesterday')][daysBetween(date, today)] ?? formatNearDate(date, today))
     : formatDate(date, 'short');
 
 /** A store's `dayEndsAtHour`: `midnight` or `6 AM`. */
-export const formatDayEnd = (hour) => (hour === 0 ? 'midnight' : `${hour} AM`);
+export const formatDayEnd = (hour) => (hour === 0 ? t('midnight') : `${hour} AM`);

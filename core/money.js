@@ -1,3 +1,4 @@
+import { msg, translated } from './language.js';
 import { MAX_ENTRY_CENTS } from './limits.js';
 import { collapseSpaces, toPlainCharacters } from './text.js';
 
@@ -21,13 +22,13 @@ export const formatMoney = (cents) => {
 /** `2000` → `$20`, `1999` → `$19.99`: for chips, where room is short. */
 export const formatMoneyShort = (cents) => formatMoney(cents).replace(/\.00$/, '');
 
-export const moneyProblems = {
-  negative: 'An amount cannot be negative',
-  notANumber: 'Use digits only, like 19.99',
-  separators: 'Check the points, commas and spaces. Write it like 1234.50',
-  decimals: 'Use at most two decimal places',
-  tooLarge: `The most you can enter is ${formatMoney(MAX_ENTRY_CENTS)}`,
-};
+export const moneyProblems = translated({
+  negative: msg('An amount cannot be negative'),
+  notANumber: msg('Use digits only, like 19.99'),
+  separators: msg('Check the points, commas and spaces. Write it like 1234.50'),
+  decimals: msg('Use at most two decimal places'),
+  tooLarge: msg('The most you can enter is {amount}', { amount: formatMoney(MAX_ENTRY_CENTS) }),
+});
 
 const UNGROUPED = /^(\d*)(?:[.,](\d*))?$/;
 const GROUPED = /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;

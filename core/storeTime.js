@@ -1,5 +1,6 @@
 // Instants in a store's timezone. The server's business: Hermes gets some timezones wrong.
 import { addDays, daysBetween, formatNearDate, HOUR_MS, MINUTE_MS } from './dates.js';
+import { inLanguage } from './language.js';
 
 // Formatting is slow and nearly every call is for the present, so each timezone keeps its last minute's text.
 const formatterFor = (options) => {
@@ -47,7 +48,7 @@ export const todayAt = (now, rules) => {
   return heldDate > date && daysBetween(date, heldDate) <= LONGEST_HOLD_DAYS ? heldDate : date;
 };
 
-/** `6:42 PM`, for an instant and a timezone. */
+/** `6:42 PM`, for an instant and a timezone. A cashout stores it, so it is the same in every language. */
 export const formatStoreTime = formatterFor({ hour: 'numeric', minute: '2-digit' });
 
 /** `6:42 PM` when both the calendar and the books call it `today`, else `Mar 4, 6:42 PM`. Null stays null. */
@@ -57,7 +58,7 @@ export const formatStoreMoment = (instant, scope) => {
   const date = calendarDateAt(instant, timezone);
   const time = formatStoreTime(instant, timezone);
   const isToday = date === today && businessDateAt(instant, scope) === today;
-  return isToday ? time : `${formatNearDate(date, today)}, ${time}`;
+  return isToday ? time : `${inLanguage(scope.language, () => formatNearDate(date, today))}, ${time}`;
 };
 
 /** Searched for, not computed, since a day may have 23 or 25 hours and its last hour may be skipped. */

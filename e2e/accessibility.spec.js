@@ -35,8 +35,12 @@ test('every screen has a stop on a tour', () => {
   expect(new Set(TOURS.flatMap(([, stops]) => Object.keys(stops)))).toEqual(new Set(screens));
 });
 
-for (const [who, stops, personOf] of TOURS) {
-  test(`${who} meets no barrier and nothing cut off at 320 dp, also with 200% text`, async ({
+const isWanted = ([screen]) => process.env.TOUR_STOPS?.split(',').includes(screen) ?? true;
+
+for (const [who, allStops, personOf] of TOURS) {
+  const stops = Object.entries(allStops).filter(isWanted);
+  if (stops.length === 0) continue;
+  test(`${who} meets no barrier and nothing cut off at 320 dp, also in Spanish and with 200% text`, async ({
     server,
     phone,
   }) => {
@@ -45,7 +49,6 @@ for (const [who, stops, personOf] of TOURS) {
     const person = await personOf(store);
     await allowLargeText(phone.page);
     if (person) await phone.open(person);
-    for (const [screen, stop] of Object.entries(stops))
-      await test.step(screen, () => stop(new Guide(phone), store));
+    for (const [screen, stop] of stops) await test.step(screen, () => stop(new Guide(phone), store));
   });
 }

@@ -26,12 +26,12 @@ const runInTurn = async (...names) => {
 
 await installMissing().catch(exitWith);
 
-if (onlyStep === 'quick') await Promise.all([runInTurn('lint', 'format'), runInTurn('server')]);
+if (onlyStep === 'quick') await Promise.all([runInTurn('catalogs', 'lint', 'format'), runInTurn('server')]);
 else if (onlyStep) await runInTurn(onlyStep);
 else {
   // Lint and the builds hold their output back, so they can fill the cores that the tests leave idle.
   await Promise.all([
-    runInTurn('bundles', 'web', 'lint', 'format'),
+    runInTurn('bundles', 'web', 'catalogs', 'lint', 'format'),
     runInTurn('server', 'simulation', 'app'),
   ]);
   await runInTurn('browser');

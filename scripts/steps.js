@@ -46,6 +46,8 @@ export const steps = {
       { quiet: true },
     ),
   format: () => runTool('prettier', ['--check', '--cache', '.'], { quiet: true }),
+  // Imported late: this file is loaded before anything is installed.
+  catalogs: async () => (await import('./catalogs/check.js')).checkCatalogs(),
   bundles: checkPhoneBundles,
   web: () => buildWeb({ quiet: true }),
   server: nodeTestsIn('core', 'scripts', 'server'),

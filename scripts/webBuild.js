@@ -10,7 +10,15 @@ const COMPRESSIBLE = /\.(js|css|html|wasm)$/;
 // Brotli's top level takes ten times as long as this one, for a tenth less.
 const BROTLI_LEVEL = 9;
 
-const SOURCES = ['app', 'core', 'package-lock.json', 'scripts/serviceWorker.js', 'scripts/webFonts.js'];
+const SOURCES = [
+  'app',
+  'core',
+  'locales',
+  'package-lock.json',
+  'scripts/catalogs/forApp.js',
+  'scripts/serviceWorker.js',
+  'scripts/webFonts.js',
+];
 
 const sourceFingerprint = () => {
   const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));

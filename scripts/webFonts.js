@@ -4,10 +4,10 @@ import fs from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { sourceFiles } from './fingerprint.js';
+import { generatedDir, writeGenerated } from './generated.js';
 import { appDir } from './paths.js';
 
 const require = createRequire(path.join(appDir, 'package.json'));
-const outDir = path.join(appDir, 'generated');
 
 const ICON_SETS = '@expo/vector-icons/build/vendor/react-native-vector-icons';
 const INTER_WEIGHTS = ['400Regular', '600SemiBold', '700Bold'];
@@ -46,13 +46,6 @@ const appSource = () =>
     .map((file) => fs.readFileSync(file, 'utf8'))
     .join('\n');
 
-// The exports for Android, iOS and the web run side by side, and none may read half a file.
-const writeWhole = (name, content) => {
-  const file = path.join(outDir, name);
-  fs.writeFileSync(`${file}.${process.pid}`, content);
-  fs.renameSync(`${file}.${process.pid}`, file);
-};
-
 /** Cuts one face, unless an earlier run has, and gives its entry in the generated module. */
 const cutFace = async ({ family, part, source, codePoints, descriptors }) => {
   const font = fs.readFileSync(require.resolve(source));
@@ -60,9 +53,9 @@ const cutFace = async ({ family, part, source, codePoints, descriptors }) => {
     .update(font)
     .update(JSON.stringify([codePoints, CUT]));
   const name = `${part}-${family}-${hash.digest('hex').slice(0, 8)}.woff2`;
-  if (!fs.existsSync(path.join(outDir, name))) {
+  if (!fs.existsSync(path.join(generatedDir, name))) {
     const { default: subsetFont } = await import('subset-font');
-    writeWhole(name, await subsetFont(font, String.fromCodePoint(...codePoints), CUT));
+    writeGenerated(name, await subsetFont(font, String.fromCodePoint(...codePoints), CUT));
   }
   return `{ asset: require('./${name}'), ...${JSON.stringify({ family, part, descriptors })} }`;
 };
@@ -85,9 +78,8 @@ export const cutWebFonts = async () => {
       descriptors: { display: 'swap', unicodeRange },
     })),
   );
-  fs.mkdirSync(outDir, { recursive: true });
   const faces = await Promise.all([iconFace, ...textFaces].map(cutFace));
-  writeWhole(
+  writeGenerated(
     'webFonts.js',
     `export const glyphs = ${JSON.stringify(glyphs)};\nexport const faces = [\n${faces.join(',\n')}\n];\n`,
   );

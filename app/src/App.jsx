@@ -1,4 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
+import { useLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
@@ -10,6 +11,7 @@ import { startQueryCache } from './data/queryCache';
 import { queryClient } from './data/queryClient';
 import { startCrashReports } from './device/crashReports';
 import { useCanDrawText } from './device/fonts';
+import { restoreLanguage } from './device/language';
 import RootView from './device/RootView';
 import { startWebApp } from './device/webApp';
 import { startDraftSync } from './features/drafts/useDraft';
@@ -24,7 +26,7 @@ startCrashReports();
 SplashScreen.preventAutoHideAsync();
 watchConnection();
 startWebApp();
-const restored = useSessionStore.getState().restore().then(startQueryCache);
+const restored = Promise.all([restoreLanguage(), useSessionStore.getState().restore()]).then(startQueryCache);
 
 const useIsRestored = () => {
   const [isRestored, setRestored] = useState(false);
@@ -44,6 +46,13 @@ const DraftSync = () => {
   return null;
 };
 
+// Android changes its language under a running app.
+const LanguageSync = () => {
+  const [{ languageCode }] = useLocales();
+  useEffect(() => void restoreLanguage(), [languageCode]);
+  return null;
+};
+
 const App = () => {
   const canDrawText = useCanDrawText();
   const isRestored = useIsRestored();
@@ -56,6 +65,7 @@ const App = () => {
           <StatusBar style="light" />
           <CurrentUserSync />
           <DraftSync />
+          <LanguageSync />
           <CrashBoundary>
             <Navigator />
           </CrashBoundary>

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { readCodeLink } from '../codeLinks.js';
+import { saying } from '../language.js';
 import { MAX_ADDRESS_LENGTH, PASSWORD_LENGTH } from '../limits.js';
 import {
   body,
@@ -16,13 +17,13 @@ import {
 } from './fields.js';
 
 const code = z
-  .string('Enter the code')
+  .string(saying('Enter the code'))
   .overwrite((typed) => readCodeLink(typed)?.code ?? typed)
-  .pipe(requiredLine('Enter the code', 100));
+  .pipe(requiredLine(saying('Enter the code'), 100));
 const currentPassword = z
-  .string('Enter your password')
-  .min(1, 'Enter your password')
-  .max(PASSWORD_LENGTH.max, 'This is longer than any password');
+  .string(saying('Enter your password'))
+  .min(1, saying('Enter your password'))
+  .max(PASSWORD_LENGTH.max, saying('This is longer than any password'));
 
 export const setupSchema = body({
   code,
@@ -35,7 +36,7 @@ export const setupSchema = body({
 
 export const signInSchema = body({ email, password: currentPassword });
 
-export const refreshSchema = body({ refreshToken: requiredLine('Send the refresh token', 200) });
+export const refreshSchema = body({ refreshToken: requiredLine(saying('Send the refresh token'), 200) });
 
 export const inviteCodeSchema = body({ code });
 
@@ -44,7 +45,7 @@ export const acceptInviteSchema = body({ code, displayName: name, password: newP
 
 export const joinStoreSchema = body({
   code,
-  displayName: z.string('Enter a name').optional(),
+  displayName: z.string(saying('Enter a name')).optional(),
   password: currentPassword,
 });
 

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { parseReceiptId } from '../codes.js';
+import { saying } from '../language.js';
 import { MAX_NOTE_LENGTH } from '../limits.js';
 import { cashoutStatusLabels, cashoutTypeLabels } from '../messages.js';
 import { amountCents, body, businessDate, cursor, id, optionalText, reason } from './fields.js';
@@ -22,7 +23,7 @@ export const newCashoutSchema = z.discriminatedUnion(
     forCustomer.extend({ type: z.literal('without_proof'), amountCents, reason }),
     forCustomer.extend({ type: z.literal('voucher'), voucherCode: typedVoucherCode }),
   ],
-  'Choose a type of cashout',
+  saying('Choose a type of cashout'),
 );
 
 export const rejectionSchema = body({ reason: optionalText(MAX_NOTE_LENGTH) });
@@ -33,12 +34,12 @@ export const cashoutFilterSchema = z.object({
   customerId: id.optional(),
   businessDate: businessDate.optional(),
   staffId: id.optional(),
-  type: z.enum(CASHOUT_TYPES, 'This is not a type of cashout').optional(),
-  status: z.enum(CASHOUT_STATUSES, 'This is not a cashout status').optional(),
+  type: z.enum(CASHOUT_TYPES, saying('This is not a type of cashout')).optional(),
+  status: z.enum(CASHOUT_STATUSES, saying('This is not a cashout status')).optional(),
   receiptId: z
-    .string('Send one cashout ID')
+    .string(saying('Send one cashout ID'))
     .transform(parseReceiptId)
-    .pipe(z.string('A cashout ID has 8 characters, like 9F3A-61C2'))
+    .pipe(z.string(saying('A cashout ID has 8 characters, like 9F3A-61C2')))
     .optional(),
   cursor,
 });

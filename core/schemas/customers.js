@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { saying } from '../language.js';
 import { MAX_NOTE_LENGTH } from '../limits.js';
 import { body, cursor, id, name, optionalText, phoneDigits, visibleText } from './fields.js';
 
@@ -11,8 +12,12 @@ export const notedCustomerSchema = customerSchema.extend({ note: optionalText(MA
 export const customerChangeSchema = notedCustomerSchema.partial();
 
 export const customerSearchSchema = z.object({
-  q: visibleText('Send one search text').max(200, 'Search for at most 200 characters').default(''),
+  q: visibleText(saying('Send one search text'))
+    .max(200, saying('Search for at most 200 characters'))
+    .default(''),
   cursor,
 });
 
-export const customerImportSchema = z.object({ preview: z.stringbool('Use true or false').default(false) });
+export const customerImportSchema = z.object({
+  preview: z.stringbool(saying('Use true or false')).default(false),
+});

@@ -1,8 +1,9 @@
 import * as z from 'zod';
+import { saying, t } from '../language.js';
 import { MAX_MACHINE_LABEL_LENGTH, MAX_MACHINES } from '../limits.js';
 import { body, flag, requiredLine } from './fields.js';
 
-const machineLabel = requiredLine('Enter a name', MAX_MACHINE_LABEL_LENGTH);
+const machineLabel = requiredLine(saying('Enter a name'), MAX_MACHINE_LABEL_LENGTH);
 
 export const newMachineSchema = body({
   label: machineLabel,
@@ -14,9 +15,9 @@ export const machineChangeSchema = body({ label: machineLabel, active: flag, has
 
 export const newMachineBatchSchema = body({
   labels: z
-    .array(machineLabel, 'Send a list of names')
-    .min(1, 'Add at least one machine')
-    .max(MAX_MACHINES, `A store has at most ${MAX_MACHINES} machines`),
+    .array(machineLabel, saying('Send a list of names'))
+    .min(1, saying('Add at least one machine'))
+    .max(MAX_MACHINES, saying('A store has at most {max} machines', { max: MAX_MACHINES })),
   hasSecondPair: flag.default(true),
 });
 
@@ -36,16 +37,20 @@ export const machineRunSchema = body({
     context.addIssue({ code: 'custom', path: [field], message });
     return z.NEVER;
   };
-  if (!RUN_NUMBER.test(first)) return refuse('first', 'Enter a whole number');
-  if (!RUN_NUMBER.test(last)) return refuse('last', 'Enter a whole number');
+  if (!RUN_NUMBER.test(first)) return refuse('first', t('Enter a whole number'));
+  if (!RUN_NUMBER.test(last)) return refuse('last', t('Enter a whole number'));
   const count = Number(last) - Number(first) + 1;
-  if (count < 1) return refuse('last', `Use ${first} or more`);
-  if (count > MAX_MACHINES) return refuse('last', `A store has at most ${MAX_MACHINES} machines`);
+  if (count < 1) return refuse('last', t('Use {first} or more', { first }));
+  if (count > MAX_MACHINES)
+    return refuse('last', t('A store has at most {max} machines', { max: MAX_MACHINES }));
 
   // A first number of 01 asks for 02, 03 and so on.
   const labelOf = (offset) => `${label} ${String(Number(first) + offset).padStart(first.length, '0')}`;
   if (labelOf(count - 1).length > MAX_MACHINE_LABEL_LENGTH) {
-    return refuse('label', `Use at most ${MAX_MACHINE_LABEL_LENGTH} characters, the number included`);
+    return refuse(
+      'label',
+      t('Use at most {max} characters, the number included', { max: MAX_MACHINE_LABEL_LENGTH }),
+    );
   }
   return { labels: Array.from({ length: count }, (_, offset) => labelOf(offset)) };
 });

@@ -1,11 +1,12 @@
 import * as z from 'zod';
+import { msg, saying } from '../language.js';
 import { MAX_MACHINES } from '../limits.js';
 import { byFigure } from '../readings.js';
 import { entryCents, flag, id, optionalText, reason } from './fields.js';
 
 const figures = byFigure(() => entryCents().nullish());
 
-const meters = z.object(figures, 'Send the running totals as an object').nullish();
+const meters = z.object(figures, saying('Send the running totals as an object')).nullish();
 
 export const resetReason = optionalText(1000).pipe(reason.nullish());
 
@@ -18,16 +19,16 @@ const reading = z.object(
     noActivity: flag.nullish().describe('Keeps a blank Now equal to Before'),
     resetReason: resetReason.optional(),
   },
-  'Send a reading',
+  saying('Send a reading'),
 );
 
 const listOf = (item) =>
   z
-    .array(item, 'Send a list of readings')
-    .max(MAX_MACHINES, `A store has at most ${MAX_MACHINES} machines`)
+    .array(item, saying('Send a list of readings'))
+    .max(MAX_MACHINES, saying('A store has at most {max} machines', { max: MAX_MACHINES }))
     .refine(
       (list) => new Set(list.map(({ machineId }) => machineId)).size === list.length,
-      'A machine is listed twice',
+      saying('A machine is listed twice'),
     )
     .default([]);
 
@@ -37,7 +38,7 @@ const looksLikeReset = (sent) => sent.metersNow && !sent.metersBefore && typeof 
 
 export const submittedReadings = listOf(
   reading.refine((sent) => sent.resetReason || !looksLikeReset(sent), {
-    message: 'Say why the meter was reset or replaced',
+    error: msg('Say why the meter was reset or replaced'),
     path: ['resetReason'],
   }),
 );

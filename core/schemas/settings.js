@@ -1,8 +1,11 @@
 import * as z from 'zod';
+import { saying } from '../language.js';
 import { LATEST_DAY_END_HOUR, YES_NO_SETTINGS } from '../settings.js';
 import { body, entryCents, flag, timezone, typedMoney } from './fields.js';
 
-const wholeHour = `Choose a whole hour from 0 (midnight) to ${LATEST_DAY_END_HOUR}`;
+const wholeHour = saying('Choose a whole hour from 0 (midnight) to {latestDayEndHour}', {
+  latestDayEndHour: LATEST_DAY_END_HOUR,
+});
 
 export const settingsChangeSchema = body({
   timezone,

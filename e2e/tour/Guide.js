@@ -1,9 +1,10 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { englishOn, switchLanguage } from '../fixtures/spanish.js';
 import { setFontScale } from './largeText.js';
 import { findLayoutFaults } from './layoutFaults.js';
 
-/** Leads a phone from stop to stop, and inspects what it shows at each. */
+/** Leads a phone from stop to stop in English, and inspects what it shows at each in English and in Spanish. */
 export class Guide {
   constructor(phone) {
     this.phone = phone;
@@ -40,16 +41,32 @@ export class Guide {
   }
 
   async inspect(where) {
+    await this.#checkLayout(where);
+    await switchLanguage(this.page, 'es');
+    const inSpanish = `${where}, in Spanish`;
+    await this.#checkBarriers(inSpanish);
+    expect.soft(await englishOn(this.page), inSpanish).toEqual([]);
+    await this.#checkLayout(inSpanish, process.env.TOUR_PICTURES);
+    await switchLanguage(this.page, 'en');
+  }
+
+  // Both languages draw the same elements, so the slowest check runs in one.
+  async #checkBarriers(where) {
     // Without the legacy mode, each check opens a second page.
     const axe = new AxeBuilder({ page: this.page }).setLegacyMode().options({ resultTypes: ['violations'] });
     const barriers = (await axe.analyze()).violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
     expect.soft(barriers, where).toEqual([]);
-    expect.soft(await this.page.evaluate(findLayoutFaults), where).toEqual([]);
+  }
 
-    await setFontScale(this.page, 2);
-    expect.soft(await this.page.evaluate(findLayoutFaults), `${where}, with 200% text`).toEqual([]);
-    await setFontScale(this.page, 1);
+  async #checkLayout(where, pictureFolder) {
+    for (const scale of [2, 1]) {
+      await setFontScale(this.page, scale);
+      const view = `${where}, with ${scale * 100}% text`;
+      expect.soft(await this.page.evaluate(findLayoutFaults), view).toEqual([]);
+      if (pictureFolder)
+        await this.page.screenshot({ path: `${pictureFolder}/${view.match(/\w+/g).join('-')}.png` });
+    }
   }
 }

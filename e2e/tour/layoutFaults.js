@@ -4,7 +4,7 @@ export const findLayoutFaults = () => {
   const TOUCH_PX = 44;
   const LEAST_SCROLLING_PX = 140;
   const AMOUNT = /(?:[−+]\u2060?)?\$[\d,]+(?:\.\d\d)?/g;
-  const SHORT_WORD = /(?<!\S)[a-z]{2,11}(?!\S)/gi;
+  const SHORT_WORD = /(?<!\S)\p{L}{2,11}(?!\S)/gu;
   const CONTROLS = 'input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox]';
 
   const root = document.querySelector('[role=dialog]') ?? document.body;

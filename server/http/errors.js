@@ -1,14 +1,18 @@
 import { AppError, invalidFields } from '#core/errors';
+import { inLanguage, t } from '#core/language';
 import { isDiskFull, isStorageFailure } from '../db/failures.js';
+import { languageOf } from '../language.js';
 
 // Fastify's own messages quote the address or the header that was sent.
 const MAX_MESSAGE_LENGTH = 200;
 
 const tooLarge = ({ bodyLimit }) =>
-  new AppError('too_large', { message: `This is too large to send. The limit is ${bodyLimit / 1024} KB` });
+  new AppError('too_large', {
+    message: () => t('This is too large to send. The limit is {size} KB', { size: bodyLimit / 1024 }),
+  });
 
 export const diskFull = () =>
-  new AppError('storage_unavailable', { message: 'The server’s disk is full. Tell whoever runs it' });
+  new AppError('storage_unavailable', { message: t('The server’s disk is full. Tell whoever runs it') });
 
 const toAppError = (error, request) => {
   if (error instanceof AppError) return error;
@@ -24,5 +28,5 @@ export const answerError = (error, request, reply) => {
   if (answer.status >= 500)
     request.log.error({ route: request.routeOptions.url, code: error.code }, error.stack);
   if (answer.details.retryAfterSeconds) reply.header('retry-after', answer.details.retryAfterSeconds);
-  return reply.code(answer.status).send(answer.toJSON());
+  return reply.code(answer.status).send(inLanguage(languageOf(request), () => answer.toJSON()));
 };

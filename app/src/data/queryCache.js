@@ -3,6 +3,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { removePhotoFiles } from '@/device/photoFiles';
 import { removeOutgoingFiles } from '@/device/sharing';
+import { useLanguageStore } from '@/hooks/language';
 import { onReconnect } from '@/http/connection';
 import { useSessionStore } from '@/session/store';
 import { version } from '../../package.json';
@@ -89,6 +90,10 @@ export const startQueryCache = () => {
     if (ownerOf(state) !== ownerOf(before)) switchTo(ownerOf(state));
     else if (state.user !== before.user) dropStoresLostBy(state.user);
   });
+  // The server writes dates into its replies.
+  useLanguageStore.subscribe(
+    ({ language }, before) => language !== before.language && queryClient.invalidateQueries(),
+  );
   onReconnect(() => queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false }));
   return switchTo(ownerOf(useSessionStore.getState()));
 };

@@ -1,4 +1,5 @@
 import { AppError } from '@store-staff/core/errors';
+import { currentLanguage } from '@store-staff/core/language';
 import axios from 'axios';
 import { readTokens, saveTokens, withTokenLock } from '@/device/tokenStore';
 import { useSessionStore } from '@/session/store';
@@ -81,6 +82,7 @@ const adapter = async (request) => {
   const config = {
     ...request,
     baseURL: request.baseURL ?? apiUrl(serverUrl),
+    headers: request.headers.concat({ 'Accept-Language': currentLanguage() }),
     userId: request.userId ?? user?.id,
   };
   if (config.anonymous) return transport(config);

@@ -24,6 +24,11 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
+jest.mock('expo-localization', () => {
+  const locales = [{ languageCode: 'en' }];
+  return { getLocales: jest.fn(() => locales), useLocales: () => locales };
+});
+
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 jest.mock('@react-native-community/datetimepicker', () => ({

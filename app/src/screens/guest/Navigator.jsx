@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { followingLanguage } from '@/hooks/language';
 import { useSessionStore } from '@/session/store';
 import AcceptInvite from './AcceptInvite';
 import ForgotPassword from './ForgotPassword';
@@ -9,6 +10,15 @@ import { TypedEmailProvider } from './shared/typedEmail';
 import SignIn from './SignIn';
 
 const Stack = createNativeStackNavigator();
+
+const screens = {
+  SignIn: followingLanguage(SignIn),
+  SetUp: followingLanguage(SetUp),
+  AcceptInvite: followingLanguage(AcceptInvite),
+  ForgotPassword: followingLanguage(ForgotPassword),
+  ResetPassword: followingLanguage(ResetPassword),
+  ServerAddress: followingLanguage(ServerAddress),
+};
 
 /**
  * The linking config of the signed-out screens. A link that it does not match is opened after sign-in.
@@ -27,7 +37,7 @@ export const guestLinks = {
 
 // Asking in a screen's place keeps the link that opened it.
 const WithServer = ({ navigation, children }) =>
-  useSessionStore((state) => state.serverUrl) ? children : <ServerAddress navigation={navigation} />;
+  useSessionStore((state) => state.serverUrl) ? children : <screens.ServerAddress navigation={navigation} />;
 
 // A link with another code opens a fresh form.
 const codeOf = ({ params }) => params?.code;
@@ -38,12 +48,12 @@ const GuestNavigator = () => (
     layout={({ children }) => <TypedEmailProvider>{children}</TypedEmailProvider>}
     screenLayout={({ navigation, children }) => <WithServer navigation={navigation}>{children}</WithServer>}
   >
-    <Stack.Screen name="SignIn" component={SignIn} />
-    <Stack.Screen name="SetUp" component={SetUp} getId={codeOf} />
-    <Stack.Screen name="AcceptInvite" component={AcceptInvite} getId={codeOf} />
-    <Stack.Screen name="ForgotPassword" component={ForgotPassword} />
-    <Stack.Screen name="ResetPassword" component={ResetPassword} getId={codeOf} />
-    <Stack.Screen name="ServerAddress" component={ServerAddress} />
+    <Stack.Screen name="SignIn" component={screens.SignIn} />
+    <Stack.Screen name="SetUp" component={screens.SetUp} getId={codeOf} />
+    <Stack.Screen name="AcceptInvite" component={screens.AcceptInvite} getId={codeOf} />
+    <Stack.Screen name="ForgotPassword" component={screens.ForgotPassword} />
+    <Stack.Screen name="ResetPassword" component={screens.ResetPassword} getId={codeOf} />
+    <Stack.Screen name="ServerAddress" component={screens.ServerAddress} />
   </Stack.Navigator>
 );
 

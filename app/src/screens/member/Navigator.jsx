@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import TabBar from '@/components/molecules/TabBar/TabBar';
 import AttemptWatcher from '@/features/payout/AttemptWatcher';
+import { followingLanguage, useLanguage } from '@/hooks/language';
 import { useIsManager, useSessionStore, useStore } from '@/session/store';
 import AccessDenied from './AccessDenied';
 import NoStore from './NoStore';
@@ -41,6 +42,7 @@ export const openTabFromAbove = (navigation, { payload }) => {
 };
 
 const Frame = ({ row, navigation, children }) => {
+  useLanguage();
   const isManager = useIsManager();
   if (row.managerOnly && !isManager) return <AccessDenied />;
   if (!row.underTab) return children;
@@ -56,12 +58,15 @@ const Frame = ({ row, navigation, children }) => {
   );
 };
 
+const loaded = {};
+const componentOf = ({ name, load }) => (loaded[name] ??= followingLanguage(load().default));
+
 const screensOf = ({ Screen }, rows) =>
   rows.map((row) => (
     <Screen
       key={row.name}
       name={row.name}
-      getComponent={() => row.load().default}
+      getComponent={() => componentOf(row)}
       layout={({ navigation, children }) => (
         <Frame row={row} navigation={navigation}>
           {children}
@@ -79,6 +84,7 @@ const renderTabBar = ({ state, navigation }) => (
 );
 
 const Tabs = () => {
+  useLanguage();
   const navigation = useNavigation();
   const accessDenied = useSessionStore((state) => state.accessDenied);
 

@@ -1,3 +1,4 @@
+import { reworded } from '@store-staff/core/language';
 import Text from '@/components/atoms/Text/Text';
 
 /** The line under a field: its error if it has one, otherwise its hint. */
@@ -13,7 +14,7 @@ const FieldMessage = ({ id, error, hint }) => {
         weight="semibold"
         tone="bad"
       >
-        {error}
+        {reworded(error)}
       </Text>
     );
   }

@@ -1,3 +1,4 @@
+import { reworded } from '@store-staff/core/language';
 import { signInSchema } from '@store-staff/core/schemas/accounts';
 import { Image } from 'expo-image';
 import { View } from 'react-native';
@@ -5,6 +6,7 @@ import logo from '@/assets/splash-icon.png';
 import Text from '@/components/atoms/Text/Text';
 import FormField from '@/components/molecules/FormField/FormField';
 import HeroCard from '@/components/molecules/HeroCard/HeroCard';
+import LanguageChoice from '@/components/molecules/LanguageChoice/LanguageChoice';
 import Notice from '@/components/molecules/Notice/Notice';
 import { useSignIn } from '@/data/account';
 import { presetServerAddress } from '@/device/presetServer';
@@ -22,7 +24,7 @@ const Welcome = () => {
     return (
       <Notice
         tone="waiting"
-        title={signOutReason}
+        title={reworded(signOutReason)}
         message={!hasLeft && 'Your report drafts are kept on this phone.'}
       />
     );
@@ -61,6 +63,11 @@ const SignIn = ({ navigation }) => {
       action="Sign in"
       busyLabel="Signing in…"
       above={<Welcome />}
+      below={
+        <View style={styles.languages}>
+          <LanguageChoice />
+        </View>
+      }
       links={[
         { label: 'Forgot password?', onPress: openForgotPassword },
         { label: 'I have an invitation', onPress: () => navigation.navigate('AcceptInvite') },

@@ -2,6 +2,7 @@ import { formatDate } from '@store-staff/core/dates';
 import { profileSchema } from '@store-staff/core/schemas/accounts';
 import Button from '@/components/atoms/Button/Button';
 import FormField from '@/components/molecules/FormField/FormField';
+import LanguageChoice from '@/components/molecules/LanguageChoice/LanguageChoice';
 import Notice from '@/components/molecules/Notice/Notice';
 import PersonCard from '@/components/molecules/PersonCard/PersonCard';
 import Screen from '@/components/molecules/Screen/Screen';
@@ -59,6 +60,9 @@ const Profile = ({ navigation }) => {
       <SectionCard title="Contact">
         <FormField control={control} name="phone" label="Phone" inputMode="tel" autoComplete="tel" />
         <FormField multiline control={control} name="address" label="Address" autoComplete="street-address" />
+      </SectionCard>
+      <SectionCard title="Language">
+        <LanguageChoice />
       </SectionCard>
       <Account />
       <Deletion />

@@ -5,8 +5,18 @@ import Notice from '@/components/molecules/Notice/Notice';
 import Screen from '@/components/molecules/Screen/Screen';
 import { styles } from './styles';
 
-/** The frame of a `useGuestForm`: `above` and `intro`, the fields, `links` (Button props), and the main action. */
-const GuestForm = ({ form, action, busyLabel, above, intro, links = [], children, ...screenProps }) => (
+/** The frame of a `useGuestForm`: `above` and `intro`, the fields, `links` (Button props), `below`, and the action. */
+const GuestForm = ({
+  form,
+  action,
+  busyLabel,
+  above,
+  intro,
+  links = [],
+  below,
+  children,
+  ...screenProps
+}) => (
   <Screen
     narrow
     footer={
@@ -25,6 +35,7 @@ const GuestForm = ({ form, action, busyLabel, above, intro, links = [], children
     {links.filter(Boolean).map((link) => (
       <Button key={link.label} variant="link" style={styles.link} {...link} />
     ))}
+    {below}
   </Screen>
 );
 
