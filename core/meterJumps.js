@@ -79,12 +79,25 @@ const byDate = (readings) => [...groupBy(readings, ({ businessDate }) => busines
 const followMeter = (dates, figure, onJump = () => {}) =>
   dates.reduce((carried, readings) => followDate(carried, readings, figure, onJump), NEVER_READ);
 
-// Nearly every machine's readings follow on like this, which is far quicker to see than to follow each meter.
+const heightOf = (meters) => meters.in1Cents + meters.in2Cents + meters.out1Cents + meters.out2Cents;
+
+const lowerFirstWithinDate = (one, other) => {
+  if (one.businessDate !== other.businessDate) return one.businessDate < other.businessDate ? -1 : 1;
+  return (
+    heightOf(one.metersBefore) - heightOf(other.metersBefore) ||
+    heightOf(one.metersNow) - heightOf(other.metersNow)
+  );
+};
+
+const continues = ({ metersBefore }, { metersNow }) =>
+  READING_FIELDS.every((figure) => metersBefore[figure] === metersNow[figure]);
+
+// Nearly every machine's readings form one chain, which is far quicker to see than to follow each meter.
 const isUnbroken = (readings) =>
-  readings.every(({ metersBefore: before }, index) => {
-    const last = index === 0 ? before : readings[index - 1].metersNow;
-    return before && READING_FIELDS.every((figure) => before[figure] === last[figure]);
-  });
+  readings.every(({ metersBefore }) => metersBefore) &&
+  [...readings]
+    .sort(lowerFirstWithinDate)
+    .every((reading, index, chain) => index === 0 || continues(reading, chain[index - 1]));
 
 /**
  * `readings` are submitted ones of any machines, each with its `businessDate`, by date and then by time of submit.

@@ -35,6 +35,7 @@ export const findUnusualReadings = (readings, earlierOf) => {
   const found = [];
   for (const [machineId, ofMachine] of groupBy(readings, (reading) => reading.machineId)) {
     for (const side of SIDES) {
+      if (!ofMachine.some((reading) => mayBeUnusual(reading, side))) continue;
       const recent = earlierOf(machineId, side).slice(-USUAL_READINGS);
       for (const reading of ofMachine) {
         const cents = machineTotals(reading)[side];

@@ -2,8 +2,13 @@
 import { addDays } from '#core/dates';
 import { groupBy } from '#core/groupBy';
 import { endsUnambiguously, findLastReading, findMeterJumps } from '#core/meterJumps';
-import { findUnusualReadings, mayBeUnusual, SIDES } from '#core/unusualReadings';
-import { selectDatedReadings, selectEarlierAmounts, selectLastMeterDates } from './queries.js';
+import { findUnusualReadings, mayBeUnusual, SIDES, USUAL_READINGS } from '#core/unusualReadings';
+import {
+  selectAmounts,
+  selectDatedReadings,
+  selectEarlierShiftIds,
+  selectLastMeterDates,
+} from './queries.js';
 
 const byMachine = (readings) => groupBy(readings, ({ machineId }) => machineId);
 
@@ -37,13 +42,34 @@ export const selectMeterJumps = async (scope, readings, from) => {
   return findMeterJumps([...earlier, ...readings]).filter(({ reading }) => reading.businessDate >= from);
 };
 
+const MOST_REPORTS_AT_ONCE = 2000;
+
+/**
+ * Fills each list in `earlier[side]`, a Map by machine, with its latest non-zero amounts before `date`, oldest first.
+ * One page of reports is enough for a busy machine. Only a quiet or a new one takes a few larger ones.
+ */
+const fillEarlierAmounts = async (scope, earlier, date, offset = 0) => {
+  const lacking = SIDES.flatMap((side) => [...earlier[side]]).filter(
+    ([, { length }]) => length < USUAL_READINGS,
+  );
+  if (lacking.length === 0) return;
+  const limit = Math.min(USUAL_READINGS + 2 * offset, MOST_REPORTS_AT_ONCE);
+  const shiftIds = await selectEarlierShiftIds(scope, date, { offset, limit });
+  if (shiftIds.length === 0) return;
+  for (const amounts of await selectAmounts(scope, shiftIds, [...new Map(lacking).keys()])) {
+    for (const side of SIDES)
+      if (amounts[side] > 0) earlier[side].get(amounts.machineId)?.unshift(amounts[side]);
+  }
+  await fillEarlierAmounts(scope, earlier, date, offset + limit);
+};
+
 /** As the core's `findUnusualReadings`. */
 export const selectUnusualReadings = async (scope, readings, from) => {
-  const earlier = {};
+  const earlier = Object.fromEntries(SIDES.map((side) => [side, new Map()]));
   for (const side of SIDES) {
-    const machineIds = [...byMachine(readings.filter((reading) => mayBeUnusual(reading, side))).keys()];
-    earlier[side] = await selectEarlierAmounts(scope, machineIds, side, from);
+    for (const reading of readings) if (mayBeUnusual(reading, side)) earlier[side].set(reading.machineId, []);
   }
+  await fillEarlierAmounts(scope, earlier, from);
   return findUnusualReadings(readings, (machineId, side) => earlier[side].get(machineId) ?? []);
 };
 

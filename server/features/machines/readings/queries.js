@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { byFigure } from '#core/readings';
-import { USUAL_READINGS } from '#core/unusualReadings';
-import { prepared } from '#server/db/prepared.js';
+import { dialectOf, prepared } from '#server/db/prepared.js';
 import { ofDates } from '../../totals/queries.js';
-import { FIGURE_COLUMNS, readingIn, typedColumnsOf } from './rows.js';
+import { datedReadingIn, FIGURE_COLUMNS, PACKED_COLUMNS, readingIn, typedColumnsOf } from './rows.js';
 
 const ofShift = prepared((db, $) =>
   db.selectFrom('machine_readings').selectAll().where('shiftReportId', '=', $.id),
@@ -66,30 +65,37 @@ export const returnReadingsToDraft = ({ db }, shift) =>
     .execute();
 
 const submittedShifts = (db) => db.selectFrom('shift_reports as shift').where('submittedAt', 'is not', null);
-const withReadings = (query) => query.innerJoin('machine_readings', 'shiftReportId', 'shift.id');
 
-const authors = prepared((db, $) =>
+// A report's readings as one JSON text, which is read in half the time that a row for each takes.
+const packedReadings = (db, values) =>
+  db
+    .selectFrom('machine_readings')
+    .select(
+      (dialectOf(db) === 'postgres'
+        ? sql`cast(json_agg(json_build_array(${sql.join(values)})) as text)`
+        : sql`json_group_array(json_array(${sql.join(values)}))`
+      ).as('packed'),
+    )
+    .whereRef('shiftReportId', '=', 'shift.id');
+
+const unpack = (packed) => JSON.parse(packed) ?? [];
+
+const datedShifts = prepared((db, $) =>
   ofDates(submittedShifts(db), $)
     .innerJoin('users', 'users.id', 'staffId')
     .select(['shift.id', 'businessDate', 'staffId', 'displayName as staffName'])
+    .select(packedReadings(db, PACKED_COLUMNS.map(sql.ref)).as('packed'))
     .orderBy('businessDate')
     .orderBy('submittedAt')
     .orderBy('staffId'),
 );
 
-const figures = prepared((db, $) =>
-  withReadings(ofDates(submittedShifts(db), $)).select(['shiftReportId', 'machineId', ...FIGURE_COLUMNS]),
-);
-
 /** Each with its report's `businessDate`, `staffId` and `staffName`, by date and then by time of submit. */
 export const selectDatedReadings = async ({ db, storeId }, from, to) => {
-  const shifts = await authors(db, { storeId, from, to });
-  const shiftOf = new Map(shifts.map(({ id, ...author }) => [id, { author, readings: [] }]));
-  for (const row of await figures(db, { storeId, from, to })) {
-    const { author, readings } = shiftOf.get(row.shiftReportId);
-    readings.push(Object.assign(readingIn(row), author));
-  }
-  return [...shiftOf.values()].flatMap(({ readings }) => readings);
+  const readings = [];
+  for (const shift of await datedShifts(db, { storeId, from, to }))
+    for (const values of unpack(shift.packed)) readings.push(datedReadingIn(values, shift));
+  return readings;
 };
 
 const lastMeterDates = prepared((db, $) =>
@@ -109,26 +115,31 @@ const lastMeterDates = prepared((db, $) =>
 /** For each machine, the last date before `date` on which its running totals were submitted, or null. */
 export const selectLastMeterDates = ({ db, storeId }, date) => lastMeterDates(db, { storeId, date });
 
-const AMOUNT_OF_SIDE = { inCents: sql`"in1Cents" + "in2Cents"`, outCents: sql`"out1Cents" + "out2Cents"` };
-
-/** By machine: its latest non-zero INs or OUTs before `date`, oldest first. */
-export const selectEarlierAmounts = async ({ db, storeId }, machineIds, side, date) => {
-  if (machineIds.length === 0) return new Map();
-  const latest = withReadings(submittedShifts(db))
-    .select([AMOUNT_OF_SIDE[side].as('cents'), 'businessDate', 'submittedAt', 'staffId'])
-    .where('storeId', '=', storeId)
-    .where('businessDate', '<', date)
-    .whereRef('machineId', '=', 'machines.id')
-    .where(AMOUNT_OF_SIDE[side], '>', sql.lit(0))
+const earlierShifts = prepared((db, $) =>
+  submittedShifts(db)
+    .select('id')
+    .where('storeId', '=', $.storeId)
+    .where('businessDate', '<', $.date)
     .orderBy('businessDate', 'desc')
     .orderBy('submittedAt', 'desc')
     .orderBy('staffId', 'desc')
-    .limit(sql.lit(USUAL_READINGS));
-  const listed = sql`string_agg(cast(cents as text), ',' order by "businessDate", "submittedAt", "staffId")`;
-  const rows = await db
-    .selectFrom('machines')
-    .select(['id', db.selectFrom(latest.as('latest')).select(listed.as('amounts')).as('amounts')])
-    .where('id', 'in', machineIds)
+    .limit($.limit)
+    .offset($.offset),
+);
+/** A page of the reports that were submitted for dates before `date`, latest first. */
+export const selectEarlierShiftIds = async ({ db, storeId }, date, page) =>
+  (await earlierShifts(db, { storeId, date, ...page })).map(({ id }) => id);
+
+/** These machines' INs and OUTs in these reports, in the reports' order. */
+export const selectAmounts = async ({ db }, shiftIds, machineIds) => {
+  const amounts = [sql`"machineId"`, sql`"in1Cents" + "in2Cents"`, sql`"out1Cents" + "out2Cents"`];
+  const shifts = await db
+    .selectFrom('shift_reports as shift')
+    .select(['id', packedReadings(db, amounts).where('machineId', 'in', machineIds).as('packed')])
+    .where('id', 'in', shiftIds)
     .execute();
-  return new Map(rows.map(({ id, amounts }) => [id, amounts?.split(',').map(Number)]));
+  const packedOf = new Map(shifts.map(({ id, packed }) => [id, packed]));
+  return shiftIds
+    .flatMap((id) => unpack(packedOf.get(id)))
+    .map(([machineId, inCents, outCents]) => ({ machineId, inCents, outCents }));
 };

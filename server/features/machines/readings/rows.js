@@ -29,6 +29,35 @@ export const readingIn = (row) => ({
   resetReason: row.resetReason,
 });
 
+export const PACKED_COLUMNS = [...FIGURE_COLUMNS, 'machineId'];
+const AT = Object.fromEntries(PACKED_COLUMNS.map((column, index) => [column, index]));
+
+const metersAt = (values, at) =>
+  (values[at] ?? values[at + 1] ?? values[at + 2] ?? values[at + 3]) === null
+    ? null
+    : {
+        in1Cents: values[at],
+        in2Cents: values[at + 1],
+        out1Cents: values[at + 2],
+        out2Cents: values[at + 3],
+      };
+
+/** As `readingIn`, from the values of `PACKED_COLUMNS`, and with whose it is. */
+export const datedReadingIn = (values, { id, businessDate, staffId, staffName }) => ({
+  machineId: values[AT.machineId],
+  shiftReportId: id,
+  in1Cents: values[AT.in1Cents],
+  in2Cents: values[AT.in2Cents],
+  out1Cents: values[AT.out1Cents],
+  out2Cents: values[AT.out2Cents],
+  metersBefore: metersAt(values, AT.in1BeforeCents),
+  metersNow: metersAt(values, AT.in1NowCents),
+  resetReason: values[AT.resetReason],
+  businessDate,
+  staffId,
+  staffName,
+});
+
 /** The columns that hold what was typed. */
 export const typedColumnsOf = (reading) => ({
   ...Object.fromEntries(
