@@ -50,6 +50,20 @@ for (const hasOtherStore of [false, true]) {
   });
 }
 
+test('so does an erasure that follows before the phone has heard of the deactivation', async ({
+  phone,
+  manager,
+  staff,
+}) => {
+  await typeTwoDrafts(phone, staff);
+  const outage = phone.network.cut();
+  await manager.patch(`/staff/${staff.id}`, { active: false });
+  await manager.post(`/staff/${staff.id}/erase`);
+  outage.stop();
+  await phone.restart();
+  await expect.poll(() => draftDates(phone)).toEqual([YESTERDAY]);
+});
+
 test('an expired session removes no draft', async ({ phone, staff }) => {
   await typeTwoDrafts(phone, staff);
   await phone.expireSession();

@@ -36,7 +36,10 @@ export const setupSchema = body({
 
 export const signInSchema = body({ email, password: currentPassword });
 
-export const refreshSchema = body({ refreshToken: requiredLine(saying('Send the refresh token'), 200) });
+export const refreshSchema = body({
+  refreshToken: requiredLine(saying('Send the refresh token'), 200),
+  userId: id.nullish(),
+});
 
 export const inviteCodeSchema = body({ code });
 

@@ -29,22 +29,19 @@ const sharingOneRun = (task) => {
   };
 };
 
-// An erasure destroys the session, so the server's refusal can no longer say that this was its cause.
-const hasLostAccount = (refusal) =>
-  Boolean(refusal.details.deactivated || session().user?.deletionRequestedAt);
-
 const refreshSession = sharingOneRun((refusedAccessToken, userId) =>
   withTokenLock(async () => {
     const { accessToken, refreshToken } = tokensOf(userId);
     if (accessToken !== refusedAccessToken) return;
     const isSameSession = () => readTokens()?.refreshToken === refreshToken;
     try {
-      const { data } = await http.post('/auth/refresh', { refreshToken }, { anonymous: true });
+      const { data } = await http.post('/auth/refresh', { refreshToken, userId }, { anonymous: true });
       if (!isSameSession()) return;
       await saveTokens({ userId, accessToken: data.accessToken, refreshToken: data.refreshToken });
       await session().setUser(data.user);
     } catch (error) {
-      if (error.status === 401 && isSameSession()) await session().end(error.message, hasLostAccount(error));
+      if (error.status === 401 && isSameSession())
+        await session().end(error.message, Boolean(error.details.deactivated));
       throw error;
     }
   }),

@@ -71,7 +71,12 @@ describe('an expired access token', () => {
     );
     expect(replies.map(({ data }) => data.path)).toEqual(['/a', '/b', '/c']);
     expect(server.requests.filter(({ path }) => path === '/auth/refresh')).toEqual([
-      { method: 'POST', path: '/auth/refresh', token: undefined, text: '{"refreshToken":"refresh-1"}' },
+      {
+        method: 'POST',
+        path: '/auth/refresh',
+        token: undefined,
+        text: JSON.stringify({ refreshToken: 'refresh-1', userId: userWith().id }),
+      },
     ]);
     expect(server.requests.at(-1).text).toBe('{"amountCents":2000}');
     expect(readTokens()).toMatchObject({ accessToken: 'access-2', refreshToken: 'refresh-2' });

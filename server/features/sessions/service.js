@@ -105,10 +105,18 @@ const rotate = async (scope, refreshToken) => {
   return { ...tokens, user: await readUser(scope, userId) };
 };
 
-export const refresh = async (guest, { refreshToken }) => {
+const hasLostEveryStore = async (scope, userId) =>
+  Boolean(await selectUser(scope, userId)) &&
+  (await selectStoresOf(scope, userId)).every(({ active }) => !active);
+
+/** Removal and erasure destroy the session, so only `userId` tells them from an expiry, which leaves drafts alone. */
+export const refresh = async (guest, { refreshToken, userId }) => {
   const session = await writeAccounts(guest, (scope) => rotate(scope, refreshToken));
-  if (!session) throw new AppError('unauthorized');
-  return session;
+  if (session) return session;
+  throw new AppError(
+    'unauthorized',
+    userId && (await hasLostEveryStore(guest, userId)) ? { deactivated: true } : {},
+  );
 };
 
 export const signOut = (caller) => writeAccounts(caller, (scope) => deleteSession(scope, scope.sessionId));

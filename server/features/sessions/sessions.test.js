@@ -184,3 +184,25 @@ test("a stranger's guesses do not shut the owner out", async () => {
   assert.equal(await signInFrom('198.51.100.7', manager, TEST_PASSWORD), 429);
   assert.equal(await signInFrom('198.51.100.8', manager, TEST_PASSWORD), 200);
 });
+
+test('a refused refresh tells a lost store from a session that only ended', async () => {
+  const manager = await server.openStore();
+  const afterDeactivation = [
+    [(id) => manager.delete(`/staff/${id}`), true],
+    [(id) => manager.post(`/staff/${id}/erase`), true],
+    [(id) => manager.patch(`/staff/${id}`, { active: true }), undefined],
+  ];
+  for (const [change, deactivated] of afterDeactivation) {
+    const { id: userId, session } = await manager.hire('Sam Lee');
+    await manager.patch(`/staff/${userId}`, { active: false });
+    await change(userId);
+    const { status, body } = await postAuth(server, 'refresh', {
+      refreshToken: session.refreshToken,
+      userId,
+    });
+    assert.deepEqual([status, body.deactivated], [401, deactivated]);
+  }
+  // A server that has lost its data knows nobody, and the phones then hold the only copies.
+  const unknown = await postAuth(server, 'refresh', { refreshToken: 'unknown', userId: manager.storeId });
+  assert.deepEqual([unknown.status, unknown.body.deactivated], [401, undefined]);
+});
