@@ -38,6 +38,16 @@ module.exports = {
       'android.permission.USE_FINGERPRINT',
     ],
   },
+  // iOS shows these itself, in the phone's language.
+  locales: {
+    es: {
+      ios: {
+        NSCameraUsageDescription: 'La cámara escanea los códigos de los vales y toma tu foto de perfil.',
+        NSLocalNetworkUsageDescription: 'La app se conecta al servidor de tu tienda en esta red.',
+        NSPhotoLibraryUsageDescription: 'Elige una imagen de tu galería como foto de perfil.',
+      },
+    },
+  },
   web: { output: 'single', favicon: './src/assets/favicon.png' },
   plugins: [
     [
@@ -53,6 +63,7 @@ module.exports = {
         photosPermission: 'Choose a picture from your gallery as your profile photo.',
       },
     ],
+    ['expo-localization', { supportedLocales: { ios: ['en', 'es'] } }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     '@react-native-community/datetimepicker',
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],

@@ -52,3 +52,8 @@ test('the Android project pings its connections from before React Native starts'
 test('the Android project lifts async storage’s limit of 6 MB', () => {
   assert.match(read('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=64$/m);
 });
+
+test('iOS asks for permissions in Spanish too, and Android keeps its forms when the phone’s language changes', () => {
+  assert.match(readNamed('ios', 'InfoPlist.strings'), /NSCameraUsageDescription.*La cámara/);
+  assert.match(read('android/app/src/main/AndroidManifest.xml'), /android:configChanges="[^"]*\|locale/);
+});

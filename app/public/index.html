@@ -76,6 +76,8 @@
       <p>Opening the app…</p>
       <a href="">This is taking long. Check the connection and tap here</a>
       <noscript>Turn on JavaScript in this browser to use the app.</noscript>
+      <noscript lang="es">Activa JavaScript en este navegador para usar la app.</noscript>
     </div>
+    <script async src="/launch.js"></script>
   </body>
 </html>

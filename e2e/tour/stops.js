@@ -21,7 +21,7 @@ export const guestStops = {
   ForgotPassword: async (guide) => {
     await guide.visit('/forgot-password', 'sends no mail');
     await guide.phone.network.restore();
-    guide.phone.network.refuse('GET /auth/setup', 200, { isSetUp: true, sendsMail: true }, { times: 1 });
+    guide.phone.network.refuse('GET /auth/setup', 200, { isSetUp: true, sendsMail: true });
     await guide.visit('/forgot-password', 'Send code');
   },
   ResetPassword: (guide) => guide.visit('/reset-password?from=mail', 'a code is on its way'),

@@ -9,17 +9,18 @@ const NOT_TEXT = {
     '^[^a-z]+$',
     '^[A-Z][a-z]+([A-Z/_]|-[A-Z])\\S*$',
     '^(Store Staff|Bearer)$',
-    // SQL and CSS.
+    // SQL, CSS and HTTP headers.
     '^(\\S+ as \\w+|is not|not in)$',
-    '\\dpx|rgba?\\(',
+    '\\dpx|(rgba?|gradient)\\(|display-mode',
+    '^(allow-|default-src|attachment;)|max-age=|charset=',
   ],
   ignoreNames: ['name', 'screen', 'initialRouteName', 'underTab'],
   ignoreFunctions: [
     'saying',
     '{navigate,navigation.*,*.navigate}',
     // For whoever runs the server or writes a program against it.
-    '{Error,log.*,*.log.*}',
-    '{record,*.describe,for{Anyone,Users,Members,Managers,Writers}}',
+    '{log.*,*.log.*}',
+    '{record,*.describe,allowing,addWritingRoutes,for{Anyone,Users,Members,Managers,Writers}}',
   ],
 };
 
@@ -41,10 +42,13 @@ export const catalogRules = {
     '**/*.test.*',
     '**/{testing/**,styles.js,theme.js}',
     'core/language.js',
-    // The command line, the log and CSV files stay in English.
+    // The command line, logs, crash reports and CSV files stay in English.
     'server/features/{backups,check,housekeeping}/**',
     'server/features/exports/*{sheet,Sheet}*.js',
     'server/mail/outbox.js',
+    'app/src/device/crashReportsSentry.js',
+    // Only SQL.
+    'server/features/**/{rows,writtenRows}.js',
   ],
   plugins: { lingui },
   rules: {
@@ -81,4 +85,4 @@ export const catalogRules = {
 export const convertedFolders = catalogNames('es')
   .filter((name) => name.includes('/'))
   .map((name) => `app/src/${name.replace(/^screens\/(?=[A-Z])/, 'screens/member/')}/**/*.{js,jsx}`)
-  .concat('core/**/*.js', 'app/src/hooks/language.jsx');
+  .concat('core/**/*.js', 'app/src/{components,data,device,hooks,http,session}/**/*.{js,jsx}');

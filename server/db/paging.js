@@ -1,4 +1,5 @@
 import { invalidFields } from '#core/errors';
+import { t } from '#core/language';
 import { PAGE_SIZE } from '#core/limits';
 
 /** One more than a page, which shows whether another follows. */
@@ -8,7 +9,7 @@ export const PAGE_PROBE = PAGE_SIZE + 1;
 export const readCursor = (cursor) => {
   if (!cursor) return null;
   const match = /^(\d{1,15}):([^\0]*)$/.exec(Buffer.from(cursor, 'base64url').toString());
-  if (!match) throw invalidFields({ cursor: 'This is not a valid cursor' });
+  if (!match) throw invalidFields({ cursor: t('This is not a valid cursor') });
   return { seq: Number(match[1]), key: match[2] };
 };
 

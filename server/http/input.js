@@ -1,5 +1,6 @@
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { AppError, invalidFields } from '#core/errors';
+import { t } from '#core/language';
 import { MAX_MACHINES } from '#core/limits';
 import { body, businessDate, id } from '#core/schemas/fields';
 
@@ -27,7 +28,7 @@ const refuseLongLists = async (request) => {
   if (!request.routeOptions.schema?.body || Object.getPrototypeOf(request.body) !== Object.prototype) return;
   for (const [field, value] of Object.entries(request.body)) {
     if (value instanceof Object && Object.keys(value).length > MAX_ENTRIES)
-      throw invalidFields({ [field]: 'This list has too many entries' });
+      throw invalidFields({ [field]: t('This list has too many entries') });
   }
 };
 

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { extname, join } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import { AppError } from '#core/errors';
+import { t } from '#core/language';
 import { securePages } from './security.js';
 
 // Expo puts a hash of the contents in the name of each bundle and asset.
@@ -36,6 +37,6 @@ export const serveWebApp = async (app, { webRoot, sentryDsn }) => {
   app.setNotFoundHandler((request, reply) => {
     if (!isAppScreen(request)) throw new AppError('not_found');
     if (isBuilt) return reply.sendFile('index.html');
-    throw new AppError('not_found', { message: 'The web app is not built. The API is under /api/v1' });
+    throw new AppError('not_found', { message: t('The web app is not built. The API is under /api/v1') });
   });
 };

@@ -1,3 +1,4 @@
+import { t } from '#core/language';
 import { INVITATION_DAYS, RESET_CODE_MINUTES } from '#core/limits';
 import { roleLabels } from '#core/messages';
 
@@ -6,21 +7,23 @@ const paragraphs = (...parts) => `${parts.filter(Boolean).join('\n\n')}\n`;
 
 export const invitationMail = ({ email, storeName, role, code, link }) => ({
   to: email,
-  subject: `Join ${storeName} on Store Staff`,
+  subject: t('Join {storeName} on Store Staff', { storeName }),
   text: paragraphs(
-    `You are invited to ${storeName}. Your role: ${roleLabels[role]}.`,
-    link && `Open this link to join:\n${link}`,
-    `In the Store Staff app, your invitation code is:\n${code}`,
-    `It works once, within ${INVITATION_DAYS} days.`,
+    t('You are invited to {storeName}. Your role: {role}.', { storeName, role: roleLabels[role] }),
+    link && t('Open this link to join:\n{link}', { link }),
+    t('In the Store Staff app, your invitation code is:\n{code}', { code }),
+    t('It works once, within {invitationDays} days.', { invitationDays: INVITATION_DAYS }),
   ),
 });
 
 export const passwordResetMail = ({ email, code, link }) => ({
   to: email,
-  subject: 'Reset your Store Staff password',
+  subject: t('Reset your Store Staff password'),
   text: paragraphs(
-    link && `Open this link to choose a new password:\n${link}`,
-    `In the Store Staff app, your reset code is:\n${code}`,
-    `It works once, within ${RESET_CODE_MINUTES} minutes.\nIf you did not ask for it, ignore this message.`,
+    link && t('Open this link to choose a new password:\n{link}', { link }),
+    t('In the Store Staff app, your reset code is:\n{code}', { code }),
+    t('It works once, within {resetCodeMinutes} minutes.\nIf you did not ask for it, ignore this message.', {
+      resetCodeMinutes: RESET_CODE_MINUTES,
+    }),
   ),
 });

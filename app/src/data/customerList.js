@@ -1,4 +1,5 @@
 import { AppError } from '@store-staff/core/errors';
+import { t } from '@store-staff/core/language';
 import { MAX_IMPORT_BYTES } from '@store-staff/core/limits';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -20,13 +21,16 @@ const sendList = (api, { bytes }, config) =>
 export const chooseList = async () => {
   const file = await pickFile(MAX_IMPORT_BYTES).catch(() => {
     throw new AppError('invalid', {
-      message: 'This file could not be opened. Download it, then choose it again',
+      message: t('This file could not be opened. Download it, then choose it again'),
     });
   });
   if (file && !file.bytes) {
     const megabytes = MAX_IMPORT_BYTES / 1024 ** 2;
     throw new AppError('too_large', {
-      message: `This file is over ${megabytes} MB. Remove the other columns, or split it into smaller files`,
+      message: t(
+        'This file is over {megabytes} MB. Remove the other columns, or split it into smaller files',
+        { megabytes },
+      ),
     });
   }
   return file;

@@ -1,4 +1,5 @@
 import { invalidFields } from '@store-staff/core/errors';
+import { t } from '@store-staff/core/language';
 import { useMutation } from '@tanstack/react-query';
 import http from '@/http/client';
 import { useSessionStore } from '@/session/store';
@@ -30,7 +31,9 @@ export const useJoinStore = () =>
     mutationFn: async ({ code, password }) => {
       const invitation = await lookUpInvitation(code);
       if (invitation.email !== session().user.email) {
-        throw invalidFields({ code: `This invitation is for ${invitation.email}. Sign out to accept it` });
+        throw invalidFields({
+          code: t('This invitation is for {email}. Sign out to accept it', { email: invitation.email }),
+        });
       }
       const { data } = await http.post('/auth/accept-invite', { code, password }, { anonymous: true });
       await session().begin(data, invitation.storeId);

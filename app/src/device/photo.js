@@ -1,4 +1,5 @@
 import { AppError } from '@store-staff/core/errors';
+import { t } from '@store-staff/core/language';
 import { MAX_PHOTO_BYTES, PHOTO_SIZE_PX } from '@store-staff/core/limits';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
@@ -48,12 +49,12 @@ const squareBase64 = async (uri) => {
 /** The middle square of a picture as the bytes of a 512 px image, which leaves its location tags behind. */
 export const preparePhoto = async (uri) => {
   const base64 = await squareBase64(uri).catch(() => {
-    throw new AppError('invalid', { message: 'This picture could not be read. Choose another' });
+    throw new AppError('invalid', { message: t('This picture could not be read. Choose another') });
   });
   const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
   if (bytes.length > MAX_PHOTO_BYTES) {
     throw new AppError('too_large', {
-      message: 'This photo is over 2 MB even after resizing. Choose another',
+      message: t('This photo is over 2 MB even after resizing. Choose another'),
     });
   }
   return bytes;

@@ -2,6 +2,7 @@ import { Directory, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
 // Where expo-camera, expo-image-picker and expo-image-manipulator leave their pictures.
+// eslint-disable-next-line lingui/no-unlocalized-strings -- Folder names.
 const FOLDERS = ['Camera', 'ImagePicker', 'ImageManipulator'];
 
 export const removePhotoFiles = async () => {

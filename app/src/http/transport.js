@@ -1,7 +1,7 @@
 import { AppError } from '@store-staff/core/errors';
 import axios from 'axios';
 import { noteServerSilent } from './connection';
-import { isSafeServer, PLAIN_HTTP_REFUSED } from './serverAddress';
+import { isSafeServer, plainHttpRefused } from './serverAddress';
 
 const STATUSES_WITHOUT_BODY = [202, 204];
 const sendRequest = axios.getAdapter(axios.defaults.adapter);
@@ -40,7 +40,7 @@ const noConnection = (config) => {
  * a Wi-Fi sign-in page, a proxy's error page) says nothing about what the server did: it is `no_connection`.
  */
 export const transport = async (config) => {
-  if (!isSafeServer(config.baseURL)) throw new AppError('no_connection', { message: PLAIN_HTTP_REFUSED });
+  if (!isSafeServer(config.baseURL)) throw new AppError('no_connection', { message: plainHttpRefused });
   const response = await sendRequest({ ...config, validateStatus: null }).catch((error) => {
     throw axios.isCancel(error) ? error : noConnection(config);
   });

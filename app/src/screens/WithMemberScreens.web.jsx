@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 import EmptyState from '@/components/molecules/EmptyState/EmptyState';
@@ -21,7 +22,7 @@ const WithMemberScreens = ({ areNeeded, children }) => {
   if (!hasFailed)
     return (
       <ActivityIndicator
-        aria-label="Opening the app"
+        aria-label={t('Opening the app')}
         size="large"
         color={colors.inverse}
         style={styles.waiting}
@@ -32,9 +33,9 @@ const WithMemberScreens = ({ areNeeded, children }) => {
       <EmptyState
         role="alert"
         icon="cloud-offline-outline"
-        title="The app did not finish loading"
-        message="Check the connection, then try again."
-        action={{ label: 'Try again', onPress: () => window.location.reload() }}
+        title={t('The app did not finish loading')}
+        message={t('Check the connection, then try again.')}
+        action={{ label: t('Try again'), onPress: () => window.location.reload() }}
       />
     </Screen>
   );

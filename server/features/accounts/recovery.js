@@ -1,6 +1,7 @@
 import { linkTo } from '#core/codeLinks';
 import { MINUTE_MS } from '#core/dates';
 import { AppError, invalidFields } from '#core/errors';
+import { inLanguage, msg, t } from '#core/language';
 import { writeAccounts } from '#server/db/transactions.js';
 import { passwordResetMail } from '#server/mail/templates.js';
 import { codeDigest } from '#server/secrets.js';
@@ -14,7 +15,7 @@ import { deleteResetsOf, selectReset, selectUser, selectUserByEmail, updateUser 
 
 const MAIL_WINDOW_MS = 15 * MINUTE_MS;
 
-const wrongResetCode = wrongCode('This code is not valid, or has expired. Ask for a new one');
+const wrongResetCode = wrongCode(msg('This code is not valid, or has expired. Ask for a new one'));
 
 /** Null when the e-mail has no account. */
 export const issueResetCode = (context, email) =>
@@ -31,7 +32,7 @@ export const requestPasswordReset = async (guest, { mailer, publicUrl }, { email
   const code = await issueResetCode(guest, email);
   if (!code) return;
   const link = publicUrl && linkTo(publicUrl, 'reset-password', code);
-  await mailer.post(passwordResetMail({ email, code, link }));
+  await mailer.post(inLanguage(guest.language, () => passwordResetMail({ email, code, link })));
 };
 
 const replacePassword = async (scope, user, passwordHash) => {
@@ -62,7 +63,7 @@ export const changePassword = async (caller, { currentPassword, password }) => {
   // When a change is repeated after a lost reply, the new password is already the current one.
   // The refusal is not a 401, which would sign the user out for a slip of the thumb.
   if (!(await isRightPassword(caller, user, currentPassword, password)))
-    throw invalidFields({ currentPassword: 'This is not your current password' });
+    throw invalidFields({ currentPassword: t('This is not your current password') });
   const passwordHash = await hashPassword(password);
   await writeAccounts(caller, async (scope) => {
     if (!(await hasSamePassword(scope, user))) throw new AppError('unauthorized');

@@ -1,3 +1,4 @@
+import { inLanguage, t } from '#core/language';
 import {
   changePasswordSchema,
   forgotPasswordSchema,
@@ -34,9 +35,11 @@ export const accountRoutes = async (api) => {
     }),
     async ({ scope, body }, reply) => {
       await requestPasswordReset(scope, api.context, body);
-      const message = api.context.mailer.sendsMail
-        ? 'If this e-mail has an account, a code is on its way'
-        : 'This server sends no mail. Ask your manager for a reset code';
+      const message = inLanguage(scope.language, () =>
+        api.context.mailer.sendsMail
+          ? t('If this e-mail has an account, a code is on its way')
+          : t('This server sends no mail. Ask your manager for a reset code'),
+      );
       return reply.code(202).send({ message });
     },
   );

@@ -1,4 +1,5 @@
 import { AppError } from '#core/errors';
+import { msg } from '#core/language';
 import { writeAccounts } from '#server/db/transactions.js';
 import { codeDigest, randomCode } from '#server/secrets.js';
 import { startSession } from '../sessions/service.js';
@@ -13,7 +14,7 @@ import {
   selectSetupCode,
 } from '../users/queries.js';
 
-const wrongSetupCode = wrongCode('This is not the set-up code. Open the link that the server printed');
+const wrongSetupCode = wrongCode(msg('This is not the set-up code. Open the link that the server printed'));
 
 const refuseIfSetUp = async (scope) => {
   if (await anyUserExists(scope)) throw new AppError('already_set_up');

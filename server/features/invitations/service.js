@@ -3,6 +3,7 @@ import { setTimeout as after } from 'node:timers/promises';
 import { linkTo } from '#core/codeLinks';
 import { DAY_MS, HOUR_MS } from '#core/dates';
 import { AppError, orNotFound, parseOrThrow } from '#core/errors';
+import { inLanguage, msg, t } from '#core/language';
 import { INVITATION_DAYS } from '#core/limits';
 import { acceptInviteSchema } from '#core/schemas/accounts';
 import { formatStoreMoment } from '#core/storeTime';
@@ -31,11 +32,11 @@ const INVITATIONS_PER_HOUR = 500;
 const MAIL_WAIT_MS = 800;
 
 const wrongInviteCode = wrongCode(
-  'This invitation is not valid, or was used. Ask your manager for a new one',
+  msg('This invitation is not valid, or was used. Ask your manager for a new one'),
 );
 
 const wrongPassword = () => {
-  const message = 'This e-mail already has an account. Enter its password';
+  const message = t('This e-mail already has an account. Enter its password');
   return new AppError('unauthorized', { message, fields: { password: message } });
 };
 
@@ -85,7 +86,9 @@ export const invite = async (manager, { mailer, publicUrl }, invitee) => {
     return createInvitation(scope, invitee);
   });
   const link = publicUrl && linkTo(publicUrl, 'invite', invitation.code);
-  const delivery = mailer.send(invitationMail({ ...invitation, storeName: manager.storeName, link }));
+  const delivery = mailer.send(
+    inLanguage(manager.language, () => invitationMail({ ...invitation, storeName: manager.storeName, link })),
+  );
   const mailed = await (mailer.sendsMail ? Promise.race([delivery, after(MAIL_WAIT_MS, null)]) : delivery);
   return { ...invitation, link, mailed: mailed === true, ...(mailed === null && { mailPending: true }) };
 };

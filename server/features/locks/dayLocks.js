@@ -1,6 +1,7 @@
 // Which dates still take writes.
 import { formatDate } from '#core/dates';
 import { AppError, invalidFields } from '#core/errors';
+import { t } from '#core/language';
 import { preparedRow } from '#server/db/prepared.js';
 
 const ofDate = preparedRow((db, $) =>
@@ -14,7 +15,10 @@ const ofDate = preparedRow((db, $) =>
 export const findLock = ({ db, storeId }, date) => ofDate(db, { storeId, date });
 
 export const dayLocked = (businessDate) =>
-  new AppError('day_locked', { message: `${formatDate(businessDate)} is locked`, businessDate });
+  new AppError('day_locked', {
+    message: () => t('{date} is locked', { date: formatDate(businessDate) }),
+    businessDate,
+  });
 
 export const refuseIfLocked = async (scope, businessDate) => {
   if (await findLock(scope, businessDate)) throw dayLocked(businessDate);
@@ -22,7 +26,9 @@ export const refuseIfLocked = async (scope, businessDate) => {
 
 export const refuseFutureDate = ({ today }, date) => {
   if (date > today)
-    throw invalidFields({ date: `That date is in the future. In the store it is ${formatDate(today)}` });
+    throw invalidFields({
+      date: () => t('That date is in the future. In the store it is {date}', { date: formatDate(today) }),
+    });
 };
 
 export const insertLock = async ({ db, storeId, userId, now }, businessDate, reason) => {

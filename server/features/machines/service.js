@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { AppError, orNotFound } from '#core/errors';
+import { t } from '#core/language';
 import { MAX_MACHINES } from '#core/limits';
 import { foldName } from '#core/text';
 import { writeInStore } from '#server/db/transactions.js';
@@ -12,7 +13,9 @@ const refuseSharedLabels = (machines) => {
   for (const { label } of machines.filter(({ active }) => active)) {
     const folded = foldName(label);
     if (seen.has(folded))
-      throw new AppError('label_taken', { message: `There is already a machine named ${label}` });
+      throw new AppError('label_taken', {
+        message: () => t('There is already a machine named {label}', { label }),
+      });
     seen.add(folded);
   }
 };
@@ -30,7 +33,9 @@ export const addMachines = (scope, wanted) =>
     }));
     const all = [...(await selectMachines(tx)), ...added];
     if (all.length > MAX_MACHINES) {
-      throw new AppError('too_many_machines', { message: `A store has at most ${MAX_MACHINES} machines` });
+      throw new AppError('too_many_machines', {
+        message: () => t('A store has at most {max} machines', { max: MAX_MACHINES }),
+      });
     }
     refuseSharedLabels(all);
     await insertMachines(tx, added);

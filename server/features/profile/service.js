@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { AppError, invalidFields, orNotFound } from '#core/errors';
+import { t } from '#core/language';
 import { writeAccounts } from '#server/db/transactions.js';
 import { selectUser, updateUser } from '../users/queries.js';
 import { photoUrlOf, readUser } from '../users/user.js';
@@ -34,7 +35,7 @@ export const withdrawDeletion = (caller) => changeUser(caller, () => ({ deletion
 
 export const savePhoto = async (caller, bytes = Buffer.alloc(0)) => {
   const contentType = await photoTypeOf(bytes);
-  if (!contentType) throw invalidFields({ photo: 'Send a JPEG, PNG or WebP image' });
+  if (!contentType) throw invalidFields({ photo: t('Send a JPEG, PNG or WebP image') });
 
   // A new id for each upload, so that no cache shows the old picture.
   const id = randomUUID();

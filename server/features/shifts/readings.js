@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { AppError, invalidFields } from '#core/errors';
 import { isReadingComplete, machinesMissingReadings } from '#core/formulas';
+import { t } from '#core/language';
 import { byFigure, figuresGoneBack, kindOfReading, resolveReading } from '#core/readings';
 import { deleteReadings, upsertReadings } from '../machines/readings/queries.js';
 import { typedColumnsOf } from '../machines/readings/rows.js';
@@ -55,7 +56,7 @@ export const refuseUnknownMachines = (machines, readings) => {
   const knownIds = new Set(machines.map(({ id }) => id));
   const index = readings.findIndex(({ machineId }) => !knownIds.has(machineId));
   if (index >= 0)
-    throw invalidFields({ [`readings.${index}.machineId`]: 'This is not a machine of this store' });
+    throw invalidFields({ [`readings.${index}.machineId`]: t('This is not a machine of this store') });
 };
 
 export const refuseUnfinished = (machines, readings) => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DRAWER_FIELDS } from '#core/drawer';
 import { AppError, invalidFields } from '#core/errors';
 import { readingsTotals, SHIFT_FIELDS } from '#core/formulas';
+import { t } from '#core/language';
 import { messages } from '#core/messages';
 import { refuseIfEditedSince } from '#core/versions';
 import { writeInStore } from '#server/db/transactions.js';
@@ -37,7 +38,7 @@ const openForWriting = async (tx, { date, staffId, phoneTime }, sentReadings) =>
 };
 
 const refuseIfStale = (shift, version) =>
-  refuseIfEditedSince(shift, version, 'This report was changed on another phone');
+  refuseIfEditedSince(shift, version, t('This report was changed on another phone'));
 
 const nextRevision = async (tx, shift, figures, readings) => {
   const next = { ...shift, ...figures, ...readingsTotals(readings), id: shift.id ?? randomUUID() };

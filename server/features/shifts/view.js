@@ -2,6 +2,7 @@ import { summarizeCashouts } from '#core/cashoutTotals';
 import { shiftDates } from '#core/dates';
 import { AppError, invalidFields, orNotFound } from '#core/errors';
 import { readingsTotals, shiftTotals } from '#core/formulas';
+import { t } from '#core/language';
 import { SHIFT_LOOKBACK_DAYS } from '#core/limits';
 import { formatStoreMoment } from '#core/storeTime';
 import { readSnapshot } from '#server/db/transactions.js';
@@ -50,7 +51,12 @@ const ownShift = async (scope, date) => {
   if (saved) return saved;
   await refuseFutureReport(scope, date);
   if (!shiftDates(scope.today).includes(date) && !(await findLock(scope, date))) {
-    throw invalidFields({ date: `A shift report is for today or the ${SHIFT_LOOKBACK_DAYS} days before` });
+    throw invalidFields({
+      date: () =>
+        t('A shift report is for today or the {shiftLookbackDays} days before', {
+          shiftLookbackDays: SHIFT_LOOKBACK_DAYS,
+        }),
+    });
   }
   return emptyShift(scope, scope.userId, date);
 };

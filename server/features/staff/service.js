@@ -1,5 +1,6 @@
 import { linkTo } from '#core/codeLinks';
 import { AppError, errorCatalog } from '#core/errors';
+import { t } from '#core/language';
 import { formatStoreMoment } from '#core/storeTime';
 import { recordEvent } from '../audit/queries.js';
 import { eraseUser, removeCopies } from '../erasure/service.js';
@@ -73,7 +74,7 @@ const erase = async (scope, member) => {
   const [orphaned] = await selectStoresLedOnlyBy(scope, member.id);
   if (orphaned?.id === scope.storeId) throw new AppError('last_manager');
   if (orphaned) {
-    const message = 'This person is the only manager of another store, and must hand it over first';
+    const message = t('This person is the only manager of another store, and must hand it over first');
     throw new AppError('last_manager', { message });
   }
   await eraseUser(scope, member);

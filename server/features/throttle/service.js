@@ -1,14 +1,15 @@
 import { AppError } from '#core/errors';
-import { countOf } from '#core/text';
+import { t } from '#core/language';
 import { digest } from '#server/secrets.js';
 import { fromNow } from '#server/time.js';
 import { addAttempt, deleteWindows, selectWindow } from './queries.js';
 
 const tooManyAttempts = ({ clock }, { expiresAt }) => {
   const retryAfterSeconds = Math.max(1, Math.ceil((Date.parse(expiresAt) - clock()) / 1000));
-  const wait = countOf(Math.ceil(retryAfterSeconds / 60), 'minute');
+  const minutes = Math.ceil(retryAfterSeconds / 60);
   return new AppError('too_many_attempts', {
-    message: `Too many attempts. Try again in ${wait}`,
+    message: () =>
+      t('Too many attempts. Try again in {minutes, plural, one {# minute} other {# minutes}}', { minutes }),
     retryAfterSeconds,
   });
 };

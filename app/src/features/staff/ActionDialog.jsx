@@ -1,11 +1,13 @@
+import { t } from '@store-staff/core/language';
 import Dialog from '@/components/molecules/Dialog/Dialog';
 import Notice from '@/components/molecules/Notice/Notice';
 import { useStaffAction } from '@/data/staff';
 
 const lapsing = (count) =>
-  count === 1
-    ? 'The invitation that they sent stops working. Invite that person again if needed.'
-    : `The ${count} invitations that they sent stop working. Invite those people again if needed.`;
+  t(
+    '{count, plural, one {The invitation that they sent stops working. Invite that person again if needed.} other {The # invitations that they sent stop working. Invite those people again if needed.}}',
+    { count },
+  );
 
 /** Asks before one of `actionsFor(person)`, and gives the server's answer to `onDone`. */
 const ActionDialog = ({ action, person, onDone, onClose, children }) => {

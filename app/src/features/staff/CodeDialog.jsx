@@ -1,5 +1,6 @@
 import { linkTo } from '@store-staff/core/codeLinks';
 import { formatCode } from '@store-staff/core/codes';
+import { t } from '@store-staff/core/language';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import Text from '@/components/atoms/Text/Text';
@@ -14,8 +15,8 @@ const QR_QUIET_ZONE_DP = 24;
 
 const share = (text) =>
   shareText(text).then(
-    (outcome) => outcome === 'copied' && showToast('Code and link copied'),
-    () => showToast('Sharing is not available here. Read the code out instead', 'error'),
+    (outcome) => outcome === 'copied' && showToast(t('Code and link copied')),
+    () => showToast(t('Sharing is not available here. Read the code out instead'), 'error'),
   );
 
 /**
@@ -30,19 +31,23 @@ const CodeDialog = ({ title, message, issued, screen, introduce, testID, onClose
     <Dialog
       title={title}
       message={message}
-      closeLabel="Done"
+      closeLabel={t('Done')}
       onClose={onClose}
-      confirm={{ label: 'Share', icon: 'share-outline', onPress: () => share(`${introduce(code)}\n${link}`) }}
+      confirm={{
+        label: t('Share'),
+        icon: 'share-outline',
+        onPress: () => share(`${introduce(code)}\n${link}`),
+      }}
     >
       <View style={styles.code}>
-        <View accessible role="img" aria-label="QR code of the link">
+        <View accessible role="img" aria-label={t('QR code of the link')}>
           <QRCode value={link} size={QR_SIZE_DP} quietZone={QR_QUIET_ZONE_DP} />
         </View>
         <Text selectable numeric variant="title" align="center" testID={testID}>
           {code}
         </Text>
         <Text variant="caption" tone="muted" align="center">
-          {`It works once, until ${issued.expiresAtLabel}.\nIt is not shown again.`}
+          {t('It works once, until {time}.\nIt is not shown again.', { time: issued.expiresAtLabel })}
         </Text>
       </View>
       {children}

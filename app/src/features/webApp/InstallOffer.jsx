@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import Dialog from '@/components/molecules/Dialog/Dialog';
 import RowContent from '@/components/molecules/RowContent/RowContent';
 import { closeInstallOffer, promptToInstall } from '@/device/browser/installing';
@@ -12,32 +13,32 @@ const InstallOffer = ({ way }) => {
     <>
       <OfferCard
         icon="download-outline"
-        title="Install Store Staff"
-        subtitle="Open it from your home screen, even with no signal."
+        title={t('Install Store Staff')}
+        subtitle={t('Open it from your home screen, even with no signal.')}
         error={sync.error}
-        accept={{ label: 'Install', busy: sync.isPending, onPress: install }}
+        accept={{ label: t('Install'), busy: sync.isPending, onPress: install }}
         onDecline={closeInstallOffer}
       />
       <Dialog
         visible={sync.isSuccess}
-        title="Install in three steps"
-        closeLabel="Done"
+        title={t('Install in three steps')}
+        closeLabel={t('Done')}
         onClose={closeInstallOffer}
       >
         <RowContent
           icon="share-outline"
-          title="1. Tap Share"
-          subtitle="It is in the browser’s bar or its ••• menu."
+          title={t('1. Tap Share')}
+          subtitle={t('It is in the browser’s bar or its ••• menu.')}
         />
         <RowContent
           icon="add-circle-outline"
-          title="2. Tap Add to Home Screen"
-          subtitle="Scroll down the list to find it."
+          title={t('2. Tap Add to Home Screen')}
+          subtitle={t('Scroll down the list to find it.')}
         />
         <RowContent
           icon="log-in-outline"
-          title="3. Open it and sign in"
-          subtitle="Your drafts will be there. Use the new icon from now on."
+          title={t('3. Open it and sign in')}
+          subtitle={t('Your drafts will be there. Use the new icon from now on.')}
         />
       </Dialog>
     </>

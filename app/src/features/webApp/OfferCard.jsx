@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { StyleSheet } from 'react-native';
 import Button from '@/components/atoms/Button/Button';
 import Row from '@/components/atoms/Row/Row';
@@ -11,7 +12,7 @@ const OfferCard = ({ error, accept, onDecline, ...words }) => (
     {error ? <Notice tone="waiting" message={error.message} /> : null}
     <Row wrap>
       {onDecline ? (
-        <Button compact variant="outline" label="No thanks" onPress={onDecline} style={styles.button} />
+        <Button compact variant="outline" label={t('No thanks')} onPress={onDecline} style={styles.button} />
       ) : null}
       <Button compact style={styles.button} {...accept} />
     </Row>

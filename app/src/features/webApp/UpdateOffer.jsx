@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { activateNewVersion } from '@/device/browser/versions';
 import OfferCard from './OfferCard';
 import { useSyncFirst } from './useSyncFirst';
@@ -9,10 +10,10 @@ const UpdateOffer = () => {
   return (
     <OfferCard
       icon="arrow-up-circle-outline"
-      title="A new version is ready"
-      subtitle="It takes a moment, and you stay signed in."
+      title={t('A new version is ready')}
+      subtitle={t('It takes a moment, and you stay signed in.')}
       error={error}
-      accept={{ label: 'Update', busy: isPending, onPress: update }}
+      accept={{ label: t('Update'), busy: isPending, onPress: update }}
     />
   );
 };

@@ -1,4 +1,5 @@
 import { formatDate } from '@store-staff/core/dates';
+import { t } from '@store-staff/core/language';
 import { useMutation } from '@tanstack/react-query';
 import { isSynced, refusalOf } from '@/features/drafts/logic/draft';
 import { storedDraftsFor } from '@/features/drafts/sync';
@@ -13,7 +14,9 @@ const syncStore = async ({ id }) => {
   );
   if (left)
     throw new Error(
-      `Your report for ${formatDate(left.date, 'long')} has not synced. Try again once it has.`,
+      t('Your report for {date} has not synced. Try again once it has.', {
+        date: formatDate(left.date, 'long'),
+      }),
     );
 };
 

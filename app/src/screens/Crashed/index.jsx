@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import EmptyState from '@/components/molecules/EmptyState/EmptyState';
 import Screen from '@/components/molecules/Screen/Screen';
 
@@ -7,9 +8,11 @@ const Crashed = ({ onRestart }) => (
       role="alert"
       tone="bad"
       icon="warning-outline"
-      title="This screen stopped working"
-      message="Your report drafts are kept. If you were saving a cashout, check the customer's history before you pay or save it again."
-      action={{ label: 'Back to Home', icon: 'home-outline', onPress: onRestart }}
+      title={t('This screen stopped working')}
+      message={t(
+        "Your report drafts are kept. If you were saving a cashout, check the customer's history before you pay or save it again.",
+      )}
+      action={{ label: t('Back to Home'), icon: 'home-outline', onPress: onRestart }}
     />
   </Screen>
 );

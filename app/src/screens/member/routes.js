@@ -1,3 +1,5 @@
+import { msg, translated } from '@store-staff/core/language';
+
 /**
  * Every signed-in screen, one row each. `path` is its deep link, and `load` defers its code until it opens.
  *
@@ -7,12 +9,12 @@
  * - `withoutStore`: an account that has no store may open it too.
  */
 // prettier-ignore
-export const routes = [
-  { name: 'Home', path: '', load: () => require('./Home'), tab: { label: 'Home', icon: 'home' } },
-  { name: 'Customers', path: 'customers', load: () => require('./Customers'), tab: { label: 'Customers', icon: 'people' } },
-  { name: 'Cashout', path: 'cashout', load: () => require('./Cashout'), tab: { label: 'Cashout', icon: 'cash' } },
-  { name: 'ShiftReport', path: 'shift', load: () => require('./ShiftReport'), tab: { label: 'Shift', icon: 'document-text' } },
-  { name: 'Profile', path: 'profile', load: () => require('./Profile'), tab: { label: 'Profile', icon: 'person' }, withoutStore: true },
+export const routes = translated([
+  { name: 'Home', path: '', load: () => require('./Home'), tab: { label: msg('Home'), icon: 'home' } },
+  { name: 'Customers', path: 'customers', load: () => require('./Customers'), tab: { label: msg('Customers'), icon: 'people' } },
+  { name: 'Cashout', path: 'cashout', load: () => require('./Cashout'), tab: { label: msg('Cashout'), icon: 'cash' } },
+  { name: 'ShiftReport', path: 'shift', load: () => require('./ShiftReport'), tab: { label: msg('Shift'), icon: 'document-text' } },
+  { name: 'Profile', path: 'profile', load: () => require('./Profile'), tab: { label: msg('Profile'), icon: 'person' }, withoutStore: true },
 
   // Cashouts
   { name: 'CustomerDetail', path: 'customers/:customerId', load: () => require('./CustomerDetail') },
@@ -51,7 +53,7 @@ export const routes = [
   { name: 'JoinStore', path: 'invite', load: () => require('./JoinStore'), withoutStore: true },
   { name: 'ResetPassword', path: 'reset-password', load: () => require('@/screens/guest/ResetPassword'), withoutStore: true },
   { name: 'AccessDenied', path: 'access-denied', load: () => require('./AccessDenied') },
-];
+]);
 
 /** Options for `navigate`. A tab comes back as it was left, but Shift works out afresh which date is due. */
 export const returningTo = (name) => ({ merge: name !== 'ShiftReport' });

@@ -1,4 +1,5 @@
 import { nameKeys } from '#core/customerSearch';
+import { msg, translated } from '#core/language';
 import { MAX_IMPORT_ROWS, MAX_NAME_LENGTH, MAX_NOTE_LENGTH, PHONE_DIGITS } from '#core/limits';
 import { notedCustomerSchema } from '#core/schemas/customers';
 import { digitsOf } from '#core/text';
@@ -8,24 +9,27 @@ import { refusal, REFUSALS } from './refusals.js';
 
 const SHOWN_LENGTH = 60;
 
-const NOT_ONE_NUMBER = 'Write the phone as one number, with no letters or extension';
-const PROBLEMS = {
+const NOT_ONE_NUMBER = msg('Write the phone as one number, with no letters or extension');
+const PROBLEMS = translated({
   name: {
-    too_small: 'The name is missing',
-    too_big: `The name is longer than ${MAX_NAME_LENGTH} characters`,
+    too_small: msg('The name is missing'),
+    too_big: msg('The name is longer than {max} characters', { max: MAX_NAME_LENGTH }),
   },
   phone: {
-    too_small: 'The phone number is missing',
+    too_small: msg('The phone number is missing'),
     too_big: NOT_ONE_NUMBER,
     invalid_format: NOT_ONE_NUMBER,
   },
-  note: { too_big: `The note is longer than ${MAX_NOTE_LENGTH} characters` },
-};
-const DAMAGED = 'Some letters were damaged by a wrong encoding before the file was saved. Type them again';
-const NOT_TEXT = 'A cell holds a date or a formula’s error. Type the name and the phone again as text';
-const TOTAL = 'This row holds a total, not a customer';
-const SHIFTED =
-  'This row has more cells than there are headings. Put quotation marks around text with a comma in it';
+  note: { too_big: msg('The note is longer than {max} characters', { max: MAX_NOTE_LENGTH }) },
+});
+const DAMAGED = msg(
+  'Some letters were damaged by a wrong encoding before the file was saved. Type them again',
+);
+const NOT_TEXT = msg('A cell holds a date or a formula’s error. Type the name and the phone again as text');
+const TOTAL = msg('This row holds a total, not a customer');
+const SHIFTED = msg(
+  'This row has more cells than there are headings. Put quotation marks around text with a comma in it',
+);
 
 // What is left of é or ’ once UTF-8 has been opened as another encoding, or another encoding as UTF-8.
 const DAMAGED_LETTERS = /\ufffd|[ÃÂ][\u0080-\u00bf‰‘“šœ]|â€|√[°©≠≥∫±]/;
@@ -43,13 +47,13 @@ const couldBePhone = (text) => digitsOf(text).length >= PHONE_DIGITS.min;
 
 const misreading = (cells, header, typed) => {
   const read = [...header.name, ...header.phone].map((column) => cells[column]);
-  if (read.some((cell) => cell instanceof Date || FORMULA_ERROR.test(cell))) return NOT_TEXT;
-  if (/^(grand |sub)?total(s|es)?:?$/i.test(typed.name)) return TOTAL;
-  if (DAMAGED_LETTERS.test(typed.name + typed.note)) return DAMAGED;
-  if (typed.phone.split('/').filter(couldBePhone).length > 1) return NOT_ONE_NUMBER;
+  if (read.some((cell) => cell instanceof Date || FORMULA_ERROR.test(cell))) return NOT_TEXT();
+  if (/^(grand |sub)?total(s|es)?:?$/i.test(typed.name)) return TOTAL();
+  if (DAMAGED_LETTERS.test(typed.name + typed.note)) return DAMAGED();
+  if (typed.phone.split('/').filter(couldBePhone).length > 1) return NOT_ONE_NUMBER();
   // A stray separator before the phone shows itself there. One after it would cut a name short unnoticed.
   const endsWithText = Math.max(...header.name, ...header.note) > Math.min(...header.phone);
-  return endsWithText && cells.slice(header.headings.length).some(Boolean) ? SHIFTED : null;
+  return endsWithText && cells.slice(header.headings.length).some(Boolean) ? SHIFTED() : null;
 };
 
 const readRow = ({ row, cells }, header) => {

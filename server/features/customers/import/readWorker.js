@@ -1,8 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { parentPort, workerData } from 'node:worker_threads';
+import { readLanguageWith } from '#core/language';
+import '#server/language.js';
 import { readList } from './readList.js';
 
-const list = await readList(workerData);
+// This thread serves one request.
+readLanguageWith(() => workerData.language);
+
+const list = await readList(workerData.bytes);
 
 // With names and ids both in order, a transaction writes a few pages of each index instead of hundreds.
 const ids = list.customers.map(() => randomUUID()).sort();

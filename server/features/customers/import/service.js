@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
 import pLimit from 'p-limit';
+import { ENGLISH } from '#core/language';
 import { isSamePhone, phoneEnding } from '#core/phones';
 import { writeInStore } from '#server/db/transactions.js';
 import { recordEvent } from '../../audit/queries.js';
@@ -19,9 +20,9 @@ const SAMPLE_SIZE = 3;
 const inTurn = pLimit(1);
 
 // In a thread with a heap of its own: a few kilobytes of workbook can describe billions of cells.
-const readInWorker = async (bytes) => {
+const readInWorker = async (bytes, language = ENGLISH) => {
   const worker = new Worker(new URL('./readWorker.js', import.meta.url), {
-    workerData: bytes,
+    workerData: { bytes, language },
     resourceLimits: READER_LIMITS,
   });
   try {
@@ -29,8 +30,8 @@ const readInWorker = async (bytes) => {
     return list;
   } catch (error) {
     if (['ERR_WORKER_OUT_OF_MEMORY', 'ABORT_ERR'].includes(error.code)) throw refusal(REFUSALS.tooMuch);
-    // An error loses its class on the way out of a thread.
-    throw error.code === 'invalid' ? refusal(error.message) : error;
+    // An error loses its class on the way out of a thread. Its message is in the request's language already.
+    throw error.code === 'invalid' ? refusal(() => error.message) : error;
   } finally {
     await worker.terminate();
   }
@@ -95,7 +96,7 @@ const addAll = async (scope, newcomers, lastSeq) => {
 
 export const importCustomers = (scope, bytes, { preview }) =>
   inTurn(async () => {
-    const { customers, problems, columns } = await readInWorker(bytes);
+    const { customers, problems, columns } = await readInWorker(bytes, scope.language);
     const lastSeq = await selectLastSeq(scope);
     const newcomers = await findNewcomers(scope, customers);
     const added = preview ? newcomers.length : await addAll(scope, newcomers, lastSeq);

@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { View } from 'react-native';
 import Gradient from '@/components/atoms/Gradient/Gradient';
 import Photo from '@/components/atoms/Photo/Photo';
@@ -17,7 +18,7 @@ const Avatar = ({ name, photoUri, large }) => {
   if (photoUri) {
     return (
       <View style={shape}>
-        <Photo uri={photoUri} label={`Photo of ${name}`} style={styles.photo} />
+        <Photo uri={photoUri} label={t('Photo of {name}', { name })} style={styles.photo} />
       </View>
     );
   }

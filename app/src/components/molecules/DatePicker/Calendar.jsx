@@ -1,4 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
+import { useLanguage } from '@/hooks/language';
 import { useLayout } from '@/hooks/scaling';
 import { colors } from '@/theme';
 import { atLocalNoon, localDateOf } from './localNoon';
@@ -9,6 +10,7 @@ const Calendar = ({ value, min, max, onChange }) => (
     testID="calendar"
     mode="date"
     display={useLayout().isNarrow ? 'spinner' : 'inline'}
+    locale={useLanguage()}
     themeVariant="light"
     accentColor={colors.action}
     value={atLocalNoon(value)}

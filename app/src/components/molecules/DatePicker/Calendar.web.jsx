@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { unstable_createElement as createElement } from 'react-native-web';
 import { styles } from './styles';
 
@@ -5,7 +6,7 @@ import { styles } from './styles';
 const Calendar = ({ value, min, max, onChange }) =>
   createElement('input', {
     type: 'date',
-    'aria-label': 'Date',
+    'aria-label': t('Date'),
     value,
     min,
     max,

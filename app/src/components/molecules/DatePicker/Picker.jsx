@@ -1,13 +1,14 @@
 import { formatDate } from '@store-staff/core/dates';
+import { t } from '@store-staff/core/language';
 import { businessDate } from '@store-staff/core/schemas/fields';
 import { useState } from 'react';
 import Dialog from '@/components/molecules/Dialog/Dialog';
 import Calendar from './Calendar';
 
 const problemWith = (date, min, max) => {
-  if (!businessDate.safeParse(date).success) return 'Enter a whole date';
-  if (min && date < min) return `The earliest date is ${formatDate(min, 'withYear')}`;
-  if (max && date > max) return `The latest date is ${formatDate(max, 'withYear')}`;
+  if (!businessDate.safeParse(date).success) return t('Enter a whole date');
+  if (min && date < min) return t('The earliest date is {date}', { date: formatDate(min, 'withYear') });
+  if (max && date > max) return t('The latest date is {date}', { date: formatDate(max, 'withYear') });
   return null;
 };
 
@@ -26,7 +27,7 @@ const Picker = ({ title, value, min, max, onPick, onClose }) => {
     <Dialog
       title={title}
       error={wasRefused && problem}
-      confirm={{ label: 'Choose', onPress: choose }}
+      confirm={{ label: t('Choose'), onPress: choose }}
       onClose={onClose}
     >
       <Calendar value={date} min={min} max={max} onChange={setDate} />

@@ -1,4 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
+import { t } from '@store-staff/core/language';
 import { useCallback, useContext, useSyncExternalStore } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,7 +31,7 @@ const OpenDialog = ({
   error,
   confirm,
   onClose,
-  closeLabel = confirm ? 'Cancel' : 'Close',
+  closeLabel = confirm ? t('Cancel') : t('Close'),
   closesWhileBusy = false,
   children,
 }) => {

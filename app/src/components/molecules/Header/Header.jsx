@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Gradient from '@/components/atoms/Gradient/Gradient';
@@ -14,7 +15,9 @@ const Header = ({ title, subtitle, onSubtitlePress, subtitleLabel, onBack, right
     <Gradient style={clearOf(insets)}>
       <View style={styles.bar}>
         <ScaleLimit value={maxScale.bar}>
-          {onBack ? <IconButton icon="chevron-back" label="Back" tone="inverse" onPress={onBack} /> : null}
+          {onBack ? (
+            <IconButton icon="chevron-back" label={t('Back')} tone="inverse" onPress={onBack} />
+          ) : null}
           <View style={styles.titles}>
             <Text role="heading" variant="title" tone="inverse" numberOfLines={2}>
               {title}

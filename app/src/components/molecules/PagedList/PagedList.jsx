@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { t } from '@store-staff/core/language';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import Button from '@/components/atoms/Button/Button';
@@ -15,10 +16,10 @@ const FOLLOW_DATA = { disabled: true };
 
 const Footer = ({ query }) => {
   if (query.isFetchingNextPage) {
-    return <ActivityIndicator color={colors.brand} aria-label="Loading more" style={styles.cell} />;
+    return <ActivityIndicator color={colors.brand} aria-label={t('Loading more')} style={styles.cell} />;
   }
   return query.isFetchNextPageError ? (
-    <Button variant="link" icon="refresh" label="Load more" onPress={() => query.fetchNextPage()} />
+    <Button variant="link" icon="refresh" label={t('Load more')} onPress={() => query.fetchNextPage()} />
   ) : null;
 };
 

@@ -1,9 +1,11 @@
+import { t } from '@store-staff/core/language';
 import EmptyState from '@/components/molecules/EmptyState/EmptyState';
 import { canOpenSettings, openSettings } from '@/device/systemSettings';
 
-const WAY_BACK = canOpenSettings
-  ? 'Allow it in the phone’s settings.'
-  : 'Allow it in this site’s settings, behind the icon beside the browser’s address.';
+const wayBack = () =>
+  canOpenSettings
+    ? t('Allow it in the phone’s settings.')
+    : t('Allow it in this site’s settings, behind the icon beside the browser’s address.');
 
 /** Says why a permission is needed. `denied` means that the system will not ask again, so settings must. */
 const PermissionExplainer = ({
@@ -11,7 +13,7 @@ const PermissionExplainer = ({
   title,
   message,
   denied,
-  allowLabel = 'Continue',
+  allowLabel = t('Continue'),
   onAllow,
   children,
 }) => (
@@ -19,11 +21,11 @@ const PermissionExplainer = ({
     icon={icon}
     tone={denied ? 'waiting' : 'info'}
     title={title}
-    message={denied ? `${message} ${WAY_BACK}` : message}
+    message={denied ? `${message} ${wayBack()}` : message}
     action={
       denied && canOpenSettings
-        ? { label: 'Open settings', icon: 'settings-outline', onPress: () => openSettings() }
-        : { label: denied ? 'Try again' : allowLabel, onPress: () => onAllow() }
+        ? { label: t('Open settings'), icon: 'settings-outline', onPress: () => openSettings() }
+        : { label: denied ? t('Try again') : allowLabel, onPress: () => onAllow() }
     }
   >
     {children}

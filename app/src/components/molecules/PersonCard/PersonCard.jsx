@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { roleLabels } from '@store-staff/core/messages';
 import { View } from 'react-native';
 import Avatar from '@/components/atoms/Avatar/Avatar';
@@ -25,7 +26,7 @@ const PersonCard = ({ person, role, photoUri, children }) => (
           />
         ) : null}
         {person.active === false && (
-          <Pill icon="pause-circle-outline" label={person.erasedAt ? 'Erased' : 'Inactive'} />
+          <Pill icon="pause-circle-outline" label={person.erasedAt ? t('Erased') : t('Inactive')} />
         )}
         {children}
       </Row>

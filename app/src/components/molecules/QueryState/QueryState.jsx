@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { ActivityIndicator, View } from 'react-native';
 import EmptyState from '@/components/molecules/EmptyState/EmptyState';
 import StaleNotice, { isOffline } from '@/components/molecules/StaleNotice/StaleNotice';
@@ -19,8 +20,8 @@ const QueryState = ({ query, children }) => {
       <EmptyState
         role="alert"
         icon="search-outline"
-        title="Not found"
-        message="The link is wrong, or it belongs to another store."
+        title={t('Not found')}
+        message={t('The link is wrong, or it belongs to another store.')}
       />
     );
   }
@@ -31,15 +32,20 @@ const QueryState = ({ query, children }) => {
         role="alert"
         tone={offline ? 'waiting' : 'bad'}
         icon={offline ? 'cloud-offline-outline' : 'warning-outline'}
-        title={offline ? 'No connection' : 'This could not be loaded'}
-        message={offline ? 'Check the Wi-Fi or mobile data, then try again.' : query.error.message}
-        action={{ label: 'Try again', variant: 'outline', icon: 'refresh', onPress: () => query.refetch() }}
+        title={offline ? t('No connection') : t('This could not be loaded')}
+        message={offline ? t('Check the Wi-Fi or mobile data, then try again.') : query.error.message}
+        action={{
+          label: t('Try again'),
+          variant: 'outline',
+          icon: 'refresh',
+          onPress: () => query.refetch(),
+        }}
       />
     );
   }
   return (
     <View style={styles.loading}>
-      <ActivityIndicator size="large" color={colors.brand} aria-label="Loading" />
+      <ActivityIndicator size="large" color={colors.brand} aria-label={t('Loading')} />
     </View>
   );
 };

@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { View } from 'react-native';
 import Icon from '@/components/atoms/Icon/Icon';
 import IconButton from '@/components/atoms/IconButton/IconButton';
@@ -27,7 +28,7 @@ const SearchField = ({ label, value, onChangeText, style, ...props }) => (
     {value ? (
       <IconButton
         icon="close-circle"
-        label="Clear"
+        label={t('Clear')}
         tone="muted"
         onPress={() => onChangeText('')}
         style={styles.clear}

@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import Notice from '@/components/molecules/Notice/Notice';
 
 export const isOffline = (query) => query.isPaused || query.error?.code === 'no_connection';
@@ -8,9 +9,9 @@ const StaleNotice = ({ query }) =>
     <Notice
       tone="waiting"
       icon={isOffline(query) ? 'cloud-offline-outline' : 'warning-outline'}
-      title={isOffline(query) ? 'Offline' : query.error.message}
-      message="This is what was last loaded, and it may have changed since."
-      action={{ label: 'Refresh', busy: query.isFetching, onPress: () => query.refetch() }}
+      title={isOffline(query) ? t('Offline') : query.error.message}
+      message={t('This is what was last loaded, and it may have changed since.')}
+      action={{ label: t('Refresh'), busy: query.isFetching, onPress: () => query.refetch() }}
     />
   ) : null;
 

@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { useId, useState } from 'react';
 import { View } from 'react-native';
 import FieldMessage from '@/components/atoms/FieldMessage/FieldMessage';
@@ -33,7 +34,7 @@ const TextField = ({ label, hideLabel, error, hint, password, multiline, style, 
         {password && (
           <IconButton
             icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
-            label={isRevealed ? 'Hide what is typed' : 'Show what is typed'}
+            label={isRevealed ? t('Hide what is typed') : t('Show what is typed')}
             tone="muted"
             onPress={() => setRevealed(!isRevealed)}
             style={styles.reveal}

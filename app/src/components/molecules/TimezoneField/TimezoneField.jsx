@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { useState } from 'react';
 import { View } from 'react-native';
 import FieldMessage from '@/components/atoms/FieldMessage/FieldMessage';
@@ -16,10 +17,10 @@ const Picker = ({ value, onChoose, onClose }) => {
   const [typed, setTyped] = useState('');
   const found = findTimezones(typed);
   return (
-    <Dialog title="Choose a timezone" closeLabel="Cancel" onClose={onClose}>
-      <SearchField label="Search by city" value={typed} onChangeText={setTyped} />
+    <Dialog title={t('Choose a timezone')} closeLabel={t('Cancel')} onClose={onClose}>
+      <SearchField label={t('Search by city')} value={typed} onChangeText={setTyped} />
       <View style={styles.results}>
-        <View role="radiogroup" aria-label="Timezones">
+        <View role="radiogroup" aria-label={t('Timezones')}>
           {found.slice(0, MAX_SHOWN).map((timezone) => (
             <CheckRow
               key={timezone}
@@ -31,10 +32,12 @@ const Picker = ({ value, onChoose, onClose }) => {
           ))}
         </View>
         {found.length === 0 && (
-          <Text tone="muted">No match. Try the nearest large city that keeps the same time.</Text>
+          <Text tone="muted">{t('No match. Try the nearest large city that keeps the same time.')}</Text>
         )}
         {found.length > MAX_SHOWN && (
-          <Text variant="caption" tone="muted">{`Type to search ${found.length - MAX_SHOWN} more`}</Text>
+          <Text variant="caption" tone="muted">
+            {t('Type to search {count} more', { count: found.length - MAX_SHOWN })}
+          </Text>
         )}
       </View>
     </Dialog>
@@ -42,9 +45,9 @@ const Picker = ({ value, onChoose, onClose }) => {
 };
 
 /** Takes a text field's props, so that `<FormField as={TimezoneField} />` binds it. */
-const TimezoneField = ({ ref, label = 'Timezone', value, onChangeText, error }) => {
+const TimezoneField = ({ ref, label = t('Timezone'), value, onChangeText, error }) => {
   const [isOpen, setOpen] = useState(false);
-  const shown = value ? describeTimezone(value) : 'Choose…';
+  const shown = value ? describeTimezone(value) : t('Choose…');
   const choose = (timezone) => {
     onChangeText(timezone);
     setOpen(false);
@@ -60,7 +63,7 @@ const TimezoneField = ({ ref, label = 'Timezone', value, onChangeText, error }) 
         </Text>
         <Icon name="chevron-down" tone="muted" />
       </Touchable>
-      <FieldMessage error={error} hint="Dates and times follow this clock, on every phone." />
+      <FieldMessage error={error} hint={t('Dates and times follow this clock, on every phone.')} />
       {isOpen && <Picker value={value} onChoose={choose} onClose={() => setOpen(false)} />}
     </View>
   );

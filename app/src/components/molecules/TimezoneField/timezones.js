@@ -1,6 +1,8 @@
+import { msg, translated } from '@store-staff/core/language';
 import { foldName } from '@store-staff/core/text';
 
 // The zones of the IANA database's zone.tab (public domain). Hermes has no Intl.supportedValuesOf.
+/* eslint-disable lingui/no-unlocalized-strings -- Identifiers. */
 const PLACES = {
   Africa: `
     Abidjan Accra Addis_Ababa Algiers Asmara Bamako Bangui Banjul Bissau Blantyre Brazzaville Bujumbura
@@ -56,17 +58,18 @@ const PLACES = {
     Norfolk Noumea Pago_Pago Palau Pitcairn Pohnpei Port_Moresby Rarotonga Saipan Tahiti Tarawa
     Tongatapu Wake Wallis`,
 };
+/* eslint-enable lingui/no-unlocalized-strings */
 
 // Offered first, and found by the names that people use for them.
-const FAMILIAR_NAMES = {
-  'America/New_York': 'Eastern Time',
-  'America/Chicago': 'Central Time',
-  'America/Denver': 'Mountain Time',
-  'America/Phoenix': 'Arizona Time',
-  'America/Los_Angeles': 'Pacific Time',
-  'America/Anchorage': 'Alaska Time',
-  'Pacific/Honolulu': 'Hawaii Time',
-};
+const FAMILIAR_NAMES = translated({
+  'America/New_York': msg('Eastern Time'),
+  'America/Chicago': msg('Central Time'),
+  'America/Denver': msg('Mountain Time'),
+  'America/Phoenix': msg('Arizona Time'),
+  'America/Los_Angeles': msg('Pacific Time'),
+  'America/Anchorage': msg('Alaska Time'),
+  'Pacific/Honolulu': msg('Hawaii Time'),
+});
 
 const TIMEZONES = [
   ...new Set([
@@ -86,5 +89,5 @@ export const describeTimezone = (timezone) =>
 
 export const findTimezones = (typed) => {
   const wanted = foldName(withSpaces(typed));
-  return TIMEZONES.filter((timezone) => describeTimezone(timezone).toLowerCase().includes(wanted));
+  return TIMEZONES.filter((timezone) => foldName(describeTimezone(timezone)).includes(wanted));
 };

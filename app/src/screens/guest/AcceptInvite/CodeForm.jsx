@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { inviteCodeSchema } from '@store-staff/core/schemas/accounts';
 import FormField from '@/components/molecules/FormField/FormField';
 import Notice from '@/components/molecules/Notice/Notice';
@@ -17,12 +18,12 @@ const CodeForm = ({ title, linkProblem, onFound }) => {
     <GuestForm
       title={title}
       form={form}
-      action="Continue"
-      busyLabel="Checking…"
+      action={t('Continue')}
+      busyLabel={t('Checking…')}
       above={linkProblem ? <Notice tone="bad" message={linkProblem} /> : null}
-      intro="Enter the code that your manager gave you, or the one in your invitation e-mail."
+      intro={t('Enter the code that your manager gave you, or the one in your invitation e-mail.')}
     >
-      <FormField {...form.field('code')} {...codeField} label="Invitation code" autoFocus />
+      <FormField {...form.field('code')} {...codeField} label={t('Invitation code')} autoFocus />
     </GuestForm>
   );
 };

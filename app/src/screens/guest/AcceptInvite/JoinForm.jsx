@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { roleLabels } from '@store-staff/core/messages';
 import { acceptInviteSchema, joinStoreSchema } from '@store-staff/core/schemas/accounts';
 import FormField from '@/components/molecules/FormField/FormField';
@@ -14,20 +15,25 @@ const JoinForm = ({ title, invitation: { code, storeId, storeName, email, role, 
     schema: (hasAccount ? joinStoreSchema : acceptInviteSchema).omit({ code: true }),
     defaultValues: { displayName: '', password: '' },
     send: (values) => accept.mutateAsync({ ...values, code }),
-    whenUnreachable:
+    whenUnreachable: t(
       'No connection. Try again; if the invitation is then used up, sign in with this password.',
+    ),
   });
 
   return (
     <GuestForm
       title={title}
       form={form}
-      action="Join store"
-      busyLabel="Joining…"
+      action={t('Join store')}
+      busyLabel={t('Joining…')}
       above={
-        <ListCard icon="storefront-outline" title={storeName} subtitle={`Your role: ${roleLabels[role]}`} />
+        <ListCard
+          icon="storefront-outline"
+          title={storeName}
+          subtitle={t('Your role: {role}', { role: roleLabels[role] })}
+        />
       }
-      intro={hasAccount ? 'This e-mail already has an account. Enter its password to join.' : null}
+      intro={hasAccount ? t('This e-mail already has an account. Enter its password to join.') : null}
     >
       <TextField {...emailField} value={email} readOnly />
       {!hasAccount && <FormField {...form.field('displayName', 'password')} {...nameField} />}

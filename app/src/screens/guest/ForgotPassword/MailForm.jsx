@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { forgotPasswordSchema } from '@store-staff/core/schemas/accounts';
 import FormField from '@/components/molecules/FormField/FormField';
 import { useForgotPassword } from '@/data/account';
@@ -19,10 +20,10 @@ const MailForm = ({ title, enterCode }) => {
     <GuestForm
       title={title}
       form={form}
-      action="Send code"
-      busyLabel="Sending…"
-      intro="Enter the e-mail that you sign in with. Your manager can also show you a reset code."
-      links={[{ label: 'I already have a code', onPress: () => enterCode() }]}
+      action={t('Send code')}
+      busyLabel={t('Sending…')}
+      intro={t('Enter the e-mail that you sign in with. Your manager can also show you a reset code.')}
+      links={[{ label: t('I already have a code'), onPress: () => enterCode() }]}
     >
       <FormField {...form.field('email')} {...emailField} autoFocus />
     </GuestForm>

@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import EmptyState from '@/components/molecules/EmptyState/EmptyState';
 import QueryState from '@/components/molecules/QueryState/QueryState';
 import Screen from '@/components/molecules/Screen/Screen';
@@ -6,7 +7,7 @@ import MailForm from './MailForm';
 
 const ForgotPassword = ({ navigation }) => {
   const status = useSetUpStatus();
-  const title = 'Forgot password';
+  const title = t('Forgot password');
   const enterCode = (params) => navigation.navigate('ResetPassword', params);
   if (status.data?.sendsMail) return <MailForm title={title} enterCode={enterCode} />;
   return (
@@ -15,9 +16,9 @@ const ForgotPassword = ({ navigation }) => {
         {() => (
           <EmptyState
             icon="key-outline"
-            title="Ask your manager for a reset code"
-            message="This server sends no mail. If you are a manager, ask whoever runs the server."
-            action={{ label: 'Enter the code', onPress: () => enterCode() }}
+            title={t('Ask your manager for a reset code')}
+            message={t('This server sends no mail. If you are a manager, ask whoever runs the server.')}
+            action={{ label: t('Enter the code'), onPress: () => enterCode() }}
           />
         )}
       </QueryState>

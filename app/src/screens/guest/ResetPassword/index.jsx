@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { RESET_CODE_MINUTES } from '@store-staff/core/limits';
 import { resetPasswordSchema } from '@store-staff/core/schemas/accounts';
 import EmptyState from '@/components/molecules/EmptyState/EmptyState';
@@ -10,35 +11,40 @@ import GuestForm from '@/screens/guest/shared/GuestForm/GuestForm';
 import { useGuestForm } from '@/screens/guest/shared/useGuestForm';
 import { useUser } from '@/session/store';
 
-const TITLE = 'Reset password';
-
 const MailNotice = () => (
   <Notice
     icon="mail-outline"
-    message={`If your e-mail has an account, a code is on its way and works for ${RESET_CODE_MINUTES} minutes. If none comes, ask your manager for one.`}
+    message={t(
+      'If your e-mail has an account, a code is on its way and works for {resetCodeMinutes} minutes. If none comes, ask your manager for one.',
+      { resetCodeMinutes: RESET_CODE_MINUTES },
+    )}
   />
 );
 
 const ResetPassword = ({ navigation, route }) => {
+  const title = t('Reset password');
   const isSignedIn = useUser() !== null;
   const reset = useResetPassword();
   const form = useGuestForm({
     schema: resetPasswordSchema,
     defaultValues: { code: route.params?.code ?? '', password: '' },
     send: reset.mutateAsync,
-    whenUnreachable: 'No connection. Try again; if the code is then used up, sign in with this password.',
+    whenUnreachable: t('No connection. Try again; if the code is then used up, sign in with this password.'),
   });
 
   if (reset.isSuccess) {
     return (
-      <Screen title={TITLE} narrow onBack={null}>
+      <Screen title={title} narrow onBack={null}>
         <EmptyState
           role="status"
           tone="good"
           icon="checkmark-circle"
-          title="Password changed"
-          message="You are signed out on every phone. Sign in with the new password."
-          action={{ label: 'Go to sign in', onPress: () => (isSignedIn ? signOut() : navigation.popToTop()) }}
+          title={t('Password changed')}
+          message={t('You are signed out on every phone. Sign in with the new password.')}
+          action={{
+            label: t('Go to sign in'),
+            onPress: () => (isSignedIn ? signOut() : navigation.popToTop()),
+          }}
         />
       </Screen>
     );
@@ -46,14 +52,14 @@ const ResetPassword = ({ navigation, route }) => {
 
   return (
     <GuestForm
-      title={TITLE}
+      title={title}
       form={form}
-      action="Change password"
-      busyLabel="Changing…"
+      action={t('Change password')}
+      busyLabel={t('Changing…')}
       above={route.params?.from === 'mail' && <MailNotice />}
     >
-      <FormField {...form.field('code', 'password')} {...codeField} label="Reset code" />
-      <FormField {...form.field('password')} {...newPasswordField} label="New password" />
+      <FormField {...form.field('code', 'password')} {...codeField} label={t('Reset code')} />
+      <FormField {...form.field('password')} {...newPasswordField} label={t('New password')} />
     </GuestForm>
   );
 };

@@ -1,4 +1,5 @@
 import { readCodeLink } from '@store-staff/core/codeLinks';
+import { t } from '@store-staff/core/language';
 import * as z from 'zod';
 import FormField from '@/components/molecules/FormField/FormField';
 import { useChooseServer } from '@/data/account';
@@ -26,20 +27,22 @@ const ServerAddress = ({ navigation, route }) => {
     schema,
     defaultValues: { address: serverUrl ?? '' },
     send: ({ address }) => chooseServer(address).then(() => moveOn(form.getValues('address'))),
-    whenUnreachable: 'No Store Staff server answers there. Check the address and your connection.',
+    whenUnreachable: t('No Store Staff server answers there. Check the address and your connection.'),
   });
 
   return (
     <GuestForm
-      title="Connect to your store"
+      title={t('Connect to your store')}
       form={form}
-      action="Connect"
-      busyLabel="Connecting…"
-      intro="Ask your manager for the address, or paste the link from your invitation. This phone remembers it."
+      action={t('Connect')}
+      busyLabel={t('Connecting…')}
+      intro={t(
+        'Ask your manager for the address, or paste the link from your invitation. This phone remembers it.',
+      )}
     >
       <FormField
         {...form.field('address')}
-        label="Server address"
+        label={t('Server address')}
         placeholder="store.example.com"
         inputMode="url"
         autoCapitalize="none"

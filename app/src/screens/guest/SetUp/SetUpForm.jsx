@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { setupSchema } from '@store-staff/core/schemas/accounts';
 import { useState } from 'react';
 import Divider from '@/components/atoms/Divider/Divider';
@@ -28,20 +29,22 @@ const SetUpForm = ({ title, linkCode }) => {
     <GuestForm
       title={title}
       form={form}
-      action="Create store"
-      busyLabel="Creating…"
-      intro="This makes the first store, with you as its manager. You can add machines and invite staff next."
+      action={t('Create store')}
+      busyLabel={t('Creating…')}
+      intro={t(
+        'This makes the first store, with you as its manager. You can add machines and invite staff next.',
+      )}
     >
       {asksForCode && (
         <FormField
           {...form.field('code', 'storeName')}
           {...codeField}
           autoFocus
-          label="Set-up code"
-          hint="From the link that the server printed"
+          label={t('Set-up code')}
+          hint={t('From the link that the server printed')}
         />
       )}
-      <FormField {...form.field('storeName', 'displayName')} label="Store name" autoCapitalize="words" />
+      <FormField {...form.field('storeName', 'displayName')} label={t('Store name')} autoCapitalize="words" />
       <FormField control={form.control} name="timezone" as={TimezoneField} />
       <Divider />
       <FormField {...form.field('displayName', 'email')} {...nameField} />

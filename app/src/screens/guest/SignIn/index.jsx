@@ -1,4 +1,4 @@
-import { reworded } from '@store-staff/core/language';
+import { reworded, t } from '@store-staff/core/language';
 import { signInSchema } from '@store-staff/core/schemas/accounts';
 import { Image } from 'expo-image';
 import { View } from 'react-native';
@@ -25,17 +25,17 @@ const Welcome = () => {
       <Notice
         tone="waiting"
         title={reworded(signOutReason)}
-        message={!hasLeft && 'Your report drafts are kept on this phone.'}
+        message={!hasLeft && t('Your report drafts are kept on this phone.')}
       />
     );
   return (
     <HeroCard style={styles.hero}>
-      <Image source={logo} accessibilityLabel="Store Staff logo" style={styles.logo} />
+      <Image source={logo} accessibilityLabel={t('Store Staff logo')} style={styles.logo} />
       <View style={styles.words}>
         <Text variant="total" tone="inverse">
           Store Staff
         </Text>
-        <Text tone="inverse">Cashouts and end-of-day reports</Text>
+        <Text tone="inverse">{t('Cashouts and end-of-day reports')}</Text>
       </View>
     </HeroCard>
   );
@@ -57,11 +57,11 @@ const SignIn = ({ navigation }) => {
 
   return (
     <GuestForm
-      title="Sign in"
+      title={t('Sign in')}
       subtitle={new URL(serverUrl).host}
       form={form}
-      action="Sign in"
-      busyLabel="Signing in…"
+      action={t('Sign in')}
+      busyLabel={t('Signing in…')}
       above={<Welcome />}
       below={
         <View style={styles.languages}>
@@ -69,10 +69,10 @@ const SignIn = ({ navigation }) => {
         </View>
       }
       links={[
-        { label: 'Forgot password?', onPress: openForgotPassword },
-        { label: 'I have an invitation', onPress: () => navigation.navigate('AcceptInvite') },
+        { label: t('Forgot password?'), onPress: openForgotPassword },
+        { label: t('I have an invitation'), onPress: () => navigation.navigate('AcceptInvite') },
         !presetServerAddress() && {
-          label: 'Change server',
+          label: t('Change server'),
           onPress: () => navigation.navigate('ServerAddress'),
         },
       ]}

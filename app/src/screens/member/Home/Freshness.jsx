@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import Notice from '@/components/molecules/Notice/Notice';
 import StaleNotice from '@/components/molecules/StaleNotice/StaleNotice';
 import { useSessionStore } from '@/session/store';
@@ -11,17 +12,17 @@ const Freshness = ({ query, hasDayEnded }) => {
         <Notice
           tone="waiting"
           icon="swap-horizontal"
-          title={`You no longer have access to ${lostStoreName}`}
-          message="This is another of your stores. Check its name before you pay anyone."
-          action={{ label: 'Got it', onPress: () => useSessionStore.setState({ lostStoreName: null }) }}
+          title={t('You no longer have access to {lostStoreName}', { lostStoreName })}
+          message={t('This is another of your stores. Check its name before you pay anyone.')}
+          action={{ label: t('Got it'), onPress: () => useSessionStore.setState({ lostStoreName: null }) }}
         />
       )}
       {query.data && <StaleNotice query={query} />}
       {hasDayEnded && !query.isError && (
         <Notice
           tone="waiting"
-          title="Out of date"
-          message="A new day has begun. Its figures are still loading."
+          title={t('Out of date')}
+          message={t('A new day has begun. Its figures are still loading.')}
         />
       )}
       {!query.data && query.isError && (
@@ -29,8 +30,8 @@ const Freshness = ({ query, hasDayEnded }) => {
           tone="waiting"
           icon="cloud-offline-outline"
           title={query.error.message}
-          message="Today’s figures could not be loaded."
-          action={{ label: 'Try again', onPress: () => query.refetch() }}
+          message={t('Today’s figures could not be loaded.')}
+          action={{ label: t('Try again'), onPress: () => query.refetch() }}
         />
       )}
     </>

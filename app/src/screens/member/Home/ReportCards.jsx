@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatRelativeDate } from '@store-staff/core/dates';
+import { t } from '@store-staff/core/language';
 import Pill from '@/components/atoms/Pill/Pill';
 import ListCard from '@/components/molecules/ListCard/ListCard';
 import { isBlank, isSynced, refusalOf } from '@/features/drafts/logic/draft';
@@ -38,8 +39,8 @@ const ReportCards = ({ home, today }) => {
         refusedStoreDates.map((date) => (
           <ListCard
             key={date}
-            title={`Store report for ${formatRelativeDate(date, today)}`}
-            subtitle="What you typed is on this phone only"
+            title={t('Store report for {day}', { day: formatRelativeDate(date, today) })}
+            subtitle={t('What you typed is on this phone only')}
             tone="bad"
             right={<Pill {...SYNC_LOOKS.refused} />}
             chevron={false}

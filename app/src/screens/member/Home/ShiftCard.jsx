@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { formatRelativeDate } from '@store-staff/core/dates';
-import { countOf } from '@store-staff/core/text';
+import { msg, t, translated } from '@store-staff/core/language';
 import { useEffect } from 'react';
 import Pill from '@/components/atoms/Pill/Pill';
 import Text from '@/components/atoms/Text/Text';
@@ -13,22 +13,34 @@ import { lookNameOf, SYNC_LOOKS } from '@/features/drafts/syncLooks';
 import { SHIFT_REPORT, useDraft, useDraftState } from '@/features/drafts/useDraft';
 import { STATUS_LOOKS } from '@/features/shift/statusLooks';
 
-const DRAFT_LOOKS = ['synced', 'syncing', 'waiting', 'unreadable'];
+const DRAFT_LABELS = translated({
+  synced: msg('Draft · synced'),
+  syncing: msg('Draft · syncing'),
+  waiting: msg('Draft · on this phone'),
+  unreadable: msg('Draft · on this phone'),
+});
 
 const OPEN_STATUSES = ['none', 'draft'];
 
 const describeProgress = ({ machinesRead, machineCount }) =>
-  machineCount > 0 ? `${machinesRead} of ${countOf(machineCount, 'machine')} read` : 'No machines yet';
+  machineCount > 0
+    ? t(
+        '{machineCount, plural, one {{machinesRead} of {machineCount} machine read} other {{machinesRead} of {machineCount} machines read}}',
+        { machinesRead, machineCount },
+      )
+    : t('No machines yet');
 
 const pillOf = (lookName) => {
   const look = SYNC_LOOKS[lookName];
-  return DRAFT_LOOKS.includes(lookName) ? { ...look, label: `Draft · ${look.label.toLowerCase()}` } : look;
+  return { ...look, label: DRAFT_LABELS[lookName] ?? look.label };
 };
 
 const titleOf = (date, today, isRefused) => {
-  if (date === today) return 'My shift report';
+  if (date === today) return t('My shift report');
   const day = formatRelativeDate(date, today);
-  return isRefused || !today ? `Your report for ${day}` : `Finish your report for ${day}`;
+  return isRefused || !today
+    ? t('Your report for {day}', { day })
+    : t('Finish your report for {day}', { day });
 };
 
 /** `shift` is Home's summary of the date, which a draft that is only on this phone does not have. */
@@ -53,7 +65,7 @@ const ShiftCard = ({ date, today, shift }) => {
   const isTyped = local.isKnown && machines && (!shift || OPEN_STATUSES.includes(shift.status));
   const progress =
     local.isBlank && local.lookName === 'locked'
-      ? 'No report'
+      ? t('No report')
       : describeProgress(isTyped ? local : (shift ?? local));
   const reopened = shift?.reopened;
   const tone = date === today ? 'info' : 'waiting';
@@ -61,7 +73,7 @@ const ShiftCard = ({ date, today, shift }) => {
   return (
     <ListCard
       title={titleOf(date, today, isRefused)}
-      subtitle={isRefused ? 'What you typed is on this phone only' : progress}
+      subtitle={isRefused ? t('What you typed is on this phone only') : progress}
       tone={isRefused ? 'bad' : tone}
       right={<Pill {...(local.isKnown || !shift ? pillOf(local.lookName) : STATUS_LOOKS[shift.status])} />}
       chevron={false}
@@ -70,8 +82,8 @@ const ShiftCard = ({ date, today, shift }) => {
       {reopened ? (
         <Text tone="waiting">
           {reopened.reason
-            ? `Reopened by ${reopened.byName}: ${reopened.reason}`
-            : `Reopened by ${reopened.byName}`}
+            ? t('Reopened by {byName}: {reason}', { byName: reopened.byName, reason: reopened.reason })
+            : t('Reopened by {byName}', { byName: reopened.byName })}
         </Text>
       ) : null}
     </ListCard>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from '@store-staff/core/language';
 import { View } from 'react-native';
 import Card from '@/components/atoms/Card/Card';
 import IconBadge from '@/components/atoms/IconBadge/IconBadge';
@@ -36,26 +37,26 @@ const Tiles = ({ home }) => {
   const isYesterdayOpen = home?.storeReportDate < home?.businessDate;
   return (
     <View style={styles.tiles}>
-      <Tile label="Customers" icon="people-outline" screen="Customers" />
-      <Tile label="Cashout" icon="cash-outline" screen="Cashout" />
-      <Tile label="Shift Report" icon="document-text-outline" screen="ShiftReport" />
+      <Tile label={t('Customers')} icon="people-outline" screen="Customers" />
+      <Tile label={t('Cashout')} icon="cash-outline" screen="Cashout" />
+      <Tile label={t('Shift Report')} icon="document-text-outline" screen="ShiftReport" />
       {isManager && (
         <Tile
-          label="Store Report"
+          label={t('Store Report')}
           icon="stats-chart-outline"
           screen="StoreReport"
-          flag={isYesterdayOpen && 'Yesterday'}
+          flag={isYesterdayOpen && t('Yesterday')}
         />
       )}
       {isManager && (
         <Tile
-          label="Manage"
+          label={t('Manage')}
           icon="settings-outline"
           screen="Manage"
-          flag={home?.approvalCount > 0 && `${home.approvalCount} pending`}
+          flag={home?.approvalCount > 0 && t('{count} pending', { count: home.approvalCount })}
         />
       )}
-      <Tile label="Profile" icon="person-outline" screen="Profile" />
+      <Tile label={t('Profile')} icon="person-outline" screen="Profile" />
     </View>
   );
 };

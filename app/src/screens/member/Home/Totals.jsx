@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatDate } from '@store-staff/core/dates';
+import { t } from '@store-staff/core/language';
 import { formatMoney } from '@store-staff/core/money';
 import { View } from 'react-native';
 import Button from '@/components/atoms/Button/Button';
@@ -34,7 +35,9 @@ const Totals = ({ home, isStale }) => {
       <Touchable onPress={() => openLedger()}>
         <Row between>
           <Text variant="strong" tone="inverse" style={styles.shrink}>
-            {home && isStale ? `Cashouts paid on ${formatDate(home.businessDate)}` : 'Cashouts paid today'}
+            {home && isStale
+              ? t('Cashouts paid on {date}', { date: formatDate(home.businessDate) })
+              : t('Cashouts paid today')}
           </Text>
           <Icon name="chevron-forward" tone="inverse" size={18} />
         </Row>
@@ -43,9 +46,9 @@ const Totals = ({ home, isStale }) => {
         </Text>
       </Touchable>
       <View style={styles.parts}>
-        <Part label="Mine" cents={home?.myPaidCents} onPress={() => openLedger({ staffId: user.id })} />
+        <Part label={t('Mine')} cents={home?.myPaidCents} onPress={() => openLedger({ staffId: user.id })} />
         <Part
-          label="Pending"
+          label={t('Pending')}
           cents={home?.pendingCents}
           onPress={() => openLedger({ status: 'pending_approval' })}
         />
@@ -54,14 +57,14 @@ const Totals = ({ home, isStale }) => {
         <Button
           variant="light"
           icon="scan-outline"
-          label="Scan voucher"
+          label={t('Scan voucher')}
           onPress={() => navigation.navigate('Scanner')}
           style={styles.action}
         />
         <Button
           variant="light"
           icon="cash-outline"
-          label="Pay cash"
+          label={t('Pay cash')}
           onPress={() => navigation.navigate('Cashout')}
           style={styles.action}
         />

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { formatDate, MINUTE_MS } from '@store-staff/core/dates';
+import { t } from '@store-staff/core/language';
 import { useEffect } from 'react';
 import Notice from '@/components/molecules/Notice/Notice';
 import Screen from '@/components/molecules/Screen/Screen';
@@ -30,7 +31,11 @@ const Home = () => {
 
   // Paying and the tiles need nothing from the server, so they never wait for it.
   return (
-    <Screen title={store.name} subtitle={hasDayEnded ? `As of ${date}` : date} onRefresh={query.refetch}>
+    <Screen
+      title={store.name}
+      subtitle={hasDayEnded ? t('As of {date}', { date }) : date}
+      onRefresh={query.refetch}
+    >
       <Freshness query={query} hasDayEnded={hasDayEnded} />
       <PayNotice />
       <LockedNotice />
@@ -38,8 +43,8 @@ const Home = () => {
         <Notice
           tone="waiting"
           icon="warning"
-          title="The daily backup is failing"
-          message="Tell whoever runs the server. Until it is fixed, new records have no spare copy."
+          title={t('The daily backup is failing')}
+          message={t('Tell whoever runs the server. Until it is fixed, new records have no spare copy.')}
         />
       )}
       <Totals home={home} isStale={query.isError || hasDayEnded} />

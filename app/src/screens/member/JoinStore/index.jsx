@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { joinStoreSchema } from '@store-staff/core/schemas/accounts';
 import Button from '@/components/atoms/Button/Button';
 import Card from '@/components/atoms/Card/Card';
@@ -20,12 +21,12 @@ const JoinStore = ({ navigation, route }) => {
   return (
     <Screen
       narrow
-      title="Join a store"
+      title={t('Join a store')}
       subtitle={useUser().email}
       footer={
         <>
           {problem && <Notice tone="bad" title={problem} />}
-          <Button label="Join" busy={isSubmitting} busyLabel="Joining…" onPress={submit} />
+          <Button label={t('Join')} busy={isSubmitting} busyLabel={t('Joining…')} onPress={submit} />
         </>
       }
     >
@@ -33,8 +34,8 @@ const JoinStore = ({ navigation, route }) => {
         <FormField
           control={control}
           name="code"
-          label="Invitation code"
-          hint="From the invitation mail, or from the store’s manager"
+          label={t('Invitation code')}
+          hint={t('From the invitation mail, or from the store’s manager')}
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
@@ -45,7 +46,7 @@ const JoinStore = ({ navigation, route }) => {
           password
           control={control}
           name="password"
-          label="Your password"
+          label={t('Your password')}
           autoComplete="current-password"
           onSubmitEditing={submit}
         />

@@ -1,5 +1,5 @@
+import { t } from '@store-staff/core/language';
 import { machineRunSchema } from '@store-staff/core/schemas/machines';
-import { countOf } from '@store-staff/core/text';
 import { useWatch } from 'react-hook-form';
 import Row from '@/components/atoms/Row/Row';
 import Text from '@/components/atoms/Text/Text';
@@ -19,7 +19,11 @@ const AddDialog = ({ hasSecondPair, onClose }) => {
     defaultValues: { label: '', isRun: false, first: '1', last: '', hasSecondPair },
     send: async ({ labels }) => {
       await add.mutateAsync({ labels, hasSecondPair: getValues('hasSecondPair') });
-      showToast(`${countOf(labels.length, 'machine')} added`);
+      showToast(
+        t('{count, plural, one {{count} machine added} other {{count} machines added}}', {
+          count: labels.length,
+        }),
+      );
       onClose();
     },
   });
@@ -28,33 +32,39 @@ const AddDialog = ({ hasSecondPair, onClose }) => {
 
   const setRun = (isRun) => {
     setValue('isRun', isRun);
-    if (isRun && typed.label === '') setValue('label', 'Machine');
+    if (isRun && typed.label === '') setValue('label', t('Machine'));
     clearErrors();
   };
 
   return (
     <Dialog
-      title="Add machines"
+      title={t('Add machines')}
       error={problem}
       onClose={onClose}
-      confirm={{ label: 'Add', busyLabel: 'Adding…', busy: isSubmitting, onPress: submit }}
+      confirm={{ label: t('Add'), busyLabel: t('Adding…'), busy: isSubmitting, onPress: submit }}
     >
-      <FormField control={control} name="label" label="Name" autoFocus onSubmitEditing={submit} />
-      <CheckRow label="Add a numbered run" checked={typed.isRun} onChange={setRun} />
+      <FormField control={control} name="label" label={t('Name')} autoFocus onSubmitEditing={submit} />
+      <CheckRow label={t('Add a numbered run')} checked={typed.isRun} onChange={setRun} />
       {typed.isRun && (
         <Row equal>
-          <FormField control={control} name="first" label="First number" inputMode="numeric" />
+          <FormField control={control} name="first" label={t('First number')} inputMode="numeric" />
           <FormField
             control={control}
             name="last"
-            label="Last number"
+            label={t('Last number')}
             inputMode="numeric"
             onSubmitEditing={submit}
           />
         </Row>
       )}
       {labels?.length > 1 && (
-        <Text tone="muted">{`Adds ${labels.length} machines: ${labels[0]} to ${labels.at(-1)}`}</Text>
+        <Text tone="muted">
+          {t('Adds {count} machines: {first} to {last}', {
+            count: labels.length,
+            first: labels[0],
+            last: labels.at(-1),
+          })}
+        </Text>
       )}
       <FormCheck control={control} {...SECOND_PAIR} />
     </Dialog>

@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { machineChangeSchema } from '@store-staff/core/schemas/machines';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -29,19 +30,21 @@ const EditDialog = ({ machine: { id, label, active, hasSecondPair }, machines, o
       title={label}
       error={problem}
       onClose={onClose}
-      confirm={{ label: 'Save', busyLabel: 'Saving…', busy: isSubmitting, onPress: submit }}
+      confirm={{ label: t('Save'), busyLabel: t('Saving…'), busy: isSubmitting, onPress: submit }}
     >
-      <FormField control={control} name="label" label="Name" onSubmitEditing={submit} />
+      <FormField control={control} name="label" label={t('Name')} onSubmitEditing={submit} />
       <FormCheck
         control={control}
         name="active"
-        label="Active"
-        hint="Shift reports need a reading of each active machine. Readings already entered always count."
+        label={t('machine|Active')}
+        hint={t(
+          'Shift reports need a reading of each active machine. Readings already entered always count.',
+        )}
       />
       <FormCheck control={control} {...SECOND_PAIR} />
       {othersDiffer && (
         <CheckRow
-          label={chosen ? 'Every machine has them' : 'No machine has them'}
+          label={chosen ? t('Every machine has them') : t('No machine has them')}
           checked={isForAll}
           onChange={setForAll}
         />

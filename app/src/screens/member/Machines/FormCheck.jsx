@@ -1,11 +1,12 @@
+import { msg, translated } from '@store-staff/core/language';
 import { useController } from 'react-hook-form';
 import CheckRow from '@/components/molecules/CheckRow/CheckRow';
 
-export const SECOND_PAIR = {
+export const SECOND_PAIR = translated({
   name: 'hasSecondPair',
-  label: 'Has IN 2 and OUT 2',
-  hint: 'Without them, a shift report asks only for IN 1 and OUT 1.',
-};
+  label: msg('Has IN 2 and OUT 2'),
+  hint: msg('Without them, a shift report asks only for IN 1 and OUT 1.'),
+});
 
 const FormCheck = ({ control, name, ...props }) => {
   const {

@@ -1,4 +1,4 @@
-import { countOf } from '@store-staff/core/text';
+import { t } from '@store-staff/core/language';
 import { useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
 import Pill from '@/components/atoms/Pill/Pill';
@@ -23,10 +23,10 @@ const Machines = () => {
 
   return (
     <Screen
-      title="Machines"
+      title={t('Machines')}
       subtitle={useStore().name}
       scroll={false}
-      footer={<Button icon="add" label="Add machines" onPress={() => setAdding(true)} />}
+      footer={<Button icon="add" label={t('Add machines')} onPress={() => setAdding(true)} />}
     >
       <PagedList
         query={query}
@@ -34,16 +34,20 @@ const Machines = () => {
         header={
           machines.length > 0 && (
             <SectionLabel
-              title={countOf(active.length, 'active machine')}
-              right={inactive.length > 0 && `${inactive.length} inactive`}
+              title={t('{count, plural, one {{count} active machine} other {{count} active machines}}', {
+                count: active.length,
+              })}
+              right={inactive.length > 0 && t('{count} inactive', { count: inactive.length })}
             />
           )
         }
         empty={
           <EmptyState
             icon="hardware-chip-outline"
-            title="No machines yet"
-            message="Add each machine that staff read at the end of a shift. A numbered run adds many at once."
+            title={t('No machines yet')}
+            message={t(
+              'Add each machine that staff read at the end of a shift. A numbered run adds many at once.',
+            )}
           />
         }
         renderItem={({ item }) => (
@@ -51,9 +55,9 @@ const Machines = () => {
             icon="hardware-chip-outline"
             testID="machine"
             title={item.label}
-            subtitle={item.hasSecondPair ? undefined : 'IN 1 and OUT 1 only'}
+            subtitle={item.hasSecondPair ? undefined : t('IN 1 and OUT 1 only')}
             tone={item.active ? 'info' : 'neutral'}
-            right={!item.active && <Pill label="Inactive" icon="pause-circle-outline" />}
+            right={!item.active && <Pill label={t('machine|Inactive')} icon="pause-circle-outline" />}
             onPress={() => setEditedId(item.id)}
           />
         )}

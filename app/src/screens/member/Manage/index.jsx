@@ -1,4 +1,4 @@
-import { countOf } from '@store-staff/core/text';
+import { t } from '@store-staff/core/language';
 import Pill from '@/components/atoms/Pill/Pill';
 import Screen from '@/components/molecules/Screen/Screen';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
@@ -12,75 +12,83 @@ const Manage = ({ navigation }) => {
   const managedCount = useUser().stores.filter(({ role }) => role === 'manager').length;
   const home = useHome();
   const { approvalCount, deletionRequestCount } = home.data ?? {};
-  const open = (screen) => () => navigation.navigate(screen);
   useRefetchOnFocus(home);
 
   return (
-    <Screen narrow title="Manage" subtitle={store.name}>
-      <SectionCard flush title="Money">
+    <Screen narrow title={t('Manage')} subtitle={store.name}>
+      <SectionCard flush title={t('Money')}>
         <SettingsRow
           icon="checkmark-done-outline"
-          title="Pending cashouts"
-          subtitle="Approve or reject"
-          right={approvalCount > 0 && <Pill tone="waiting" label={`${approvalCount} pending`} />}
-          onPress={open('Approvals')}
+          title={t('Pending cashouts')}
+          subtitle={t('Approve or reject')}
+          right={
+            approvalCount > 0 && (
+              <Pill tone="waiting" label={t('{count} pending', { count: approvalCount })} />
+            )
+          }
+          onPress={() => navigation.navigate('Approvals')}
         />
         <SettingsRow
           icon="qr-code-outline"
-          title="Vouchers"
-          subtitle="Issue, print and void"
-          onPress={open('Vouchers')}
+          title={t('Vouchers')}
+          subtitle={t('Issue, print and void')}
+          onPress={() => navigation.navigate('Vouchers')}
         />
         <SettingsRow
           icon="calendar-outline"
-          title="Past days"
-          subtitle="Profit, locks and exports"
-          onPress={open('Days')}
+          title={t('Past days')}
+          subtitle={t('Profit, locks and exports')}
+          onPress={() => navigation.navigate('Days')}
         />
         {managedCount > 1 && (
           <SettingsRow
             icon="stats-chart-outline"
-            title="All stores"
-            subtitle="Their sum, and what waits in each"
-            onPress={open('AllStores')}
+            title={t('All stores')}
+            subtitle={t('Their sum, and what waits in each')}
+            onPress={() => navigation.navigate('AllStores')}
           />
         )}
       </SectionCard>
-      <SectionCard flush title="Store">
+      <SectionCard flush title={t('Store')}>
         <SettingsRow
           icon="hardware-chip-outline"
-          title="Machines"
-          subtitle="Add, rename and deactivate"
-          onPress={open('Machines')}
+          title={t('Machines')}
+          subtitle={t('Add, rename and deactivate')}
+          onPress={() => navigation.navigate('Machines')}
         />
         <SettingsRow
           icon="folder-open-outline"
-          title="Customer list"
-          subtitle="Import and export"
-          onPress={open('CustomerImport')}
+          title={t('Customer list')}
+          subtitle={t('Import and export')}
+          onPress={() => navigation.navigate('CustomerImport')}
         />
         <SettingsRow
           icon="people-outline"
-          title="Staff"
-          subtitle="Invitations and roles"
+          title={t('Staff')}
+          subtitle={t('Invitations and roles')}
           right={
             deletionRequestCount > 0 && (
-              <Pill tone="waiting" label={countOf(deletionRequestCount, 'request')} />
+              <Pill
+                tone="waiting"
+                label={t('{count, plural, one {# request} other {# requests}}', {
+                  count: deletionRequestCount,
+                })}
+              />
             )
           }
-          onPress={open('Staff')}
+          onPress={() => navigation.navigate('Staff')}
         />
         <SettingsRow
           icon="options-outline"
-          title="Settings"
-          subtitle="The day’s end, meters and the drawer"
-          onPress={open('Settings')}
+          title={t('Settings')}
+          subtitle={t('The day’s end, meters and the drawer')}
+          onPress={() => navigation.navigate('Settings')}
         />
         <SettingsRow
           icon="storefront-outline"
-          title="Stores"
-          subtitle="Add, rename and switch"
-          onPress={open('Stores')}
+          title={t('Stores')}
+          subtitle={t('Add, rename and switch')}
+          onPress={() => navigation.navigate('Stores')}
         />
       </SectionCard>
     </Screen>

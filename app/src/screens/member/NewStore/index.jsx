@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { storeSchema } from '@store-staff/core/schemas/accounts';
 import { useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
@@ -23,19 +24,19 @@ const NewStore = () => {
   return (
     <Screen
       narrow
-      title="New store"
+      title={t('New store')}
       footer={
         <>
           {problem && <Notice tone="bad" title={problem} />}
-          <Button label="Add store" busy={isSubmitting} busyLabel="Adding…" onPress={submit} />
+          <Button label={t('Add store')} busy={isSubmitting} busyLabel={t('Adding…')} onPress={submit} />
         </>
       }
     >
       <Card>
-        <FormField control={control} name="name" label="Store name" autoCapitalize="words" />
-        <FormField control={control} name="timezone" label="Timezone" as={TimezoneField} />
+        <FormField control={control} name="name" label={t('Store name')} autoCapitalize="words" />
+        <FormField control={control} name="timezone" label={t('Timezone')} as={TimezoneField} />
       </Card>
-      <Notice message="You become its manager, and the app switches to it." />
+      <Notice message={t('You become its manager, and the app switches to it.')} />
     </Screen>
   );
 };

@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { messages } from '@store-staff/core/messages';
 import Button from '@/components/atoms/Button/Button';
 import EmptyState from '@/components/molecules/EmptyState/EmptyState';
@@ -14,18 +15,20 @@ const NoStore = ({ navigation }) => {
       <EmptyState
         icon="storefront-outline"
         title={messages.askManager}
-        message={`Your account is not linked to a store. A manager can invite ${user.email}.`}
-        action={{ label: 'Enter an invitation code', onPress: () => navigation.navigate('JoinStore') }}
+        message={t('Your account is not linked to a store. A manager can invite {email}.', {
+          email: user.email,
+        })}
+        action={{ label: t('Enter an invitation code'), onPress: () => navigation.navigate('JoinStore') }}
       >
         <Button
           variant="outline"
-          label="Sign out"
+          label={t('Sign out')}
           busy={signOut.isPending}
           onPress={() => signOut.mutate()}
         />
         <Button
           variant="link"
-          label="Profile and data deletion"
+          label={t('Profile and data deletion')}
           onPress={() => navigation.navigate('Profile')}
         />
       </EmptyState>

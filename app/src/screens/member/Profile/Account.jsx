@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from '@store-staff/core/language';
 import { roleLabels } from '@store-staff/core/messages';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -20,25 +21,29 @@ const Account = () => {
   const close = () => setDialog(null);
 
   return (
-    <SectionCard flush title="Account">
+    <SectionCard flush title={t('Account')}>
       {stores.length > 1 && (
         <SettingsRow
           icon="swap-horizontal"
-          title="Switch store"
+          title={t('Switch store')}
           subtitle={current.name}
           onPress={() => setDialog('store')}
         />
       )}
       <SettingsRow
         icon="mail-open-outline"
-        title="Enter an invitation code"
+        title={t('Enter an invitation code')}
         onPress={() => navigation.navigate('JoinStore')}
       />
-      <SettingsRow icon="lock-closed-outline" title="Change password" onPress={() => setDialog('password')} />
-      <SettingsRow icon="log-out-outline" title="Sign out" onPress={() => setDialog('signOut')} />
+      <SettingsRow
+        icon="lock-closed-outline"
+        title={t('Change password')}
+        onPress={() => setDialog('password')}
+      />
+      <SettingsRow icon="log-out-outline" title={t('Sign out')} onPress={() => setDialog('signOut')} />
 
-      <Dialog visible={dialog === 'store'} title="Switch store" onClose={close}>
-        <View role="radiogroup" aria-label="Store">
+      <Dialog visible={dialog === 'store'} title={t('Switch store')} onClose={close}>
+        <View role="radiogroup" aria-label={t('Store')}>
           {stores.map(({ id, name, role }) => (
             <CheckRow
               key={id}
@@ -54,10 +59,12 @@ const Account = () => {
       {dialog === 'password' && <PasswordDialog onClose={close} />}
       <Dialog
         visible={dialog === 'signOut'}
-        title="Sign out?"
-        message="The store’s figures leave this phone. A draft that has not synced stays, and only you see it."
+        title={t('Sign out?')}
+        message={t(
+          'The store’s figures leave this phone. A draft that has not synced stays, and only you see it.',
+        )}
         onClose={close}
-        confirm={{ label: 'Sign out', busy: signOut.isPending, onPress: () => signOut.mutate() }}
+        confirm={{ label: t('Sign out'), busy: signOut.isPending, onPress: () => signOut.mutate() }}
       />
     </SectionCard>
   );

@@ -1,4 +1,5 @@
 import { formatDate } from '@store-staff/core/dates';
+import { t } from '@store-staff/core/language';
 import { ERASURE_AFTER_DAYS } from '@store-staff/core/limits';
 import { useState } from 'react';
 import Card from '@/components/atoms/Card/Card';
@@ -14,8 +15,11 @@ const HandOver = () =>
       key={id}
       tone="waiting"
       icon="key-outline"
-      title="Hand over first"
-      message={`You are the only manager of ${name}. Make someone else a manager, or it is left without one.`}
+      title={t('Hand over first')}
+      message={t(
+        'You are the only manager of {name}. Make someone else a manager, or it is left without one.',
+        { name },
+      )}
     />
   ));
 
@@ -23,12 +27,15 @@ const RequestDialog = ({ onClose }) => {
   const request = useRequestDeletion();
   return (
     <Dialog
-      title="Request data deletion?"
-      message={`Your name, e-mail, phone, address and photo are erased when a manager agrees, or after ${ERASURE_AFTER_DAYS} days, and you can no longer sign in. Cashouts and reports stay, without your name. Until then you can withdraw.`}
+      title={t('Request data deletion?')}
+      message={t(
+        'Your name, e-mail, phone, address and photo are erased when a manager agrees, or after {erasureAfterDays} days, and you can no longer sign in. Cashouts and reports stay, without your name. Until then you can withdraw.',
+        { erasureAfterDays: ERASURE_AFTER_DAYS },
+      )}
       error={request.error?.message}
       onClose={onClose}
       confirm={{
-        label: 'Request',
+        label: t('Request'),
         variant: 'danger',
         busy: request.isPending,
         onPress: () => request.mutate(undefined, { onSuccess: onClose }),
@@ -49,14 +56,14 @@ const Deletion = () => {
       {deletionDueDate ? (
         <Notice
           tone="waiting"
-          title="Data deletion requested"
+          title={t('Data deletion requested')}
           message={
             lastManagerOf.length > 0
-              ? `Your details are erased on ${dueDate}.`
-              : `Your details are erased on ${dueDate}, or sooner by a manager.`
+              ? t('Your details are erased on {dueDate}.', { dueDate })
+              : t('Your details are erased on {dueDate}, or sooner by a manager.', { dueDate })
           }
           action={{
-            label: 'Withdraw the request',
+            label: t('Withdraw the request'),
             busy: withdraw.isPending,
             onPress: () => withdraw.mutate(),
           }}
@@ -66,14 +73,14 @@ const Deletion = () => {
           <SettingsRow
             danger
             icon="trash-outline"
-            title="Request data deletion"
+            title={t('Request data deletion')}
             onPress={() => setAsking(true)}
           />
         </Card>
       )}
       {deletionDueDate && <HandOver />}
       {withdraw.error && (
-        <Notice tone="bad" title="The request still stands" message={withdraw.error.message} />
+        <Notice tone="bad" title={t('The request still stands')} message={withdraw.error.message} />
       )}
       {isAsking && <RequestDialog onClose={() => setAsking(false)} />}
     </>

@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { PASSWORD_LENGTH } from '@store-staff/core/limits';
 import { changePasswordSchema } from '@store-staff/core/schemas/accounts';
 import Dialog from '@/components/molecules/Dialog/Dialog';
@@ -14,23 +15,23 @@ const PasswordDialog = ({ onClose }) => {
     defaultValues: { currentPassword: '', password: '' },
     send: async (passwords) => {
       await change.mutateAsync(passwords);
-      showToast('Password changed');
+      showToast(t('Password changed'));
       onClose();
     },
   });
 
   return (
     <Dialog
-      title="Change password"
+      title={t('Change password')}
       error={problem}
       onClose={onClose}
-      confirm={{ label: 'Change', busyLabel: 'Changing…', busy: isSubmitting, onPress: submit }}
+      confirm={{ label: t('Change'), busyLabel: t('Changing…'), busy: isSubmitting, onPress: submit }}
     >
       <FormField
         password
         control={control}
         name="currentPassword"
-        label="Current password"
+        label={t('Current password')}
         autoComplete="current-password"
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('password')}
@@ -39,8 +40,8 @@ const PasswordDialog = ({ onClose }) => {
         password
         control={control}
         name="password"
-        label="New password"
-        hint={`At least ${PASSWORD_LENGTH.min} characters. Your other phones are signed out.`}
+        label={t('New password')}
+        hint={t('At least {min} characters. Your other phones are signed out.', { min: PASSWORD_LENGTH.min })}
         autoComplete="new-password"
         onSubmitEditing={submit}
       />

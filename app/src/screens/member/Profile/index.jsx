@@ -1,4 +1,5 @@
 import { formatDate } from '@store-staff/core/dates';
+import { t } from '@store-staff/core/language';
 import { profileSchema } from '@store-staff/core/schemas/accounts';
 import Button from '@/components/atoms/Button/Button';
 import FormField from '@/components/molecules/FormField/FormField';
@@ -16,6 +17,17 @@ import { useStore, useUser } from '@/session/store';
 import Account from './Account';
 import Deletion from './Deletion';
 
+const describeResetCode = (name, date) =>
+  name
+    ? t(
+        '{name} issued a password reset code for you on {date}. If you did not ask for it, change your password.',
+        { name, date },
+      )
+    : t(
+        'A manager issued a password reset code for you on {date}. If you did not ask for it, change your password.',
+        { date },
+      );
+
 const Profile = ({ navigation }) => {
   const user = useUser();
   const store = useStore();
@@ -25,20 +37,20 @@ const Profile = ({ navigation }) => {
   const { control, hasChanges, submit, isSubmitting, problem } = useEditForm({
     schema: profileSchema,
     values: { phone: user.phone ?? '', address: user.address ?? '' },
-    send: (changes) => save.mutateAsync(changes).then(() => showToast('Profile saved')),
+    send: (changes) => save.mutateAsync(changes).then(() => showToast(t('Profile saved'))),
   });
 
   return (
     <Screen
       narrow
-      title="Profile"
+      title={t('Profile')}
       subtitle={store?.name}
       onRefresh={refetch}
       footer={
         hasChanges && (
           <>
-            {problem && <Notice tone="bad" title="Profile not saved" message={problem} />}
-            <Button label="Save" busy={isSubmitting} busyLabel="Saving…" onPress={submit} />
+            {problem && <Notice tone="bad" title={t('Profile not saved')} message={problem} />}
+            <Button label={t('Save')} busy={isSubmitting} busyLabel={t('Saving…')} onPress={submit} />
           </>
         )
       }
@@ -46,7 +58,7 @@ const Profile = ({ navigation }) => {
       <PersonCard person={user} role={store?.role} photoUri={usePhotoUri(user.photoUrl)}>
         <Button
           variant="link"
-          label={user.photoUrl ? 'Change photo' : 'Add a photo'}
+          label={user.photoUrl ? t('Change photo') : t('Add a photo')}
           onPress={() => navigation.navigate('ProfilePhoto')}
         />
       </PersonCard>
@@ -54,14 +66,20 @@ const Profile = ({ navigation }) => {
         <Notice
           key={issuedBy}
           icon="key-outline"
-          message={`${issuedByName ?? 'A manager'} issued a password reset code for you on ${formatDate(issuedOn, 'long')}. If you did not ask for it, change your password.`}
+          message={describeResetCode(issuedByName, formatDate(issuedOn, 'long'))}
         />
       ))}
-      <SectionCard title="Contact">
-        <FormField control={control} name="phone" label="Phone" inputMode="tel" autoComplete="tel" />
-        <FormField multiline control={control} name="address" label="Address" autoComplete="street-address" />
+      <SectionCard title={t('Contact')}>
+        <FormField control={control} name="phone" label={t('Phone')} inputMode="tel" autoComplete="tel" />
+        <FormField
+          multiline
+          control={control}
+          name="address"
+          label={t('Address')}
+          autoComplete="street-address"
+        />
       </SectionCard>
-      <SectionCard title="Language">
+      <SectionCard title={t('Language')}>
         <LanguageChoice />
       </SectionCard>
       <Account />

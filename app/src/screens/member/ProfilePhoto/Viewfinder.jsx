@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { useCameraPermissions } from 'expo-camera';
 import { useEffect, useRef, useState } from 'react';
 import { AppState, View } from 'react-native';
@@ -32,8 +33,8 @@ const Viewfinder = ({ onPicture, otherWay }) => {
     const isDenied = permission.status === 'denied';
     return (
       <PermissionExplainer
-        title={isDenied ? 'Camera access is off' : 'Use the camera?'}
-        message="The camera is needed to take your profile photo, which only people at your stores see."
+        title={isDenied ? t('Camera access is off') : t('Use the camera?')}
+        message={t('The camera is needed to take your profile photo, which only people at your stores see.')}
         denied={isDenied}
         onAllow={requestPermission}
       >
@@ -46,8 +47,8 @@ const Viewfinder = ({ onPicture, otherWay }) => {
       <EmptyState
         icon="camera-outline"
         tone="waiting"
-        title="The camera is not available"
-        message="Another app may be using it."
+        title={t('The camera is not available')}
+        message={t('Another app may be using it.')}
       >
         {otherWay}
       </EmptyState>
@@ -65,7 +66,7 @@ const Viewfinder = ({ onPicture, otherWay }) => {
         />
       </View>
       <Button
-        label="Take the photo"
+        label={t('Take the photo')}
         icon="camera"
         disabled={state === 'starting'}
         busy={state === 'taking'}

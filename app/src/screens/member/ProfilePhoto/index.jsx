@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { useState } from 'react';
 import { View } from 'react-native';
 import Button from '@/components/atoms/Button/Button';
@@ -30,7 +31,7 @@ const ProfilePhoto = ({ navigation }) => {
     setCameraOpen(false);
   };
   const onSuccess = () => {
-    showToast('Photo saved');
+    showToast(t('Photo saved'));
     navigation.goBack();
   };
 
@@ -38,30 +39,30 @@ const ProfilePhoto = ({ navigation }) => {
     <Button
       variant="outline"
       icon="images-outline"
-      label="Choose from gallery"
+      label={t('Choose from gallery')}
       disabled={save.isPending}
       onPress={() => pickFromGallery().then(choose, () => setGalleryFailed(true))}
     />
   );
   const footer = (
     <>
-      {save.error && <Notice tone="bad" title="Photo not saved" message={save.error.message} />}
+      {save.error && <Notice tone="bad" title={t('Photo not saved')} message={save.error.message} />}
       <Button
-        label="Save photo"
+        label={t('Save photo')}
         busy={save.isPending}
-        busyLabel="Saving…"
+        busyLabel={t('Saving…')}
         onPress={() => save.mutate(chosenUri, { onSuccess })}
       />
     </>
   );
 
   return (
-    <Screen narrow title="Profile photo" footer={chosenUri && !isCameraOpen ? footer : null}>
+    <Screen narrow title={t('Profile photo')} footer={chosenUri && !isCameraOpen ? footer : null}>
       {galleryFailed && (
         <Notice
           tone="bad"
-          title="That could not be opened as a picture"
-          message="Choose another, or take a photo."
+          title={t('That could not be opened as a picture')}
+          message={t('Choose another, or take a photo.')}
         />
       )}
       {isCameraOpen ? (
@@ -70,7 +71,11 @@ const ProfilePhoto = ({ navigation }) => {
         <View style={styles.stage}>
           <View style={styles.lens}>
             {shownUri ? (
-              <Photo uri={shownUri} label={chosenUri ? 'New photo' : 'Current photo'} style={styles.camera} />
+              <Photo
+                uri={shownUri}
+                label={chosenUri ? t('New photo') : t('Current photo')}
+                style={styles.camera}
+              />
             ) : (
               <Icon name="person" tone="fieldLine" size={128} />
             )}
@@ -78,7 +83,7 @@ const ProfilePhoto = ({ navigation }) => {
           <Button
             variant="outline"
             icon="camera-outline"
-            label="Use the camera"
+            label={t('Use the camera')}
             disabled={save.isPending}
             onPress={() => setCameraOpen(true)}
           />
@@ -86,12 +91,14 @@ const ProfilePhoto = ({ navigation }) => {
           {photoUrl && !chosenUri && (
             <Button
               variant="dangerLink"
-              label="Remove photo"
+              label={t('Remove photo')}
               busy={remove.isPending}
               onPress={() => remove.mutate()}
             />
           )}
-          {remove.error && <Notice tone="bad" title="Photo not removed" message={remove.error.message} />}
+          {remove.error && (
+            <Notice tone="bad" title={t('Photo not removed')} message={remove.error.message} />
+          )}
         </View>
       )}
     </Screen>

@@ -1,3 +1,4 @@
+import { msg, t, translated } from '@store-staff/core/language';
 import { LATEST_DAY_END_HOUR } from '@store-staff/core/settings';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
@@ -8,14 +9,15 @@ import { useIsCrowded } from '@/hooks/scaling';
 import { styles } from './styles';
 import { describeDayEnd, YES_NO_QUESTIONS } from './wording';
 
-const HOURS = Array.from({ length: LATEST_DAY_END_HOUR + 1 }, (_, hour) => [
-  hour,
-  hour === 0 ? 'Midnight' : `${hour} AM`,
+const hours = () =>
+  Array.from({ length: LATEST_DAY_END_HOUR + 1 }, (_, hour) => [
+    hour,
+    hour === 0 ? t('Midnight') : `${hour} AM`,
+  ]);
+const YES_OR_NO = translated([
+  [true, msg('Yes')],
+  [false, msg('No')],
 ]);
-const YES_OR_NO = [
-  [true, 'Yes'],
-  [false, 'No'],
-];
 
 /** `effect` says what the chosen answer does. */
 export const Question = ({ title, effect, children }) => (
@@ -38,7 +40,7 @@ const Answers = ({ options, field: { value, onChange } }) => {
     <Row wrap>
       {options.map(([answer, label]) => (
         <Chip
-          key={label}
+          key={String(answer)}
           label={label}
           selected={answer === value}
           onPress={() => onChange(answer)}
@@ -52,9 +54,9 @@ const Answers = ({ options, field: { value, onChange } }) => {
 export const DayEndQuestion = ({ control }) => {
   const { field } = useController({ control, name: 'dayEndsAtHour' });
   return (
-    <Question title="By when is the night’s last report in?" effect={describeDayEnd(field.value)}>
-      <Text tone="muted">Choose a time well after closing.</Text>
-      <Answers options={HOURS} field={field} />
+    <Question title={t('By when is the night’s last report in?')} effect={describeDayEnd(field.value)}>
+      <Text tone="muted">{t('Choose a time well after closing.')}</Text>
+      <Answers options={hours()} field={field} />
     </Question>
   );
 };

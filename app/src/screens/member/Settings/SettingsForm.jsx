@@ -1,4 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { t } from '@store-staff/core/language';
 import { formatDecimal } from '@store-staff/core/money';
 import { settingsFormSchema } from '@store-staff/core/schemas/settings';
 import { useState } from 'react';
@@ -27,10 +28,10 @@ const ConfirmLeaving = ({ hasChanges }) => {
   return (
     <Dialog
       visible={leaving !== null}
-      title="Leave without saving?"
-      message="The answers that you changed are not saved yet."
-      confirm={{ variant: 'danger', label: 'Leave', onPress: () => navigation.dispatch(leaving) }}
-      closeLabel="Stay"
+      title={t('Leave without saving?')}
+      message={t('The answers that you changed are not saved yet.')}
+      confirm={{ variant: 'danger', label: t('Leave'), onPress: () => navigation.dispatch(leaving) }}
+      closeLabel={t('Stay')}
       onClose={() => setLeaving(null)}
     />
   );
@@ -42,7 +43,7 @@ const SettingsForm = ({ query }) => {
   const { control, hasChanges, submit, isSubmitting, problem } = useEditForm({
     schema: settingsFormSchema,
     values: { ...saved, toleranceCents: formatDecimal(saved.toleranceCents) },
-    send: (changes) => change.mutateAsync(changes).then(() => showToast('Settings saved')),
+    send: (changes) => change.mutateAsync(changes).then(() => showToast(t('Settings saved'))),
   });
   const answers = useWatch({ control });
   const movesDayEnd = answers.timezone !== saved.timezone || answers.dayEndsAtHour !== saved.dayEndsAtHour;
@@ -50,18 +51,18 @@ const SettingsForm = ({ query }) => {
   return (
     <Screen
       narrow
-      title="Settings"
+      title={t('Settings')}
       subtitle={useStore().name}
       footer={
         <>
-          {problem && <Notice tone="bad" title="Settings not saved" message={problem} />}
-          <Button label="Save" busy={isSubmitting} busyLabel="Saving…" onPress={submit} />
+          {problem && <Notice tone="bad" title={t('Settings not saved')} message={problem} />}
+          <Button label={t('Save')} busy={isSubmitting} busyLabel={t('Saving…')} onPress={submit} />
         </>
       }
     >
       <StaleNotice query={query} />
-      <SectionCard title="The day">
-        <Question title="Where is the store?">
+      <SectionCard title={t('The day')}>
+        <Question title={t('Where is the store?')}>
           <FormField control={control} name="timezone" as={TimezoneField} />
         </Question>
         <Divider />
@@ -69,16 +70,18 @@ const SettingsForm = ({ query }) => {
         {movesDayEnd && (
           <Notice
             tone="waiting"
-            message="What is already saved keeps its date. Today never moves back once it has a cashout or a report."
+            message={t(
+              'What is already saved keeps its date. Today never moves back once it has a cashout or a report.',
+            )}
           />
         )}
       </SectionCard>
-      <SectionCard title="Machines">
+      <SectionCard title={t('Machines')}>
         <YesNoQuestion control={control} name="readsMeters" />
         <Divider />
         <YesNoQuestion control={control} name="cashoutsPayMachineOut" />
       </SectionCard>
-      <SectionCard title="The drawer">
+      <SectionCard title={t('The drawer')}>
         <YesNoQuestion control={control} name="countsDrawer" />
         {answers.countsDrawer && (
           <>
@@ -87,9 +90,9 @@ const SettingsForm = ({ query }) => {
           </>
         )}
       </SectionCard>
-      <SectionCard title="Differences">
+      <SectionCard title={t('Differences')}>
         <Question
-          title="How large a difference is worth a look?"
+          title={t('How large a difference is worth a look?')}
           effect={describeTolerance(answers.toleranceCents)}
         >
           <FormField
@@ -97,7 +100,7 @@ const SettingsForm = ({ query }) => {
             name="toleranceCents"
             as={MoneyField}
             variant="inline"
-            label="More than"
+            label={t('More than')}
           />
         </Question>
       </SectionCard>

@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import QueryState from '@/components/molecules/QueryState/QueryState';
 import Screen from '@/components/molecules/Screen/Screen';
 import { useSettingsQuery } from '@/data/settings';
@@ -8,7 +9,7 @@ const Settings = () => {
   return query.data ? (
     <SettingsForm query={query} />
   ) : (
-    <Screen title="Settings">
+    <Screen title={t('Settings')}>
       <QueryState query={query} />
     </Screen>
   );

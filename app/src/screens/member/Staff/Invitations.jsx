@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { roleLabels } from '@store-staff/core/messages';
 import { useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
@@ -10,12 +11,12 @@ const RevokeDialog = ({ invitation, onClose }) => {
   const revoke = useRevokeInvitation();
   return (
     <Dialog
-      title="Revoke this invitation?"
-      message={`The code for ${invitation.email} stops working at once.`}
+      title={t('Revoke this invitation?')}
+      message={t('The code for {email} stops working at once.', { email: invitation.email })}
       error={revoke.error?.message}
       onClose={onClose}
       confirm={{
-        label: 'Revoke',
+        label: t('Revoke'),
         variant: 'danger',
         busy: revoke.isPending,
         onPress: () => revoke.mutate(invitation.id, { onSuccess: onClose }),
@@ -29,30 +30,33 @@ const Invitations = ({ query }) => {
   const invitations = query.data ?? [];
   return (
     <>
-      <Group title="Invited">
+      <Group title={t('Invited')}>
         {invitations.map((invitation) => (
           <ListCard
             key={invitation.id}
             icon="mail-outline"
             title={invitation.email}
-            subtitle={`${roleLabels[invitation.role]} · until ${invitation.expiresAtLabel}`}
+            subtitle={t('{role} · until {time}', {
+              role: roleLabels[invitation.role],
+              time: invitation.expiresAtLabel,
+            })}
             right={
               <Button
                 variant="dangerLink"
-                label="Revoke"
-                aria-label={`Revoke the invitation for ${invitation.email}`}
+                label={t('Revoke')}
+                aria-label={t('Revoke the invitation for {email}', { email: invitation.email })}
                 onPress={() => setRevoked(invitation)}
               />
             }
           />
         ))}
       </Group>
-      {query.hasNextPage && <Button variant="link" label="More invitations" onPress={query.loadMore} />}
+      {query.hasNextPage && <Button variant="link" label={t('More invitations')} onPress={query.loadMore} />}
       {query.isError && (
         <Button
           variant="link"
           icon="refresh"
-          label="Load the invitations again"
+          label={t('Load the invitations again')}
           onPress={() => query.refetch()}
         />
       )}

@@ -1,4 +1,4 @@
-import { roleLabels } from '@store-staff/core/messages';
+import { msg, t, translated } from '@store-staff/core/language';
 import { inviteSchema } from '@store-staff/core/schemas/accounts';
 import { Controller } from 'react-hook-form';
 import ChoiceGroup from '@/components/molecules/ChoiceGroup/ChoiceGroup';
@@ -11,14 +11,16 @@ import { useServerForm } from '@/hooks/useServerForm';
 import { useStore } from '@/session/store';
 import MemberDialog from './MemberDialog';
 
-const ROLES = [
-  { value: 'staff', label: roleLabels.staff, icon: 'person-outline' },
-  { value: 'manager', label: roleLabels.manager, icon: 'key-outline' },
-];
+const ROLES = translated([
+  { value: 'staff', label: msg('Staff'), icon: 'person-outline' },
+  { value: 'manager', label: msg('Manager'), icon: 'key-outline' },
+]);
 
 const MailNotice = ({ invitation: { email, mailed, mailPending } }) => {
-  if (mailed) return <Notice tone="good" message={`Also mailed to ${email}.`} />;
-  const message = mailPending ? `A mail to ${email} is still being sent.` : `No mail was sent to ${email}.`;
+  if (mailed) return <Notice tone="good" message={t('Also mailed to {email}.', { email })} />;
+  const message = mailPending
+    ? t('A mail to {email} is still being sent.', { email })
+    : t('No mail was sent to {email}.', { email });
   return <Notice icon="mail-outline" message={message} />;
 };
 
@@ -37,11 +39,13 @@ const InviteDialog = ({ onClose }) => {
   if (invitation) {
     return (
       <CodeDialog
-        title="Invitation code"
-        message="Ask them to point their phone’s camera here."
+        title={t('Invitation code')}
+        message={t('Ask them to point their phone’s camera here.')}
         issued={invitation}
         screen="invite"
-        introduce={(code) => `Join ${store.name} on Store Staff. Your invitation code is ${code}`}
+        introduce={(code) =>
+          t('Join {name} on Store Staff. Your invitation code is {code}', { name: store.name, code })
+        }
         testID="invitation-code"
         onClose={onClose}
       >
@@ -51,15 +55,15 @@ const InviteDialog = ({ onClose }) => {
   }
   return (
     <Dialog
-      title={`Invite to ${store.name}`}
+      title={t('Invite to {name}', { name: store.name })}
       error={problem}
       onClose={onClose}
-      confirm={{ label: 'Invite', busyLabel: 'Inviting…', busy: isSubmitting, onPress: submit }}
+      confirm={{ label: t('Invite'), busyLabel: t('Inviting…'), busy: isSubmitting, onPress: submit }}
     >
       <FormField
         control={control}
         name="email"
-        label="E-mail"
+        label={t('E-mail')}
         inputMode="email"
         autoCapitalize="none"
         autoComplete="off"
@@ -71,7 +75,7 @@ const InviteDialog = ({ onClose }) => {
         control={control}
         name="role"
         render={({ field }) => (
-          <ChoiceGroup label="Role" options={ROLES} value={field.value} onChange={field.onChange} />
+          <ChoiceGroup label={t('Role')} options={ROLES} value={field.value} onChange={field.onChange} />
         )}
       />
     </Dialog>

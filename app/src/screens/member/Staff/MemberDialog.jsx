@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import Dialog from '@/components/molecules/Dialog/Dialog';
 import Notice from '@/components/molecules/Notice/Notice';
 import { useStaff } from '@/data/staff';
@@ -5,10 +6,15 @@ import ActionDialog from '@/features/staff/ActionDialog';
 import { actionsFor } from '@/features/staff/actions';
 
 const explain = ({ displayName, active }, wantedRole) => {
-  if (active) return `${displayName} already belongs to this store, and needs no invitation.`;
+  if (active)
+    return t('{displayName} already belongs to this store, and needs no invitation.', { displayName });
   return wantedRole === 'manager'
-    ? `${displayName} was deactivated here. They come back as a manager, with their own password.`
-    : `${displayName} was deactivated here. They come back as staff, with their own password.`;
+    ? t('{displayName} was deactivated here. They come back as a manager, with their own password.', {
+        displayName,
+      })
+    : t('{displayName} was deactivated here. They come back as staff, with their own password.', {
+        displayName,
+      });
 };
 
 /** Offers what inviting someone who already belongs to the store was meant to do. */
@@ -18,7 +24,7 @@ const MemberDialog = ({ member: { staffId, ...member }, wantedRole, onClose }) =
   const offer = actionsFor({ ...member, canChange: true }).find(({ request: { changes } }) =>
     member.active ? changes.role === wantedRole : changes.active,
   );
-  if (!offer) return <Dialog title="Already in this store" message={explanation} onClose={onClose} />;
+  if (!offer) return <Dialog title={t('Already in this store')} message={explanation} onClose={onClose} />;
 
   const request = { action: 'change', changes: { ...offer.request.changes, role: wantedRole } };
   return (

@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import Notice from '@/components/molecules/Notice/Notice';
 import { useHome } from '@/data/home';
 import { useConfirmStaffList } from '@/data/staff';
@@ -11,15 +12,17 @@ const ReviewNotice = () => {
       <Notice
         tone="waiting"
         icon="warning"
-        title="This list comes from a backup"
-        message="Deactivate anyone who has left since, and check each role. Whoever changed their password since should change it again."
+        title={t('This list comes from a backup')}
+        message={t(
+          'Deactivate anyone who has left since, and check each role. Whoever changed their password since should change it again.',
+        )}
         action={{
-          label: 'I have checked the list',
+          label: t('I have checked the list'),
           busy: confirm.isPending,
           onPress: () => confirm.mutate(),
         }}
       />
-      {confirm.error && <Notice tone="bad" title="Not saved" message={confirm.error.message} />}
+      {confirm.error && <Notice tone="bad" title={t('Not saved')} message={confirm.error.message} />}
     </>
   );
 };

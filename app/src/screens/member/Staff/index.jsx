@@ -1,4 +1,5 @@
 import { formatDate } from '@store-staff/core/dates';
+import { t } from '@store-staff/core/language';
 import { roleLabels } from '@store-staff/core/messages';
 import { useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
@@ -16,7 +17,7 @@ import ReviewNotice from './ReviewNotice';
 const PersonCard = ({ person, tone, onPress }) => {
   const isMe = useUser().id === person.id;
   const about = person.deletionDueDate
-    ? `To be erased on ${formatDate(person.deletionDueDate, 'short')}`
+    ? t('To be erased on {date}', { date: formatDate(person.deletionDueDate, 'short') })
     : person.email;
   return (
     <ListCard
@@ -58,10 +59,12 @@ const Staff = ({ navigation }) => {
 
   return (
     <Screen
-      title="Staff"
+      title={t('Staff')}
       subtitle={useStore().name}
       onRefresh={refetch}
-      footer={<Button icon="person-add-outline" label="Invite by e-mail" onPress={() => setInviting(true)} />}
+      footer={
+        <Button icon="person-add-outline" label={t('Invite by e-mail')} onPress={() => setInviting(true)} />
+      }
     >
       <ReviewNotice />
       <QueryState query={staff}>
@@ -70,15 +73,15 @@ const Staff = ({ navigation }) => {
           const others = people.filter((person) => !person.deletionRequestedAt);
           return (
             <>
-              {group('Deletion requests', 'waiting', leaving)}
+              {group(t('Deletion requests'), 'waiting', leaving)}
               {group(
-                'Active',
+                t('people|Active'),
                 'info',
                 others.filter((person) => person.active),
               )}
               <Invitations query={invitations} />
               {group(
-                'Inactive',
+                t('people|Inactive'),
                 'neutral',
                 others.filter((person) => !person.active),
               )}

@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { staffChangeSchema } from '@store-staff/core/schemas/accounts';
 import Dialog from '@/components/molecules/Dialog/Dialog';
 import FormField from '@/components/molecules/FormField/FormField';
@@ -14,16 +15,16 @@ const NameDialog = ({ person, onClose }) => {
   });
   return (
     <Dialog
-      title="Correct name"
+      title={t('Correct name')}
       error={form.problem}
       onClose={onClose}
-      confirm={{ label: 'Save', busyLabel: 'Saving…', busy: form.isSubmitting, onPress: form.submit }}
+      confirm={{ label: t('Save'), busyLabel: t('Saving…'), busy: form.isSubmitting, onPress: form.submit }}
     >
       <FormField
         control={form.control}
         name="displayName"
-        label="Name"
-        hint="It changes on all their records, and the audit trail says who changed it."
+        label={t('Name')}
+        hint={t('It changes on all their records, and the audit trail says who changed it.')}
         autoFocus
         autoCapitalize="words"
         autoComplete="off"

@@ -1,4 +1,5 @@
 import { formatDate } from '@store-staff/core/dates';
+import { t } from '@store-staff/core/language';
 import { useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
 import Card from '@/components/atoms/Card/Card';
@@ -23,23 +24,31 @@ const Person = ({ person, onAction }) => {
   return (
     <>
       <PersonCard person={person} role={person.role} photoUri={usePhotoUri(person.photoUrl)}>
-        {person.canRename && <Button variant="link" label="Correct name" onPress={() => setRenaming(true)} />}
+        {person.canRename && (
+          <Button variant="link" label={t('Correct name')} onPress={() => setRenaming(true)} />
+        )}
       </PersonCard>
       {isRenaming && <NameDialog person={person} onClose={() => setRenaming(false)} />}
       {person.deletionDueDate && (
         <Notice
           tone="waiting"
-          title="Asked for data deletion"
-          message={`Their details are erased automatically on ${formatDate(person.deletionDueDate, 'long')}.`}
+          title={t('Asked for data deletion')}
+          message={t('Their details are erased automatically on {date}.', {
+            date: formatDate(person.deletionDueDate, 'long'),
+          })}
         />
       )}
       {person.isLastManager && (
-        <Notice message="This is the store’s only manager. Make someone else a manager before changing this account." />
+        <Notice
+          message={t(
+            'This is the store’s only manager. Make someone else a manager before changing this account.',
+          )}
+        />
       )}
       {(person.phone || person.address) && (
         <Card>
-          {person.phone && <Line label="Phone" value={person.phone} />}
-          {person.address && <Line label="Address" value={person.address} />}
+          {person.phone && <Line label={t('Phone')} value={person.phone} />}
+          {person.address && <Line label={t('Address')} value={person.address} />}
         </Card>
       )}
       {actions.length > 0 && (
@@ -76,7 +85,7 @@ const StaffMember = ({ navigation, route }) => {
   };
 
   return (
-    <Screen narrow title="Staff member" subtitle={useStore().name} onRefresh={staff.refetch}>
+    <Screen narrow title={t('Staff member')} subtitle={useStore().name} onRefresh={staff.refetch}>
       <QueryState query={staff}>
         {() =>
           person ? (
@@ -84,8 +93,8 @@ const StaffMember = ({ navigation, route }) => {
           ) : (
             <EmptyState
               icon="person-outline"
-              title="Not in this store"
-              message="This person may have been removed."
+              title={t('Not in this store')}
+              message={t('This person may have been removed.')}
             />
           )
         }
@@ -95,11 +104,13 @@ const StaffMember = ({ navigation, route }) => {
       )}
       {resetCode && person && (
         <CodeDialog
-          title="Reset code"
-          message={`Ask ${person.displayName} to point their phone’s camera here, and choose a new password.`}
+          title={t('Reset code')}
+          message={t('Ask {displayName} to point their phone’s camera here, and choose a new password.', {
+            displayName: person.displayName,
+          })}
           issued={resetCode}
           screen="reset-password"
-          introduce={(code) => `Choose a new Store Staff password. Your reset code is ${code}`}
+          introduce={(code) => t('Choose a new Store Staff password. Your reset code is {code}', { code })}
           testID="reset-code"
           onClose={() => setResetCode(null)}
         />

@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { storeNameSchema } from '@store-staff/core/schemas/accounts';
 import Dialog from '@/components/molecules/Dialog/Dialog';
 import FormField from '@/components/molecules/FormField/FormField';
@@ -14,16 +15,16 @@ const RenameDialog = ({ store, onClose }) => {
   });
   return (
     <Dialog
-      title="Rename this store"
+      title={t('Rename this store')}
       error={problem}
       onClose={onClose}
-      confirm={{ label: 'Save', busyLabel: 'Saving…', busy: isSubmitting, onPress: submit }}
+      confirm={{ label: t('Save'), busyLabel: t('Saving…'), busy: isSubmitting, onPress: submit }}
     >
       <FormField
         control={control}
         name="name"
-        label="Store name"
-        hint="Vouchers that are already printed stay valid."
+        label={t('Store name')}
+        hint={t('Vouchers that are already printed stay valid.')}
         autoFocus
         autoCapitalize="words"
         onSubmitEditing={submit}

@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { roleLabels } from '@store-staff/core/messages';
 import { useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
@@ -17,17 +18,17 @@ const Stores = ({ navigation }) => {
   return (
     <Screen
       narrow
-      title="Stores"
+      title={t('Stores')}
       subtitle={current.name}
       right={
         <IconButton
           tone="inverse"
           icon="pencil"
-          label="Rename this store"
+          label={t('Rename this store')}
           onPress={() => setRenaming(true)}
         />
       }
-      footer={<Button icon="add" label="Add a store" onPress={() => navigation.navigate('NewStore')} />}
+      footer={<Button icon="add" label={t('Add a store')} onPress={() => navigation.navigate('NewStore')} />}
     >
       {stores.map(({ id, name, role, timezone }) => (
         <ListCard
@@ -35,12 +36,14 @@ const Stores = ({ navigation }) => {
           icon="storefront-outline"
           title={name}
           subtitle={`${roleLabels[role]} · ${timezone.replaceAll('_', ' ')}`}
-          right={id === current.id && <Pill tone="good" label="Current" />}
+          right={id === current.id && <Pill tone="good" label={t('Current')} />}
           onPress={id === current.id ? undefined : () => selectStore(id)}
         />
       ))}
       <Text variant="caption" tone="muted" align="center">
-        Each store has its own customers, machines, staff and reports. Switching changes only this phone.
+        {t(
+          'Each store has its own customers, machines, staff and reports. Switching changes only this phone.',
+        )}
       </Text>
       {isRenaming && <RenameDialog store={current} onClose={() => setRenaming(false)} />}
     </Screen>
