@@ -1,13 +1,20 @@
-import { machineTotals } from '#core/formulas';
+import { readingsTotals } from '#core/formulas';
+import { groupBy } from '#core/groupBy';
 import { sumReadingsByMachine } from './queries.js';
 
-/** IN, OUT and net of each machine that has a submitted reading in the range, in the machines' order. */
-export const machineBreakdown = async (scope, machines, from, to) => {
-  const sums = new Map((await sumReadingsByMachine(scope, from, to)).map((sum) => [sum.machineId, sum]));
+/** IN, OUT and net of each machine that has any of these readings, in the machines' order. */
+export const netsOfMachines = (machines, readings) => {
+  const readingsOf = groupBy(readings, ({ machineId }) => machineId);
   return machines
-    .filter(({ id }) => sums.has(id))
-    .map(({ id, label, active }) => ({ machineId: id, label, active, ...machineTotals(sums.get(id)) }));
+    .filter(({ id }) => readingsOf.has(id))
+    .map(({ id, label, active }) => {
+      const { totalInCents: inCents, totalOutCents: outCents } = readingsTotals(readingsOf.get(id));
+      return { machineId: id, label, active, inCents, outCents, netCents: inCents - outCents };
+    });
 };
+
+export const machineBreakdown = async (scope, machines, from, to) =>
+  netsOfMachines(machines, await sumReadingsByMachine(scope, from, to));
 
 export const rankedByNet = (machines) => machines.toSorted((one, other) => other.netCents - one.netCents);
 

@@ -24,10 +24,8 @@ import {
 
 const byDate = (records) => groupBy(records, ({ businessDate }) => businessDate);
 
-const findInReadings = async (scope, from, to, shifts) => {
-  const withDayBefore = await selectDatedReadings(scope, addDays(from, -1), to);
+const findInReadings = async (scope, from, { shifts, readings, withDayBefore }) => {
   const isInRange = ({ businessDate }) => businessDate >= from;
-  const readings = withDayBefore.filter(isInRange);
   return [
     ...groupUnusualReadings(await selectUnusualReadings(scope, readings, from)),
     ...findSameReadings(withDayBefore).filter(isInRange),
@@ -60,10 +58,21 @@ const largestFirst = (one, other) =>
     0,
   );
 
-/** What is worth a look on these dates, largest first. `scope` is a snapshot or a transaction. */
-export const selectFindings = async (scope, from, to = from) => {
-  const shifts = (await selectShifts(scope, from, to)).filter(({ submittedAt }) => submittedAt);
-  const labelOf = new Map((await selectMachines(scope)).map(({ id, label }) => [id, label]));
+/** The submitted shift reports of these dates, with their readings and the machines. */
+export const selectSubmitted = async (scope, from, to) => {
+  const withDayBefore = await selectDatedReadings(scope, addDays(from, -1), to);
+  return {
+    shifts: (await selectShifts(scope, from, to)).filter(({ submittedAt }) => submittedAt),
+    machines: await selectMachines(scope),
+    readings: withDayBefore.filter(({ businessDate }) => businessDate >= from),
+    withDayBefore,
+  };
+};
+
+/** As `selectFindings`, for a caller that has these dates' `selectSubmitted` already. */
+export const selectFindingsWith = async (scope, from, to, submitted) => {
+  const { shifts, machines } = submitted;
+  const labelOf = new Map(machines.map(({ id, label }) => [id, label]));
   const labelled = (record) => ({
     ...record,
     ...(record.machineId && { machineLabel: labelOf.get(record.machineId) }),
@@ -71,12 +80,16 @@ export const selectFindings = async (scope, from, to = from) => {
   });
   return [
     ...findDrawersOff(shifts),
-    ...(await findInReadings(scope, from, to, shifts)),
+    ...(await findInReadings(scope, from, submitted)),
     ...(await findInCashouts(scope, from, to, shifts)),
   ]
     .map(labelled)
     .sort(largestFirst);
 };
+
+/** What is worth a look on these dates, largest first. `scope` is a snapshot or a transaction. */
+export const selectFindings = async (scope, from, to = from) =>
+  selectFindingsWith(scope, from, to, await selectSubmitted(scope, from, to));
 
 export const listOwnFindings = (scope, date) =>
   readSnapshot(scope, async (snapshot) => ({

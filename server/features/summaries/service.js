@@ -1,16 +1,17 @@
 import { setImmediate } from 'node:timers/promises';
+import pLimit from 'p-limit';
 import { addCashoutTotals, summarizeCashouts } from '#core/cashoutTotals';
 import { orNotFound } from '#core/errors';
 import { machineTotals, sumOf } from '#core/formulas';
 import { groupBy } from '#core/groupBy';
 import { periodBefore, splitRange } from '#core/periods';
 import { calendarDateAt, formatStoreTime } from '#core/storeTime';
+import { dialectOf } from '#server/db/prepared.js';
 import { atPresent, readSnapshot } from '#server/db/transactions.js';
 import { countUnlockedDays, summarizeDays } from '../days/history.js';
-import { machineBreakdown, rankedByNet } from '../days/machines.js';
-import { selectFindings } from '../findings/service.js';
+import { netsOfMachines, rankedByNet } from '../days/machines.js';
+import { selectFindingsWith, selectSubmitted } from '../findings/service.js';
 import { selectMachines } from '../machines/queries.js';
-import { selectShifts } from '../shifts/queries.js';
 import { requireManagedStores } from '../stores/asManager.js';
 import { countPending, selectDatedGroups } from '../totals/cashouts.js';
 import { selectStoreReports } from '../totals/queries.js';
@@ -44,13 +45,16 @@ const readTotals = async (scope, range) => {
   return totalsOfDays(range, days, sumOf(paid, 'cents'), scope.today);
 };
 
-const readDetails = async (snapshot, from, to) => ({
-  days: await summarizeDays(snapshot, from, to),
-  shifts: await selectShifts(snapshot, from, to),
-  cashoutGroups: await selectDatedGroups(snapshot, from, to),
-  machines: await machineBreakdown(snapshot, await selectMachines(snapshot), from, to),
-  findings: await selectFindings(snapshot, from, to),
-});
+const readDetails = async (snapshot, from, to) => {
+  const submitted = await selectSubmitted(snapshot, from, to);
+  return {
+    days: await summarizeDays(snapshot, from, to),
+    shifts: submitted.shifts,
+    cashoutGroups: await selectDatedGroups(snapshot, from, to),
+    machines: netsOfMachines(submitted.machines, submitted.readings),
+    findings: await selectFindingsWith(snapshot, from, to, submitted),
+  };
+};
 
 const oneForEachMachine = (machines) =>
   [...groupBy(machines, ({ machineId }) => machineId).values()].map((parts) => ({
@@ -75,19 +79,25 @@ export const getSummary = async (scope, period) => {
   };
 };
 
-/** One store after another, so that memory and the database's connections stay free for cashouts. */
+const summarizeStore = async (caller, { id: storeId, name: storeName }, period) => {
+  const scope = atPresent({ ...caller, storeId }, await findStoreRules(caller, storeId));
+  return {
+    storeId,
+    storeName,
+    ...(await getSummary(scope, period)),
+    daysToLock: (await countUnlockedDays(scope)).count,
+    pendingCount: await countPending(scope),
+  };
+};
+
+// Few enough to leave memory and connections for cashouts. On SQLite a second would only make those wait longer.
+const STORES_AT_ONCE = { postgres: 3, sqlite: 1 };
+
 export const getOverview = async (caller, period) => {
-  const items = [];
-  for (const { id: storeId, name: storeName } of await requireManagedStores(caller)) {
-    const scope = atPresent({ ...caller, storeId }, await findStoreRules(caller, storeId));
-    items.push({
-      storeId,
-      storeName,
-      ...(await getSummary(scope, period)),
-      daysToLock: (await countUnlockedDays(scope)).count,
-      pendingCount: await countPending(scope),
-    });
-  }
+  const limit = pLimit(STORES_AT_ONCE[dialectOf(caller.db)]);
+  const items = await limit.map(await requireManagedStores(caller), (store) =>
+    summarizeStore(caller, store, period),
+  );
   const total = {
     ...addTotals(items),
     previous: addTotals(items.map(({ previous }) => previous)),

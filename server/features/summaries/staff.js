@@ -35,8 +35,8 @@ const summarizePerson = (shifts, cashoutGroups) => {
 const byPerson = (records) => groupBy(records, ({ staffId }) => staffId);
 
 /** A line for everyone with a submitted report or a cashout, by name. */
-export const summarizeStaff = (shifts, cashoutGroups) => {
-  const shiftsOf = byPerson(shifts.filter(({ submittedAt }) => submittedAt));
+export const summarizeStaff = (submittedShifts, cashoutGroups) => {
+  const shiftsOf = byPerson(submittedShifts);
   const groupsOf = byPerson(cashoutGroups);
   return [...new Set([...shiftsOf.keys(), ...groupsOf.keys()])]
     .map((staffId) => summarizePerson(shiftsOf.get(staffId) ?? [], groupsOf.get(staffId) ?? []))
