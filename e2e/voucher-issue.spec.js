@@ -45,6 +45,26 @@ test('an order in doubt cannot be put away, and issuing it again gives the same 
   expect(phone.network.sent(ISSUE)).toHaveLength(1);
 });
 
+test('a second Issue, tapped while the app is already asking about the first, issues nothing more', async ({
+  phone,
+  manager,
+  vouchers,
+}) => {
+  phone.network.loseReply(ISSUE);
+  const slowSettle = phone.network.holdReply(SETTLE);
+  await vouchers.issue('20', '10');
+  await slowSettle.reached;
+  await vouchers.button('Issue').click();
+  await expect(vouchers.button('Issuing…')).toBeVisible();
+  slowSettle.release();
+
+  await expect(vouchers.text(WENT_THROUGH)).toBeVisible();
+  await vouchers.button('Back').click();
+  await expect(vouchers.outstanding).toHaveText('$200.00');
+  expect(phone.network.sent(ISSUE)).toHaveLength(1);
+  expect(await manager.get('/vouchers')).toMatchObject({ outstandingCount: 10 });
+});
+
 test('a lost reply issues once, even after a restart and with another amount', async ({
   phone,
   manager,

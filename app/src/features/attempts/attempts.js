@@ -21,6 +21,9 @@ const IDLE = { status: 'idle', attempt: null, result: null, error: null, mayHave
 /** True while there is a result that the user has to put away before anything else is saved. */
 export const hasFreshResult = ({ status }) => ['answered', 'shown', 'found'].includes(status);
 
+/** Not while a Save waits for its turn: with the result put away, it would send the same order again. */
+export const canAcknowledge = ({ result, isSaving }) => Boolean(result) && !isSaving;
+
 /**
  * One user's attempts of one kind in one store. Beside the above, the state has:
  * - `unsaved`: the orders that the user tried to save and that are not known to be on record, latest first.
@@ -207,7 +210,7 @@ export const createAttempts = ({
 
     /** The user has put the result away. An attempt whose outcome is unknown cannot be. */
     acknowledge: async () => {
-      if (!state.result) return;
+      if (!canAcknowledge(state)) return;
       const { id } = state.attempt;
       await change(() => (state.attempt?.id === id ? IDLE : {}));
     },

@@ -5,6 +5,7 @@ import Button from '@/components/atoms/Button/Button';
 import { useStoreApi } from '@/data/storeScope';
 import { noteVouchersIssued } from '@/data/vouchers';
 import ActionNotice from '@/features/attempts/ActionNotice';
+import { canAcknowledge } from '@/features/attempts/attempts';
 import { issueNoticeOf } from '@/features/vouchers/issuer';
 import { useIssuer } from '@/features/vouchers/useIssuer';
 import IssueDialog from './IssueDialog';
@@ -16,7 +17,8 @@ const IssueBar = () => {
   const issuer = useIssuer();
   const state = useStore(issuer.store);
   const [isIssuing, setIssuing] = useState(false);
-  const { status, result } = state;
+  const { status } = state;
+  const result = canAcknowledge(state) && state.result;
   const notice = issueNoticeOf(state);
 
   useFocusEffect(
