@@ -61,3 +61,16 @@ test('search text goes with the payout', async ({ page, manager, form, receipt }
   await receipt.button('Next customer').click();
   await expect(form.search).toHaveValue('');
 });
+
+test('a summary that was left by Back does not wait with its Save for the next customer', async ({
+  page,
+  form,
+}) => {
+  await form.tab('Home').click();
+  await form.tab('Cashout').click();
+  await form.confirm();
+  await page.goBack();
+  await form.tab('Cashout').click();
+  await expect(form.amount).toHaveValue(/^40/);
+  await expect(form.button('Save')).toBeHidden();
+});

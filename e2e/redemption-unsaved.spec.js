@@ -78,3 +78,18 @@ test('"Got it" returns to a scanner that leaves the same voucher alone', async (
   await expect(scanner.aiming).toBeVisible();
   expect(phone.network.sent('POST /vouchers/lookup')).toHaveLength(1);
 });
+
+test('after Back during a slow Save, no other payout can pass for the one that is being saved', async ({
+  phone,
+  page,
+  scanner,
+}) => {
+  const reply = phone.network.holdReply(CREATE);
+  await scanner.confirmAndSave();
+  await reply.reached;
+  await page.goBack();
+  await scanner.tab('Cashout').click();
+  await expect(page.getByRole('dialog')).toContainText(/\$50.00.*Dana Ruiz.*Saving…/);
+  reply.release();
+  await expect(scanner.heading('Pay Dana Ruiz')).toBeVisible();
+});

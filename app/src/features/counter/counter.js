@@ -48,7 +48,11 @@ export const createCounter = ({ onChange = () => {}, now = () => Date.now(), ...
     if (!state.isSaving && isVerdict(state.lookUps[codeOf(state.review)])) state.review = null;
     if (!isFollowing) onChange(state);
   };
-  const scanner = createScanner({ getState, update, attempts, api: options.api, now });
+  // Wherever staff go during a Save, its summary stays. Another payout's would say "Saving…" and never be sent.
+  const closeSummary = () => {
+    if (state.review && !state.isSaving) update({ review: null });
+  };
+  const scanner = createScanner({ getState, update, closeSummary, attempts, api: options.api, now });
 
   const edit = (fields) => update({ form: { ...state.form, ...fields } });
   const startForm = (form = BLANK_FORM, linkedId = null) =>
@@ -114,10 +118,6 @@ export const createCounter = ({ onChange = () => {}, now = () => Date.now(), ...
 
     isFollowing = false;
     onChange(state);
-  };
-
-  const closeSummary = () => {
-    if (!state.isSaving) update({ review: null });
   };
 
   const settle = () => {

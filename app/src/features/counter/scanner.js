@@ -13,7 +13,7 @@ const AIMING = { scan: null, customer: null, linked: null, linkedId: null, shows
 
 const identityOf = (text) => parseVoucherCode(text) ?? text;
 
-export const createScanner = ({ getState, update, attempts, api, now }) => {
+export const createScanner = ({ getState, update, closeSummary, attempts, api, now }) => {
   // What the camera must not read just now.
   let ignored = null;
 
@@ -78,7 +78,8 @@ export const createScanner = ({ getState, update, attempts, api, now }) => {
       openScanner: ({ customerId = null, orderId } = {}) => {
         const order = getState().unsaved.find(({ id }) => id === orderId);
         ignored = null;
-        update({ scanner: { ...AIMING, linkedId: customerId }, review: null });
+        closeSummary();
+        update({ scanner: { ...AIMING, linkedId: customerId } });
         if (codeOf(order)) take(codeOf(order));
       },
 
@@ -87,7 +88,8 @@ export const createScanner = ({ getState, update, attempts, api, now }) => {
         if (isVerdict(scan)) scanNext();
         else if (unsavedWith(scan?.code)?.isKept) attempts.keepNone();
         const stillNeeded = Object.entries(getState().lookUps).filter(([code]) => unsavedWith(code));
-        update({ scanner: null, review: null, lookUps: Object.fromEntries(stillNeeded) });
+        closeSummary();
+        update({ scanner: null, lookUps: Object.fromEntries(stillNeeded) });
       },
 
       /** The camera sees a code. True if it was taken. */

@@ -1,7 +1,8 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { formatCode } from '@store-staff/core/codes';
 import { cashoutTypeLabels } from '@store-staff/core/messages';
 import { formatMoney } from '@store-staff/core/money';
-import { memo, useDeferredValue } from 'react';
+import { memo, useCallback, useDeferredValue } from 'react';
 import Divider from '@/components/atoms/Divider/Divider';
 import Text from '@/components/atoms/Text/Text';
 import Dialog from '@/components/molecules/Dialog/Dialog';
@@ -90,6 +91,9 @@ const Summary = memo(function Summary({ review: { request, shown }, isSaving }) 
 
 /** The summary between Confirm and Save. */
 const PayDialog = ({ place }) => {
+  const { closeSummary } = useCounter();
+  // In a browser, Back leaves the screen from under its dialog, whose Save must not greet the next customer.
+  useFocusEffect(useCallback(() => closeSummary, [closeSummary]));
   const review = useCounterState((state) =>
     (state.scanner ? 'scanner' : 'form') === place ? state.review : null,
   );
