@@ -94,7 +94,7 @@ export const BUGS = {
     [ATTEMPTS, "        if (state.status === 'unknown') update(await settleAttempt());\n", ''],
   ],
   'reply-in-background-counts-as-seen': [
-    [ATTEMPTS, "isInView ? 'answered' : 'found'", "isInView ? 'answered' : 'shown'"],
+    [ATTEMPTS, "hasStayedInView ? 'answered' : 'found'", "hasStayedInView ? 'answered' : 'shown'"],
   ],
   'stored-as-seen-before-drawn': [
     [STORED_RECORD, "status === 'shown' || status === 'seen' ? result : null", 'result'],

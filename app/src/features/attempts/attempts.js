@@ -51,6 +51,8 @@ export const createAttempts = ({
   const record = createStoredRecord({ storage, key, upgrade: kind.upgrade });
   let state = { ...IDLE, unsaved: [], refusal: null, isSaving: false };
   let isInView = true;
+  // Since the last Save. A suspended app is handed its reply only on waking, when a colleague may have paid.
+  let hasStayedInView = true;
   let lastTurn = Promise.resolve();
   let settling = null;
   let onShownOrMissed = null;
@@ -130,7 +132,7 @@ export const createAttempts = ({
       const result = await api.create({ ...attempt.request, clientRequestId: attempt.id });
       refuseForeign(result, attempt);
       const unsaved = except(attempt, keeping(attempt));
-      return { ...IDLE, status: isInView ? 'answered' : 'found', attempt, result, unsaved };
+      return { ...IDLE, status: hasStayedInView ? 'answered' : 'found', attempt, result, unsaved };
     } catch (error) {
       const outcome = DEFINITE_REFUSALS.includes(error.status)
         ? { refusal: { order: attempt, error } }
@@ -168,6 +170,7 @@ export const createAttempts = ({
     save: async ({ request, shown }) => {
       if (state.isSaving || hasFreshResult(state)) return;
       const order = { id: newId(), request, shown };
+      hasStayedInView = isInView;
       // Whoever read the server's refusal and went on to something else needs no reminder of it.
       const refusedId = DEFINITE_REFUSALS.includes(state.refusal?.error.status) && state.refusal.order.id;
       const unsaved = state.unsaved.filter(({ id }) => id !== refusedId);
@@ -199,6 +202,7 @@ export const createAttempts = ({
 
     setInView: (isNowInView) => {
       isInView = isNowInView;
+      hasStayedInView &&= isInView;
       if (!isInView && state.status === 'answered') lapse();
     },
 

@@ -56,6 +56,18 @@ describe('a reply that nobody saw is "saved after all"', () => {
     expect(statusOf(counter)).toBe('found');
   });
 
+  test('when a suspended app is handed it only after coming back into view', async () => {
+    setup.faults.create.push(async (deliver) => {
+      counter.setInView(false);
+      const cashout = await deliver();
+      counter.setInView(true);
+      return cashout;
+    });
+    expect(await save(counter, DANA)).toBe('found');
+    await counter.acknowledge();
+    expect(await save(counter, DANA)).toBe('shown');
+  });
+
   test('when the app leaves the view before the receipt is drawn', async () => {
     counter.edit(DANA);
     counter.confirm();
