@@ -7,6 +7,8 @@ const PUBLISHED_UNCOMPILED = [
   '@expo',
   '@sentry/react-native',
   '@shopify/flash-list',
+  'p-limit',
+  'yocto-queue',
 ];
 
 const project = (platform) => ({

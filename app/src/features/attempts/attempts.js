@@ -1,6 +1,7 @@
 // The rules that make a write happen exactly once, for cashouts and for issuing vouchers. Everything outside is
 // handed in, so that tests can run this very code in Node against lost replies and killed apps.
 import { AppError } from '@store-staff/core/errors';
+import pLimit from 'p-limit';
 import { createStoredRecord } from './storedRecord.js';
 
 // A 401, 403 or 429 is given before the server looks at the id, and the phone's own network stack may have
@@ -53,7 +54,6 @@ export const createAttempts = ({
   let isInView = true;
   // Since the last Save. A suspended app is handed its reply only on waking, when a colleague may have paid.
   let hasStayedInView = true;
-  let lastTurn = Promise.resolve();
   let settling = null;
   let onShownOrMissed = null;
   // Unsaved orders that another tab has put away, and may have saved since.
@@ -67,11 +67,8 @@ export const createAttempts = ({
   };
 
   // One step at a time, so that a settle never overtakes the request that it would retire.
-  const inTurn = (task) => {
-    const turn = lastTurn.then(() => exclusive(task));
-    lastTurn = turn.catch(() => {});
-    return turn;
-  };
+  const oneAtATime = pLimit(1);
+  const inTurn = (task) => oneAtATime(exclusive, task);
 
   const except = (order, orders = state.unsaved) => orders.filter((other) => !kind.isSame(order, other));
   const notReplacedBy = (order, orders = state.unsaved) =>

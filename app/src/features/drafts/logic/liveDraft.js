@@ -1,4 +1,5 @@
 import { AppError, invalidFields } from '@store-staff/core/errors';
+import pLimit from 'p-limit';
 import * as drafts from './draft.js';
 import { readText } from './kinds.js';
 
@@ -28,7 +29,8 @@ const refuseUnreadable = (draft) => {
 export const liveDraft = ({ kind, date, api, clock, get, set, persist, onReport, draftOn }) => {
   const path = `/days/${date}/${kind.name}`;
   const current = () => get().draft;
-  let lastTurn = Promise.resolve();
+  const oneAtATime = pLimit(1);
+  let lastFailure = null;
 
   const change = (draft) => {
     set({ draft });
@@ -36,21 +38,20 @@ export const liveDraft = ({ kind, date, api, clock, get, set, persist, onReport,
   };
 
   // One conversation with the server at a time. Each hears how the one before it failed, if it did.
-  const inTurn = (task) => {
-    const turn = lastTurn.then(async (failure) => {
+  const inTurn = (task) =>
+    oneAtATime(async () => {
       set({ isSyncing: true });
       try {
-        return await task(failure);
+        const result = await task(lastFailure);
+        lastFailure = null;
+        return result;
+      } catch (error) {
+        lastFailure = error;
+        throw error;
       } finally {
         set({ isSyncing: false });
       }
     });
-    lastTurn = turn.then(
-      () => null,
-      (error) => error,
-    );
-    return turn;
-  };
 
   const accept = (report) => {
     const merged = drafts.merge(current(), report, kind.valuesOf(report));
