@@ -30,6 +30,7 @@ test('the package holds all that the server imports and the web app loads, and n
   const needed = new Set([
     ...Object.values(bin),
     'app/dist/index.html',
+    ...['core', 'server'].map((name) => `locales/es/${name}.po`),
     ...['service', 'caddy', 'env'].map((kind) => `server/deploy/store-staff.${kind}`),
     ...filesLike(/^(server|core)\/.*\.js$/).flatMap((file) =>
       namesIn(file, IMPORTED)

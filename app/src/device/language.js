@@ -23,7 +23,7 @@ export const restoreLanguage = async () => {
   const chosen = await AsyncStorage.getItem(CHOICE_KEY).catch(() => null);
   const preferred = [chosen, ...getLocales().map(({ languageCode }) => languageCode), ENGLISH];
   // An app in English is better than none.
-  await switchTo(preferred.find((language) => Object.hasOwn(LANGUAGES, language))).catch(() => {});
+  await switchTo(preferred.find((language) => language in LANGUAGES)).catch(() => {});
 };
 
 onStoredByOtherTab((key) => key === CHOICE_KEY && restoreLanguage());

@@ -1,6 +1,7 @@
 import { createHmac, randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '#core/dates';
 import { AppError } from '#core/errors';
+import { t } from '#core/language';
 import { besideRead, writeAccounts } from '#server/db/transactions.js';
 import { digest, randomToken } from '#server/secrets.js';
 import { fromNow } from '#server/time.js';
@@ -22,11 +23,11 @@ const REFRESH_TOKEN_MS = 30 * DAY_MS;
 
 const deactivated = () =>
   new AppError('unauthorized', {
-    message: 'Your account is deactivated. Ask your manager',
+    message: t('Your account is deactivated. Ask your manager'),
     deactivated: true,
   });
 
-const wrongSignIn = () => new AppError('unauthorized', { message: 'Wrong e-mail or password' });
+const wrongSignIn = () => new AppError('unauthorized', { message: t('Wrong e-mail or password') });
 
 const refuseIfDeactivated = async (scope, userId) => {
   if (isDeactivated(await selectStoresOf(scope, userId))) throw deactivated();
@@ -49,7 +50,7 @@ const markUsed = (scope, accessHash) => updatePair(scope, accessHash, { seed: nu
 
 /** Who holds the token, with their role in that store. It writes only at a refreshed token's first use. */
 export const authenticate = async (scope, accessToken, storeId) => {
-  if (!accessToken) throw new AppError('unauthorized', { message: 'Sign in first' });
+  if (!accessToken) throw new AppError('unauthorized', { message: t('Sign in first') });
   const accessHash = digest(accessToken);
   const caller = await selectCaller(scope.db, { accessHash, storeId, now: fromNow(scope, 0) });
   if (!caller) throw new AppError('unauthorized');
