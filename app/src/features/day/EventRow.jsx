@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatDate } from '@store-staff/core/dates';
+import { t } from '@store-staff/core/language';
 import SettingsRow from '@/components/molecules/SettingsRow/SettingsRow';
 import { describeEvent } from './auditSentences';
 
@@ -12,7 +13,7 @@ const EventRow = ({ event, withDate }) => {
   const { icon, tone, sentence, corrections } = describeEvent(event);
   const notes = [
     createdAtLabel,
-    withDate && DATED_ACTION.test(action) && `for ${formatDate(businessDate)}`,
+    withDate && DATED_ACTION.test(action) && t('for {date}', { date: formatDate(businessDate) }),
     reason && `“${reason}”`,
   ];
   const openReceipt = () => navigation.navigate('Receipt', { cashoutId: subjectId });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from '@store-staff/core/language';
 import { useState } from 'react';
 import Card from '@/components/atoms/Card/Card';
 import Icon from '@/components/atoms/Icon/Icon';
@@ -18,7 +19,7 @@ const EventsCard = ({ report }) => {
     <Card flush>
       <Touchable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={styles.row}>
         <Text variant="strong" tone="muted" style={styles.words}>
-          Also on this day
+          {t('Also on this day')}
         </Text>
         <Text tone="muted" numeric>
           {events.length}
@@ -31,7 +32,7 @@ const EventsCard = ({ report }) => {
             key={index}
             title={title}
             subtitle={detail}
-            onPress={link && (() => navigation.navigate(...link))}
+            onPress={link && (() => navigation.navigate(link.name, link.params))}
           />
         ))}
     </Card>

@@ -35,7 +35,7 @@ const FindingRow = ({ finding, withDate, besideEvidence }) => {
   return besideEvidence ? (
     <View style={styles.row}>{words}</View>
   ) : (
-    <Touchable onPress={() => navigation.navigate(...link)} style={styles.row}>
+    <Touchable onPress={() => navigation.navigate(link.name, link.params)} style={styles.row}>
       {words}
       <Icon name="chevron-forward" tone="muted" size={18} />
     </Touchable>

@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
 import FindingRow from './FindingRow';
 import FoldedRows from './FoldedRows';
@@ -5,12 +6,14 @@ import FoldedRows from './FoldedRows';
 /** The server's findings, in its order. A report that release 1 left on the phone has none. */
 const FindingsCard = ({ findings = [], ...rowProps }) =>
   findings.length > 0 && (
-    <SectionCard flush title="Worth a look" right={String(findings.length)} testID="findings">
+    <SectionCard flush title={t('Worth a look')} right={String(findings.length)} testID="findings">
       <FoldedRows
         rows={findings.map((finding, index) => (
           <FindingRow key={index} finding={finding} {...rowProps} />
         ))}
-        showAllLabel={`Show all ${findings.length} findings`}
+        showAllLabel={t('Show all {count, plural, one {# finding} other {# findings}}', {
+          count: findings.length,
+        })}
       />
     </SectionCard>
   );

@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
 
@@ -12,7 +13,7 @@ const FoldedRows = ({ rows, showAllLabel }) => {
       {isWhole ? rows : rows.slice(0, FOLDED_ROWS)}
       <Button
         variant="link"
-        label={isWhole ? 'Show fewer' : showAllLabel}
+        label={isWhole ? t('Show fewer') : showAllLabel}
         onPress={() => setWhole(!isWhole)}
       />
     </>

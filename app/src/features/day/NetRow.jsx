@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { formatMoney } from '@store-staff/core/money';
 import { View } from 'react-native';
 import Icon from '@/components/atoms/Icon/Icon';
@@ -13,7 +14,12 @@ const NetRow = ({ label, inCents, outCents, total, onPress }) => {
   return (
     <Frame
       accessible
-      aria-label={`${label}: IN ${formatMoney(inCents)}, OUT ${formatMoney(outCents)}, net ${formatMoney(netCents)}`}
+      aria-label={t('{label}: IN {totalIn}, OUT {totalOut}, net {net}', {
+        label,
+        totalIn: formatMoney(inCents),
+        totalOut: formatMoney(outCents),
+        net: formatMoney(netCents),
+      })}
       role={onPress ? 'button' : 'group'}
       onPress={onPress}
       style={[styles.row, total && styles.totalRow]}

@@ -1,5 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { formatDate } from '@store-staff/core/dates';
+import { t } from '@store-staff/core/language';
 import { businessDate } from '@store-staff/core/schemas/fields';
 import { useEffect, useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
@@ -28,11 +29,13 @@ const Opening = ({ title, onOpen }) => {
         <EmptyState
           tone="waiting"
           icon="cloud-offline-outline"
-          title="Which day are you closing?"
-          message="The server cannot be reached to say what day it is in the store. Check the date before you type."
-          action={{ label: `Open ${formatDate(dueDate)}`, onPress: () => onOpen(dueDate) }}
+          title={t('Which day are you closing?')}
+          message={t(
+            'The server cannot be reached to say what day it is in the store. Check the date before you type.',
+          )}
+          action={{ label: t('Open {date}', { date: formatDate(dueDate) }), onPress: () => onOpen(dueDate) }}
         >
-          <Button variant="outline" label="Another date" onPress={() => setPicking(true)} />
+          <Button variant="outline" label={t('Another date')} onPress={() => setPicking(true)} />
         </EmptyState>
       ) : (
         <QueryState query={{ ...home, data: undefined }} />

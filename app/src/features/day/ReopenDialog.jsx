@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { reopenReasonSchema } from '@store-staff/core/schemas/reports';
 import Dialog from '@/components/molecules/Dialog/Dialog';
 import FormField from '@/components/molecules/FormField/FormField';
@@ -18,9 +19,9 @@ const ReopenDialog = ({ date, reports, title, message, hint, onClose }) => {
       message={message}
       error={problem}
       onClose={onClose}
-      confirm={{ label: 'Reopen', busy: isSubmitting, busyLabel: 'Reopening…', onPress: submit }}
+      confirm={{ label: t('Reopen'), busy: isSubmitting, busyLabel: t('Reopening…'), onPress: submit }}
     >
-      <FormField control={control} name="reason" label="Reason (optional)" hint={hint} />
+      <FormField control={control} name="reason" label={t('Reason (optional)')} hint={hint} />
     </Dialog>
   );
 };

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from '@store-staff/core/language';
 import { formatMoney } from '@store-staff/core/money';
 import { View } from 'react-native';
 import Icon from '@/components/atoms/Icon/Icon';
@@ -28,14 +29,14 @@ const ShiftRow = ({ shift }) => {
         </Row>
         <Row wrap style={styles.tight}>
           <Text variant="caption" tone="muted" numeric>
-            Payout {formatMoney(payoutCents)}
+            {t('Payout {amount}', { amount: formatMoney(payoutCents) })}
           </Text>
           <Text variant="caption" tone={isShort ? 'bad' : 'muted'} weight={isShort && 'bold'} numeric>
-            Final {moneyOrDash(finalCents)}
+            {t('Final {amount}', { amount: moneyOrDash(finalCents) })}
           </Text>
           {drawer && (
             <Text variant="caption" tone={drawer.tone} weight={drawer.tone === 'bad' && 'bold'} numeric>
-              {`Drawer: ${drawer.label}`}
+              {t('Drawer: {verdict}', { verdict: drawer.label })}
             </Text>
           )}
         </Row>

@@ -1,135 +1,184 @@
-import { figureLabels, roleLabels } from '@store-staff/core/messages';
+import { t } from '@store-staff/core/language';
+import { figureLabels } from '@store-staff/core/messages';
 import { formatMoney } from '@store-staff/core/money';
-import { countOf, formatPhone } from '@store-staff/core/text';
+import { formatPhone } from '@store-staff/core/text';
 import { describeMove } from './dayEvents';
+import { totalLabels } from './labels';
 import { describeChanges } from './settingChanges';
+import { STAFF_ACTIONS } from './staffSentences';
 
-const whose = ({ actorId, staffId, staffName }) => (actorId === staffId ? 'their own' : `${staffName}’s`);
-
-const decided = (verb) => (event) =>
-  `${verb} ${whose(event)} cashout of ${formatMoney(event.details.amountCents)}`;
-
-const dayFigures = ({ profitCents, finalCents }) =>
-  `Profit ${formatMoney(profitCents)}, Final ${formatMoney(finalCents)}`;
-
-const shiftSubmitted = ({ staffName, details }) => {
-  const figures = `Payout ${formatMoney(details.payoutCents)}, Final ${formatMoney(details.finalCents)}`;
-  return staffName
-    ? `finished and submitted ${staffName}’s shift report: ${figures}`
-    : `submitted their shift report: ${figures}`;
+const shiftSubmitted = ({ actor, name, payoutCents, finalCents }) => {
+  const [payout, final] = [formatMoney(payoutCents), formatMoney(finalCents)];
+  return name
+    ? t('{actor} finished and submitted {name}’s shift report: Payout {payout}, Final {final}', {
+        actor,
+        name,
+        payout,
+        final,
+      })
+    : t('{actor} submitted their shift report: Payout {payout}, Final {final}', { actor, payout, final });
 };
 
-const machineChanges = ({ details: { label, to } }) =>
-  [
-    'label' in to && `renamed ${label} to ${to.label}`,
-    'active' in to && (to.active ? `reactivated ${label}` : `deactivated ${label}`),
-    'hasSecondPair' in to &&
-      (to.hasSecondPair ? `gave ${label} IN 2 and OUT 2` : `marked ${label} as having no IN 2 and OUT 2`),
-  ]
-    .filter(Boolean)
-    .join(', ');
+const joinSentences = (sentences) => sentences.filter(Boolean).join('. ');
 
-const customerChanges = ({ details: { customerName: name, from, to } }) =>
-  [
-    'name' in to && `renamed the customer ${name} to ${to.name}`,
-    'phone' in to && `changed ${name}’s phone from ${formatPhone(from.phone)} to ${formatPhone(to.phone)}`,
-    from.note && `removed the note “${from.note}” from ${name}`,
-    to.note && `put the note “${to.note}” on ${name}`,
-  ]
-    .filter(Boolean)
-    .join(', ');
+const machineChanged = ({ actor, label: machine, to }) =>
+  joinSentences([
+    'label' in to && t('{actor} renamed {machine} to {newName}', { actor, machine, newName: to.label }),
+    to.active === true && t('{actor} reactivated {machine}', { actor, machine }),
+    to.active === false && t('{actor} deactivated {machine}', { actor, machine }),
+    to.hasSecondPair === true && t('{actor} gave {machine} IN 2 and OUT 2', { actor, machine }),
+    to.hasSecondPair === false &&
+      t('{actor} marked {machine} as having no IN 2 and OUT 2', { actor, machine }),
+  ]);
 
-const role = (name) => roleLabels[name].toLowerCase();
+const machinesChanged = ({ actor, count, hasSecondPair }) =>
+  hasSecondPair
+    ? t('{actor} gave {count, plural, one {# machine} other {# machines}} IN 2 and OUT 2', { actor, count })
+    : t('{actor} marked {count, plural, one {# machine} other {# machines}} as having no IN 2 and OUT 2', {
+        actor,
+        count,
+      });
 
-/** For each action that the server records: its icon, its tone, and what follows the actor's name. */
+const customerChanged = ({ actor, customerName: customer, from, to }) =>
+  joinSentences([
+    'name' in to &&
+      t('{actor} renamed the customer {customer} to {newName}', { actor, customer, newName: to.name }),
+    'phone' in to &&
+      t('{actor} changed {customer}’s phone from {before} to {after}', {
+        actor,
+        customer,
+        before: formatPhone(from.phone),
+        after: formatPhone(to.phone),
+      }),
+    from.note && t('{actor} removed the note “{note}” from {customer}', { actor, customer, note: from.note }),
+    to.note && t('{actor} put the note “{note}” on {customer}', { actor, customer, note: to.note }),
+  ]);
+
+/** For each action that the server records: its icon, its tone and its sentence. */
 export const ACTIONS = {
-  cashout_approved: ['checkmark-circle-outline', 'good', decided('approved')],
-  cashout_rejected: ['close-circle-outline', 'bad', decided('rejected')],
-  cashout_reversed: ['arrow-undo-outline', 'bad', decided('reversed')],
+  cashout_approved: [
+    'checkmark-circle-outline',
+    'good',
+    ({ actor, name, isOwn, amount }) =>
+      isOwn
+        ? t('{actor} approved their own cashout of {amount}', { actor, amount })
+        : t('{actor} approved {name}’s cashout of {amount}', { actor, name, amount }),
+  ],
+  cashout_rejected: [
+    'close-circle-outline',
+    'bad',
+    ({ actor, name, isOwn, amount }) =>
+      isOwn
+        ? t('{actor} rejected their own cashout of {amount}', { actor, amount })
+        : t('{actor} rejected {name}’s cashout of {amount}', { actor, name, amount }),
+  ],
+  cashout_reversed: [
+    'arrow-undo-outline',
+    'bad',
+    ({ actor, name, isOwn, amount }) =>
+      isOwn
+        ? t('{actor} reversed their own cashout of {amount}', { actor, amount })
+        : t('{actor} reversed {name}’s cashout of {amount}', { actor, name, amount }),
+  ],
   vouchers_issued: [
     'qr-code-outline',
     'info',
-    ({ details }) => `issued ${countOf(details.count, 'voucher')} of ${formatMoney(details.amountCents)}`,
+    ({ actor, count, amount }) =>
+      t('{actor} issued {count, plural, one {# voucher} other {# vouchers}} of {amount}', {
+        actor,
+        count,
+        amount,
+      }),
   ],
   voucher_voided: [
     'ban-outline',
     'waiting',
-    ({ details }) => `voided a voucher of ${formatMoney(details.amountCents)}`,
+    ({ actor, amount }) => t('{actor} voided a voucher of {amount}', { actor, amount }),
   ],
   shift_submitted: ['document-text-outline', 'info', shiftSubmitted],
-  shift_reopened: ['refresh-outline', 'waiting', (event) => `reopened ${whose(event)} shift report`],
+  shift_reopened: [
+    'refresh-outline',
+    'waiting',
+    ({ actor, name, isOwn }) =>
+      isOwn
+        ? t('{actor} reopened their own shift report', { actor })
+        : t('{actor} reopened {name}’s shift report', { actor, name }),
+  ],
   store_report_submitted: [
     'stats-chart-outline',
     'info',
-    ({ details }) => `submitted the store report: ${dayFigures(details)}`,
+    ({ actor, profitCents, finalCents }) =>
+      t('{actor} submitted the store report: Profit {profit}, Final {final}', {
+        actor,
+        profit: formatMoney(profitCents),
+        final: formatMoney(finalCents),
+      }),
   ],
-  store_report_reopened: ['refresh-outline', 'waiting', () => 'reopened the store report'],
-  day_locked: ['lock-closed', 'good', ({ details }) => `locked the day: ${dayFigures(details)}`],
+  store_report_reopened: [
+    'refresh-outline',
+    'waiting',
+    ({ actor }) => t('{actor} reopened the store report', { actor }),
+  ],
+  day_locked: [
+    'lock-closed',
+    'good',
+    ({ actor, profitCents, finalCents }) =>
+      t('{actor} locked the day: Profit {profit}, Final {final}', {
+        actor,
+        profit: formatMoney(profitCents),
+        final: formatMoney(finalCents),
+      }),
+  ],
   settings_changed: [
     'options-outline',
     'info',
-    ({ details }) => `changed the settings: ${describeChanges(details)}`,
+    ({ actor, from, to }) =>
+      t('{actor} changed the settings: {changes}', { actor, changes: describeChanges({ from, to }) }),
   ],
-  machine_changed: ['hardware-chip-outline', 'info', machineChanges],
-  machines_changed: [
-    'hardware-chip-outline',
-    'info',
-    ({ details: { count, hasSecondPair } }) =>
-      hasSecondPair
-        ? `gave ${countOf(count, 'machine')} IN 2 and OUT 2`
-        : `marked ${countOf(count, 'machine')} as having no IN 2 and OUT 2`,
-  ],
-  customer_changed: ['person-outline', 'info', customerChanges],
+  machine_changed: ['hardware-chip-outline', 'info', machineChanged],
+  machines_changed: ['hardware-chip-outline', 'info', machinesChanged],
+  customer_changed: ['person-outline', 'info', customerChanged],
   customers_imported: [
     'people-outline',
     'info',
-    ({ details }) => `imported a list with ${countOf(details.count, 'new customer')}`,
+    ({ actor, count }) =>
+      t('{actor} imported a list with {count, plural, one {# new customer} other {# new customers}}', {
+        actor,
+        count,
+      }),
   ],
-  role_changed: [
-    'swap-horizontal-outline',
-    'info',
-    (event) => `changed ${whose(event)} role from ${role(event.details.from)} to ${role(event.details.to)}`,
-  ],
-  staff_joined: ['person-add-outline', 'info', ({ details }) => `joined the store as ${role(details.role)}`],
-  staff_deactivated: ['person-remove-outline', 'waiting', (event) => `deactivated ${whose(event)} account`],
-  staff_reactivated: ['person-add-outline', 'info', (event) => `reactivated ${whose(event)} account`],
-  staff_removed: [
-    'person-remove-outline',
-    'waiting',
-    ({ staffName }) => `removed ${staffName} from the store`,
-  ],
-  staff_renamed: ['pencil', 'info', (event) => `corrected ${whose(event)} name`],
-  reset_code_issued: [
-    'key-outline',
-    'waiting',
-    ({ staffName }) => `issued a password reset code for ${staffName}`,
-  ],
-  staff_reviewed: ['people-outline', 'good', () => 'confirmed the staff list after a restore'],
   store_renamed: [
     'storefront-outline',
     'info',
-    ({ details }) => `renamed the store from ${details.from} to ${details.to}`,
+    ({ actor, from, to }) => t('{actor} renamed the store from {from} to {to}', { actor, from, to }),
   ],
-  staff_erased: ['trash-outline', 'waiting', (event) => `erased ${whose(event)} personal data`],
+  ...STAFF_ACTIONS,
 };
 
 // A server can be newer than the app on a phone, and no line of the trail may go missing for that.
-const UNKNOWN = ['ellipse-outline', 'neutral', ({ action }) => `recorded “${action.replaceAll('_', ' ')}”`];
+const UNKNOWN = [
+  'ellipse-outline',
+  'neutral',
+  ({ actor, action }) => t('{actor} recorded “{action}”', { actor, action: action.replaceAll('_', ' ') }),
+];
 
-const LABELS = { ...figureLabels, payoutCents: 'Payout', profitCents: 'Profit', finalCents: 'Final' };
-
-const describeCorrection = ({ machineLabel, figure, from, to }) =>
-  figure === 'note'
-    ? `The note went from “${from ?? ''}” to “${to ?? ''}”`
-    : describeMove([machineLabel, LABELS[figure]].filter(Boolean).join(' '), from ?? 0, to ?? 0);
+const describeCorrection = ({ machineLabel, figure, from, to }) => {
+  if (figure === 'note')
+    return t('The note went from “{before}” to “{after}”', { before: from ?? '', after: to ?? '' });
+  const label = [machineLabel, figureLabels[figure] ?? totalLabels[figure]].filter(Boolean).join(' ');
+  return describeMove(label, from ?? 0, to ?? 0);
+};
 
 /** `corrections` say, for a report that was submitted again, what each changed figure was and is. */
-export const describeEvent = (event) => {
-  const [icon, tone, words] = ACTIONS[event.action] ?? UNKNOWN;
-  return {
-    icon,
-    tone,
-    sentence: `${event.actorName ?? 'The server'} ${words(event)}`,
-    corrections: (event.details.changes ?? []).map(describeCorrection),
-  };
+export const describeEvent = ({ action, actorId, actorName, staffId, staffName, details }) => {
+  const [icon, tone, sentenceOf] = ACTIONS[action] ?? UNKNOWN;
+  const sentence = sentenceOf({
+    ...details,
+    action,
+    actor: actorName ?? t('The server'),
+    name: staffName,
+    isOwn: actorId === staffId,
+    amount: details.amountCents && formatMoney(details.amountCents),
+  });
+  return { icon, tone, sentence, corrections: (details.changes ?? []).map(describeCorrection) };
 };

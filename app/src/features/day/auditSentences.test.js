@@ -72,10 +72,11 @@ test('each sentence says who did what', () => {
     'Alex reopened the store report',
     'Alex locked the day: Profit $400.00, Final $900.00',
     'Alex changed the settings: Day’s end from midnight to 6 AM; Drawer count from no to yes',
-    'Alex renamed Machine 1 to Corner, deactivated Machine 1',
+    'Alex renamed Machine 1 to Corner. Alex deactivated Machine 1',
     'Alex marked 3 machines as having no IN 2 and OUT 2',
-    'Alex renamed the customer Dana to Leo, changed Dana’s phone from 555 0100 to 555 0101, put the note “Ask for ID” on Dana',
+    'Alex renamed the customer Dana to Leo. Alex changed Dana’s phone from 555 0100 to 555 0101. Alex put the note “Ask for ID” on Dana',
     'Alex imported a list with 3 new customers',
+    'Alex renamed the store from Maple to Oak',
     'Alex changed Sam’s role from staff to manager',
     'Alex joined the store as staff',
     'Alex deactivated Sam’s account',
@@ -84,7 +85,6 @@ test('each sentence says who did what', () => {
     'Alex corrected Sam’s name',
     'Alex issued a password reset code for Sam',
     'Alex confirmed the staff list after a restore',
-    'Alex renamed the store from Maple to Oak',
     'Alex erased Sam’s personal data',
   ]);
 });

@@ -1,22 +1,28 @@
+import { t } from '@store-staff/core/language';
 import { formatMoney } from '@store-staff/core/money';
 import { negativeFinalOf } from '@/features/shift/FinalTerms';
-import { isCounted } from './labels';
+import { isCounted, totalLabels } from './labels';
 
-const shiftLink = (date, staffId) => ['StaffShift', { date, staffId }];
-const receiptLink = ({ id }) => ['Receipt', { cashoutId: id }];
+const shiftLink = (date, staffId) => ({ name: 'StaffShift', params: { date, staffId } });
+const receiptLink = ({ id }) => ({ name: 'Receipt', params: { cashoutId: id } });
 
 const negativeStoreFinal = ({ submittedAt, finalCents }) =>
   submittedAt && finalCents < 0
-    ? [{ title: 'Negative Final: the store', detail: `Final is ${formatMoney(finalCents)}.` }]
+    ? [
+        {
+          title: t('Negative Final: the store'),
+          detail: t('Final is {amount}.', { amount: formatMoney(finalCents) }),
+        },
+      ]
     : [];
 
 const negativeShiftFinals = ({ businessDate, shifts }) =>
   shifts
     .filter((shift) => isCounted(shift) && shift.finalCents < 0)
     .map(({ staffId, staffName, finalCents, settings }) => ({
-      title: `Negative Final: ${staffName}`,
+      title: t('Negative Final: {staffName}', { staffName }),
       detail: [
-        `Final is ${formatMoney(finalCents)}.`,
+        t('Final is {amount}.', { amount: formatMoney(finalCents) }),
         settings?.cashoutsPayMachineOut && negativeFinalOf(settings).message,
       ]
         .filter(Boolean)
@@ -25,45 +31,57 @@ const negativeShiftFinals = ({ businessDate, shifts }) =>
     }));
 
 export const describeMove = (label, beforeCents, afterCents) =>
-  `${label} went from ${formatMoney(beforeCents)} to ${formatMoney(afterCents)}`;
+  t('{label} went from {before} to {after}', {
+    label,
+    before: formatMoney(beforeCents),
+    after: formatMoney(afterCents),
+  });
 
 /** What a submitted store report said then, beside what it says now. */
 export const describeChangeSinceSubmit = ({ atSubmit, ...report }) =>
-  Object.entries({
-    totalInCents: 'Machines IN',
-    totalOutCents: 'Machines OUT',
-    profitCents: 'Profit',
-    finalCents: 'Final',
-  })
-    .filter(([field]) => atSubmit[field] !== report[field])
-    .map(([field, label]) => `${describeMove(label, atSubmit[field], report[field])}.`)
+  ['totalInCents', 'totalOutCents', 'profitCents', 'finalCents']
+    .filter((field) => atSubmit[field] !== report[field])
+    .map((field) => `${describeMove(totalLabels[field], atSubmit[field], report[field])}.`)
     .join(' ');
 
 const changedStoreReport = (report) =>
   report.changedSinceSubmit
-    ? [{ title: 'Changed since submit: the store', detail: describeChangeSinceSubmit(report) }]
+    ? [{ title: t('Changed since submit: the store'), detail: describeChangeSinceSubmit(report) }]
     : [];
 
 const changedShifts = ({ businessDate, shifts }) =>
   shifts
     .filter(({ changedSinceSubmit }) => changedSinceSubmit)
     .map((shift) => ({
-      title: `Changed since submit: ${shift.staffName}`,
-      detail: `${describeMove('Payout', shift.payoutAtSubmitCents, shift.payoutCents)}. ${describeMove('Final', shift.finalAtSubmitCents, shift.finalCents)}.`,
+      title: t('Changed since submit: {staffName}', { staffName: shift.staffName }),
+      detail: `${describeMove(t('Payout'), shift.payoutAtSubmitCents, shift.payoutCents)}. ${describeMove(t('Final'), shift.finalAtSubmitCents, shift.finalCents)}.`,
       link: shiftLink(businessDate, shift.staffId),
     }));
 
 const reversals = (report) =>
   report.reversals.map((cashout) => ({
-    title: `Reversed: ${formatMoney(cashout.amountCents)} to ${cashout.customerName}`,
-    detail: `Paid by ${cashout.staffName}, reversed by ${cashout.decidedByName}: “${cashout.decisionReason}”`,
+    title: t('Reversed: {amount} to {customerName}', {
+      amount: formatMoney(cashout.amountCents),
+      customerName: cashout.customerName,
+    }),
+    detail: t('Paid by {staffName}, reversed by {decidedByName}: “{decisionReason}”', {
+      staffName: cashout.staffName,
+      decidedByName: cashout.decidedByName,
+      decisionReason: cashout.decisionReason,
+    }),
     link: receiptLink(cashout),
   }));
 
 const selfApprovals = (report) =>
   report.selfApprovals.map((cashout) => ({
-    title: `Self-approved: ${formatMoney(cashout.amountCents)} to ${cashout.customerName}`,
-    detail: `${cashout.staffName} paid it without proof and approved it: “${cashout.reason}”`,
+    title: t('Self-approved: {amount} to {customerName}', {
+      amount: formatMoney(cashout.amountCents),
+      customerName: cashout.customerName,
+    }),
+    detail: t('{staffName} paid it without proof and approved it: “{reason}”', {
+      staffName: cashout.staffName,
+      reason: cashout.reason,
+    }),
     link: receiptLink(cashout),
   }));
 

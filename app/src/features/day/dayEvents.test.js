@@ -15,10 +15,10 @@ test('negative Finals and self-approvals each lead to their record', () => {
       { id: 'c1', amountCents: 2000, customerName: 'Dana', staffName: 'Alex', reason: 'Printer jam' },
     ],
   });
-  const leesShift = ['StaffShift', { date: '2027-03-04', staffId: 'lee' }];
+  const leesShift = { name: 'StaffShift', params: { date: '2027-03-04', staffId: 'lee' } };
   expect(eventsOf(report).map(({ title, link }) => [title, link])).toEqual([
     ['Negative Final: the store', undefined],
     ['Negative Final: Lee Park', leesShift],
-    ['Self-approved: $20.00 to Dana', ['Receipt', { cashoutId: 'c1' }]],
+    ['Self-approved: $20.00 to Dana', { name: 'Receipt', params: { cashoutId: 'c1' } }],
   ]);
 });

@@ -22,7 +22,7 @@ const lineOf = (kind) => {
     amountCents: -10000,
     ...FACTS[kind],
   });
-  return [title, amount, who, detail, link[0]].join(' | ');
+  return [title, amount, who, detail, link.name].join(' | ');
 };
 
 test('each kind names its amount and its person, and leads to its evidence', () => {

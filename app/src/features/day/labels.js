@@ -1,5 +1,5 @@
 import { formatDate, formatNearDate } from '@store-staff/core/dates';
-import { reportStatusLabels } from '@store-staff/core/messages';
+import { msg, t, translated } from '@store-staff/core/language';
 import { formatMoney } from '@store-staff/core/money';
 
 /** Stands for a figure that is not known, so that it can never be mistaken for zero. */
@@ -9,22 +9,31 @@ export const moneyOrDash = (cents) => (cents === null ? '—' : formatMoney(cent
 export const dayTitle = (date, today = date) =>
   date.slice(0, 4) === today.slice(0, 4) ? formatDate(date) : formatNearDate(date, today);
 
-/** Pill props for a store report's status. */
-export const dayPills = {
-  none: { tone: 'neutral', icon: 'remove-circle-outline', label: 'No activity' },
-  draft: { tone: 'waiting', icon: 'create-outline', label: reportStatusLabels.draft },
-  submitted: { tone: 'info', icon: 'lock-open-outline', label: reportStatusLabels.submitted },
-  locked: { tone: 'good', icon: 'lock-closed', label: reportStatusLabels.locked },
-};
+/** The figures that are worked out, where the core's `figureLabels` are those that are typed. */
+export const totalLabels = translated({
+  totalInCents: msg('Machines IN'),
+  totalOutCents: msg('Machines OUT'),
+  payoutCents: msg('Payout'),
+  profitCents: msg('Profit'),
+  finalCents: msg('Final'),
+});
 
-const shiftPills = {
-  submitted: { tone: 'good', label: 'Submitted' },
-  finished: { tone: 'info', icon: 'people-outline', label: 'Finished by a manager' },
-  changed: { tone: 'info', icon: 'swap-vertical', label: 'Changed since submit' },
-  draft: { tone: 'waiting', icon: 'create-outline', label: 'Draft · not counted' },
-  missing: { tone: 'bad', label: 'Missing' },
-  notDue: { tone: 'neutral', icon: 'remove-circle-outline', label: 'No report due' },
-};
+/** Pill props for a store report's status. */
+export const dayPills = translated({
+  none: { tone: 'neutral', icon: 'remove-circle-outline', label: msg('No activity') },
+  draft: { tone: 'waiting', icon: 'create-outline', label: msg('Draft') },
+  submitted: { tone: 'info', icon: 'lock-open-outline', label: msg('Submitted') },
+  locked: { tone: 'good', icon: 'lock-closed', label: msg('Locked') },
+});
+
+const shiftPills = translated({
+  submitted: { tone: 'good', label: msg('Submitted') },
+  finished: { tone: 'info', icon: 'people-outline', label: msg('Finished by a manager') },
+  changed: { tone: 'info', icon: 'swap-vertical', label: msg('Changed since submit') },
+  draft: { tone: 'waiting', icon: 'create-outline', label: msg('Draft · not counted') },
+  missing: { tone: 'bad', label: msg('Missing') },
+  notDue: { tone: 'neutral', icon: 'remove-circle-outline', label: msg('No report due') },
+});
 
 export const isCounted = ({ state }) => state === 'submitted';
 
@@ -42,6 +51,7 @@ export const shiftPill = (shift) => {
 };
 
 export const describeLock = ({ lockedByName, lockedAtLabel }) =>
-  `Locked by ${lockedByName}, ${lockedAtLabel}`;
+  t('Locked by {name}, {time}', { name: lockedByName, time: lockedAtLabel });
 
-export const machineLabel = ({ label, active }) => (active ? label : `${label} (inactive)`);
+export const machineLabel = ({ label, active }) =>
+  active ? label : t('{machine} (inactive)', { machine: label });

@@ -1,6 +1,6 @@
 import { formatDate } from '@store-staff/core/dates';
+import { t } from '@store-staff/core/language';
 import { formatMoney } from '@store-staff/core/money';
-import { countOf } from '@store-staff/core/text';
 
 export const hasActivity = ({ status }) => status !== 'none';
 
@@ -21,10 +21,15 @@ export const summarizeTrend = (days) => {
 };
 
 const describeBar = (day) => {
-  const profit = hasActivity(day) ? formatMoney(day.profitCents) : 'no activity';
-  return `${formatDate(day.businessDate, 'short')}: ${profit}${isUnlocked(day) ? ', not locked' : ''}`;
+  const date = formatDate(day.businessDate, 'short');
+  if (!hasActivity(day)) return t('{date}: no activity', { date });
+  const amount = formatMoney(day.profitCents);
+  return isUnlocked(day) ? t('{date}: {amount}, not locked', { date, amount }) : `${date}: ${amount}`;
 };
 
 /** Every bar of the chart, in words. */
 export const describeTrend = (days) =>
-  `Profit for ${countOf(days.length, 'day')}. ${days.map(describeBar).join('. ')}`;
+  [
+    t('Profit for {count, plural, one {# day} other {# days}}', { count: days.length }),
+    ...days.map(describeBar),
+  ].join('. ');

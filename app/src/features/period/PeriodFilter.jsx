@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatDate } from '@store-staff/core/dates';
+import { msg, t, translated } from '@store-staff/core/language';
 import { useState } from 'react';
 import { View } from 'react-native';
 import Chip from '@/components/atoms/Chip/Chip';
@@ -12,7 +13,7 @@ import Notice from '@/components/molecules/Notice/Notice';
 import { styles } from './styles';
 import { periodLabels } from './wording';
 
-const END_LABELS = { from: 'First day', to: 'Last day' };
+const END_LABELS = translated({ from: msg('First day'), to: msg('Last day') });
 const NO_PERIOD = { period: undefined, from: undefined, to: undefined };
 
 /** Keeps the choice in the screen's params, so that a reload and a link keep it too. */
@@ -23,7 +24,7 @@ const PeriodFilter = ({ period }) => {
   const choose = (params) => navigation.setParams({ ...NO_PERIOD, ...params });
 
   return (
-    <View role="group" aria-label="Period" style={styles.filter}>
+    <View role="group" aria-label={t('Period')} style={styles.filter}>
       <Row wrap>
         {Object.entries(periodLabels).map(([name, label]) => (
           <Chip

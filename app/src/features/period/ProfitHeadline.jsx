@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { formatMoney } from '@store-staff/core/money';
 import { View } from 'react-native';
 import Pill from '@/components/atoms/Pill/Pill';
@@ -12,7 +13,7 @@ const ProfitHeadline = ({ totals, today }) => (
       <Text variant="display" tone={totals.profitCents < 0 ? 'bad' : 'title'}>
         {formatMoney(totals.profitCents)}
       </Text>
-      {totals.provisional && <Pill tone="waiting" icon="lock-open-outline" label="Provisional" />}
+      {totals.provisional && <Pill tone="waiting" icon="lock-open-outline" label={t('Provisional')} />}
     </Row>
     <Text>{describeChange(totals, today)}</Text>
   </View>

@@ -1,6 +1,7 @@
+import { t } from '@store-staff/core/language';
 import Line from '@/components/molecules/Line/Line';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
-import { describePrevious, formatRange, PROFIT_TERMS } from './wording';
+import { describePrevious, formatRange, profitTerms } from './wording';
 
 const TotalsCard = ({ totals, today }) => {
   const compared = (field, factor = 1) => ({
@@ -8,11 +9,11 @@ const TotalsCard = ({ totals, today }) => {
     hint: describePrevious(factor * totals.previous[field]),
   });
   return (
-    <SectionCard title="Totals" right={formatRange(totals, today)} testID="period-totals">
-      {PROFIT_TERMS.map(({ field, label, factor }) => (
+    <SectionCard title={t('Totals')} right={formatRange(totals, today)} testID="period-totals">
+      {profitTerms().map(({ field, label, factor }) => (
         <Line key={field} label={label} {...compared(field, factor)} />
       ))}
-      <Line total label="Profit" {...compared('profitCents')} />
+      <Line total label={t('Profit')} {...compared('profitCents')} />
     </SectionCard>
   );
 };

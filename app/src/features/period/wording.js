@@ -1,21 +1,22 @@
 import { formatNearDate } from '@store-staff/core/dates';
 import { EXPENSE_FIELDS } from '@store-staff/core/formulas';
+import { msg, t, translated } from '@store-staff/core/language';
 import { figureLabels } from '@store-staff/core/messages';
 import { formatMoney } from '@store-staff/core/money';
 
-export const periodLabels = {
-  yesterday: 'Yesterday',
-  thisWeek: 'This week',
-  lastWeek: 'Last week',
-  last7Days: 'Last 7 days',
-  thisMonth: 'This month',
-  lastMonth: 'Last month',
-};
+export const periodLabels = translated({
+  yesterday: msg('Yesterday'),
+  thisWeek: msg('This week'),
+  lastWeek: msg('Last week'),
+  last7Days: msg('Last 7 days'),
+  thisMonth: msg('This month'),
+  lastMonth: msg('Last month'),
+});
 
 /** The lines that lead to Profit. */
-export const PROFIT_TERMS = [
-  { field: 'totalInCents', label: 'Machines IN', factor: 1 },
-  { field: 'totalOutCents', label: 'Machines OUT', factor: -1 },
+export const profitTerms = () => [
+  { field: 'totalInCents', label: t('Machines IN'), factor: 1 },
+  { field: 'totalOutCents', label: t('Machines OUT'), factor: -1 },
   ...EXPENSE_FIELDS.map((field) => ({ field, label: figureLabels[field], factor: -1 })),
 ];
 
@@ -24,12 +25,13 @@ export const formatRange = ({ from, to }, today) =>
 
 export const describeChange = ({ profitCents, previous }, today) => {
   const [change, before] = [profitCents - previous.profitCents, formatRange(previous, today)];
-  if (change === 0) return `The same as ${before}`;
+  if (change === 0) return t('The same as {before}', { before });
   return change > 0
-    ? `${formatMoney(change)} more than ${before}`
-    : `${formatMoney(-change)} less than ${before}`;
+    ? t('{amount} more than {before}', { amount: formatMoney(change), before })
+    : t('{amount} less than {before}', { amount: formatMoney(-change), before });
 };
 
-export const describePrevious = (cents) => `Period before: ${formatMoney(cents)}`;
+export const describePrevious = (cents) => t('Period before: {amount}', { amount: formatMoney(cents) });
 
-export const markProvisional = (label, isProvisional) => (isProvisional ? `${label} (provisional)` : label);
+export const markProvisional = (label, isProvisional) =>
+  isProvisional ? t('{label} (provisional)', { label }) : label;

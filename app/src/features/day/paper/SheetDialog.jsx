@@ -1,8 +1,14 @@
+import { t } from '@store-staff/core/language';
 import { useMutation } from '@tanstack/react-query';
 import Button from '@/components/atoms/Button/Button';
 import Row from '@/components/atoms/Row/Row';
 import Dialog from '@/components/molecules/Dialog/Dialog';
 import { printHtml, sharePdf } from '@/device/printing';
+
+const describeFailure = (way, { message }) =>
+  way === 'print'
+    ? t('Could not print: {message}', { message })
+    : t('Could not share: {message}', { message });
 
 /** Prints `sheetOf()` or shares it as a PDF, and leads on to the same dates as CSV. */
 const SheetDialog = ({ sheetOf, fileStem, paper, onExport, children, ...dialogProps }) => {
@@ -16,16 +22,13 @@ const SheetDialog = ({ sheetOf, fileStem, paper, onExport, children, ...dialogPr
   });
 
   return (
-    <Dialog
-      error={handOut.error && `Could not ${handOut.variables}: ${handOut.error.message}`}
-      {...dialogProps}
-    >
+    <Dialog error={handOut.error && describeFailure(handOut.variables, handOut.error)} {...dialogProps}>
       {children}
       <Row equal>
-        <Button compact icon="share-outline" label="Share PDF" {...pressing('share')} />
-        <Button compact icon="print-outline" label="Print" {...pressing('print')} />
+        <Button compact icon="share-outline" label={t('Share PDF')} {...pressing('share')} />
+        <Button compact icon="print-outline" label={t('Print')} {...pressing('print')} />
       </Row>
-      <Button variant="link" icon="download-outline" label="Export CSV" onPress={onExport} />
+      <Button variant="link" icon="download-outline" label={t('Export CSV')} onPress={onExport} />
     </Dialog>
   );
 };

@@ -1,5 +1,6 @@
 // What the printed sheets of a day and of a period share.
 import { formatDate } from '@store-staff/core/dates';
+import { currentLanguage, t } from '@store-staff/core/language';
 import { cashoutStatusLabels, cashoutTypeLabels } from '@store-staff/core/messages';
 import { html } from '@/device/html';
 import { machineLabel, moneyOrDash } from '../labels';
@@ -27,7 +28,7 @@ export const grid = ([first, ...headings], rows) =>
 export const moment = (date, time) => `${formatDate(date, 'withYear')}, ${time}`;
 
 export const cashoutsTable = ({ byType, completedCents, pendingCents, rejectedCents }) =>
-  html`<h2>Cashouts, not part of Profit</h2>
+  html`<h2>${t('Cashouts, not part of Profit')}</h2>
     <table>
       ${Object.entries(cashoutTypeLabels).map(([type, label]) => row(label, [byType[type]]))}
       ${row('All completed', [completedCents], 'total')}
@@ -37,10 +38,10 @@ export const cashoutsTable = ({ byType, completedCents, pendingCents, rejectedCe
 
 export const machinesTable = (dates, isLocked, { machines, totalInCents, totalOutCents }) =>
   machines.length > 0 &&
-  html`<h2>Machines</h2>
+  html`<h2>${t('Machines')}</h2>
     ${grid(
       // This heading repeats on every further page, which would otherwise not say what it is.
-      [`${dates}, ${isLocked ? 'locked' : 'provisional'}`, 'IN', 'OUT', 'Net'],
+      [isLocked ? t('{dates}, locked', { dates }) : t('{dates}, provisional', { dates }), 'IN', 'OUT', 'Net'],
       [
         machines.map((machine) =>
           row(machineLabel(machine), [machine.inCents, machine.outCents, machine.netCents]),
@@ -62,7 +63,7 @@ export const remarks = (heading, items) =>
 /** `asOf` is the server's answer, for its `localDate` and `localTime`. */
 export const sheet = (styles, { storeName, title, isLocked, notes, asOf }, body) =>
   html`<!doctype html>
-    <html lang="en">
+    <html lang="${currentLanguage()}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width" />
@@ -76,11 +77,13 @@ export const sheet = (styles, { storeName, title, isLocked, notes, asOf }, body)
             <p>${title}</p>
           </div>
           <div class="state">
-            <p class="stamp ${isLocked ? '' : 'provisional'}">${isLocked ? 'LOCKED' : 'PROVISIONAL'}</p>
+            <p class="stamp ${isLocked ? '' : 'provisional'}">${isLocked ? t('LOCKED') : t('PROVISIONAL')}</p>
             ${notes.map((line) => html`<p class="note">${line}</p>`)}
           </div>
         </header>
         ${body}
-        <footer>As of ${moment(asOf.localDate ?? asOf.today, asOf.localTime)}, store time</footer>
+        <footer>
+          ${t('As of {time}, store time', { time: moment(asOf.localDate ?? asOf.today, asOf.localTime) })}
+        </footer>
       </body>
     </html>`;

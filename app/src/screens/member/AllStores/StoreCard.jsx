@@ -1,5 +1,5 @@
+import { t } from '@store-staff/core/language';
 import { formatMoney } from '@store-staff/core/money';
-import { countOf } from '@store-staff/core/text';
 import Pill from '@/components/atoms/Pill/Pill';
 import Row from '@/components/atoms/Row/Row';
 import Text from '@/components/atoms/Text/Text';
@@ -13,24 +13,29 @@ const waitingIn = ({ findings, daysToLock, pendingCount }) =>
     findings.length > 0 && {
       tone: 'bad',
       icon: 'search-outline',
-      label: countOf(findings.length, 'finding'),
+      label: t('{count, plural, one {# finding} other {# findings}}', { count: findings.length }),
     },
     daysToLock > 0 && {
       tone: 'waiting',
       icon: 'lock-open-outline',
-      label: countOf(daysToLock, 'day to lock', 'days to lock'),
+      label: t('{count, plural, one {# day} other {# days}} to lock', { count: daysToLock }),
     },
-    pendingCount > 0 && { tone: 'waiting', label: countOf(pendingCount, 'pending cashout') },
+    pendingCount > 0 && {
+      tone: 'waiting',
+      label: t('{count, plural, one {# pending cashout} other {# pending cashouts}}', {
+        count: pendingCount,
+      }),
+    },
   ].filter(Boolean);
 
 const StoreCard = ({ store, onPress }) => {
   const waiting = waitingIn(store);
-  const pills = waiting.length > 0 ? waiting : [{ tone: 'good', label: 'Nothing waits' }];
-  const figures = { IN: store.totalInCents, OUT: store.totalOutCents, Cashouts: store.cashoutsCents };
+  const pills = waiting.length > 0 ? waiting : [{ tone: 'good', label: t('Nothing waits') }];
+  const figures = { IN: store.totalInCents, OUT: store.totalOutCents, [t('Cashouts')]: store.cashoutsCents };
   return (
     <ListCard title={store.storeName} tone={pills[0].tone} onPress={onPress}>
       <Line
-        label={markProvisional('Profit', store.provisional)}
+        label={markProvisional(t('Profit'), store.provisional)}
         hint={describePrevious(store.previous.profitCents)}
         cents={store.profitCents}
         tone={store.profitCents < 0 ? 'bad' : undefined}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { msg, t } from '@store-staff/core/language';
 import Text from '@/components/atoms/Text/Text';
 import QueryState from '@/components/molecules/QueryState/QueryState';
 import Screen from '@/components/molecules/Screen/Screen';
@@ -15,7 +16,7 @@ import { openInNextStore } from '@/screens/links';
 import { useSessionStore, useStore } from '@/session/store';
 import StoreCard from './StoreCard';
 
-const TITLE = 'All stores';
+const TITLE = msg('All stores');
 
 const Overview = ({ period }) => {
   const navigation = useNavigation();
@@ -35,20 +36,20 @@ const Overview = ({ period }) => {
   };
 
   return (
-    <Screen narrow title={TITLE} onRefresh={() => query.refetch()}>
+    <Screen narrow title={TITLE()} onRefresh={() => query.refetch()}>
       <PeriodFilter period={period} />
       <QueryState query={query}>
         {(overview) =>
           overview && (
             <>
-              <SectionCard title="Profit of all stores">
+              <SectionCard title={t('Profit of all stores')}>
                 <ProfitHeadline totals={overview.total} today={period.today} />
               </SectionCard>
               {overview.items.map((store) => (
                 <StoreCard key={store.storeId} store={store} onPress={() => openDays(store.storeId)} />
               ))}
               <Text variant="caption" tone="muted" align="center">
-                {`This phone is in ${current.name}. Opening another store switches to it.`}
+                {t('This phone is in {name}. Opening another store switches to it.', { name: current.name })}
               </Text>
               <TotalsCard totals={overview.total} today={period.today} />
               <CashoutsCard totals={overview.total} />
@@ -60,6 +61,6 @@ const Overview = ({ period }) => {
   );
 };
 
-const AllStores = () => <WithPeriod title={TITLE}>{(period) => <Overview period={period} />}</WithPeriod>;
+const AllStores = () => <WithPeriod title={TITLE()}>{(period) => <Overview period={period} />}</WithPeriod>;
 
 export default AllStores;

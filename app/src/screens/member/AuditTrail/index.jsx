@@ -1,4 +1,5 @@
 import { formatDate } from '@store-staff/core/dates';
+import { t } from '@store-staff/core/language';
 import Card from '@/components/atoms/Card/Card';
 import EmptyState from '@/components/molecules/EmptyState/EmptyState';
 import PagedList from '@/components/molecules/PagedList/PagedList';
@@ -18,7 +19,7 @@ const AuditTrail = ({ route }) => {
     <Screen
       narrow
       scroll={false}
-      title="Audit trail"
+      title={t('Audit trail')}
       subtitle={query.data && date ? formatDate(date) : store.name}
     >
       <PagedList
@@ -32,8 +33,10 @@ const AuditTrail = ({ route }) => {
         empty={
           <EmptyState
             icon="footsteps-outline"
-            title="Nothing recorded yet"
-            message="Submits, approvals, reversals, reopens and locks appear here, with who made them and when."
+            title={t('Nothing recorded yet')}
+            message={t(
+              'Submits, approvals, reversals, reopens and locks appear here, with who made them and when.',
+            )}
           />
         }
       />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from '@store-staff/core/language';
 import Pill from '@/components/atoms/Pill/Pill';
 import Row from '@/components/atoms/Row/Row';
 import Text from '@/components/atoms/Text/Text';
@@ -22,12 +23,16 @@ const DayCard = ({ day, today }) => {
   // Today is expected to be open. Any earlier day that is still open is work left undone.
   const isOverdue = isUnlocked(day) && date < today;
   const pill = isOverdue
-    ? { tone: 'waiting', icon: 'lock-open-outline', label: `${dayPills[status].label} · not locked` }
+    ? {
+        tone: 'waiting',
+        icon: 'lock-open-outline',
+        label: t('{status} · not locked', { status: dayPills[status].label }),
+      }
     : dayPills[status];
 
   return (
     <ListCard
-      title={date === today ? 'Today' : dayTitle(date, today)}
+      title={date === today ? t('Today') : dayTitle(date, today)}
       tone={pill.tone}
       right={<Pill {...pill} />}
       onPress={() => navigation.navigate('StoreReport', { date })}
@@ -35,8 +40,8 @@ const DayCard = ({ day, today }) => {
     >
       {hasActivity(day) && (
         <Row wrap style={styles.figures}>
-          <Figure label="Profit" cents={day.profitCents} />
-          <Figure label="Final" cents={day.finalCents} />
+          <Figure label={t('Profit')} cents={day.profitCents} />
+          <Figure label={t('Final')} cents={day.finalCents} />
         </Row>
       )}
     </ListCard>

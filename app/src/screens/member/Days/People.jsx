@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { cashoutTypeLabels } from '@store-staff/core/messages';
 import { formatMoney } from '@store-staff/core/money';
 import { View } from 'react-native';
@@ -8,13 +9,17 @@ import SectionCard from '@/components/molecules/SectionCard/SectionCard';
 import { styles } from '@/features/day/styles';
 
 const describeDrawers = (cents) => {
-  if (cents === 0) return 'Drawers even';
-  return cents > 0 ? `Drawers ${formatMoney(cents)} over` : `Drawers ${formatMoney(-cents)} short`;
+  if (cents === 0) return t('Drawers even');
+  return cents > 0
+    ? t('Drawers {amount} over', { amount: formatMoney(cents) })
+    : t('Drawers {amount} short', { amount: formatMoney(-cents) });
 };
 
 const describeGap = (cents) => {
-  if (cents === 0) return 'Paid as much as OUT';
-  return cents > 0 ? `Paid ${formatMoney(cents)} more than OUT` : `Paid ${formatMoney(-cents)} less than OUT`;
+  if (cents === 0) return t('Paid as much as OUT');
+  return cents > 0
+    ? t('Paid {amount} more than OUT', { amount: formatMoney(cents) })
+    : t('Paid {amount} less than OUT', { amount: formatMoney(-cents) });
 };
 
 const Person = ({ person, findings }) => {
@@ -43,10 +48,9 @@ const Person = ({ person, findings }) => {
           ))}
         </Row>
         {unreportedCents > 0 && (
-          <Text
-            variant="caption"
-            tone="waiting"
-          >{`${formatMoney(unreportedCents)} of it is in no submitted report`}</Text>
+          <Text variant="caption" tone="waiting">
+            {t('{amount} of it is in no submitted report', { amount: formatMoney(unreportedCents) })}
+          </Text>
         )}
         <Row wrap style={styles.tight}>
           {overShortCents !== null && (
@@ -67,7 +71,7 @@ const Person = ({ person, findings }) => {
 
 const People = ({ staff, findings }) =>
   staff.length > 0 && (
-    <SectionCard flush title="People" right="Cashouts">
+    <SectionCard flush title={t('People')} right={t('Cashouts')}>
       {staff.map((person) => (
         <Person key={person.staffId} person={person} findings={findings} />
       ))}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { fileStemOf } from '@store-staff/core/fileNames';
+import { t } from '@store-staff/core/language';
 import { useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
 import IconButton from '@/components/atoms/IconButton/IconButton';
@@ -60,10 +61,14 @@ const Period = ({ period }) => {
       )}
       {summary && (
         <SectionLabel
-          title="Day by day"
+          title={t('Day by day')}
           style={styles.listLabel}
           right={
-            <Button variant="link" label="Audit trail" onPress={() => navigation.navigate('AuditTrail')} />
+            <Button
+              variant="link"
+              label={t('Audit trail')}
+              onPress={() => navigation.navigate('AuditTrail')}
+            />
           }
         />
       )}
@@ -73,14 +78,14 @@ const Period = ({ period }) => {
   return (
     <Screen
       scroll={false}
-      title="Past days"
+      title={t('Past days')}
       subtitle={store.name}
       right={
         summary && (
           <IconButton
             tone="inverse"
             icon="share-outline"
-            label="Print, share or export"
+            label={t('Print, share or export')}
             onPress={() => setPrinting(true)}
           />
         )
@@ -96,8 +101,8 @@ const Period = ({ period }) => {
       />
       {isPrinting && summary && (
         <SheetDialog
-          title="Print or share this period"
-          message="One sheet with the totals, findings, people, days and machines."
+          title={t('Print or share this period')}
+          message={t('One sheet with the totals, findings, people, days and machines.')}
           sheetOf={() => periodSheet(store.name, summary)}
           fileStem={fileStemOf(store.name, summary.provisional ? 'provisional-summary' : 'summary', summary)}
           paper={papers.page}

@@ -1,5 +1,5 @@
 import { formatDate } from '@store-staff/core/dates';
-import { countOf } from '@store-staff/core/text';
+import { t } from '@store-staff/core/language';
 import { View } from 'react-native';
 import Divider from '@/components/atoms/Divider/Divider';
 import Row from '@/components/atoms/Row/Row';
@@ -52,9 +52,9 @@ const ProfitCard = ({ summary }) => {
   }));
 
   return (
-    <SectionCard title="Profit" right={formatRange(summary, today)}>
+    <SectionCard title={t('Profit')} right={formatRange(summary, today)}>
       {activeCount === 0 ? (
-        <Text tone="muted">No cashouts or reports on these days.</Text>
+        <Text tone="muted">{t('No cashouts or reports on these days.')}</Text>
       ) : (
         <>
           <ProfitHeadline totals={summary} today={today} />
@@ -64,7 +64,9 @@ const ProfitCard = ({ summary }) => {
               <Axis days={days} />
               {unlockedCount > 0 && (
                 <Text variant="caption" tone="muted">
-                  Includes {countOf(unlockedCount, 'day')} not locked yet, drawn hollow
+                  {t('Includes {count, plural, one {# day} other {# days}} not locked yet, drawn hollow', {
+                    count: unlockedCount,
+                  })}
                 </Text>
               )}
             </View>
@@ -72,8 +74,8 @@ const ProfitCard = ({ summary }) => {
           {best !== worst && (
             <>
               <Divider />
-              <Extreme label="Best" day={best} />
-              <Extreme label="Worst" day={worst} />
+              <Extreme label={t('Best')} day={best} />
+              <Extreme label={t('Worst')} day={worst} />
             </>
           )}
         </>

@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
@@ -12,7 +13,7 @@ const Ranking = ({ machines, onOpen }) => {
   const shown = isWhole ? ranked : ranked.filter(({ place }) => place <= 2 || place === ranked.length);
 
   return (
-    <SectionCard flush title="Machines ranked" right="Net">
+    <SectionCard flush title={t('Machines ranked')} right={t('Net')}>
       {shown.map((machine) => (
         <NetRow
           key={machine.machineId}
@@ -25,7 +26,11 @@ const Ranking = ({ machines, onOpen }) => {
       {ranked.length > 3 && (
         <Button
           variant="link"
-          label={isWhole ? 'Show fewer' : `Show all ${ranked.length} machines`}
+          label={
+            isWhole
+              ? t('Show fewer')
+              : t('Show all {count, plural, one {# machine} other {# machines}}', { count: ranked.length })
+          }
           onPress={() => setWhole(!isWhole)}
         />
       )}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { countOf } from '@store-staff/core/text';
+import { t } from '@store-staff/core/language';
 import Notice from '@/components/molecules/Notice/Notice';
 import { useUnlockedDays } from '@/data/days';
 import { dayTitle } from '@/features/day/labels';
@@ -17,9 +17,11 @@ const Waiting = ({ today }) => {
       <Notice
         tone="waiting"
         icon="lock-open-outline"
-        title={`${countOf(count, 'past day is', 'past days are')} not locked`}
+        title={t('{count, plural, one {# past day is not locked} other {# past days are not locked}}', {
+          count,
+        })}
         action={{
-          label: `Open ${dayTitle(date, today)}`,
+          label: t('Open {date}', { date: dayTitle(date, today) }),
           onPress: () => navigation.navigate('StoreReport', { date }),
         }}
       />

@@ -1,27 +1,31 @@
 import { formatDate } from '@store-staff/core/dates';
 import { EXPENSE_FIELDS } from '@store-staff/core/formulas';
+import { msg, t, translated } from '@store-staff/core/language';
 import { cashoutTypeLabels, figureLabels } from '@store-staff/core/messages';
 import { html } from '@/device/html';
 import { describeFinding } from '@/features/day/findingWording';
 import { cashoutsTable, grid, machinesTable, remarks, row, sheet } from '@/features/day/paper/parts';
 import { pageStyles } from '@/features/day/paper/styles';
 import { hasActivity, isUnlocked } from '@/features/day/trend';
-import { formatRange, markProvisional, PROFIT_TERMS } from '@/features/period/wording';
+import { formatRange, markProvisional, profitTerms } from '@/features/period/wording';
 
 const totalsTable = (summary) => {
   const periods = [summary, summary.previous];
   const amounts = (field, factor = 1) => periods.map((period) => factor * period[field]);
-  return html`<h2>Summary</h2>
+  return html`<h2>${t('Summary')}</h2>
     ${grid(
       ['', ...periods.map((period) => formatRange(period, summary.to))],
       [
-        PROFIT_TERMS.map(({ field, label, factor }) => row(label, amounts(field, factor))),
+        profitTerms().map(({ field, label, factor }) => row(label, amounts(field, factor))),
         row('Profit', amounts('profitCents'), 'total'),
       ],
     )}`;
 };
 
-const CHECK_HEADINGS = { overShortCents: 'Over or short', paidOverOutCents: 'Paid over OUT' };
+const CHECK_HEADINGS = translated({
+  overShortCents: msg('Over or short'),
+  paidOverOutCents: msg('Paid over OUT'),
+});
 
 const peopleTable = ({ staff }) => {
   const types = Object.keys(cashoutTypeLabels);
@@ -29,9 +33,9 @@ const peopleTable = ({ staff }) => {
     staff.some((person) => person[field] !== null),
   );
   const headings = [
-    'Staff',
+    t('Staff'),
     ...Object.values(cashoutTypeLabels),
-    'All cashouts',
+    t('All cashouts'),
     ...checks.map((field) => CHECK_HEADINGS[field]),
   ];
   const personRow = (person) =>
@@ -42,15 +46,15 @@ const peopleTable = ({ staff }) => {
     ]);
   return (
     staff.length > 0 &&
-    html`<h2>People</h2>
+    html`<h2>${t('People')}</h2>
       ${grid(headings, staff.map(personRow))}`
   );
 };
 
 const daysTable = (summary) => {
-  const amounts = (day) => [...PROFIT_TERMS.map(({ field }) => day[field]), day.profitCents];
+  const amounts = (day) => [...profitTerms().map(({ field }) => day[field]), day.profitCents];
   const labelOf = (day) => markProvisional(formatDate(day.businessDate), isUnlocked(day));
-  return html`<h2>Days</h2>
+  return html`<h2>${t('Days')}</h2>
     ${grid(
       ['Date', 'IN', 'OUT', ...EXPENSE_FIELDS.map((field) => figureLabels[field]), 'Profit'],
       [
@@ -70,17 +74,17 @@ export const periodSheet = (storeName, summary) => {
   const dates = `${formatDate(summary.from, 'withYear')} – ${formatDate(summary.to, 'withYear')}`;
   const isLocked = !summary.provisional;
   const standing = isLocked
-    ? 'Every day with activity is locked.'
-    : 'Not every day is locked. These figures can still change.';
+    ? t('Every day with activity is locked.')
+    : t('Not every day is locked. These figures can still change.');
   return sheet(
     pageStyles,
-    { storeName, title: `Summary, ${dates}`, isLocked, notes: [standing], asOf: summary },
+    { storeName, title: t('Summary, {dates}', { dates }), isLocked, notes: [standing], asOf: summary },
     [
       html`<div class="pair">
         <section>${totalsTable(summary)}</section>
         <section>${cashoutsTable(summary.cashouts)}</section>
       </div>`,
-      remarks('Worth a look', summary.findings.map(describeDated)),
+      remarks(t('Worth a look'), summary.findings.map(describeDated)),
       peopleTable(summary),
       daysTable(summary),
       machinesTable(dates, isLocked, summary),

@@ -1,3 +1,4 @@
+import { msg, t, translated } from '@store-staff/core/language';
 import { useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
 import Text from '@/components/atoms/Text/Text';
@@ -9,38 +10,38 @@ import { useShareCsv } from '@/data/exports';
 import PeriodFilter from '@/features/period/PeriodFilter';
 import { useStore } from '@/session/store';
 
-const SHEETS = [
+const SHEETS = translated([
   {
     value: 'days',
-    label: 'Days',
+    label: msg('Days'),
     icon: 'calendar-outline',
-    about: 'A row for each day, with its figures, Profit, Final and whether it is locked.',
+    about: msg('A row for each day, with its figures, Profit, Final and whether it is locked.'),
   },
   {
     value: 'shifts',
-    label: 'Shifts',
+    label: msg('Shifts'),
     icon: 'people-outline',
-    about: 'A row for each person and day, with their IN, OUT, Payout and Final.',
+    about: msg('A row for each person and day, with their IN, OUT, Payout and Final.'),
   },
   {
     value: 'cashouts',
-    label: 'Cashouts',
+    label: msg('Cashouts'),
     icon: 'cash-outline',
-    about: 'A row for each cashout, pending and rejected ones too. It holds customers’ names.',
+    about: msg('A row for each cashout, pending and rejected ones too. It holds customers’ names.'),
   },
   {
     value: 'machines',
-    label: 'Machines',
+    label: msg('Machines'),
     icon: 'hardware-chip-outline',
-    about: 'A row for each machine and day, with its IN, OUT and net.',
+    about: msg('A row for each machine and day, with its IN, OUT and net.'),
   },
   {
     value: 'vouchers',
-    label: 'Vouchers',
+    label: msg('Vouchers'),
     icon: 'qr-code-outline',
-    about: 'A row for each voucher issued or redeemed. It holds no code that can still be paid.',
+    about: msg('A row for each voucher issued or redeemed. It holds no code that can still be paid.'),
   },
-];
+]);
 
 const ExportForm = ({ period }) => {
   const store = useStore();
@@ -51,18 +52,18 @@ const ExportForm = ({ period }) => {
   return (
     <Screen
       narrow
-      title="Export CSV"
+      title={t('Export CSV')}
       subtitle={store.name}
       footer={
         <>
           {share.isError && !problem && (
-            <Notice tone="bad" title="The file was not shared" message={share.error.message} />
+            <Notice tone="bad" title={t('The file was not shared')} message={share.error.message} />
           )}
           <Button
             icon="share-outline"
-            label="Share CSV"
+            label={t('Share CSV')}
             busy={share.isPending}
-            busyLabel="Preparing…"
+            busyLabel={t('Preparing…')}
             disabled={Boolean(problem)}
             onPress={() => share.mutate({ sheet, from, to })}
           />
@@ -70,8 +71,8 @@ const ExportForm = ({ period }) => {
       }
     >
       <PeriodFilter period={period} />
-      <SectionCard title="Records">
-        <ChoiceGroup label="Records" options={SHEETS} value={sheet} onChange={setSheet} />
+      <SectionCard title={t('Records')}>
+        <ChoiceGroup label={t('Records')} options={SHEETS} value={sheet} onChange={setSheet} />
         <Text tone="muted">{SHEETS.find(({ value }) => value === sheet).about}</Text>
       </SectionCard>
     </Screen>

@@ -1,8 +1,9 @@
+import { t } from '@store-staff/core/language';
 import WithPeriod from '@/features/period/WithPeriod';
 import ExportForm from './ExportForm';
 
 const Exports = () => (
-  <WithPeriod title="Export CSV">{(period) => <ExportForm period={period} />}</WithPeriod>
+  <WithPeriod title={t('Export CSV')}>{(period) => <ExportForm period={period} />}</WithPeriod>
 );
 
 export default Exports;

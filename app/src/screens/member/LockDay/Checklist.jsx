@@ -1,4 +1,4 @@
-import { countOf } from '@store-staff/core/text';
+import { t } from '@store-staff/core/language';
 import { View } from 'react-native';
 import FormField from '@/components/molecules/FormField/FormField';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
@@ -15,27 +15,29 @@ const ReportStep = ({ report: { submittedAt, submittedByName, submittedAtLabel }
   submittedAt ? (
     <SettingsRow
       {...DONE}
-      title="Store report submitted"
+      title={t('Store report submitted')}
       subtitle={`${submittedByName}, ${submittedAtLabel}`}
     />
   ) : (
     <SettingsRow
       {...TO_DO}
-      title="Store report not submitted"
-      subtitle="Enter its figures and submit it"
+      title={t('Store report not submitted')}
+      subtitle={t('Enter its figures and submit it')}
       onPress={onOpenReport}
     />
   );
 
 const CashoutsStep = ({ report: { pendingCashouts } }) =>
   pendingCashouts.length === 0 ? (
-    <SettingsRow {...DONE} title="No pending cashouts" />
+    <SettingsRow {...DONE} title={t('No pending cashouts')} />
   ) : (
     <>
       <SettingsRow
         {...TO_DO}
-        title={`${countOf(pendingCashouts.length, 'cashout')} to decide`}
-        subtitle="Paid without proof, and not in Payout yet"
+        title={t('{count, plural, one {# cashout} other {# cashouts}} to decide', {
+          count: pendingCashouts.length,
+        })}
+        subtitle={t('Paid without proof, and not in Payout yet')}
       />
       <View style={[styles.stepBody, styles.well]}>
         {pendingCashouts.map((cashout) => (
@@ -52,8 +54,10 @@ const ShiftsStep = ({ report, control }) => {
     return (
       <SettingsRow
         {...DONE}
-        title="No shift report missing"
-        subtitle={`${countOf(countIn, 'report')} submitted`}
+        title={t('No shift report missing')}
+        subtitle={t('{count, plural, one {# report submitted} other {# reports submitted}}', {
+          count: countIn,
+        })}
       />
     );
   }
@@ -61,8 +65,10 @@ const ShiftsStep = ({ report, control }) => {
     <>
       <SettingsRow
         {...TO_DO}
-        title={`${countOf(leftOut.length, 'shift report')} not submitted`}
-        subtitle="Wait, or give a reason. Once the day is locked, those machine figures can never count."
+        title={t('{count, plural, one {# shift report} other {# shift reports}} not submitted', {
+          count: leftOut.length,
+        })}
+        subtitle={t('Wait, or give a reason. Once the day is locked, those machine figures can never count.')}
       />
       {leftOut.map((shift) => (
         <ShiftRow key={shift.staffId} shift={shift} />
@@ -71,8 +77,8 @@ const ShiftsStep = ({ report, control }) => {
         <FormField
           control={control}
           name="reason"
-          label="Reason for locking anyway"
-          hint="It goes in the audit trail"
+          label={t('Reason for locking anyway')}
+          hint={t('It goes in the audit trail')}
         />
       </View>
     </>
@@ -80,7 +86,7 @@ const ShiftsStep = ({ report, control }) => {
 };
 
 const Checklist = ({ report, control, onOpenReport }) => (
-  <SectionCard flush title="Checklist">
+  <SectionCard flush title={t('Checklist')}>
     <ReportStep report={report} onOpenReport={onOpenReport} />
     <CashoutsStep report={report} />
     <ShiftsStep report={report} control={control} />

@@ -1,26 +1,37 @@
 import { STORE_FIELDS } from '@store-staff/core/formulas';
+import { t } from '@store-staff/core/language';
 import { figureLabels } from '@store-staff/core/messages';
+import { unpaidOf } from '@/features/cashouts/unpaid';
 import { describeMove } from '@/features/day/dayEvents';
-import { isCounted } from '@/features/day/labels';
+import { isCounted, totalLabels } from '@/features/day/labels';
 
-const FIGURES = [
-  ['Machines IN', (report) => report.totalInCents],
-  ['Machines OUT', (report) => report.totalOutCents],
-  ...STORE_FIELDS.map((field) => [figureLabels[field], (report) => report[field] ?? 0]),
-  ['Profit', (report) => report.profitCents],
-  ['Final', (report) => report.finalCents],
-  ['Completed cashouts', (report) => report.cashouts.completedCents],
-  ['Pending cashouts', (report) => report.cashouts.pendingCents],
-  ['Rejected cashouts', (report) => report.cashouts.rejectedCents],
-];
+const FIELDS = ['totalInCents', 'totalOutCents', ...STORE_FIELDS, 'profitCents', 'finalCents'];
+
+/** Cents by label. */
+const figuresOf = (report) => {
+  const { pendingCents, rejectedCents, reversedCents } = unpaidOf(report.cashouts);
+  return new Map([
+    ...FIELDS.map((field) => [figureLabels[field] ?? totalLabels[field], report[field] ?? 0]),
+    [t('Completed cashouts'), report.cashouts.completedCents],
+    [t('Pending cashouts'), pendingCents],
+    [t('Rejected cashouts'), rejectedCents],
+    [t('Reversed cashouts'), reversedCents],
+  ]);
+};
+
+const describeMoves = (before, after) =>
+  [...before].map(
+    ([label, cents]) => cents !== after.get(label) && describeMove(label, cents, after.get(label)),
+  );
 
 const describeShiftChange = (before, after) => {
   const { staffName } = after;
   const wasCounted = before !== undefined && isCounted(before);
   if (isCounted(after) && before?.submittedAt !== after.submittedAt)
-    return `${staffName} submitted a shift report`;
-  if (wasCounted && !isCounted(after)) return `${staffName}’s shift report was reopened`;
-  if (after.state === 'draft' && before?.state !== 'draft') return `${staffName} started a shift report`;
+    return t('{staffName} submitted a shift report', { staffName });
+  if (wasCounted && !isCounted(after)) return t('{staffName}’s shift report was reopened', { staffName });
+  if (after.state === 'draft' && before?.state !== 'draft')
+    return t('{staffName} started a shift report', { staffName });
   return null;
 };
 
@@ -28,17 +39,14 @@ const describeShiftChange = (before, after) => {
 export const changesBetween = (before, after) => {
   if (before.version === after.version) return [];
   const changes = [
-    before.submittedAt !== after.submittedAt && 'The store report was reopened',
+    before.submittedAt !== after.submittedAt && t('The store report was reopened'),
     ...after.shifts.map((shift) =>
       describeShiftChange(
         before.shifts.find(({ staffId }) => staffId === shift.staffId),
         shift,
       ),
     ),
-    ...FIGURES.map(
-      ([label, centsOf]) =>
-        centsOf(before) !== centsOf(after) && describeMove(label, centsOf(before), centsOf(after)),
-    ),
+    ...describeMoves(figuresOf(before), figuresOf(after)),
   ].filter(Boolean);
-  return changes.length > 0 ? changes : ['A shift report was edited. The store’s totals are the same'];
+  return changes.length > 0 ? changes : [t('A shift report was edited. The store’s totals are the same')];
 };

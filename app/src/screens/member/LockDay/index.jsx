@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { errorCatalog } from '@store-staff/core/errors';
+import { t } from '@store-staff/core/language';
 import { formatMoney } from '@store-staff/core/money';
 import { body, reason } from '@store-staff/core/schemas/fields';
 import { useEffect, useRef, useState } from 'react';
@@ -23,8 +24,8 @@ import { useLock } from './useLock';
 const reasonResolver = zodResolver(body({ reason }));
 
 const blockerOf = ({ submittedAt, pendingCashouts }) => {
-  if (!submittedAt) return errorCatalog.not_submitted[1];
-  return pendingCashouts.length > 0 ? errorCatalog.pending_cashouts[1] : null;
+  if (!submittedAt) return 'not_submitted';
+  return pendingCashouts.length > 0 ? 'pending_cashouts' : null;
 };
 
 const Locked = ({ report, onOpenReport }) => (
@@ -32,9 +33,15 @@ const Locked = ({ report, onOpenReport }) => (
     role="status"
     tone="good"
     icon="lock-closed"
-    title={`${dayTitle(report.businessDate, report.today)} is locked`}
-    message={`Profit ${formatMoney(report.profitCents)} · Final ${formatMoney(report.finalCents)}\n${describeLock(report.lock)}`}
-    action={{ label: 'See the report', onPress: onOpenReport }}
+    title={t('{date} is locked', { date: dayTitle(report.businessDate, report.today) })}
+    message={[
+      t('Profit {profit} · Final {final}', {
+        profit: formatMoney(report.profitCents),
+        final: formatMoney(report.finalCents),
+      }),
+      describeLock(report.lock),
+    ].join('\n')}
+    action={{ label: t('See the report'), onPress: onOpenReport }}
   />
 );
 
@@ -68,15 +75,15 @@ const DayToLock = ({ navigation, date }) => {
 
   const footer = isOpen && (
     <>
-      {refusal && <Notice tone="bad" title={refusal} />}
-      <Button icon="lock-closed-outline" label="Lock day" onPress={review} />
+      {refusal && <Notice tone="bad" title={errorCatalog[refusal][1]} />}
+      <Button icon="lock-closed-outline" label={t('Lock day')} onPress={review} />
     </>
   );
 
   return (
     <Screen
       narrow
-      title="Lock day"
+      title={t('Lock day')}
       subtitle={report && dayTitle(date, report.today)}
       footer={footer}
       scrollRef={scrollView}
@@ -89,8 +96,8 @@ const DayToLock = ({ navigation, date }) => {
               {lock.outdated && (
                 <Notice
                   tone="bad"
-                  title="Not locked: the day changed while you were looking"
-                  message={[...changesBetween(lock.outdated, report), 'Check it, then lock again.'].join(
+                  title={t('Not locked: the day changed while you were looking')}
+                  message={[...changesBetween(lock.outdated, report), t('Check it, then lock again.')].join(
                     '.\n',
                   )}
                 />
@@ -118,7 +125,7 @@ const DayToLock = ({ navigation, date }) => {
 };
 
 const LockDay = ({ navigation }) => (
-  <OnRouteDate title="Lock day">
+  <OnRouteDate title={t('Lock day')}>
     {(date) => <DayToLock key={date} navigation={navigation} date={date} />}
   </OnRouteDate>
 );

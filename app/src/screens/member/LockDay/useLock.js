@@ -1,7 +1,8 @@
+import { msg } from '@store-staff/core/language';
 import { useState } from 'react';
 import { useLockDay } from '@/data/days';
 
-const UNKNOWN_OUTCOME = 'No connection. The day may or may not be locked. Trying again is safe.';
+const UNKNOWN_OUTCOME = msg('No connection. The day may or may not be locked. Trying again is safe.');
 
 /**
  * From the tap on Lock day to the server's answer. `asked` is the store report as it stood at that tap: the
@@ -23,7 +24,7 @@ export const useLock = (date) => {
     asked: asked?.report,
     outdated,
     isBusy: lock.isPending,
-    error: lock.error?.code === 'no_connection' ? UNKNOWN_OUTCOME : lock.error?.message,
+    error: lock.error?.code === 'no_connection' ? UNKNOWN_OUTCOME() : lock.error?.message,
     ask: (report, reason) => {
       lock.reset();
       setOutdated(null);

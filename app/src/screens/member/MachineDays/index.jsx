@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { msg, t } from '@store-staff/core/language';
 import EmptyState from '@/components/molecules/EmptyState/EmptyState';
 import QueryState from '@/components/molecules/QueryState/QueryState';
 import Screen from '@/components/molecules/Screen/Screen';
@@ -12,16 +13,20 @@ import { markProvisional } from '@/features/period/wording';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { useStore } from '@/session/store';
 
-const TITLE = 'Machine';
+const TITLE = msg('Machine');
 
 const DayRows = ({ machine: { days, inCents, outCents }, today }) => {
   const navigation = useNavigation();
   if (days.length === 0)
     return (
-      <EmptyState icon="calendar-outline" title="No submitted readings" message="Choose another period." />
+      <EmptyState
+        icon="calendar-outline"
+        title={t('No submitted readings')}
+        message={t('Choose another period.')}
+      />
     );
   return (
-    <SectionCard flush title="Day by day" right="Net">
+    <SectionCard flush title={t('Day by day')} right={t('Net')}>
       {days.map(({ businessDate: date, provisional, ...day }) => (
         <NetRow
           key={date}
@@ -31,7 +36,7 @@ const DayRows = ({ machine: { days, inCents, outCents }, today }) => {
           onPress={() => navigation.navigate('StoreReport', { date })}
         />
       ))}
-      <NetRow total label="All days" inCents={inCents} outCents={outCents} />
+      <NetRow total label={t('All days')} inCents={inCents} outCents={outCents} />
     </SectionCard>
   );
 };
@@ -43,7 +48,7 @@ const Machine = ({ machineId, period }) => {
   return (
     <Screen
       narrow
-      title={query.data ? machineLabel(query.data) : TITLE}
+      title={query.data ? machineLabel(query.data) : TITLE()}
       subtitle={store.name}
       onRefresh={() => query.refetch()}
     >
@@ -56,7 +61,7 @@ const Machine = ({ machineId, period }) => {
 };
 
 const MachineDays = ({ route }) => (
-  <WithPeriod title={TITLE}>
+  <WithPeriod title={TITLE()}>
     {(period) => <Machine machineId={route.params.machineId} period={period} />}
   </WithPeriod>
 );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { addDays } from '@store-staff/core/dates';
+import { t } from '@store-staff/core/language';
 import { useState } from 'react';
 import IconButton from '@/components/atoms/IconButton/IconButton';
 import DatePicker from '@/components/molecules/DatePicker/DatePicker';
@@ -32,8 +33,7 @@ import Summary from './Summary';
 import TrailCard from './TrailCard';
 import { useSubmit } from './useSubmit';
 
-const nearnessOf = (date, today) =>
-  ({ [today]: ' · today', [addDays(today, -1)]: ' · yesterday' })[date] ?? '';
+const nearnessOf = (date, today) => ({ [today]: t('today'), [addDays(today, -1)]: t('yesterday') })[date];
 
 /** True while there is no report to show and the server has not refused the date either. */
 const useIsBlind = (query) => {
@@ -60,13 +60,19 @@ const Day = ({ date }) => {
   const hasForm = Boolean(report) || isBlind;
   const hasTyped = FIELD_ORDER.some((name) => typed[name] !== null);
   const isCurrent = Boolean(useIfStillToday(report?.today)) && !query.isError;
-  const title = `${dayTitle(date, report?.today)}${isCurrent ? nearnessOf(date, report.today) : ''}`;
+  const title = [dayTitle(date, report?.today), isCurrent && nearnessOf(date, report.today)]
+    .filter(Boolean)
+    .join(' · ');
 
   const footer = (
     <>
       {submission.failure && <Notice tone="bad" title={submission.failure} />}
       {submission.surprise && (
-        <Notice tone="waiting" title="Submitted with newer shift figures" message={submission.surprise} />
+        <Notice
+          tone="waiting"
+          title={t('Submitted with newer shift figures')}
+          message={submission.surprise}
+        />
       )}
       <NextBar draft={draft} chain={chain} middle={<RunningProfit cents={totals.profitCents} />}>
         <Actions
@@ -82,16 +88,16 @@ const Day = ({ date }) => {
 
   return (
     <Screen
-      title="Store Report"
+      title={t('Store Report')}
       subtitle={title}
-      subtitleLabel={`${title}. Change date`}
+      subtitleLabel={t('{title}. Change date', { title })}
       onSubtitlePress={() => setDialog('date')}
       right={
         report && (
           <IconButton
             tone="inverse"
             icon="share-outline"
-            label="Print, share or export"
+            label={t('Print, share or export')}
             onPress={() => setDialog('print')}
           />
         )
@@ -105,8 +111,10 @@ const Day = ({ date }) => {
         <Notice
           tone="waiting"
           icon="cloud-offline-outline"
-          title="No answer from the server"
-          message="What you type is kept on this phone. The shifts and totals follow when the connection is back."
+          title={t('No answer from the server')}
+          message={t(
+            'What you type is kept on this phone. The shifts and totals follow when the connection is back.',
+          )}
         />
       )}
       <DraftNotices draft={draft} holdsDialog={dialog !== null} />
@@ -156,9 +164,11 @@ const Day = ({ date }) => {
         <ReopenDialog
           date={date}
           reports={{ storeReport: true, version: report.version }}
-          title="Reopen the store report?"
-          message="It becomes a draft with its figures kept, and needs submitting again before the day can be locked. Shift reports stay as they are."
-          hint="Other managers see this on the report."
+          title={t('Reopen the store report?')}
+          message={t(
+            'It becomes a draft with its figures kept, and needs submitting again before the day can be locked. Shift reports stay as they are.',
+          )}
+          hint={t('Other managers see this on the report.')}
           onClose={closeDialog}
         />
       )}

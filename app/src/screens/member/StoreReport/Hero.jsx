@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from '@store-staff/core/language';
 import { View } from 'react-native';
 import Icon from '@/components/atoms/Icon/Icon';
 import Pill from '@/components/atoms/Pill/Pill';
@@ -25,7 +26,7 @@ const Recent = ({ date, profitCents }) => {
   });
   return (
     <Touchable
-      aria-label="Past days"
+      aria-label={t('Past days')}
       onPress={() => navigation.navigate('Days', undefined, { pop: true })}
       style={styles.recent}
     >
@@ -34,7 +35,7 @@ const Recent = ({ date, profitCents }) => {
       </View>
       <Row style={styles.recentLink}>
         <Text variant="caption" tone="inverse">
-          Past days
+          {t('Past days')}
         </Text>
         <Icon name="chevron-forward" tone="inverse" size={12} />
       </Row>
@@ -46,7 +47,7 @@ const Figure = ({ label, cents, variant, style }) => (
   <View
     accessible
     role="group"
-    aria-label={`${label} ${cents === null ? 'not known yet' : moneyOrDash(cents)}`}
+    aria-label={cents === null ? t('{label} not known yet', { label }) : `${label} ${moneyOrDash(cents)}`}
     style={style}
   >
     <Text variant="strong" tone="inverse">
@@ -64,15 +65,15 @@ const Hero = ({ date, report, totals: { profitCents, finalCents }, badge }) => (
       {badge}
       {report?.status === 'submitted' && (
         <Text variant="caption" tone="inverse" style={styles.shrink}>
-          by {report.submittedByName}, {report.submittedAtLabel}
+          {t('by {name}, {time}', { name: report.submittedByName, time: report.submittedAtLabel })}
         </Text>
       )}
-      {profitCents < 0 && <Pill tone="bad" icon="trending-down" label="Loss" />}
-      {finalCents < 0 && <Pill tone="bad" label="Negative Final" />}
+      {profitCents < 0 && <Pill tone="bad" icon="trending-down" label={t('Loss')} />}
+      {finalCents < 0 && <Pill tone="bad" label={t('Negative Final')} />}
     </Row>
     <Row between wrap style={styles.figures}>
-      <Figure label="Profit" cents={profitCents} variant="display" />
-      <Figure label="Final" cents={finalCents} variant="total" style={styles.final} />
+      <Figure label={t('Profit')} cents={profitCents} variant="display" />
+      <Figure label={t('Final')} cents={finalCents} variant="total" style={styles.final} />
     </Row>
     <Recent date={date} profitCents={profitCents} />
   </HeroCard>

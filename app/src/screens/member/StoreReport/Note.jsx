@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
 import { NOTE } from '@/features/drafts/logic/kinds';
@@ -17,9 +18,9 @@ const Note = ({ report, draft, chain }) => {
 
   if (report?.submittedAt) return <NoteCard report={report} />;
   return isOpen ? (
-    <NoteField draft={draft} chain={chain} label="What were the expenses for?" />
+    <NoteField draft={draft} chain={chain} label={t('What were the expenses for?')} />
   ) : (
-    <Button variant="link" icon="create-outline" label="Add a note" onPress={open} />
+    <Button variant="link" icon="create-outline" label={t('Add a note')} onPress={open} />
   );
 };
 

@@ -1,4 +1,5 @@
 import { fileStemOf } from '@store-staff/core/fileNames';
+import { msg, t, translated } from '@store-staff/core/language';
 import { useState } from 'react';
 import Text from '@/components/atoms/Text/Text';
 import ChoiceGroup from '@/components/molecules/ChoiceGroup/ChoiceGroup';
@@ -8,24 +9,24 @@ import SheetDialog from '@/features/day/paper/SheetDialog';
 import { useStore } from '@/session/store';
 import { detailedSheet, shortSheet } from './sheets';
 
-const KINDS = [
+const KINDS = translated([
   {
     value: 'short',
-    label: 'Short',
+    label: msg('printout|Short'),
     icon: 'receipt-outline',
     sheetOf: shortSheet,
     paper: papers.roll,
-    about: 'The totals, on a narrow ticket.',
+    about: msg('The totals, on a narrow ticket.'),
   },
   {
     value: 'detailed',
-    label: 'Detailed',
+    label: msg('Detailed'),
     icon: 'document-text-outline',
     sheetOf: detailedSheet,
     paper: papers.page,
-    about: 'The totals, with every shift and machine.',
+    about: msg('The totals, with every shift and machine.'),
   },
-];
+]);
 
 /** Prints the server's figures, which lack whatever is typed on this phone and has not reached it. */
 const PrintDialog = ({ report, hasUnsentFigures, onExport, onClose }) => {
@@ -36,21 +37,21 @@ const PrintDialog = ({ report, hasUnsentFigures, onExport, onClose }) => {
 
   return (
     <SheetDialog
-      title="Print or share this day"
+      title={t('Print or share this day')}
       sheetOf={() => sheetOf(store.name, report)}
       fileStem={fileStemOf(store.name, `store-report-${report.businessDate}-${mark}`)}
       paper={paper}
       onExport={onExport}
       onClose={onClose}
     >
-      <ChoiceGroup label="Printout" options={KINDS} value={kind} onChange={setKind} />
+      <ChoiceGroup label={t('Printout')} options={KINDS} value={kind} onChange={setKind} />
       <Text tone="muted" align="center">
-        {about} Marked {mark}.
+        {about} {report.lock ? t('Marked locked.') : t('Marked provisional.')}
       </Text>
       {hasUnsentFigures && (
         <Notice
           tone="waiting"
-          message="Some figures on this phone have not reached the server, so the printout lacks them."
+          message={t('Some figures on this phone have not reached the server, so the printout lacks them.')}
         />
       )}
     </SheetDialog>

@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import Text from '@/components/atoms/Text/Text';
 import { moneyOrDash } from '@/features/day/labels';
 import { useLayout } from '@/hooks/scaling';
@@ -13,7 +14,7 @@ const RunningProfit = ({ cents }) => {
   return (
     <>
       <Text variant="caption" tone="muted">
-        Profit
+        {t('Profit')}
       </Text>
       <Text variant="strong" numeric numberOfLines={1} adjustsFontSizeToFit>
         {amount}

@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import Text from '@/components/atoms/Text/Text';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
 import FoldedRows from '@/features/day/FoldedRows';
@@ -9,8 +10,8 @@ const isSettled = (shift) => !shift.needsLockReason && !shift.changedSinceSubmit
 const ShiftsCard = ({ shifts }) => {
   if (shifts.length === 0) {
     return (
-      <SectionCard title="Shifts">
-        <Text tone="muted">Nobody has paid a cashout or started a shift report on this day.</Text>
+      <SectionCard title={t('Shifts')}>
+        <Text tone="muted">{t('Nobody has paid a cashout or started a shift report on this day.')}</Text>
       </SectionCard>
     );
   }
@@ -20,14 +21,18 @@ const ShiftsCard = ({ shifts }) => {
   return (
     <SectionCard
       flush
-      title="Shifts"
-      right={dueCount > 0 && `${shifts.filter(isCounted).length} of ${dueCount} in`}
+      title={t('Shifts')}
+      right={
+        dueCount > 0 && t('{count} of {dueCount} in', { count: shifts.filter(isCounted).length, dueCount })
+      }
     >
       <FoldedRows
         rows={unsettledFirst.map((shift) => (
           <ShiftRow key={shift.staffId} shift={shift} />
         ))}
-        showAllLabel={`Show all ${shifts.length} people`}
+        showAllLabel={t('Show all {count, plural, one {# person} other {# people}}', {
+          count: shifts.length,
+        })}
       />
     </SectionCard>
   );

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { countOf } from '@store-staff/core/text';
+import { t } from '@store-staff/core/language';
 import ListCard from '@/components/molecules/ListCard/ListCard';
 import Notice from '@/components/molecules/Notice/Notice';
 import { describeChangeSinceSubmit } from '@/features/day/dayEvents';
@@ -17,15 +17,16 @@ const Standing = ({ report }) => {
         tone="good"
         icon="lock-closed"
         title={describeLock(lock)}
-        message={lock.reason ? `Reason: ${lock.reason}` : undefined}
+        message={lock.reason ? t('Reason: {reason}', { reason: lock.reason }) : undefined}
       />
     );
   }
 
   const missingCount = shiftsLeftOut(report).length;
   const waiting = [
-    pendingCashouts.length > 0 && `${countOf(pendingCashouts.length, 'cashout')} to decide`,
-    missingCount > 0 && `${countOf(missingCount, 'shift')} not in`,
+    pendingCashouts.length > 0 &&
+      t('{count, plural, one {# cashout} other {# cashouts}} to decide', { count: pendingCashouts.length }),
+    missingCount > 0 && t('{count, plural, one {# shift} other {# shifts}} not in', { count: missingCount }),
   ].filter(Boolean);
   return (
     <>
@@ -33,14 +34,14 @@ const Standing = ({ report }) => {
       {report.changedSinceSubmit && (
         <Notice
           icon="swap-vertical"
-          title="Changed since submit"
+          title={t('Changed since submit')}
           message={describeChangeSinceSubmit(report)}
         />
       )}
       {waiting.length > 0 && (
         <ListCard
           tone="waiting"
-          title="Before you lock"
+          title={t('Before you lock')}
           subtitle={waiting.join(' · ')}
           onPress={() => navigation.navigate('LockDay', { date })}
         />

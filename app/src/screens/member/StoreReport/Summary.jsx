@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { addDays, formatDate } from '@store-staff/core/dates';
 import { EXPENSE_FIELDS } from '@store-staff/core/formulas';
+import { t } from '@store-staff/core/language';
 import { figureLabels } from '@store-staff/core/messages';
 import { formatMoney } from '@store-staff/core/money';
 import Divider from '@/components/atoms/Divider/Divider';
@@ -17,7 +18,10 @@ const Summary = ({ date, report, totals, draft, chain, bankStartProblem }) => {
   const navigation = useNavigation();
   const opening = (part) => report && (() => navigation.navigate('DayBreakdown', { date, part }));
   const previousFinal = Number.isInteger(report?.previousFinalCents)
-    ? `Final on ${formatDate(addDays(date, -1), 'short')} was ${formatMoney(report.previousFinalCents)}, before cashouts`
+    ? t('Final on {date} was {amount}, before cashouts', {
+        date: formatDate(addDays(date, -1), 'short'),
+        amount: formatMoney(report.previousFinalCents),
+      })
     : undefined;
   const apart = report && describeUnpaid(report.cashouts);
 
@@ -37,17 +41,26 @@ const Summary = ({ date, report, totals, draft, chain, bankStartProblem }) => {
     );
 
   return (
-    <SectionCard title="Summary" testID="summary">
-      <KnownLine label="Machines IN" cents={report?.totalInCents} onPress={opening('shifts')} />
-      <KnownLine label="Machines OUT" cents={report?.totalOutCents} sign="-" onPress={opening('shifts')} />
+    <SectionCard title={t('Summary')} testID="summary">
+      <KnownLine label={t('Machines IN')} cents={report?.totalInCents} onPress={opening('shifts')} />
+      <KnownLine
+        label={t('Machines OUT')}
+        cents={report?.totalOutCents}
+        sign="-"
+        onPress={opening('shifts')}
+      />
       {EXPENSE_FIELDS.map((name) => figure(name, '-', { placeholder: '0.00' }))}
-      <KnownLine total label="Profit" cents={totals.profitCents} />
-      {figure(BANK_START, '+', { placeholder: 'Required', hint: previousFinal, whenBlank: bankStartProblem })}
-      <KnownLine total label="Final" cents={totals.finalCents} />
+      <KnownLine total label={t('Profit')} cents={totals.profitCents} />
+      {figure(BANK_START, '+', {
+        placeholder: t('Required'),
+        hint: previousFinal,
+        whenBlank: bankStartProblem,
+      })}
+      <KnownLine total label={t('Final')} cents={totals.finalCents} />
       <Divider />
       <KnownLine
-        label="Cashouts, not part of Profit"
-        hint={apart ? `Besides ${apart}` : undefined}
+        label={t('Cashouts, not part of Profit')}
+        hint={apart ? t('Besides {amounts}', { amounts: apart }) : undefined}
         cents={report?.cashouts.completedCents}
         onPress={opening('cashouts')}
       />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from '@store-staff/core/language';
 import Button from '@/components/atoms/Button/Button';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
 import { useAuditTrail } from '@/data/audit';
@@ -11,13 +12,13 @@ const TrailCard = ({ date }) => {
   const navigation = useNavigation();
   const { data: events = [] } = useAuditTrail(date);
   return (
-    <SectionCard flush title="Audit trail">
+    <SectionCard flush title={t('Audit trail')}>
       {events.slice(0, LATEST_EVENTS).map((event) => (
         <EventRow key={event.id} event={event} />
       ))}
       <Button
         variant="link"
-        label="Show the whole trail"
+        label={t('Show the whole trail')}
         onPress={() => navigation.navigate('AuditTrail', { date })}
       />
     </SectionCard>

@@ -1,5 +1,6 @@
 import { formatDate } from '@store-staff/core/dates';
 import { EXPENSE_FIELDS, storeFinalOf } from '@store-staff/core/formulas';
+import { t } from '@store-staff/core/language';
 import { figureLabels } from '@store-staff/core/messages';
 import { html } from '@/device/html';
 import { eventsOf } from '@/features/day/dayEvents';
@@ -11,13 +12,17 @@ import { pageStyles, ticketStyles } from '@/features/day/paper/styles';
 const describeStanding = ({ lock, submittedAt }) => {
   if (lock) {
     const locked = describeLock({ ...lock, lockedAtLabel: moment(lock.localDate, lock.localTime) });
-    return lock.reason ? [locked, `Reason: ${lock.reason}`] : [locked];
+    return lock.reason ? [locked, t('Reason: {reason}', { reason: lock.reason })] : [locked];
   }
-  return [`${submittedAt ? 'Submitted, not locked' : 'Not submitted'}. These figures can still change.`];
+  return [
+    submittedAt
+      ? t('Submitted, not locked. These figures can still change.')
+      : t('Not submitted. These figures can still change.'),
+  ];
 };
 
 const summary = (report) =>
-  html`<h2>Summary</h2>
+  html`<h2>${t('Summary')}</h2>
     <table class="figures">
       ${row('Machines IN', [report.totalInCents])} ${row('Machines OUT', [-report.totalOutCents])}
       ${EXPENSE_FIELDS.map((field) => row(figureLabels[field], [-(report[field] ?? 0)]))}
@@ -25,11 +30,14 @@ const summary = (report) =>
       ${row(figureLabels.bankStartCents, [report.bankStartCents])}
       ${row('Final', [storeFinalOf(report)], 'total')}
     </table>
-    ${report.note && html`<p class="note">Note: ${report.note}</p>`}`;
+    ${report.note && html`<p class="note">${t('Note: {note}', { note: report.note })}</p>`}`;
 
 const uncountedNote = (report) => {
   const names = shiftsLeftOut(report).map(({ staffName }) => staffName);
-  return names.length > 0 && html`<p class="note">No submitted shift report from: ${names.join(', ')}</p>`;
+  return (
+    names.length > 0 &&
+    html`<p class="note">${t('No submitted shift report from: {names}', { names: names.join(', ') })}</p>`
+  );
 };
 
 const shiftRow = (shift) => {
@@ -42,15 +50,15 @@ const shiftRow = (shift) => {
 
 const shiftsTable = ({ shifts }) =>
   shifts.length > 0 &&
-  html`<h2>Shifts</h2>
-    ${grid(['Staff', 'Start', 'Extra', 'IN', 'OUT', 'Payout', 'Final'], shifts.map(shiftRow))}`;
+  html`<h2>${t('Shifts')}</h2>
+    ${grid([t('Staff'), 'Start', 'Extra', 'IN', 'OUT', 'Payout', 'Final'], shifts.map(shiftRow))}`;
 
 const countedDrawers = ({ shifts }) =>
   shifts.filter(({ overShortCents }) => Number.isInteger(overShortCents));
 
 const drawerLines = (drawers) =>
   drawers.length > 0 &&
-  html`<h2>Drawers, over or short</h2>
+  html`<h2>${t('Drawers, over or short')}</h2>
     <table>
       ${drawers.map(({ staffName, overShortCents }) => row(staffName, [overShortCents]))}
     </table>`;
@@ -60,14 +68,14 @@ const drawerRow = ({ staffName, toSafeCents, expectedCashCents, countedCents, ov
 
 const drawersTable = (drawers) =>
   drawers.length > 0 &&
-  html`<h2>Drawers</h2>
-    ${grid(['Staff', 'To safe', 'Expected', 'Counted', 'Over or short'], drawers.map(drawerRow))}`;
+  html`<h2>${t('Drawers')}</h2>
+    ${grid([t('Staff'), 'To safe', 'Expected', 'Counted', 'Over or short'], drawers.map(drawerRow))}`;
 
 const dateOf = (report) => formatDate(report.businessDate, 'withYear');
 
 const headingOf = (storeName, report) => ({
   storeName,
-  title: `Store Report, ${dateOf(report)}`,
+  title: t('Store Report, {date}', { date: dateOf(report) }),
   isLocked: Boolean(report.lock),
   notes: describeStanding(report),
   asOf: report,
@@ -91,7 +99,7 @@ export const detailedSheet = (storeName, report) =>
     </div>`,
     shiftsTable(report),
     drawersTable(countedDrawers(report)),
-    remarks('Worth a look', (report.findings ?? []).map(describeFinding)),
-    remarks('Also on this day', eventsOf(report)),
+    remarks(t('Worth a look'), (report.findings ?? []).map(describeFinding)),
+    remarks(t('Also on this day'), eventsOf(report)),
     machinesTable(dateOf(report), Boolean(report.lock), report),
   ]);

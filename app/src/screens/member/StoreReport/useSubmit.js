@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { storeSubmitSchema } from '@store-staff/core/schemas/reports';
 import { useState } from 'react';
 import { useSubmitDraft } from '@/data/reports';
@@ -5,13 +6,14 @@ import { describeMove } from '@/features/day/dayEvents';
 import { useDraftState } from '@/features/drafts/useDraft';
 import { BANK_START, FIELD_ORDER } from './figures';
 
-const BANK_START_MISSING = storeSubmitSchema.shape[BANK_START].safeParse(null).error.issues[0].message;
+const describeMissingBankStart = () =>
+  storeSubmitSchema.shape[BANK_START].safeParse(null).error.issues[0].message;
 
 const describeFailure = ({ code, message }, isServerSilent) => {
   if (code !== 'no_connection') return message;
   return isServerSilent
-    ? 'No connection. Your figures are kept on this phone. Submitting again is safe.'
-    : 'Not submitted yet. Your figures are kept on this phone. Submit again.';
+    ? t('No connection. Your figures are kept on this phone. Submitting again is safe.')
+    : t('Not submitted yet. Your figures are kept on this phone. Submit again.');
 };
 
 // A shift can come in between the last read and Submit. The server's Profit wins, but not silently.
@@ -19,7 +21,7 @@ const describeSurprise = ({ data: submitted, variables: seen }, report) =>
   report?.status === 'submitted' &&
   report.profitCents === submitted?.profitCents &&
   ![null, submitted.profitCents].includes(seen.profitCents)
-    ? `${describeMove('Profit', seen.profitCents, submitted.profitCents)}.`
+    ? `${describeMove(t('Profit'), seen.profitCents, submitted.profitCents)}.`
     : undefined;
 
 const standingOf = ({ draft: { status, edits } }) => JSON.stringify([status, edits]);
@@ -53,7 +55,7 @@ export const useSubmit = ({ draft, chain, query, typed, totals }) => {
   return {
     submit,
     isBusy: submission.isPending,
-    bankStartProblem: wasTried && BANK_START_MISSING,
+    bankStartProblem: wasTried && describeMissingBankStart(),
     failure: failure && describeFailure(failure.error, query.dataUpdatedAt <= failure.at),
     surprise: describeSurprise(submission, query.data),
   };
