@@ -13,7 +13,7 @@ export const runOnPostgres = async (statement, url = TEST_DATABASE_URL) => {
   const { default: pg } = await import('pg');
   const client = new pg.Client(url);
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  return client.query(statement).finally(() => client.end());
 };
 
 /** An empty data folder and, where TEST_DATABASE_URL names a PostgreSQL server, an empty database on it. */
@@ -27,6 +27,6 @@ export const createTestLocation = async () => {
   return {
     dataDir,
     databaseUrl: Object.assign(new URL(TEST_DATABASE_URL), { pathname: name }).href,
-    remove: () => runOnPostgres(`drop database ${name} with (force)`).finally(removeFolder),
+    remove: () => runOnPostgres(`drop database if exists ${name} with (force)`).finally(removeFolder),
   };
 };
