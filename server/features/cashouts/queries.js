@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { PAGE_PROBE } from '#server/db/paging.js';
 import { prepared, preparedRow, preparedWrites } from '#server/db/prepared.js';
 import { advanceLastCashoutDate } from '../customers/queries.js';
+import { recordAgreement } from '../locks/clock.js';
 import { movePayout } from '../shifts/queries.js';
 
 const nameOf = (db, table, nameColumn, id) => db.selectFrom(table).select(nameColumn).where('id', '=', id);
@@ -146,10 +147,12 @@ const insert = (db, $) =>
     .insertInto('cashouts')
     .values(Object.fromEntries(NEW_CASHOUT_COLUMNS.map((column) => [column, $[column]])));
 
-const record = preparedWrites([insert, advanceLastCashoutDate, movePayout]);
+const writes = [insert, advanceLastCashoutDate, movePayout];
+const [record, recordAgreed] = [writes, [...writes, recordAgreement]].map(preparedWrites);
 
 /** Saves a cashout, dates its customer, and adds `cents` to the Payout of its person's saved report. */
-export const recordCashout = ({ db }, cashout, cents) => record(db, { ...cashout, cents });
+export const recordCashout = ({ db, now }, cashout, { cents, phoneAgrees }) =>
+  (phoneAgrees ? recordAgreed : record)(db, { now, cents, ...cashout });
 
 export const recordDecision = ({ db, userId, now }, id, outcome) =>
   db

@@ -5,7 +5,7 @@ import { cashoutRequestSchema, newCashoutSchema } from '#core/schemas/cashouts';
 import { calendarDateAt, formatStoreTime } from '#core/storeTime';
 import { writeInStore } from '#server/db/transactions.js';
 import { recordEvent } from '../audit/queries.js';
-import { checkClock } from '../locks/clock.js';
+import { compareClocks } from '../locks/clock.js';
 import { dayLocked, refuseIfLocked } from '../locks/dayLocks.js';
 import { claimRequest, findRequest } from '../locks/requestIds.js';
 import { countedCents, followDecision } from '../shifts/payout.js';
@@ -40,13 +40,13 @@ const examine = async (tx, body) => {
   const form = parseOrThrow(newCashoutSchema, body);
   const { lockedAt, customerName } = await findLockAndCustomer(tx, form.customerId);
   if (lockedAt) throw dayLocked(tx.today);
-  await checkClock(tx, form.phoneTime);
+  const phoneAgrees = await compareClocks(tx, form.phoneTime);
   if (customerName === null) throw new AppError('not_found');
   const voucher = form.type === 'voucher' ? await findRedeemable(tx, form.voucherCode) : null;
-  return { form, customerName, voucher };
+  return { form, customerName, voucher, phoneAgrees };
 };
 
-const payOut = async (tx, { form, customerName, voucher }) => {
+const payOut = async (tx, { form, customerName, voucher, phoneAgrees }) => {
   const cashout = {
     id: randomUUID(),
     storeId: tx.storeId,
@@ -64,9 +64,9 @@ const payOut = async (tx, { form, customerName, voucher }) => {
     localTime: formatStoreTime(tx.now, tx.timezone),
     clientRequestId: form.clientRequestId,
   };
-  await recordCashout(tx, cashout, countedCents(cashout));
+  await recordCashout(tx, cashout, { cents: countedCents(cashout), phoneAgrees });
   if (voucher) await markRedeemed(tx, voucher.id, cashout.id);
-  return presentCashout(tx, { ...cashout, ...UNDECIDED, customerName, staffName: tx.userName });
+  return presentCashout(tx, { customerName, staffName: tx.userName, ...cashout, ...UNDECIDED });
 };
 
 const asRefusal = (error) => {

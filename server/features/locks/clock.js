@@ -5,12 +5,13 @@ import { messages } from '#core/messages';
 import { prepared } from '#server/db/prepared.js';
 import { refuseFutureDate } from './dayLocks.js';
 
-const recordAgreement = prepared((db, $) =>
+export const recordAgreement = (db, $) =>
   db
     .insertInto('clock_agreements')
     .values({ storeId: $.storeId, agreedAt: $.now })
-    .onConflict((conflict) => conflict.column('storeId').doUpdateSet({ agreedAt: $.now })),
-);
+    .onConflict((conflict) => conflict.column('storeId').doUpdateSet({ agreedAt: $.now }));
+
+const saveAgreement = prepared(recordAgreement);
 
 const findAgreement = ({ db, storeId }) =>
   db.selectFrom('clock_agreements').select('agreedAt').where('storeId', '=', storeId).executeTakeFirst();
@@ -24,13 +25,19 @@ const clockWrong = ({ now, timezone }, phoneTime) => {
 
 /**
  * Refuses when both the phone and the store's last agreed write speak against the server's clock, so that a wrong
- * phone alone, or a long holiday alone, stops nothing. A phone that agrees becomes the next such write.
+ * phone alone, or a long holiday alone, stops nothing. Otherwise gives whether the phone agrees.
  */
-export const checkClock = async (tx, phoneTime) => {
-  if (!phoneTime) return;
-  if (clocksAgree(tx.now, phoneTime)) return recordAgreement(tx.db, tx);
+export const compareClocks = async (tx, phoneTime) => {
+  if (!phoneTime) return false;
+  if (clocksAgree(tx.now, phoneTime)) return true;
   const last = await findAgreement(tx);
   if (last && hasClockJumped(tx.now, last.agreedAt)) throw clockWrong(tx, phoneTime);
+  return false;
+};
+
+/** As `compareClocks`, and a write whose phone agrees becomes the store's last agreed one. */
+export const checkClock = async (tx, phoneTime) => {
+  if (await compareClocks(tx, phoneTime)) await saveAgreement(tx.db, tx);
 };
 
 /** A report's date also looks future once the clock has gone back. Blaming the date would have staff move their figures. */
