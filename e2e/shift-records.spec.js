@@ -80,7 +80,7 @@ test('a report for three days ago has that date’s machines, and keeps those it
 // The storage of a phone on which release 1 typed both reports, partly offline.
 const RELEASE_1 = JSON.parse(readFileSync(new URL('./fixtures/release-1-drafts.json', import.meta.url)));
 
-test('the drafts that release 1 left on a phone open whole, sync and submit', async ({
+test('the drafts that release 1 left on a phone open whole offline, then sync and submit', async ({
   server,
   phone,
   manager,
@@ -101,7 +101,12 @@ test('the drafts that release 1 left on a phone open whole, sync and submit', as
   await phone.page.evaluate((json) => Object.assign(localStorage, JSON.parse(json)), storage);
   const shift = new ShiftReportScreen(phone.page);
 
-  phone.network.cut(/^PUT /);
+  phone.network.cut();
+  await phone.goTo('/');
+  await expect(shift.text('2 of 3 machines read')).toBeVisible();
+  await phone.goTo(`/store-report?date=${TODAY}`);
+  await expect(shift.field('Bank Start')).toHaveValue('500.00');
+  await expect(shift.field('Final $379.50').first()).toBeVisible();
   await phone.goTo(`/shift?date=${TODAY}`);
   await expect(shift.badge).toContainText('On this phone');
   await expect(shift.inputs).toHaveCount(16);

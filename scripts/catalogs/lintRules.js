@@ -62,6 +62,7 @@ export const catalogRules = {
         `:matches(JSXAttribute[name.name=${TEXT_PROP}], Property[key.name=${TEXT_PROP}]) > Literal[raw=/^.[a-z]+\\W$/]`,
         ':not(TaggedTemplateExpression) > TemplateLiteral > TemplateElement[value.raw=/^\\W* (?!as )[a-z]+\\W*$|^\\W*(?!as )[a-z]+ $/]',
         'TaggedTemplateExpression[tag.name="html"] > * > TemplateElement[value.raw=/(^|>)[^<>{};="]*[A-Za-z][a-z][^<>{};="]*(<|$)/]',
+        `TaggedTemplateExpression[tag.name="html"] Literal[value=/^[A-Z][a-z]/]:not(${MARKER} > *)`,
       ),
       ...refuse(
         'Give the English as one plain string, with {placeholders} for its values.',

@@ -6,7 +6,7 @@ import { removeOutgoingFiles } from '@/device/sharing';
 import { useLanguageStore } from '@/hooks/language';
 import { onReconnect } from '@/http/connection';
 import { useSessionStore } from '@/session/store';
-import { version } from '../../package.json';
+import { CACHE_FORMAT, parseCache } from './cacheFormat';
 import { PERSISTED_FOR_MS, queryClient } from './queryClient';
 import { storeIdOfKey } from './storeScope';
 
@@ -41,7 +41,7 @@ const serialize = ({ clientState, ...stamp }) =>
     clientState: { mutations: [], queries: newestThatFit(clientState.queries.map(withoutFailure)) },
   });
 
-const ownerOf = ({ serverUrl, user }) => user && [version, serverUrl, user.id].join('|');
+const ownerOf = ({ serverUrl, user }) => user && [CACHE_FORMAT, serverUrl, user.id].join('|');
 
 const persistFor = (owner) => {
   const storage = {
@@ -53,7 +53,7 @@ const persistFor = (owner) => {
   };
   return persistQueryClient({
     queryClient,
-    persister: createAsyncStoragePersister({ storage, key: CACHE_KEY, serialize }),
+    persister: createAsyncStoragePersister({ storage, key: CACHE_KEY, serialize, deserialize: parseCache }),
     buster: owner,
     maxAge: PERSISTED_FOR_MS,
     dehydrateOptions: { shouldDehydrateQuery: isWorthKeeping, shouldDehydrateMutation: () => false },

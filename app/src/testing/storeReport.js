@@ -1,3 +1,5 @@
+import { DEFAULT_SETTINGS } from '@store-staff/core/settings';
+
 const NO_CASHOUTS = {
   count: 0,
   completedCents: 0,
@@ -19,6 +21,7 @@ export const shiftWith = (fields) => ({
   totalOutCents: 40000,
   payoutCents: 0,
   finalCents: 80000,
+  settings: DEFAULT_SETTINGS,
   cashouts: NO_CASHOUTS,
   ...fields,
 });
@@ -27,6 +30,7 @@ export const shiftWith = (fields) => ({
 export const storeReportWith = (fields) => ({
   businessDate: '2027-03-04',
   today: '2027-03-04',
+  localDate: '2027-03-04',
   localTime: '1:00 PM',
   minutesLeftToday: 660,
   status: 'draft',

@@ -3,8 +3,8 @@ import SectionCard from '@/components/molecules/SectionCard/SectionCard';
 import FindingRow from './FindingRow';
 import FoldedRows from './FoldedRows';
 
-/** The server's findings, in its order. A report that release 1 left on the phone has none. */
-const FindingsCard = ({ findings = [], ...rowProps }) =>
+/** The server's findings, in its order. */
+const FindingsCard = ({ findings, ...rowProps }) =>
   findings.length > 0 && (
     <SectionCard flush title={t('Worth a look')} right={String(findings.length)} testID="findings">
       <FoldedRows

@@ -23,7 +23,7 @@ const negativeShiftFinals = ({ businessDate, shifts }) =>
       title: t('Negative Final: {staffName}', { staffName }),
       detail: [
         t('Final is {amount}.', { amount: formatMoney(finalCents) }),
-        settings?.cashoutsPayMachineOut && negativeFinalOf(settings).message,
+        settings.cashoutsPayMachineOut && negativeFinalOf(settings).message,
       ]
         .filter(Boolean)
         .join(' '),

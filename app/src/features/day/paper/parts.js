@@ -31,9 +31,9 @@ export const cashoutsTable = ({ byType, completedCents, pendingCents, rejectedCe
   html`<h2>${t('Cashouts, not part of Profit')}</h2>
     <table>
       ${Object.entries(cashoutTypeLabels).map(([type, label]) => row(label, [byType[type]]))}
-      ${row('All completed', [completedCents], 'total')}
+      ${row(t('All completed'), [completedCents], 'total')}
       ${row(cashoutStatusLabels.pending_approval, [pendingCents])}
-      ${row('Rejected or reversed', [rejectedCents])}
+      ${row(t('Rejected or reversed'), [rejectedCents])}
     </table>`;
 
 export const machinesTable = (dates, isLocked, { machines, totalInCents, totalOutCents }) =>
@@ -41,12 +41,17 @@ export const machinesTable = (dates, isLocked, { machines, totalInCents, totalOu
   html`<h2>${t('Machines')}</h2>
     ${grid(
       // This heading repeats on every further page, which would otherwise not say what it is.
-      [isLocked ? t('{dates}, locked', { dates }) : t('{dates}, provisional', { dates }), 'IN', 'OUT', 'Net'],
+      [
+        isLocked ? t('{dates}, locked', { dates }) : t('{dates}, provisional', { dates }),
+        'IN',
+        'OUT',
+        t('Net'),
+      ],
       [
         machines.map((machine) =>
           row(machineLabel(machine), [machine.inCents, machine.outCents, machine.netCents]),
         ),
-        row('All machines', [totalInCents, totalOutCents, totalInCents - totalOutCents], 'total'),
+        row(t('All machines'), [totalInCents, totalOutCents, totalInCents - totalOutCents], 'total'),
       ],
     )}`;
 
@@ -82,8 +87,6 @@ export const sheet = (styles, { storeName, title, isLocked, notes, asOf }, body)
           </div>
         </header>
         ${body}
-        <footer>
-          ${t('As of {time}, store time', { time: moment(asOf.localDate ?? asOf.today, asOf.localTime) })}
-        </footer>
+        <footer>${t('As of {time}, store time', { time: moment(asOf.localDate, asOf.localTime) })}</footer>
       </body>
     </html>`;

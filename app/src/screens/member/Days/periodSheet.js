@@ -17,7 +17,7 @@ const totalsTable = (summary) => {
       ['', ...periods.map((period) => formatRange(period, summary.to))],
       [
         profitTerms().map(({ field, label, factor }) => row(label, amounts(field, factor))),
-        row('Profit', amounts('profitCents'), 'total'),
+        row(t('Profit'), amounts('profitCents'), 'total'),
       ],
     )}`;
 };
@@ -56,10 +56,10 @@ const daysTable = (summary) => {
   const labelOf = (day) => markProvisional(formatDate(day.businessDate), isUnlocked(day));
   return html`<h2>${t('Days')}</h2>
     ${grid(
-      ['Date', 'IN', 'OUT', ...EXPENSE_FIELDS.map((field) => figureLabels[field]), 'Profit'],
+      [t('Date'), 'IN', 'OUT', ...EXPENSE_FIELDS.map((field) => figureLabels[field]), t('Profit')],
       [
         summary.days.filter(hasActivity).map((day) => row(labelOf(day), amounts(day))),
-        row('All days', amounts(summary), 'total'),
+        row(t('All days'), amounts(summary), 'total'),
       ],
     )}`;
 };

@@ -20,7 +20,7 @@ const ReportCards = ({ home, today }) => {
   const isManager = useIsManager();
   const unsyncedDates = useDatesOf(SHIFT_REPORT, (draft) => !isSynced(draft) && !isBlank(draft));
   const refusedStoreDates = useDatesOf(STORE_REPORT, refusalOf);
-  const shifts = [...(home.unfinishedShifts ?? []), home.shift];
+  const shifts = [...home.unfinishedShifts, home.shift];
   const others = new Set([...shifts.map(({ businessDate }) => businessDate), ...unsyncedDates]);
   others.delete(home.businessDate);
   const dates = [...[...others].sort().reverse(), home.businessDate];

@@ -128,7 +128,7 @@ const Day = ({ date }) => {
                 totals={totals}
                 badge={(report || hasTyped) && <SyncBadge draft={draft} />}
               />
-              <FindingsCard findings={report?.findings} />
+              {report && <FindingsCard findings={report.findings} />}
               {report && <Standing report={report} />}
               {report && <ShiftsCard shifts={report.shifts} />}
             </>

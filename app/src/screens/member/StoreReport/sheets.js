@@ -24,11 +24,11 @@ const describeStanding = ({ lock, submittedAt }) => {
 const summary = (report) =>
   html`<h2>${t('Summary')}</h2>
     <table class="figures">
-      ${row('Machines IN', [report.totalInCents])} ${row('Machines OUT', [-report.totalOutCents])}
+      ${row(t('Machines IN'), [report.totalInCents])} ${row(t('Machines OUT'), [-report.totalOutCents])}
       ${EXPENSE_FIELDS.map((field) => row(figureLabels[field], [-(report[field] ?? 0)]))}
-      ${row('Profit', [report.profitCents], 'total')}
+      ${row(t('Profit'), [report.profitCents], 'total')}
       ${row(figureLabels.bankStartCents, [report.bankStartCents])}
-      ${row('Final', [storeFinalOf(report)], 'total')}
+      ${row(t('Final'), [storeFinalOf(report)], 'total')}
     </table>
     ${report.note && html`<p class="note">${t('Note: {note}', { note: report.note })}</p>`}`;
 
@@ -51,7 +51,7 @@ const shiftRow = (shift) => {
 const shiftsTable = ({ shifts }) =>
   shifts.length > 0 &&
   html`<h2>${t('Shifts')}</h2>
-    ${grid([t('Staff'), 'Start', 'Extra', 'IN', 'OUT', 'Payout', 'Final'], shifts.map(shiftRow))}`;
+    ${grid([t('Staff'), t('Start'), t('Extra'), 'IN', 'OUT', t('Payout'), t('Final')], shifts.map(shiftRow))}`;
 
 const countedDrawers = ({ shifts }) =>
   shifts.filter(({ overShortCents }) => Number.isInteger(overShortCents));
@@ -69,7 +69,7 @@ const drawerRow = ({ staffName, toSafeCents, expectedCashCents, countedCents, ov
 const drawersTable = (drawers) =>
   drawers.length > 0 &&
   html`<h2>${t('Drawers')}</h2>
-    ${grid([t('Staff'), 'To safe', 'Expected', 'Counted', 'Over or short'], drawers.map(drawerRow))}`;
+    ${grid([t('Staff'), t('To safe'), t('Expected'), t('Counted'), t('Over or short')], drawers.map(drawerRow))}`;
 
 const dateOf = (report) => formatDate(report.businessDate, 'withYear');
 
@@ -99,7 +99,7 @@ export const detailedSheet = (storeName, report) =>
     </div>`,
     shiftsTable(report),
     drawersTable(countedDrawers(report)),
-    remarks(t('Worth a look'), (report.findings ?? []).map(describeFinding)),
+    remarks(t('Worth a look'), report.findings.map(describeFinding)),
     remarks(t('Also on this day'), eventsOf(report)),
     machinesTable(dateOf(report), Boolean(report.lock), report),
   ]);
