@@ -86,4 +86,4 @@ export const catalogRules = {
 export const convertedFolders = catalogNames('es')
   .filter((name) => name.includes('/'))
   .map((name) => `app/src/${name.replace(/^screens\/(?=[A-Z])/, 'screens/member/')}/**/*.{js,jsx}`)
-  .concat('core/**/*.js', 'app/src/{components,data,device,hooks,http,session}/**/*.{js,jsx}');
+  .concat(...catalogRules.files.slice(1), 'app/src/{components,data,device,hooks,http,session}/**/*.{js,jsx}');

@@ -1,6 +1,7 @@
 // The money path: each function is one transaction, and so one commit.
 import { randomUUID } from 'node:crypto';
 import { AppError, orNotFound, parseOrThrow } from '#core/errors';
+import { t } from '#core/language';
 import { cashoutRequestSchema, newCashoutSchema } from '#core/schemas/cashouts';
 import { calendarDateAt, formatStoreTime } from '#core/storeTime';
 import { writeInStore } from '#server/db/transactions.js';
@@ -120,9 +121,10 @@ const refusalToDecide = (tx, cashout) => {
     tx,
     cashout,
   );
-  const message = decision
-    ? `Already ${decision} by ${decidedByName} at ${decidedAtLabel}`
-    : 'This cashout needs no approval';
+  const message = () => t(
+    '{decision, select, approved {Already approved by {name} at {time}} rejected {Already rejected by {name} at {time}} reversed {Already reversed by {name} at {time}} other {This cashout needs no approval}}',
+    { decision, name: decidedByName, time: decidedAtLabel },
+  );
   return new AppError('already_decided', {
     message,
     cashoutStatus: status,

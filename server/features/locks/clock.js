@@ -1,7 +1,9 @@
 // A server whose clock is wrong would put money on the wrong date, for good.
 import { clocksAgree, hasClockJumped } from '#core/clockCheck';
+import { formatDate } from '#core/dates';
 import { AppError } from '#core/errors';
 import { messages } from '#core/messages';
+import { calendarDateAt, formatStoreTime } from '#core/storeTime';
 import { prepared } from '#server/db/prepared.js';
 import { refuseFutureDate } from './dayLocks.js';
 
@@ -18,8 +20,8 @@ const findAgreement = ({ db, storeId }) =>
 
 const clockWrong = ({ now, timezone }, phoneTime) => {
   const inStore = (time) =>
-    new Date(time).toLocaleString('en-US', { dateStyle: 'medium', timeStyle: 'short', timeZone: timezone });
-  const message = messages.clockWrong(inStore(now), inStore(phoneTime));
+    `${formatDate(calendarDateAt(time, timezone), 'withYear')}, ${formatStoreTime(time, timezone)}`;
+  const message = () => messages.clockWrong(inStore(now), inStore(phoneTime));
   return new AppError('clock_wrong', { message, serverTime: now, phoneTime });
 };
 
