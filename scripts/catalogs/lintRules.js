@@ -60,7 +60,8 @@ export const catalogRules = {
         'Put the whole sentence in t().',
         'JSXText[value=/^\\W*[a-z]+\\W*$/]',
         `:matches(JSXAttribute[name.name=${TEXT_PROP}], Property[key.name=${TEXT_PROP}]) > Literal[raw=/^.[a-z]+\\W$/]`,
-        ':not(TaggedTemplateExpression) > TemplateLiteral > TemplateElement[value.raw=/^\\W* (?!as )[a-z]+\\W*$|^\\W*(?!as )[a-z]+ $/]',
+        ':not(TaggedTemplateExpression) > TemplateLiteral > TemplateElement[value.raw=/^\\W* \\W*(?!as )[a-z]+\\W*$|^\\W*(?!as )[a-z]+\\W* \\W*$/]',
+        'Literal[value=/^ \\W*[a-z]+\\W*$|^\\W*[a-z]+\\W* $/]',
         'TaggedTemplateExpression[tag.name="html"] > * > TemplateElement[value.raw=/(^|>)[^<>{};="]*[A-Za-z][a-z][^<>{};="]*(<|$)/]',
         `TaggedTemplateExpression[tag.name="html"] Literal[value=/^[A-Z][a-z]/]:not(${MARKER} > *)`,
       ),
@@ -86,4 +87,7 @@ export const catalogRules = {
 export const convertedFolders = catalogNames('es')
   .filter((name) => name.includes('/'))
   .map((name) => `app/src/${name.replace(/^screens\/(?=[A-Z])/, 'screens/member/')}/**/*.{js,jsx}`)
-  .concat(...catalogRules.files.slice(1), 'app/src/{components,data,device,hooks,http,session}/**/*.{js,jsx}');
+  .concat(
+    ...catalogRules.files.slice(1),
+    'app/src/{components,data,device,hooks,http,session}/**/*.{js,jsx}',
+  );

@@ -15,6 +15,8 @@ test('text outside the catalog, or fixed in one language, fails the lint', () =>
     '() => <Line hint="optional" />',
     "() => showToast('Profile saved')",
     '() => `${count} days`',
+    '() => `${name} (you)`',
+    "() => names.join(' and ')",
     '() => html`<th>Total</th>`',
     '() => t(`Pay ${amount}`)',
     "const TITLE = t('Save')",

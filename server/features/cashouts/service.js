@@ -121,10 +121,11 @@ const refusalToDecide = (tx, cashout) => {
     tx,
     cashout,
   );
-  const message = () => t(
-    '{decision, select, approved {Already approved by {name} at {time}} rejected {Already rejected by {name} at {time}} reversed {Already reversed by {name} at {time}} other {This cashout needs no approval}}',
-    { decision, name: decidedByName, time: decidedAtLabel },
-  );
+  const message = () =>
+    t(
+      '{decision, select, approved {Already approved by {name} at {time}} rejected {Already rejected by {name} at {time}} reversed {Already reversed by {name} at {time}} other {This cashout needs no approval}}',
+      { decision, name: decidedByName, time: decidedAtLabel },
+    );
   return new AppError('already_decided', {
     message,
     cashoutStatus: status,

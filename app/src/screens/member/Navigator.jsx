@@ -13,6 +13,7 @@ import { returningTo, routes } from './routes';
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 
+const NoStoreScreen = followingLanguage(NoStore);
 const NO_HEADER = { headerShown: false };
 
 const tabs = routes.filter((route) => route.tab);
@@ -114,7 +115,7 @@ const MemberNavigator = () =>
     </Stack.Navigator>
   ) : (
     <Stack.Navigator screenOptions={NO_HEADER}>
-      <Stack.Screen name="NoStore" component={NoStore} />
+      <Stack.Screen name="NoStore" component={NoStoreScreen} />
       {screensOf(Stack, storeless)}
     </Stack.Navigator>
   );

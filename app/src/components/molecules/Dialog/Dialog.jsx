@@ -8,7 +8,7 @@ import Gradient from '@/components/atoms/Gradient/Gradient';
 import Text, { ScaleLimit } from '@/components/atoms/Text/Text';
 import Notice from '@/components/molecules/Notice/Notice';
 import Overlay from '@/components/molecules/Overlay/Overlay';
-import { useIsCrowded } from '@/hooks/scaling';
+import { useLayout } from '@/hooks/scaling';
 import { maxScale } from '@/theme';
 import { clearOf, styles } from './styles';
 
@@ -37,8 +37,7 @@ const OpenDialog = ({
 }) => {
   const insets = useSafeAreaInsets();
   const isBusy = Boolean(confirm?.busy) && !closesWhileBusy;
-  const isCrowded = useIsCrowded();
-  const button = isCrowded ? styles.wholeButton : styles.button;
+  const button = useLayout().isNarrow ? styles.wholeButton : styles.button;
 
   return (
     <Overlay label={title} onRequestClose={() => !isBusy && onClose?.()}>

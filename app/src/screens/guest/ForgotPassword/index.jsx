@@ -18,7 +18,7 @@ const ForgotPassword = ({ navigation }) => {
             icon="key-outline"
             title={t('Ask your manager for a reset code')}
             message={t('This server sends no mail. If you are a manager, ask whoever runs the server.')}
-            action={{ label: t('Enter the code'), onPress: () => enterCode() }}
+            action={{ label: t('action|Enter the code'), onPress: () => enterCode() }}
           />
         )}
       </QueryState>

@@ -23,7 +23,7 @@ const PersonCard = ({ person, tone, onPress }) => {
     <ListCard
       avatarName={person.displayName}
       photoUri={usePhotoUri(person.photoUrl)}
-      title={isMe ? `${person.displayName} (you)` : person.displayName}
+      title={isMe ? t('{name} (you)', { name: person.displayName }) : person.displayName}
       subtitle={[roleLabels[person.role], about].filter(Boolean).join(' · ')}
       tone={tone}
       onPress={onPress}

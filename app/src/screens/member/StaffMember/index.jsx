@@ -53,14 +53,14 @@ const Person = ({ person, onAction }) => {
       )}
       {actions.length > 0 && (
         <Card flush>
-          {actions.map((action) => (
+          {actions.map((action, index) => (
             <SettingsRow
               key={action.title}
               icon={action.icon}
               title={action.title}
               subtitle={action.hint}
               danger={action.isDestructive}
-              onPress={() => onAction(action)}
+              onPress={() => onAction({ person, index })}
             />
           ))}
         </Card>
@@ -73,12 +73,14 @@ const StaffMember = ({ navigation, route }) => {
   const { staffId } = route.params;
   const staff = useStaff();
   const isMe = useUser().id === staffId;
-  const [action, setAction] = useState(null);
+  // With the person as they were when asked, since carrying an action out takes it off their list.
+  const [asked, setAsked] = useState(null);
+  const action = asked && actionsFor(asked.person)[asked.index];
   const [resetCode, setResetCode] = useState(null);
   const person = staff.data?.find(({ id }) => id === staffId);
 
   const finish = (reply) => {
-    setAction(null);
+    setAsked(null);
     if (action.request.action === 'resetCode') setResetCode(reply);
     else if (isMe) navigation.navigate('Home');
     else if (action.request.action === 'remove') navigation.goBack();
@@ -89,7 +91,7 @@ const StaffMember = ({ navigation, route }) => {
       <QueryState query={staff}>
         {() =>
           person ? (
-            <Person person={person} onAction={setAction} />
+            <Person person={person} onAction={setAsked} />
           ) : (
             <EmptyState
               icon="person-outline"
@@ -100,7 +102,7 @@ const StaffMember = ({ navigation, route }) => {
         }
       </QueryState>
       {action && person && (
-        <ActionDialog action={action} person={person} onDone={finish} onClose={() => setAction(null)} />
+        <ActionDialog action={action} person={person} onDone={finish} onClose={() => setAsked(null)} />
       )}
       {resetCode && person && (
         <CodeDialog
