@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS } from '#core/dates';
 import { shiftForm } from '#server/testing/store.js';
 import { expect, test } from './fixtures/index.js';
+import { setVisibility } from './fixtures/visibility.js';
 import { HomeScreen } from './page-models/HomeScreen.js';
 import { ShiftReportScreen } from './page-models/ShiftReportScreen.js';
 import { lockDay, OWN_REPORT, ownReportOn, TODAY } from './shiftData.js';
@@ -47,6 +48,20 @@ test('a form left open overnight moves on if it is blank, and stays if it has ty
   await expect(shift.text('Fri, Mar 5 · today')).toBeHidden();
   await expect(shift.field('Start')).toBeFocused();
   await expect(phone.page).toHaveURL(/date=2027-03-05$/);
+});
+
+test('a blank form also moves on when the server is the first to say that the day has ended', async ({
+  phone,
+  server,
+  staff,
+}) => {
+  const shift = new ShiftReportScreen(phone.page);
+  await phone.open(staff);
+  await phone.tab('Shift').click();
+  await expect(shift.text('Thu, Mar 4 · today')).toBeVisible();
+  server.clock.advance(DAY_MS);
+  await setVisibility(phone.page, 'visible');
+  await expect(shift.text('Fri, Mar 5 · today')).toBeVisible();
 });
 
 test('Home lists every unfinished report, and says who reopened one and why', async ({

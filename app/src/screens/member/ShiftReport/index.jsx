@@ -1,6 +1,6 @@
 import { businessDate } from '@store-staff/core/schemas/fields';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { useHome, useLastHeardDay } from '@/data/home';
+import { useHome, useIfStillToday } from '@/data/home';
 import { useDrafts } from '@/features/drafts/useDraft';
 import { dateToOpen } from '@/features/shift/dueReport';
 import DatedReport from './DatedReport';
@@ -21,18 +21,19 @@ const ShiftReport = ({ navigation, route }) => {
   );
 
   const { data: home } = useHome({ enabled: false });
-  const { hasEnded: hasDayEnded } = useLastHeardDay();
-  const hadDayEnded = useRef(hasDayEnded);
+  // Either the phone's clock or the server can be the first to say that the day has ended.
+  const today = useIfStillToday(home?.businessDate);
+  const lastToday = useRef(today);
   useEffect(() => {
-    if (hasDayEnded && !hadDayEnded.current) navigation.setParams({ date: undefined });
-    hadDayEnded.current = hasDayEnded;
-  }, [hasDayEnded, navigation]);
+    if (lastToday.current && lastToday.current !== today) navigation.setParams({ date: undefined });
+    lastToday.current = today;
+  }, [today, navigation]);
 
   // While the server is asked, the form stays in view unless the phone already expects another date.
   const isShown = useDrafts(
     (drafts) =>
       Boolean(routeDate) ||
-      dateToOpen({ openDate, drafts, home: hasDayEnded ? undefined : home }) === openDate,
+      dateToOpen({ openDate, drafts, home: today && home }) === openDate,
   );
 
   return (
