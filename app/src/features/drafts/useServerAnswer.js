@@ -8,9 +8,10 @@ export const useServerAnswer = (query) => {
   const [hasAnswered, setAnswered] = useState(false);
   const [isSlow, setSlow] = useState(false);
   useEffect(() => {
+    if (hasAnswered) return undefined;
     const timer = setTimeout(() => setSlow(true), PATIENCE_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [hasAnswered]);
   const isFresh = query.isFetchedAfterMount && query.isSuccess;
   if (isFresh && !hasAnswered) setAnswered(true);
   if (isFresh || hasAnswered) return 'answered';
