@@ -1,4 +1,4 @@
-// `npm test`. With `quick`, the steps that need no build; with a step's name and its arguments, that step alone.
+// `npm test`. With `quick`, the checks that take seconds; with a step's name and its arguments, that step alone.
 import { installMissing } from './dependencies.js';
 import { exitWith } from './run.js';
 import { steps } from './steps.js';
@@ -26,7 +26,7 @@ const runInTurn = async (...names) => {
 
 await installMissing().catch(exitWith);
 
-if (onlyStep === 'quick') await Promise.all([runInTurn('catalogs', 'lint', 'format'), runInTurn('server')]);
+if (onlyStep === 'quick') await Promise.all([runInTurn('catalogs', 'lint', 'format'), runInTurn('api')]);
 else if (onlyStep) await runInTurn(onlyStep);
 else {
   // Lint and the builds hold their output back, so they can fill the cores that the tests leave idle.

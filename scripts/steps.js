@@ -12,6 +12,9 @@ const NO_CHROMIUM = `No Chromium or Chrome was found for the browser tests. Do o
   Anywhere:  npx playwright install chromium
   Or name the browser's executable in CHROMIUM_PATH.`;
 
+// Their tests start other processes, or work through months of records.
+const SLOW_FOLDERS = ['backups', 'commands', 'db', 'demo', 'findings', 'import', 'scenarios'];
+
 // Node 20 takes no globs, and later versions take no folders.
 const testFilesIn = (folder) =>
   fs
@@ -20,12 +23,13 @@ const testFilesIn = (folder) =>
     .map((name) => path.join(folder, name));
 
 const nodeTestsIn =
-  (...folders) =>
+  (folders, leftOut = []) =>
   (args) => {
     const flags = args.filter((arg) => arg.startsWith('-'));
     const words = args.filter((arg) => !arg.startsWith('-'));
     const files = folders
       .flatMap(testFilesIn)
+      .filter((file) => !file.split(path.sep).some((folder) => leftOut.includes(folder)))
       .filter((file) => !words.length || words.some((word) => file.includes(word)));
     if (!files.length) throw new Error(`No test file matches ${words.join(' ')}`);
     const concurrency = `--test-concurrency=${os.availableParallelism()}`;
@@ -50,8 +54,9 @@ export const steps = {
   catalogs: async () => (await import('./catalogs/check.js')).checkCatalogs(),
   bundles: checkPhoneBundles,
   web: () => buildWeb({ quiet: true }),
-  server: nodeTestsIn('core', 'scripts', 'server'),
-  simulation: nodeTestsIn('simulation'),
+  server: nodeTestsIn(['core', 'scripts', 'server']),
+  api: nodeTestsIn(['core', 'server'], SLOW_FOLDERS),
+  simulation: nodeTestsIn(['simulation']),
   app: (args) => runTool('jest', args, { cwd: appDir }),
   browser: runBrowserTests,
 };

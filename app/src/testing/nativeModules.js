@@ -50,3 +50,5 @@ Object.assign(require('@react-native/jest-preset/jest/MockNativeMethods').defaul
   getBoundingClientRect: () => ({ x: 0, y: 0, width: 0, height: 0 }),
   setSelection: jest.fn(),
 });
+
+jest.mock('react-native-screens', () => ({ ...jest.requireActual('react-native-screens'), enableScreens: () => {} }));

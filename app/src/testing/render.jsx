@@ -1,12 +1,15 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { QueryClientProvider } from '@tanstack/react-query';
-import { render } from '@testing-library/react-native';
+import { notifyManager, QueryClientProvider } from '@tanstack/react-query';
+import { act, render } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import OverlayHost from '@/components/molecules/Overlay/OverlayHost';
 import { queryClient } from '@/data/queryClient';
 
 const Stack = createNativeStackNavigator();
+
+// Replies come over a real socket, at moments that no test can put inside `act`.
+notifyManager.setNotifyFunction((notify) => act(() => void notify()));
 
 afterEach(() => queryClient.clear());
 

@@ -78,7 +78,7 @@ test('the day is shared as a PDF whose name and text say that it is provisional'
   press('Share PDF');
 
   const file = await sharedFile();
-  expect(file.name).toBe('store-report-2027-03-04-provisional.pdf');
+  expect(file.name).toBe('maple-street-store-report-2027-03-04-provisional.pdf');
   expect(await file.text()).toMatch(/PROVISIONAL.*Not submitted.*Profit.*\$600\.00/s);
 });
 
@@ -94,6 +94,6 @@ test('a CSV reaches the share sheet with its byte order mark and accents', async
 
   const file = await sharedFile();
   expect(requests.at(-1).path).toMatch(/\/exports\/days\.csv\?from=2026-12-01&to=2026-12-31$/);
-  expect(file.name).toBe('days-2026-12-01-to-2026-12-31.csv');
+  expect(file.name).toBe('maple-street-days-2026-12-01-to-2026-12-31.csv');
   expect([...(await file.bytes())]).toEqual([0xef, 0xbb, 0xbf, 0xc3, 0xa9, 0x0d, 0x0a]);
 });
