@@ -1,6 +1,6 @@
 // Chromium's own verdict and prompt are in first-evening.spec.js.
 import { devices } from '@playwright/test';
-import { CREATE, NOT_SAVED, SETTLE, test } from './fixtures/cashoutForm.js';
+import { CREATE, NOT_SAVED, RETIRED, SETTLE, test } from './fixtures/cashoutForm.js';
 import { expect } from './fixtures/index.js';
 import { offerInstallPrompt } from './fixtures/installPrompt.js';
 import { OWN_REPORT } from './shiftData.js';
@@ -55,7 +55,7 @@ test.describe('on an iPhone', () => {
     await expect(phone.text(OFFER)).toBeHidden();
   });
 
-  test('the offer waits until a cashout is settled', async ({ phone, form }) => {
+  test('the offer waits until a cashout is settled and seen to', async ({ phone, form }) => {
     phone.network.cut(CREATE);
     const settling = phone.network.cut(SETTLE);
     await form.confirmAndSave();
@@ -65,6 +65,9 @@ test.describe('on an iPhone', () => {
     await expect(phone.text(OFFER)).toBeHidden();
 
     settling.stop();
+    await expect(phone.text(RETIRED)).toBeVisible();
+    await expect(phone.text(OFFER)).toBeHidden();
+    await phone.button('Dismiss').click();
     await expect(phone.text(OFFER)).toBeVisible();
   });
 

@@ -51,4 +51,7 @@ Object.assign(require('@react-native/jest-preset/jest/MockNativeMethods').defaul
   setSelection: jest.fn(),
 });
 
-jest.mock('react-native-screens', () => ({ ...jest.requireActual('react-native-screens'), enableScreens: () => {} }));
+jest.mock('react-native-screens', () => ({
+  ...jest.requireActual('react-native-screens'),
+  enableScreens: () => {},
+}));

@@ -31,9 +31,7 @@ const ShiftReport = ({ navigation, route }) => {
 
   // While the server is asked, the form stays in view unless the phone already expects another date.
   const isShown = useDrafts(
-    (drafts) =>
-      Boolean(routeDate) ||
-      dateToOpen({ openDate, drafts, home: today && home }) === openDate,
+    (drafts) => Boolean(routeDate) || dateToOpen({ openDate, drafts, home: today && home }) === openDate,
   );
 
   return (
