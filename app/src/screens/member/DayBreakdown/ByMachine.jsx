@@ -1,24 +1,31 @@
 import { countOf } from '@store-staff/core/text';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
+import WindowedRows from '@/components/molecules/WindowedRows/WindowedRows';
 import { machineLabel } from '@/features/day/labels';
 import NetRow from '@/features/day/NetRow';
 import NothingCounted from './NothingCounted';
 
-const ByMachine = ({ report: { machines, totalInCents, totalOutCents } }) =>
+const USUAL_ROW_DP = 58;
+
+const ByMachine = ({ report: { machines, totalInCents, totalOutCents }, viewport }) =>
   machines.length === 0 ? (
     <NothingCounted />
   ) : (
     <SectionCard flush title={countOf(machines.length, 'machine')} right="Net">
       {/* The total comes first here: under a hundred machines it would be a long way down. */}
       <NetRow total label="All machines" inCents={totalInCents} outCents={totalOutCents} />
-      {machines.map((machine) => (
+      <WindowedRows
+        viewport={viewport}
+        items={machines}
+        keyOf={({ machineId }) => machineId}
+        rowHeight={USUAL_ROW_DP}
+        renderItem={(machine) => (
         <NetRow
-          key={machine.machineId}
           label={machineLabel(machine)}
           inCents={machine.inCents}
           outCents={machine.outCents}
         />
-      ))}
+      )} />
     </SectionCard>
   );
 

@@ -4,6 +4,7 @@ import Screen from '@/components/molecules/Screen/Screen';
 import { dayTitle } from '@/features/day/labels';
 import OnRouteDate from '@/features/day/OnRouteDate';
 import { useOpenDay } from '@/features/day/useOpenDay';
+import { useViewport } from '@/hooks/useViewport';
 import ByMachine from './ByMachine';
 import ByShift from './ByShift';
 import Cashouts from './Cashouts';
@@ -16,6 +17,7 @@ const PARTS = [
 
 const Parts = ({ navigation, route, date }) => {
   const query = useOpenDay(date);
+  const viewport = useViewport();
   const { value, Part } = PARTS.find((part) => part.value === route.params?.part) ?? PARTS[0];
 
   return (
@@ -32,8 +34,9 @@ const Parts = ({ navigation, route, date }) => {
         />
       }
       onRefresh={query.refetch}
+      {...viewport.screenProps}
     >
-      <QueryState query={query}>{(report) => <Part report={report} />}</QueryState>
+      <QueryState query={query}>{(report) => <Part report={report} viewport={viewport} />}</QueryState>
     </Screen>
   );
 };

@@ -4,7 +4,7 @@ import { useOpenDay } from '@/features/day/useOpenDay';
 import Readings from './Readings';
 
 /** The report's findings. Opened for one machine, it shows that one's, with a reading that may lie far below. */
-const Evidence = ({ report, machineId }) => {
+const Evidence = ({ report, machineId, viewport }) => {
   const findings = findingsOfReport(useOpenDay(report.businessDate).data?.findings ?? [], report.staffId);
   const isOfMachine = (record) => record.machineId === machineId;
   const readings = report.readings.filter(isOfMachine);
@@ -12,7 +12,7 @@ const Evidence = ({ report, machineId }) => {
   return (
     <>
       <ReportFindings findings={findings.filter(isOfMachine)} />
-      <Readings title="The reading" report={{ ...report, readings }} />
+      <Readings title="The reading" report={{ ...report, readings }} viewport={viewport} />
     </>
   );
 };

@@ -7,8 +7,11 @@ import { View } from 'react-native';
 import Text from '@/components/atoms/Text/Text';
 import Line from '@/components/molecules/Line/Line';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
+import WindowedRows from '@/components/molecules/WindowedRows/WindowedRows';
 import { valueLabel } from '@/features/drafts/wording';
 import { styles } from './styles';
+
+const USUAL_READING_DP = 90;
 
 const Amounts = ({ machine, reading }) => {
   const { inCents, outCents } = machineTotals(reading);
@@ -62,13 +65,17 @@ const Reading = ({ machine, typed }) => {
   );
 };
 
-const Readings = ({ report, title = 'Machines · this shift only' }) => {
+const Readings = ({ report, viewport, title = 'Machines · this shift only' }) => {
   const machineOf = new Map(report.machines.map((machine) => [machine.id, machine]));
   return (
     <SectionCard flush title={title} right={countOf(report.readings.length, 'machine')}>
-      {report.readings.map((typed) => (
-        <Reading key={typed.machineId} machine={machineOf.get(typed.machineId)} typed={typed} />
-      ))}
+      <WindowedRows
+        viewport={viewport}
+        items={report.readings}
+        keyOf={({ machineId }) => machineId}
+        rowHeight={USUAL_READING_DP}
+        renderItem={(typed) => <Reading machine={machineOf.get(typed.machineId)} typed={typed} />}
+      />
     </SectionCard>
   );
 };

@@ -19,6 +19,7 @@ import PayoutTerms from '@/features/shift/PayoutTerms';
 import Reopened from '@/features/shift/Reopened';
 import SinceSubmit from '@/features/shift/SinceSubmit';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
+import { useViewport } from '@/hooks/useViewport';
 import Evidence from './Evidence';
 import Readings from './Readings';
 
@@ -43,6 +44,7 @@ const StaffShift = ({ navigation, route }) => {
   const { date, staffId, machineId } = route.params;
   const query = useStaffShift(date, staffId);
   const [isReopening, setReopening] = useState(false);
+  const viewport = useViewport();
   const loaded = query.data;
   useRefetchOnFocus(query);
 
@@ -66,6 +68,7 @@ const StaffShift = ({ navigation, route }) => {
       title={loaded?.staffName ?? 'Shift report'}
       subtitle={loaded && `Shift report · ${formatDate(date)}`}
       onRefresh={query.refetch}
+      {...viewport.screenProps}
       footer={action && <Button {...action} />}
     >
       <QueryState query={query}>
@@ -77,7 +80,7 @@ const StaffShift = ({ navigation, route }) => {
             <SinceSubmit report={report} />
             <AfterDayEnd report={report} />
             <MeterJumps jumps={report.jumps} report={report} />
-            {report.submittedAt && <Evidence report={report} machineId={machineId} />}
+            {report.submittedAt && <Evidence report={report} machineId={machineId} viewport={viewport} />}
             <NoteCard report={report} />
             {report.submittedAt && report.settings.countsDrawer && (
               <SectionCard title="Drawer" testID="drawer">
@@ -98,7 +101,7 @@ const StaffShift = ({ navigation, route }) => {
             <SectionCard title="Payout">
               <PayoutTerms report={report} bonusCents={report.bonusCents} payoutCents={report.payoutCents} />
             </SectionCard>
-            {report.readings.length > 0 && <Readings report={report} />}
+            {report.readings.length > 0 && <Readings report={report} viewport={viewport} />}
             {isReopening && (
               <ReopenDialog
                 date={date}
