@@ -36,6 +36,13 @@ export class ShiftReportScreen extends AppScreen {
     return this.page.getByRole('group', { name: label, exact: true });
   }
 
+  /** Only the cards near the screen are drawn, so this goes down the list until it comes to that one. */
+  async scrollToMachine(label) {
+    const lastDrawn = this.page.getByRole('group').last();
+    while ((await this.machine(label).count()) === 0) await lastDrawn.evaluate((card) => card.scrollIntoView());
+    await this.machine(label).scrollIntoViewIfNeeded();
+  }
+
   /** `progress('31 of 40')`, above the machines. */
   progress(count) {
     return this.button(`${count} machines read. Go to the next gap`).first();

@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { useState } from 'react';
 import { View } from 'react-native';
 import Text from '@/components/atoms/Text/Text';
@@ -24,19 +25,19 @@ const ConflictDialog = ({ draft, machines, onClose }) => {
 
   return (
     <Dialog
-      title="Changed on two phones"
-      message="Choose what to keep. Everything else is merged already."
-      error={wasRefused && !isAnswered ? 'Choose one for each field' : null}
-      confirm={{ label: 'Keep chosen', onPress: keepChosen }}
-      closeLabel="Later"
+      title={t('Changed on two phones')}
+      message={t('Choose what to keep. Everything else is merged already.')}
+      error={wasRefused && !isAnswered ? t('Choose one for each field') : null}
+      confirm={{ label: t('Keep chosen'), onPress: keepChosen }}
+      closeLabel={t('Later')}
       onClose={onClose}
     >
       {conflicts.map((conflict) => {
         const label = fieldLabel(conflict.name, machines);
-        const option = (choice, where, shown) => (
+        const option = (choice, words) => (
           <CheckRow
             role="radio"
-            label={`${where}: ${shown}`}
+            label={words}
             checked={choices[questionOf(conflict)] === choice}
             onChange={() => setChoices({ ...choices, [questionOf(conflict)]: choice })}
           />
@@ -46,8 +47,8 @@ const ConflictDialog = ({ draft, machines, onClose }) => {
             <Text variant="strong" tone="title">
               {label}
             </Text>
-            {option('mine', 'This phone', fieldValueLabel(conflict.name, conflict.value, conflict.text))}
-            {option('theirs', 'Other phone', fieldValueLabel(conflict.name, conflict.theirs))}
+            {option('mine', t('This phone: {value}', { value: fieldValueLabel(conflict.name, conflict.value, conflict.text) }))}
+            {option('theirs', t('Other phone: {value}', { value: fieldValueLabel(conflict.name, conflict.theirs) }))}
           </View>
         );
       })}

@@ -1,6 +1,7 @@
-import { memo, useEffect } from 'react';
+import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import MoneyField from '@/components/molecules/MoneyField/MoneyField';
+import { memoPerLanguage } from '@/hooks/language';
 import { shownField } from './logic/draft';
 import { writeText } from './logic/kinds';
 import { useIsReadOnly } from './useDraft';
@@ -50,4 +51,4 @@ const DraftMoneyField = ({ draft, chain, name, whenBlank, outlineOnly, isWrong, 
   );
 };
 
-export default memo(DraftMoneyField);
+export default memoPerLanguage(DraftMoneyField);

@@ -1,4 +1,4 @@
-import { countOf } from '@store-staff/core/text';
+import { t } from '@store-staff/core/language';
 import { useState } from 'react';
 import Notice from '@/components/molecules/Notice/Notice';
 import ConflictDialog from './ConflictDialog';
@@ -14,8 +14,8 @@ const Conflicts = ({ draft, machines, count, holdsDialog }) => {
       <Notice
         tone="waiting"
         icon="git-compare-outline"
-        title={`${countOf(count, 'field')} changed on two phones`}
-        action={{ label: 'Choose what to keep', onPress: () => setOpen(true) }}
+        title={t('{count, plural, one {# field} other {# fields}} changed on two phones', { count })}
+        action={{ label: t('Choose what to keep'), onPress: () => setOpen(true) }}
       />
       {isOpen && !holdsDialog && (
         <ConflictDialog draft={draft} machines={machines} onClose={() => setOpen(false)} />
@@ -39,8 +39,8 @@ const DraftNotices = ({ draft, machines, refusedActions, holdsDialog }) => {
       {isUnsaved && (
         <Notice
           tone="bad"
-          title="This phone could not save your draft"
-          message="Its storage may be full. Keep the app open until the draft says Synced."
+          title={t('This phone could not save your draft')}
+          message={t('Its storage may be full. Keep the app open until the draft says Synced.')}
         />
       )}
       {conflictCount > 0 && (

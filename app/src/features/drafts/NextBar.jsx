@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { Platform, View } from 'react-native';
 import { useStore } from 'zustand';
 import Button from '@/components/atoms/Button/Button';
@@ -19,11 +20,11 @@ const NextBar = ({ draft, chain, middle, children }) => {
   return (
     <>
       {isTyping && (
-        <View role="toolbar" aria-label="Move between fields" style={styles.nextBar} {...KEEP_FOCUS}>
-          <Button variant="link" label="Done" onPress={chain.stopTyping} />
+        <View role="toolbar" aria-label={t('Move between fields')} style={styles.nextBar} {...KEEP_FOCUS}>
+          <Button variant="link" label={t('Done')} onPress={chain.stopTyping} />
           <View style={styles.nextBarMiddle}>{middle}</View>
-          <IconButton icon="chevron-back" label="Previous field" onPress={chain.previous} />
-          <Button compact label="Next" aria-label="Next field" onPress={chain.next} style={styles.next} />
+          <IconButton icon="chevron-back" label={t('Previous field')} onPress={chain.previous} />
+          <Button compact label={t('Next')} aria-label={t('Next field')} onPress={chain.next} style={styles.next} />
         </View>
       )}
       {(IS_WEB || !isTyping) && children}

@@ -1,6 +1,6 @@
-import { memo } from 'react';
 import Card from '@/components/atoms/Card/Card';
 import TextField from '@/components/molecules/TextField/TextField';
+import { memoPerLanguage } from '@/hooks/language';
 import { NOTE } from './logic/kinds';
 import { useIsReadOnly } from './useDraft';
 import { useDraftInput } from './useDraftInput';
@@ -14,4 +14,4 @@ const NoteField = ({ draft, chain, label }) => {
   );
 };
 
-export default memo(NoteField);
+export default memoPerLanguage(NoteField);

@@ -1,4 +1,4 @@
-import { countOf } from '@store-staff/core/text';
+import { t } from '@store-staff/core/language';
 import { useState } from 'react';
 import { View } from 'react-native';
 import Button from '@/components/atoms/Button/Button';
@@ -20,13 +20,13 @@ const RefusedNotice = ({ draft, machines, children }) => {
   const [showsAll, setShowsAll] = useState(false);
   const [isAsking, setAsking] = useState(false);
   const message = useIsManager()
-    ? 'What you typed below is on this phone only and does not count.'
-    : 'What you typed below is on this phone only and does not count. Show it to your manager.';
+    ? t('What you typed below is on this phone only and does not count.')
+    : t('What you typed below is on this phone only and does not count. Show it to your manager.');
   const entries = unsyncedOf(state.draft);
 
   return (
-    <Notice tone="bad" title={`Not accepted: ${refusalOf(state.draft)?.message}`} message={message}>
-      <View role="list" aria-label="Kept on this phone" style={styles.refused}>
+    <Notice tone="bad" title={t('Not accepted: {message}', { message: refusalOf(state.draft)?.message })} message={message}>
+      <View role="list" aria-label={t('Kept on this phone')} style={styles.refused}>
         {entries.slice(0, showsAll ? undefined : SHOWN_AT_FIRST).map(({ name, text, value }) => (
           <Line
             key={name}
@@ -38,21 +38,21 @@ const RefusedNotice = ({ draft, machines, children }) => {
       </View>
       <Row wrap between>
         {!showsAll && entries.length > SHOWN_AT_FIRST && (
-          <Button variant="link" label={`Show all ${entries.length}`} onPress={() => setShowsAll(true)} />
+          <Button variant="link" label={t('Show all {count}', { count: entries.length })} onPress={() => setShowsAll(true)} />
         )}
         {!isClosed(state.draft) && children}
         {!isClosed(state.draft) && (
           // A second refusal brings this notice back, and no connection leaves the draft waiting.
-          <Button variant="link" label="Try again" onPress={() => draft.saveNow().catch(() => {})} />
+          <Button variant="link" label={t('Try again')} onPress={() => draft.saveNow().catch(() => {})} />
         )}
-        <Button variant="dangerLink" label="Discard" onPress={() => setAsking(true)} />
+        <Button variant="dangerLink" label={t('Discard')} onPress={() => setAsking(true)} />
       </Row>
       <Dialog
         visible={isAsking}
-        title="Discard what you typed?"
-        message={`${countOf(entries.length, 'field')} on this phone will be gone for good.`}
-        confirm={{ label: 'Discard', variant: 'danger', onPress: () => draft.discard() }}
-        closeLabel="Keep"
+        title={t('Discard what you typed?')}
+        message={t('{count, plural, one {# field} other {# fields}} on this phone will be gone for good.', { count: entries.length })}
+        confirm={{ label: t('Discard'), variant: 'danger', onPress: () => draft.discard() }}
+        closeLabel={t('Keep')}
         onClose={() => setAsking(false)}
       />
     </Notice>

@@ -1,21 +1,21 @@
-import { reportStatusLabels } from '@store-staff/core/messages';
+import { msg, translated } from '@store-staff/core/language';
 import { isClosed, syncStateOf } from './logic/draft';
 
-const ON_PHONE = { label: 'On this phone', tone: 'waiting', icon: 'cloud-offline-outline' };
+const ON_PHONE = translated({ label: msg('On this phone'), tone: 'waiting', icon: 'cloud-offline-outline' });
 
 /** Pill props for each state of a report. */
-export const SYNC_LOOKS = {
-  empty: { label: 'Not started', tone: 'neutral' },
-  synced: { label: 'Synced', tone: 'info', icon: 'cloud-done-outline' },
-  syncing: { label: 'Syncing', tone: 'info', icon: 'cloud-upload-outline' },
+export const SYNC_LOOKS = translated({
+  empty: { label: msg('Not started'), tone: 'neutral' },
+  synced: { label: msg('Synced'), tone: 'info', icon: 'cloud-done-outline' },
+  syncing: { label: msg('Syncing'), tone: 'info', icon: 'cloud-upload-outline' },
   waiting: ON_PHONE,
   unreadable: ON_PHONE,
-  conflict: { label: 'Needs a choice', tone: 'waiting', icon: 'git-compare-outline' },
-  refused: { label: 'Not accepted', tone: 'bad' },
-  unsaved: { label: 'Not saved', tone: 'bad' },
-  submitted: { label: reportStatusLabels.submitted, tone: 'good' },
-  locked: { label: reportStatusLabels.locked, tone: 'neutral', icon: 'lock-closed' },
-};
+  conflict: { label: msg('Needs a choice'), tone: 'waiting', icon: 'git-compare-outline' },
+  refused: { label: msg('Not accepted'), tone: 'bad' },
+  unsaved: { label: msg('Not saved'), tone: 'bad' },
+  submitted: { label: msg('Submitted'), tone: 'good' },
+  locked: { label: msg('Locked'), tone: 'neutral', icon: 'lock-closed' },
+});
 
 export const lookNameOf = ({ draft, isSyncing, saveFailed }) => {
   if (isClosed(draft)) return draft.status;

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { createStore } from 'zustand';
+import { useViewport } from '@/hooks/useViewport';
 
 // Room for a card's title above its fields, and for its totals and the next card's edge below them.
 const CLEAR_ABOVE_DP = 72;
@@ -8,41 +9,32 @@ const CLEAR_BELOW_DP = 64;
 
 const everyField = () => true;
 
-const createFieldChain = () => {
+const createFieldChain = (viewport) => {
   const store = createStore(() => ({
     order: [],
     isStop: everyField,
     current: null,
     isTyping: false,
     awaited: null,
-    furthestIndex: 0,
   }));
   const inputs = new Map();
-  const viewport = { top: 0, height: 0 };
-  let scrollView = null;
 
-  const reveal = (name) => {
-    const content = scrollView?.getInnerViewRef();
-    if (!content) return;
-    inputs.get(name)?.measureLayout(content, (_left, top, _width, height) => {
-      const isClear =
-        top - CLEAR_ABOVE_DP >= viewport.top &&
-        top + height + CLEAR_BELOW_DP <= viewport.top + viewport.height;
-      const above = Math.min(CLEAR_ABOVE_DP, (viewport.height - height) / 2);
-      if (!isClear) scrollView?.scrollTo({ y: Math.max(0, top - above), animated: false });
+  const reveal = (name) =>
+    viewport.measure(inputs.get(name), (top, height) => {
+      const view = viewport.store.getState();
+      const isClear = top - CLEAR_ABOVE_DP >= view.top && top + height + CLEAR_BELOW_DP <= view.top + view.height;
+      const above = Math.min(CLEAR_ABOVE_DP, (view.height - height) / 2);
+      if (!isClear) viewport.scrollTo(Math.max(0, top - above));
     });
-  };
 
-  const moveTo = (name, changes) =>
-    store.setState(({ order, furthestIndex }) => ({
-      current: name,
-      furthestIndex: Math.max(furthestIndex, order.indexOf(name)),
-      ...changes,
-    }));
+  viewport.store.subscribe(({ height }, before) => {
+    const { isTyping, current } = store.getState();
+    if (isTyping && height !== before.height) reveal(current);
+  });
 
-  // A long form is drawn in parts, so a field may be asked for before it is there.
+  // A long form draws only what is in view and around `current`, so a field may be asked for before it is there.
   const focus = (name) => {
-    moveTo(name, { awaited: inputs.has(name) ? null : name });
+    store.setState({ current: name, awaited: inputs.has(name) ? null : name });
     inputs.get(name)?.focus();
     reveal(name);
   };
@@ -62,12 +54,13 @@ const createFieldChain = () => {
 
   return {
     store,
+    viewport,
     focus,
     stopTyping,
     focusAfter: (name) => step(name, 1),
     next: () => step(store.getState().current, 1),
     previous: () => step(store.getState().current, -1),
-    scrollToTop: () => scrollView?.scrollTo({ y: 0, animated: false }),
+    scrollToTop: () => viewport.scrollTo(0),
 
     /** Joins an input to the chain, and returns how to part them. */
     register: (name, input) => {
@@ -77,32 +70,19 @@ const createFieldChain = () => {
     },
 
     noteFocus: (name) => {
-      moveTo(name, { isTyping: true, awaited: null });
+      store.setState({ current: name, isTyping: true, awaited: null });
       reveal(name);
     },
 
     /** Spread on the Screen, so that the chain can keep its field in view. */
-    screenProps: {
-      scrollRef: (view) => {
-        scrollView = view;
-      },
-      scrollProps: {
-        scrollEventThrottle: 16,
-        onScroll: ({ nativeEvent }) => {
-          viewport.top = nativeEvent.contentOffset.y;
-        },
-        onLayout: ({ nativeEvent }) => {
-          viewport.height = nativeEvent.layout.height;
-          if (store.getState().isTyping) reveal(store.getState().current);
-        },
-      },
-    },
+    screenProps: viewport.screenProps,
   };
 };
 
 /** Moves the focus through the fields of `order` for which `isStop` holds, with the keyboard open. Keep both stable. */
 export const useFieldChain = (order, isStop = everyField) => {
-  const [chain] = useState(createFieldChain);
+  const viewport = useViewport();
+  const [chain] = useState(() => createFieldChain(viewport));
   useEffect(() => chain.store.setState({ order, isStop }), [chain, order, isStop]);
   useEffect(() => {
     // Android's Back closes the keyboard and leaves the field focused.

@@ -1,4 +1,5 @@
 import { addDays, formatDate } from '@store-staff/core/dates';
+import { t } from '@store-staff/core/language';
 import { formatMoney } from '@store-staff/core/money';
 import Notice from '@/components/molecules/Notice/Notice';
 import { useSettings } from '@/data/settings';
@@ -11,9 +12,9 @@ const AfterDayEnd = ({ report }) => {
     <Notice
       icon="moon-outline"
       title={
-        dayEndsAtHour === 0 ? `${amount} was paid after midnight` : `${amount} was paid after the day ended`
+        dayEndsAtHour === 0 ? t('{amount} was paid after midnight', { amount }) : t('{amount} was paid after the day ended', { amount })
       }
-      message={`It counts on ${formatDate(addDays(report.businessDate, 1))}, so it is not in this Payout.`}
+      message={t('It counts on {date}, so it is not in this Payout.', { date: formatDate(addDays(report.businessDate, 1)) })}
     />
   );
 };

@@ -1,4 +1,5 @@
 import { machineCashOf } from '@store-staff/core/drawer';
+import { t } from '@store-staff/core/language';
 import { figureLabels } from '@store-staff/core/messages';
 import { formatMoney } from '@store-staff/core/money';
 import Divider from '@/components/atoms/Divider/Divider';
@@ -10,19 +11,19 @@ import { maxScale } from '@/theme';
 import { overShortLook } from './overShort';
 
 const describeMachineCash = ({ machineCashInDrawer, cashoutsPayMachineOut }) => {
-  if (!machineCashInDrawer) return 'It stays in the machines';
-  return cashoutsPayMachineOut ? 'IN only: OUT is in Payout' : 'IN less OUT';
+  if (!machineCashInDrawer) return t('It stays in the machines');
+  return cashoutsPayMachineOut ? t('IN only: OUT is in Payout') : t('IN less OUT');
 };
 
 const possibleCauses = (cashouts, paidAfterCountCents) => {
   const { pendingCents, rejectedCents, reversedCents } = unpaidOf(cashouts);
   const causes = [
-    paidAfterCountCents > 0 && `${formatMoney(paidAfterCountCents)} was saved after the count.`,
-    pendingCents > 0 && `${formatMoney(pendingCents)} is pending.`,
-    rejectedCents > 0 && `${formatMoney(rejectedCents)} was rejected.`,
-    reversedCents > 0 && `${formatMoney(reversedCents)} was reversed.`,
+    paidAfterCountCents > 0 && t('{amount} was saved after the count.', { amount: formatMoney(paidAfterCountCents) }),
+    pendingCents > 0 && t('{amount} is pending.', { amount: formatMoney(pendingCents) }),
+    rejectedCents > 0 && t('{amount} was rejected.', { amount: formatMoney(rejectedCents) }),
+    reversedCents > 0 && t('{amount} was reversed.', { amount: formatMoney(reversedCents) }),
   ].filter(Boolean);
-  return causes.length > 0 ? ['Cashouts outside Expected may be the cause.', ...causes].join(' ') : undefined;
+  return causes.length > 0 ? [t('Cashouts outside Expected may be the cause.'), ...causes].join(' ') : undefined;
 };
 
 export const DrawerVerdict = ({ figures: { overShortCents, paidAfterCountCents }, settings, cashouts }) => {
@@ -32,7 +33,7 @@ export const DrawerVerdict = ({ figures: { overShortCents, paidAfterCountCents }
       <Notice
         testID="drawer-verdict"
         {...look}
-        title={`Drawer: ${label}`}
+        title={t('Drawer: {label}', { label })}
         message={overShortCents === 0 ? undefined : possibleCauses(cashouts, paidAfterCountCents)}
       />
     </ScaleLimit>
@@ -45,20 +46,20 @@ const DrawerTerms = ({ figures, settings }) => (
     <Line label={figureLabels.startCents} cents={figures.startCents} />
     <Line label={figureLabels.extraCents} sign="+" cents={figures.extraCents ?? 0} />
     <Line
-      label="Machine cash"
+      label={t('Machine cash')}
       hint={describeMachineCash(settings)}
       sign="+"
       cents={machineCashOf(figures, settings)}
     />
     <Line
-      label="Payout"
-      hint={figures.paidAfterCountCents > 0 ? 'Up to the count' : undefined}
+      label={t('Payout')}
+      hint={figures.paidAfterCountCents > 0 ? t('Up to the count') : undefined}
       sign="-"
       cents={figures.payoutCents - (figures.paidAfterCountCents ?? 0)}
     />
     <Line label={figureLabels.toSafeCents} sign="-" cents={figures.toSafeCents ?? 0} />
     <Divider />
-    <Line label="Expected" cents={figures.expectedCashCents} />
+    <Line label={t('Expected')} cents={figures.expectedCashCents} />
     <Line total label={figureLabels.countedCents} cents={figures.countedCents} />
   </>
 );

@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { formatMoney } from '@store-staff/core/money';
 import Line from '@/components/molecules/Line/Line';
 import Notice from '@/components/molecules/Notice/Notice';
@@ -5,25 +6,25 @@ import Notice from '@/components/molecules/Notice/Notice';
 export const negativeFinalOf = ({ cashoutsPayMachineOut }) =>
   cashoutsPayMachineOut
     ? {
-        title: 'Negative: OUT is subtracted twice',
+        title: t('Negative: OUT is subtracted twice'),
         message:
-          'Cashouts are the machines’ OUT in this store, and Final subtracts both. It need not mean that cash is missing.',
+          t('Cashouts are the machines’ OUT in this store, and Final subtracts both. It need not mean that cash is missing.'),
       }
-    : { title: 'Final is negative', message: 'More went out than Start, Extra and IN together.' };
+    : { title: t('Final is negative'), message: t('More went out than Start, Extra and IN together.') };
 
 const FinalTerms = ({ figures, settings }) => (
   <>
-    <Line label="Start" cents={figures.startCents ?? 0} />
-    <Line label="Extra" sign="+" cents={figures.extraCents ?? 0} />
-    <Line label="Machines IN" sign="+" cents={figures.totalInCents} />
-    <Line label="Machines OUT" sign="-" cents={figures.totalOutCents} />
+    <Line label={t('Start')} cents={figures.startCents ?? 0} />
+    <Line label={t('Extra')} sign="+" cents={figures.extraCents ?? 0} />
+    <Line label={t('Machines IN')} sign="+" cents={figures.totalInCents} />
+    <Line label={t('Machines OUT')} sign="-" cents={figures.totalOutCents} />
     <Line
-      label="Payout"
-      hint={figures.bonusCents ? `With ${formatMoney(figures.bonusCents)} of Bonus` : undefined}
+      label={t('Payout')}
+      hint={figures.bonusCents ? t('With {amount} of Bonus', { amount: formatMoney(figures.bonusCents) }) : undefined}
       sign="-"
       cents={figures.payoutCents}
     />
-    <Line total label="Final" cents={figures.finalCents} />
+    <Line total label={t('Final')} cents={figures.finalCents} />
     {figures.finalCents < 0 && <Notice tone="bad" {...negativeFinalOf(settings)} />}
   </>
 );

@@ -1,4 +1,5 @@
 import { formatDate } from '@store-staff/core/dates';
+import { t } from '@store-staff/core/language';
 import { figureLabels } from '@store-staff/core/messages';
 import { formatMoney } from '@store-staff/core/money';
 import { useState } from 'react';
@@ -12,10 +13,11 @@ const describeJump = ({ machineId, figure, cents, staffId, staffName, businessDa
   const meter = `${report.machines.find(({ id }) => id === machineId).label} ${figureLabels[figure]}`;
   const jump =
     cents > 0
-      ? `${meter}: ${formatMoney(cents)} is in no report.`
-      : `${meter}: ${formatMoney(-cents)} is counted twice.`;
+      ? t('{meter}: {amount} is in no report.', { meter, amount: formatMoney(cents) })
+      : t('{meter}: {amount} is counted twice.', { meter, amount: formatMoney(-cents) });
   const isOwn = staffId === report.staffId && businessDate === report.businessDate;
-  return isOwn ? jump : `${jump} See ${staffName}’s Before on ${formatDate(businessDate, 'short')}.`;
+  if (isOwn) return jump;
+  return [jump, t('See {staffName}’s Before on {date}.', { staffName, date: formatDate(businessDate, 'short') })].join(' ');
 };
 
 /** The Befores that continue no Now, in `report` or because of it. */
@@ -27,9 +29,9 @@ const MeterJumps = ({ jumps = [], report }) => {
     <Notice
       tone="waiting"
       icon="speedometer-outline"
-      title="Before differs from the last reading"
+      title={t('Before differs from the last reading')}
       action={
-        shown.length < jumps.length && { label: `Show all ${jumps.length}`, onPress: () => setShowsAll(true) }
+        shown.length < jumps.length && { label: t('Show all {count}', { count: jumps.length }), onPress: () => setShowsAll(true) }
       }
     >
       {shown.map((jump, index) => (

@@ -1,7 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { cashoutTypeLabels } from '@store-staff/core/messages';
+import { msg, t, translated } from '@store-staff/core/language';
 import Line from '@/components/molecules/Line/Line';
 import { unpaidOf } from '@/features/cashouts/unpaid';
+
+const TYPE_LABELS = translated({
+  voucher: msg('Voucher cashouts'),
+  normal: msg('Normal cashouts'),
+  bonus: msg('Bonus cashouts'),
+  without_proof: msg('Without proof cashouts'),
+});
 
 /** Payout as the sum it is. Each kind of cashout opens the ledger; `onLeave` is called first. */
 const PayoutTerms = ({ report, bonusCents, payoutCents, onLeave }) => {
@@ -16,7 +23,7 @@ const PayoutTerms = ({ report, bonusCents, payoutCents, onLeave }) => {
   const takenBack = (label, cents) => (
     <Line
       label={label}
-      hint="Not in Payout, though the cash may have left the drawer"
+      hint={t('Not in Payout, though the cash may have left the drawer')}
       tone="bad"
       cents={cents}
       onPress={openLedger({ status: 'rejected' })}
@@ -25,31 +32,31 @@ const PayoutTerms = ({ report, bonusCents, payoutCents, onLeave }) => {
 
   return (
     <>
-      {paidTypes.length === 0 && <Line label="Cashouts" cents={0} onPress={openLedger()} />}
+      {paidTypes.length === 0 && <Line label={t('Cashouts')} cents={0} onPress={openLedger()} />}
       {paidTypes.map(([type, cents]) => (
         <Line
           key={type}
-          label={`${cashoutTypeLabels[type]} cashouts`}
+          label={TYPE_LABELS[type]}
           cents={cents}
           onPress={openLedger({ type, status: 'completed' })}
         />
       ))}
       <Line
-        label="Shift Bonus"
+        label={t('Shift Bonus')}
         {...(bonusCents === undefined ? { value: '—' } : { cents: bonusCents ?? 0 })}
       />
-      <Line total label="Payout" {...(payoutCents === null ? { value: '—' } : { cents: payoutCents })} />
+      <Line total label={t('Payout')} {...(payoutCents === null ? { value: '—' } : { cents: payoutCents })} />
       {cashouts.pendingCents > 0 && (
         <Line
-          label="Pending"
-          hint="Not in Payout until approved"
+          label={t('Pending')}
+          hint={t('Not in Payout until approved')}
           tone="waiting"
           cents={cashouts.pendingCents}
           onPress={openLedger({ status: 'pending_approval' })}
         />
       )}
-      {rejectedCents > 0 && takenBack('Rejected', rejectedCents)}
-      {reversedCents > 0 && takenBack('Reversed', reversedCents)}
+      {rejectedCents > 0 && takenBack(t('Rejected'), rejectedCents)}
+      {reversedCents > 0 && takenBack(t('Reversed'), reversedCents)}
     </>
   );
 };

@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import Notice from '@/components/molecules/Notice/Notice';
 
 /** Who returned a report of either kind to draft, and why. */
@@ -6,8 +7,8 @@ const Reopened = ({ report: { reopened } }) =>
     <Notice
       tone="waiting"
       icon="arrow-undo-outline"
-      title={`Reopened by ${reopened.byName} · ${reopened.atLabel}`}
-      message={reopened.reason && `Reason: ${reopened.reason}`}
+      title={t('Reopened by {byName} · {time}', { byName: reopened.byName, time: reopened.atLabel })}
+      message={reopened.reason && t('Reason: {reason}', { reason: reopened.reason })}
     />
   ) : null;
 

@@ -1,8 +1,6 @@
+import { t } from '@store-staff/core/language';
 import { formatMoney } from '@store-staff/core/money';
 import Notice from '@/components/molecules/Notice/Notice';
-
-const change = (label, thenCents, nowCents) =>
-  `${label} was ${formatMoney(thenCents)}, now ${formatMoney(nowCents)}`;
 
 /** The figures as they were submitted beside the current ones, once a later cashout has moved them. */
 const SinceSubmit = ({ report }) =>
@@ -10,10 +8,10 @@ const SinceSubmit = ({ report }) =>
     <Notice
       tone="waiting"
       icon="swap-vertical"
-      title="Cashouts changed since it was submitted"
+      title={t('Cashouts changed since it was submitted')}
       message={[
-        change('Payout', report.payoutAtSubmitCents, report.payoutCents),
-        change('Final', report.finalAtSubmitCents, report.finalCents),
+        t('Payout was {before}, now {after}', { before: formatMoney(report.payoutAtSubmitCents), after: formatMoney(report.payoutCents) }),
+        t('Final was {before}, now {after}', { before: formatMoney(report.finalAtSubmitCents), after: formatMoney(report.finalCents) }),
       ].join('\n')}
     />
   ) : null;

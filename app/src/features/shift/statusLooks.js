@@ -1,10 +1,10 @@
-import { reportStatusLabels } from '@store-staff/core/messages';
+import { msg, translated } from '@store-staff/core/language';
 import { SYNC_LOOKS } from '@/features/drafts/syncLooks';
 
 /** Pill props for a shift report's status on the server. */
-export const STATUS_LOOKS = {
+export const STATUS_LOOKS = translated({
   none: SYNC_LOOKS.empty,
-  draft: { label: reportStatusLabels.draft, tone: 'info', icon: 'create-outline' },
+  draft: { label: msg('Draft'), tone: 'info', icon: 'create-outline' },
   submitted: SYNC_LOOKS.submitted,
   locked: SYNC_LOOKS.locked,
-};
+});

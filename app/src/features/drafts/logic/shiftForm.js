@@ -23,10 +23,6 @@ export const fieldOrder = (sheet) => [
   NOTE,
 ];
 
-/** How many machines lie at or before this place in `fieldOrder`. */
-export const machinesUpTo = (index) =>
-  Math.ceil((index + 1 - SHIFT_FIELDS.length) / (READING_FIELDS.length * PARTS.length));
-
 // The totals and each progress count ask for the same entries after a keystroke.
 const lastRead = new WeakMap();
 

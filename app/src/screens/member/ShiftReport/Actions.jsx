@@ -1,3 +1,4 @@
+import { msg, t, translated } from '@store-staff/core/language';
 import { useEffect } from 'react';
 import Button from '@/components/atoms/Button/Button';
 import Row from '@/components/atoms/Row/Row';
@@ -9,7 +10,7 @@ import { lookNameOf } from '@/features/drafts/syncLooks';
 import { useDraftState } from '@/features/drafts/useDraft';
 import { styles } from './styles';
 
-const SAVED = { synced: 'Draft saved and synced', empty: 'Nothing to save yet' };
+const SAVED = translated({ synced: msg('Draft saved and synced'), empty: msg('Nothing to save yet') });
 
 const Actions = ({ draft, onSubmit }) => {
   const lookName = useDraftState(draft, (state) => lookNameOf({ ...state, isSyncing: false }));
@@ -26,7 +27,7 @@ const Actions = ({ draft, onSubmit }) => {
     save.mutate(undefined, {
       onSuccess: (state) => SAVED[state] && showToast(SAVED[state]),
       onError: ({ message }) =>
-        isSynced(draft.getState().draft) && showToast(`${message}. Nothing is waiting to sync`, 'info'),
+        isSynced(draft.getState().draft) && showToast(t('{message}. Nothing is waiting to sync', { message }), 'info'),
     });
 
   return (
@@ -35,28 +36,28 @@ const Actions = ({ draft, onSubmit }) => {
         <Notice
           tone="waiting"
           icon="cloud-offline-outline"
-          title={`Not synced: ${save.error.message}`}
-          message="It is on this phone and syncs by itself."
+          title={t('Not synced: {message}', { message: save.error.message })}
+          message={t('It is on this phone and syncs by itself.')}
           style={styles.slimNotice}
         />
       )}
       {lookName === 'unreadable' && save.data === 'unreadable' && (
         <Notice
           tone="waiting"
-          title="Partly synced"
-          message="What cannot be read stays on this phone."
+          title={t('Partly synced')}
+          message={t('What cannot be read stays on this phone.')}
           style={styles.slimNotice}
         />
       )}
       <Row equal>
         <Button
           variant="outline"
-          label="Save draft"
+          label={t('Save draft')}
           busy={save.isPending}
-          busyLabel="Saving…"
+          busyLabel={t('Saving…')}
           onPress={saveNow}
         />
-        <Button label="Submit" onPress={onSubmit} />
+        <Button label={t('Submit')} onPress={onSubmit} />
       </Row>
     </>
   );

@@ -1,6 +1,6 @@
 import { formatMoney } from '@store-staff/core/money';
-import { memo } from 'react';
 import Text from '@/components/atoms/Text/Text';
+import { memoPerLanguage } from '@/hooks/language';
 
 /** A computed figure after its label. `cents` is null where there is no true figure to show. */
 const Amount = ({ label, cents, variant = 'caption', amountVariant = variant, tone, ...props }) => (
@@ -12,4 +12,4 @@ const Amount = ({ label, cents, variant = 'caption', amountVariant = variant, to
   </Text>
 );
 
-export default memo(Amount);
+export default memoPerLanguage(Amount);

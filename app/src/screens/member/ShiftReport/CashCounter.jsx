@@ -1,4 +1,5 @@
 import { BILLS, COINS, sumCashCount } from '@store-staff/core/drawer';
+import { t } from '@store-staff/core/language';
 import { formatMoney } from '@store-staff/core/money';
 import { typedBillCount } from '@store-staff/core/schemas/reports';
 import { useRef, useState } from 'react';
@@ -70,7 +71,7 @@ const CashCounter = ({ draft, onClose }) => {
               inputs.current[cents] = input;
             }}
             variant="compact"
-            accessibleLabel={`How many of ${pieceLabel(cents)}`}
+            accessibleLabel={t('How many of {piece}', { piece: pieceLabel(cents) })}
             inputMode="numeric"
             enterKeyHint="next"
             placeholder="0"
@@ -89,17 +90,17 @@ const CashCounter = ({ draft, onClose }) => {
 
   return (
     <Dialog
-      title="How many of each?"
+      title={t('How many of each?')}
       error={problem}
-      confirm={{ label: `Use ${formatMoney(totalCents)}`, disabled: Boolean(problem), onPress: finish }}
-      closeLabel="Later"
+      confirm={{ label: t('Use {amount}', { amount: formatMoney(totalCents) }), disabled: Boolean(problem), onPress: finish }}
+      closeLabel={t('Later')}
       onClose={onClose}
     >
       <Row style={styles.counter}>
-        {column('Bills', BILLS)}
-        {column('Coins', COINS)}
+        {column(t('Bills'), BILLS)}
+        {column(t('Coins'), COINS)}
       </Row>
-      <Line total label="Counted" {...(problem ? { value: '—' } : { cents: totalCents })} />
+      <Line total label={t('Counted')} {...(problem ? { value: '—' } : { cents: totalCents })} />
     </Dialog>
   );
 };

@@ -1,4 +1,5 @@
 import { formatDate } from '@store-staff/core/dates';
+import { t } from '@store-staff/core/language';
 import { useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
 import EmptyState from '@/components/molecules/EmptyState/EmptyState';
@@ -20,8 +21,8 @@ const ConfirmDate = ({ date, onChooseDate }) => {
       <EmptyState
         icon="calendar-outline"
         tone="waiting"
-        title="Which date is this report for?"
-        message="There is no connection to check the store’s date. It is checked when your draft syncs."
+        title={t('Which date is this report for?')}
+        message={t('There is no connection to check the store’s date. It is checked when your draft syncs.')}
       >
         {offers.map((offer, index) => (
           <Button
@@ -31,7 +32,7 @@ const ConfirmDate = ({ date, onChooseDate }) => {
             onPress={() => onChooseDate(offer)}
           />
         ))}
-        <Button variant="link" label="Another date" onPress={() => setPicking(true)} />
+        <Button variant="link" label={t('Another date')} onPress={() => setPicking(true)} />
       </EmptyState>
       {isPicking && (
         <ReportDatePicker date={offers[0]} onPick={onChooseDate} onClose={() => setPicking(false)} />

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { formatDate, formatRelativeDate, MINUTE_MS } from '@store-staff/core/dates';
-import { memo, useState } from 'react';
+import { addDays, formatDate, formatRelativeDate, MINUTE_MS } from '@store-staff/core/dates';
+import { t } from '@store-staff/core/language';
+import { useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
 import EmptyState from '@/components/molecules/EmptyState/EmptyState';
 import Screen from '@/components/molecules/Screen/Screen';
@@ -11,6 +12,7 @@ import { isBlank, refusalOf } from '@/features/drafts/logic/draft';
 import SyncBadge from '@/features/drafts/SyncBadge';
 import { SHIFT_REPORT, useDraft, useDraftState } from '@/features/drafts/useDraft';
 import { useServerAnswer } from '@/features/drafts/useServerAnswer';
+import { memoPerLanguage } from '@/hooks/language';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import ConfirmDate from './ConfirmDate';
 import Form from './Form';
@@ -19,8 +21,8 @@ import ReportDatePicker from './ReportDatePicker';
 import Waiting from './Waiting';
 
 const subtitleOf = (date, today) => {
-  const relative = today && formatRelativeDate(date, today);
-  return ['today', 'yesterday'].includes(relative) ? `${formatDate(date)} · ${relative}` : formatDate(date);
+  const isNear = today && [today, addDays(today, -1)].includes(date);
+  return isNear ? `${formatDate(date)} · ${formatRelativeDate(date, today)}` : formatDate(date);
 };
 
 /** One date's report: its form, or whatever has to be settled before the form can show. */
@@ -49,14 +51,14 @@ const DatedReport = ({ date, isDateChosen, onChooseDate }) => {
   };
 
   const header = {
-    title: 'Shift Report',
+    title: t('Shift Report'),
     subtitle: subtitleOf(date, today),
-    subtitleLabel: `${formatDate(date, 'long')}. Change the date`,
+    subtitleLabel: t('{date}. Change the date', { date: formatDate(date, 'long') }),
     onSubtitlePress: () => setPicking('open'),
     right: <SyncBadge draft={draft} />,
   };
 
-  const move = <Button variant="link" label="Move to another date" onPress={() => setPicking('move')} />;
+  const move = <Button variant="link" label={t('Move to another date')} onPress={() => setPicking('move')} />;
 
   const obstacle = () => {
     if (isDateRefused && isRefused) {
@@ -66,9 +68,9 @@ const DatedReport = ({ date, isDateChosen, onChooseDate }) => {
       return (
         <EmptyState
           icon="calendar-outline"
-          title="No report for this date"
+          title={t('No report for this date')}
           message={query.error.message}
-          action={{ label: 'Choose a date', onPress: () => setPicking('open') }}
+          action={{ label: t('Choose a date'), onPress: () => setPicking('open') }}
         />
       );
     }
@@ -102,7 +104,7 @@ const DatedReport = ({ date, isDateChosen, onChooseDate }) => {
         <ReportDatePicker
           date={date}
           today={today}
-          title={picking === 'move' ? 'Move these figures to' : undefined}
+          title={picking === 'move' ? t('Move these figures to') : undefined}
           onPick={picking === 'move' ? moveFigures : onChooseDate}
           onClose={() => setPicking(null)}
         />
@@ -111,4 +113,4 @@ const DatedReport = ({ date, isDateChosen, onChooseDate }) => {
   );
 };
 
-export default memo(DatedReport);
+export default memoPerLanguage(DatedReport);

@@ -1,23 +1,22 @@
 import { DRAWER_FIELDS } from '@store-staff/core/drawer';
+import { t } from '@store-staff/core/language';
 import { messages } from '@store-staff/core/messages';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
 import FieldMessage from '@/components/atoms/FieldMessage/FieldMessage';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
 import { useDraftFields, useIsReadOnly } from '@/features/drafts/useDraft';
 import DrawerTerms, { DrawerVerdict } from '@/features/shift/DrawerTerms';
+import { memoPerLanguage } from '@/hooks/language';
 import CashCounter from './CashCounter';
 import FigureRow from './FigureRow';
 import { useFigures } from './useFigures';
 
-const NOT_YET = <FieldMessage hint="Over or short shows once Start, every machine and Counted are in." />;
-const NOT_LOADED = <FieldMessage hint="Over or short shows once your cashouts have loaded." />;
-
 const Outcome = ({ draft, sheet, report }) => {
   const figures = useFigures(draft, sheet, report);
-  if (!report) return NOT_LOADED;
+  if (!report) return <FieldMessage hint={t('Over or short shows once your cashouts have loaded.')} />;
   if (report.status === 'locked' && !report.submittedAt) return null;
-  if (figures.overShortCents === null) return NOT_YET;
+  if (figures.overShortCents === null) return <FieldMessage hint={t('Over or short shows once Start, every machine and Counted are in.')} />;
   return (
     <>
       <DrawerVerdict figures={figures} settings={sheet.settings} cashouts={report.cashouts} />
@@ -41,7 +40,7 @@ const Drawer = ({ draft, chain, sheet, report, showsMissing }) => {
   };
 
   return (
-    <SectionCard title="My drawer" testID="drawer">
+    <SectionCard title={t('My drawer')} testID="drawer">
       <FigureRow
         draft={draft}
         chain={chain}
@@ -50,7 +49,7 @@ const Drawer = ({ draft, chain, sheet, report, showsMissing }) => {
       />
       <FieldMessage error={lacksCount && messages.countRequired} />
       {!isReadOnly && (
-        <Button variant="soft" icon="calculator-outline" label="Count bills and coins" onPress={count} />
+        <Button variant="soft" icon="calculator-outline" label={t('Count bills and coins')} onPress={count} />
       )}
       <Outcome draft={draft} sheet={sheet} report={report} />
       {isCounting && !isReadOnly && <CashCounter draft={draft} onClose={() => setCounting(false)} />}
@@ -58,4 +57,4 @@ const Drawer = ({ draft, chain, sheet, report, showsMissing }) => {
   );
 };
 
-export default memo(Drawer);
+export default memoPerLanguage(Drawer);

@@ -1,4 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { t } from '@store-staff/core/language';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import Screen from '@/components/molecules/Screen/Screen';
 import { useSettings } from '@/data/settings';
@@ -12,7 +13,7 @@ import { useFieldChain } from '@/features/drafts/useFieldChain';
 import MeterJumps from '@/features/shift/MeterJumps';
 import Actions from './Actions';
 import Drawer from './Drawer';
-import Machines from './Machines';
+import MachineList from './MachineList';
 import MyFigures from './MyFigures';
 import Problems from './Problems';
 import Progress from './Progress';
@@ -109,9 +110,9 @@ const Form = ({ header, draft, query, storeMachines, refusedActions, onChooseDat
         <ReportNotices query={query} onChooseDate={onChooseDate} />
         <MeterJumps jumps={report?.jumps} report={report} />
         <MyFigures {...form} report={report} showsMissing={showsMissing} />
-        <Machines {...form} showsMissing={showsMissing} />
+        <MachineList {...form} showsMissing={showsMissing} />
         {sheet.settings.countsDrawer && <Drawer {...form} report={report} showsMissing={showsMissing} />}
-        <NoteField draft={draft} chain={chain} label="Note for the manager (optional)" />
+        <NoteField draft={draft} chain={chain} label={t('Note for the manager (optional)')} />
       </Screen>
       {isReviewing && <SubmitDialog {...form} report={report} onClose={closeReview} />}
     </>

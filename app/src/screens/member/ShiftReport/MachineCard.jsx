@@ -1,10 +1,12 @@
+import { t } from '@store-staff/core/language';
 import { figuresOfMachine } from '@store-staff/core/readings';
-import { memo, useMemo } from 'react';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import Card from '@/components/atoms/Card/Card';
 import Pill from '@/components/atoms/Pill/Pill';
 import Text from '@/components/atoms/Text/Text';
 import { fieldsOfMachine } from '@/features/drafts/logic/kinds';
+import { memoPerLanguage } from '@/hooks/language';
 import FigureRow from './FigureRow';
 import MachineFoot from './MachineFoot';
 import Meters from './Meters';
@@ -44,12 +46,12 @@ const MachineCard = ({ showsMissing, style, ...card }) => {
         </Text>
         {!machine.active && (
           <Pill
-            label={machine.deactivatedSince ? 'Deactivated since' : 'Deactivated'}
+            label={machine.deactivatedSince ? t('Deactivated since') : t('machine|Deactivated')}
             icon="remove-circle-outline"
           />
         )}
-        {machine.addedSince && <Pill label="Added since" icon="add-circle-outline" />}
-        {isMissing && <Pill tone="bad" label="Reading missing" />}
+        {machine.addedSince && <Pill label={t('Added since')} icon="add-circle-outline" />}
+        {isMissing && <Pill tone="bad" label={t('Reading missing')} />}
       </View>
       {kind === 'amounts' ? (
         <Amounts {...card} isMissing={isMissing} />
@@ -61,4 +63,4 @@ const MachineCard = ({ showsMissing, style, ...card }) => {
   );
 };
 
-export default memo(MachineCard);
+export default memoPerLanguage(MachineCard);

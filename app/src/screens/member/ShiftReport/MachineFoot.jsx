@@ -1,4 +1,5 @@
 import { machineTotals } from '@store-staff/core/formulas';
+import { t } from '@store-staff/core/language';
 import { figuresOfMachine } from '@store-staff/core/readings';
 import { View } from 'react-native';
 import Button from '@/components/atoms/Button/Button';
@@ -21,10 +22,10 @@ const totalsOf = ({ kind, reading, isUntouched, unreadable, goneBack }) => {
 
 const whyClearable = ({ machine, readsMeters, kind }) => {
   if (readsMeters && kind === 'amounts')
-    return 'Typed as amounts for the shift. Clear them to type running totals.';
+    return t('Typed as amounts for the shift. Clear them to type running totals.');
   if (!readsMeters && kind !== 'amounts')
-    return 'Typed as running totals. Clear them to type amounts for the shift.';
-  return machine.active ? null : 'A whole reading still counts.';
+    return t('Typed as running totals. Clear them to type amounts for the shift.');
+  return machine.active ? null : t('A whole reading still counts.');
 };
 
 /** Under a machine's fields: its totals, or "No activity" while it has no figure. */
@@ -52,8 +53,8 @@ const MachineFoot = (card) => {
         {isUntouched && !isReadOnly ? (
           <Button
             variant="link"
-            label="No activity"
-            aria-label={`No activity on ${machine.label}`}
+            label={t('No activity')}
+            aria-label={t('No activity on {label}', { label: machine.label })}
             onPress={markNoActivity}
             style={styles.footAction}
           />
@@ -69,8 +70,8 @@ const MachineFoot = (card) => {
           text={clearable}
           action={{
             variant: 'dangerLink',
-            label: 'Clear',
-            'aria-label': `Clear ${machine.label}`,
+            label: t('Clear'),
+            'aria-label': t('Clear {label}', { label: machine.label }),
             onPress: () => draft.edit(filledWith(names.all, '')),
           }}
         />

@@ -1,4 +1,5 @@
 import { formatDate } from '@store-staff/core/dates';
+import { t } from '@store-staff/core/language';
 import { figureLabels } from '@store-staff/core/messages';
 import { formatMoney } from '@store-staff/core/money';
 import { figuresOfMachine } from '@store-staff/core/readings';
@@ -34,40 +35,40 @@ const MeterNote = ({ isReadOnly, onReset, ...card }) => {
     !isReadOnly && { ...link, onPress: () => draft.edit(filledWith(fields, '')) };
 
   if (resetReason) {
-    const undo = { label: 'Undo', 'aria-label': `Undo the reset of ${label}` };
+    const undo = { label: t('Undo'), 'aria-label': t('Undo the reset of {label}', { label }) };
     return (
       <CardNote
-        text={`Meter reset or replaced: ${resetReason}`}
+        text={t('Meter reset or replaced: {resetReason}', { resetReason })}
         action={clearing([names.resetReason, ...Object.values(names.amounts)], undo)}
       />
     );
   }
   if (isReadOnly) return null;
   if (noActivity) {
-    const undo = { label: 'Undo', 'aria-label': `Undo No activity on ${label}` };
+    const undo = { label: t('Undo'), 'aria-label': t('Undo No activity on {label}', { label }) };
     return (
-      <CardNote text="No activity: Now stays equal to Before" action={clearing([names.noActivity], undo)} />
+      <CardNote text={t('No activity: Now stays equal to Before')} action={clearing([names.noActivity], undo)} />
     );
   }
 
   const date = lastReading && formatDate(lastReading.businessDate, 'short');
   if (departed) {
-    const use = { label: 'Use it', 'aria-label': `Use it as Before on ${label}` };
+    const use = { label: t('Use it'), 'aria-label': t('Use it as Before on {label}', { label }) };
     return (
       <CardNote
-        text={`${lastReading.staffName}’s reading of ${date} ends on ${departed}`}
+        text={t('{staffName}’s reading of {date} ends on {totals}', { staffName: lastReading.staffName, date, totals: departed })}
         action={clearing(names.metersBefore, use)}
       />
     );
   }
   const source = lastReading
-    ? `Before: ${lastReading.staffName}, ${date}`
-    : 'No earlier reading, so type Before too';
+    ? t('Before: {staffName}, {date}', { staffName: lastReading.staffName, date })
+    : t('No earlier reading, so type Before too');
   return (
     <CardNote
-      text={lastReading && isCorrected ? 'Before is as typed' : source}
+      text={lastReading && isCorrected ? t('Before is as typed') : source}
       action={
-        isCurrent && { label: 'Meter reset', 'aria-label': `Meter reset on ${label}`, onPress: onReset }
+        isCurrent && { label: t('Meter reset'), 'aria-label': t('Meter reset on {label}', { label }), onPress: onReset }
       }
     />
   );

@@ -1,16 +1,17 @@
+import { t } from '@store-staff/core/language';
 import { figureLabels, meterLabels } from '@store-staff/core/messages';
 import { figuresOfMachine } from '@store-staff/core/readings';
-import { memo } from 'react';
 import { View } from 'react-native';
 import Text from '@/components/atoms/Text/Text';
 import DraftMoneyField from '@/features/drafts/DraftMoneyField';
 import { fieldsOfMachine, writeText } from '@/features/drafts/logic/kinds';
 import { PARTS_OF_KIND } from '@/features/drafts/logic/machineEntry';
 import { fieldLabel } from '@/features/drafts/wording';
+import { memoPerLanguage } from '@/hooks/language';
 import { styles } from './styles';
 import { useMachineEntry } from './useMachineEntry';
 
-const HEADINGS = { ...meterLabels, amounts: 'This shift' };
+const headingOf = (part) => meterLabels[part] ?? t('This shift');
 
 // Any larger, and two of the longest totals would not fit side by side on a narrow phone.
 const TEXT_SCALE = 1.1;
@@ -59,7 +60,7 @@ const MeterTable = ({ kind, back, ...card }) => (
           scaleLimit={TEXT_SCALE}
           style={styles.meterHeading}
         >
-          {HEADINGS[part]}
+          {headingOf(part)}
         </Text>
       ))}
     </View>
@@ -82,4 +83,4 @@ const MeterTable = ({ kind, back, ...card }) => (
   </>
 );
 
-export default memo(MeterTable);
+export default memoPerLanguage(MeterTable);

@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { figureLabels } from '@store-staff/core/messages';
 import { useState } from 'react';
 import { useStore } from 'zustand';
@@ -13,20 +14,20 @@ import ResetDialog from './ResetDialog';
 import { styles } from './styles';
 import { useMachineEntry } from './useMachineEntry';
 
-const describeBack = (name) => `${figureLabels[splitField(name).figure]}: Now is below Before`;
+const describeBack = (name) => t('{figure}: Now is below Before', { figure: figureLabels[splitField(name).figure] });
 
 const WaysOut = ({ chain, machine, now, onReset }) => {
   const before = fieldsOfMachine(machine.id).metersBefore[splitField(now).figure];
   return (
     <Row wrap>
-      <Button variant="soft" label="Correct Now" onPress={() => chain.focus(now)} style={styles.wayOut} />
+      <Button variant="soft" label={t('Correct Now')} onPress={() => chain.focus(now)} style={styles.wayOut} />
       <Button
         variant="soft"
-        label="Correct Before"
+        label={t('Correct Before')}
         onPress={() => chain.focus(before)}
         style={styles.wayOut}
       />
-      <Button variant="soft" label="Meter reset or replaced" onPress={onReset} style={styles.wayOut} />
+      <Button variant="soft" label={t('Meter reset or replaced')} onPress={onReset} style={styles.wayOut} />
     </Row>
   );
 };

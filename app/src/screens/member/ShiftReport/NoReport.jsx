@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { formatMoney } from '@store-staff/core/money';
 import EmptyState from '@/components/molecules/EmptyState/EmptyState';
 
@@ -6,13 +7,13 @@ const NoReport = ({ paidCents, onPickDate }) => (
   <EmptyState
     icon="lock-closed"
     tone="neutral"
-    title="No report"
+    title={t('No report')}
     message={
       paidCents > 0
-        ? `This day is locked, and you filed no report for it. Your ${formatMoney(paidCents)} in cashouts is on record.`
-        : 'This day is locked, and you filed no report for it.'
+        ? t('This day is locked, and you filed no report for it. Your {amount} in cashouts is on record.', { amount: formatMoney(paidCents) })
+        : t('This day is locked, and you filed no report for it.')
     }
-    action={{ label: 'Choose a date', variant: 'outline', onPress: onPickDate }}
+    action={{ label: t('Choose a date'), variant: 'outline', onPress: onPickDate }}
   />
 );
 

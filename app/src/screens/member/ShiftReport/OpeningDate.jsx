@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { useEffect } from 'react';
 import Screen from '@/components/molecules/Screen/Screen';
 import { useHome } from '@/data/home';
@@ -20,7 +21,7 @@ const OpeningDate = ({ openDate, isHidden, onChooseDate }) => {
 
   if (isHidden) return null;
   return (
-    <Screen title="Shift Report">
+    <Screen title={t('Shift Report')}>
       {answer === 'silent' && query.data ? (
         <ConfirmDate onChooseDate={onChooseDate} />
       ) : (

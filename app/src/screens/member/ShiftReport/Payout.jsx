@@ -1,4 +1,5 @@
-import { memo, useState } from 'react';
+import { t } from '@store-staff/core/language';
+import { useState } from 'react';
 import { View } from 'react-native';
 import Icon from '@/components/atoms/Icon/Icon';
 import Text from '@/components/atoms/Text/Text';
@@ -6,6 +7,7 @@ import Touchable from '@/components/atoms/Touchable/Touchable';
 import Dialog from '@/components/molecules/Dialog/Dialog';
 import { describeUnpaid } from '@/features/cashouts/unpaid';
 import PayoutTerms from '@/features/shift/PayoutTerms';
+import { memoPerLanguage } from '@/hooks/language';
 import Amount from './Amount';
 import { styles } from './styles';
 
@@ -19,17 +21,17 @@ const Payout = ({ report, bonusCents, payoutCents }) => {
     <>
       <Touchable disabled={!report} onPress={() => setShowsTerms(true)} style={styles.payout}>
         <View style={styles.payoutLine}>
-          <Amount testID="shift-payout" label="Payout" variant="body" cents={payoutCents} />
+          <Amount testID="shift-payout" label={t('Payout')} variant="body" cents={payoutCents} />
           {report && <Icon name="chevron-forward" tone="action" size={14} />}
         </View>
         {outside ? (
           <Text variant="caption" tone="waiting">
-            {`Without ${outside}`}
+            {t('Without {outside}', { outside })}
           </Text>
         ) : null}
       </Touchable>
       {showsTerms && (
-        <Dialog title="What is in Payout" onClose={closeTerms}>
+        <Dialog title={t('What is in Payout')} onClose={closeTerms}>
           <PayoutTerms
             report={report}
             bonusCents={bonusCents}
@@ -42,4 +44,4 @@ const Payout = ({ report, bonusCents, payoutCents }) => {
   );
 };
 
-export default memo(Payout);
+export default memoPerLanguage(Payout);

@@ -1,4 +1,4 @@
-import { countOf } from '@store-staff/core/text';
+import { t } from '@store-staff/core/language';
 import Notice from '@/components/molecules/Notice/Notice';
 import { conflictsOf, shownField } from '@/features/drafts/logic/draft';
 import { entriesOf, unreadableFields } from '@/features/drafts/logic/shiftForm';
@@ -12,14 +12,14 @@ const wordProblems = (draft, sheet) => {
   const unreadableCount = unreadableFields(draft, sheet).length;
   const isBlank = (name) => shownField(draft, name).value === null;
   return [
-    isBlank('startCents') && 'Start is blank',
-    missing.length === 1 && `${missing[0].machine.label} needs a reading`,
-    missing.length > 1 && `${missing.length} machines need a reading`,
-    back.length === 1 && `Now is below Before on ${back[0].machine.label}`,
-    back.length > 1 && `Now is below Before on ${back.length} machines`,
-    sheet.settings.countsDrawer && isBlank('countedCents') && 'Counted is blank',
-    unreadableCount > 0 && `${countOf(unreadableCount, 'field')} to correct`,
-    conflictsOf(draft).length > 0 && 'Choose between the two phones’ figures',
+    isBlank('startCents') && t('Start is blank'),
+    missing.length === 1 && t('{label} needs a reading', { label: missing[0].machine.label }),
+    missing.length > 1 && t('{count} machines need a reading', { count: missing.length }),
+    back.length === 1 && t('Now is below Before on {label}', { label: back[0].machine.label }),
+    back.length > 1 && t('Now is below Before on {count} machines', { count: back.length }),
+    sheet.settings.countsDrawer && isBlank('countedCents') && t('Counted is blank'),
+    unreadableCount > 0 && t('{count, plural, one {# field} other {# fields}} to correct', { count: unreadableCount }),
+    conflictsOf(draft).length > 0 && t('Choose between the two phones’ figures'),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import Button from '@/components/atoms/Button/Button';
 import Pill from '@/components/atoms/Pill/Pill';
 import { nextGap, progressOf } from '@/features/drafts/logic/shiftForm';
@@ -7,7 +8,7 @@ import { useDraftState, useIsReadOnly } from '@/features/drafts/useDraft';
 const Progress = ({ draft, chain, sheet }) => {
   const { machinesRead, machineCount } = useDraftState(draft, (state) => progressOf(state.draft, sheet));
   const isReadOnly = useIsReadOnly(draft);
-  const label = `${machinesRead} of ${machineCount}`;
+  const label = t('{read} of {count}', { read: machinesRead, count: machineCount });
   if (isReadOnly || machineCount === 0) return null;
   if (machinesRead === machineCount) return <Pill tone="good" label={label} />;
 
@@ -17,7 +18,7 @@ const Progress = ({ draft, chain, sheet }) => {
       variant="link"
       icon="arrow-down-circle-outline"
       label={label}
-      aria-label={`${label} machines read. Go to the next gap`}
+      aria-label={t('{read} of {count} machines read. Go to the next gap', { read: machinesRead, count: machineCount })}
       onPress={jump}
     />
   );

@@ -1,4 +1,5 @@
 import { formatDate } from '@store-staff/core/dates';
+import { t } from '@store-staff/core/language';
 import Notice from '@/components/molecules/Notice/Notice';
 import StaleNotice, { isOffline } from '@/components/molecules/StaleNotice/StaleNotice';
 import { useIfStillToday } from '@/data/home';
@@ -15,11 +16,11 @@ const WhyReadOnly = ({ report }) => {
     return (
       <Notice
         tone="good"
-        title={`Submitted at ${report.submittedAtLabel}`}
+        title={t('Submitted at {time}', { time: report.submittedAtLabel })}
         message={
           isManager
-            ? 'It is read-only now. To change it, reopen it from the store report.'
-            : 'It is read-only now. To change it, ask a manager to reopen it.'
+            ? t('It is read-only now. To change it, reopen it from the store report.')
+            : t('It is read-only now. To change it, ask a manager to reopen it.')
         }
       />
     );
@@ -29,11 +30,11 @@ const WhyReadOnly = ({ report }) => {
     <Notice
       tone="neutral"
       icon="lock-closed"
-      title="This day is locked"
+      title={t('This day is locked')}
       message={
         report.submittedAt
-          ? `Submitted at ${report.submittedAtLabel}. It is read-only for good.`
-          : 'This report was not submitted, so its figures do not count. It is read-only for good.'
+          ? t('Submitted at {time}. It is read-only for good.', { time: report.submittedAtLabel })
+          : t('This report was not submitted, so its figures do not count. It is read-only for good.')
       }
     />
   );
@@ -44,12 +45,13 @@ const Offline = ({ query }) =>
     <Notice
       tone="waiting"
       icon="cloud-offline-outline"
-      title="No connection"
-      message={`What you type is kept on this phone and syncs by itself. ${
+      title={t('No connection')}
+      message={[
+        t('What you type is kept on this phone and syncs by itself.'),
         query.data
-          ? 'Payout is as last loaded, with this phone’s cashouts since.'
-          : 'Payout and Final show once your cashouts have loaded.'
-      }`}
+          ? t('Payout is as last loaded, with this phone’s cashouts since.')
+          : t('Payout and Final show once your cashouts have loaded.'),
+      ].join(' ')}
     />
   ) : (
     <StaleNotice query={query} />
@@ -71,8 +73,8 @@ const ReportNotices = ({ query, onChooseDate }) => {
           {onChooseDate && report.businessDate !== today && (
             <Notice
               icon="calendar-outline"
-              title={`This is the report for ${formatDate(report.businessDate, 'long')}`}
-              action={today && { label: 'Open today’s report', onPress: () => onChooseDate(today) }}
+              title={t('This is the report for {date}', { date: formatDate(report.businessDate, 'long') })}
+              action={today && { label: t('Open today’s report'), onPress: () => onChooseDate(today) }}
             />
           )}
           <AfterDayEnd report={report} />

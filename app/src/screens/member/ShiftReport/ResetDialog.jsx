@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { body, reason } from '@store-staff/core/schemas/fields';
 import Dialog from '@/components/molecules/Dialog/Dialog';
 import FormField from '@/components/molecules/FormField/FormField';
@@ -24,12 +25,12 @@ const ResetDialog = ({ draft, machine, onClose }) => {
   });
   return (
     <Dialog
-      title="Meter reset or replaced"
-      message={`${machine.label} will take the totals that it shows now, and the amounts for this shift.`}
-      confirm={{ label: 'Continue', onPress: submit }}
+      title={t('Meter reset or replaced')}
+      message={t('{label} will take the totals that it shows now, and the amounts for this shift.', { label: machine.label })}
+      confirm={{ label: t('Continue'), onPress: submit }}
       onClose={onClose}
     >
-      <FormField control={control} name="reason" label="What happened?" autoFocus onSubmitEditing={submit} />
+      <FormField control={control} name="reason" label={t('What happened?')} autoFocus onSubmitEditing={submit} />
     </Dialog>
   );
 };

@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { formatMoney } from '@store-staff/core/money';
 import { View } from 'react-native';
 import Text from '@/components/atoms/Text/Text';
@@ -25,19 +26,17 @@ const Review = ({ draft, sheet, report, jumps }) => {
         <>
           <DrawerVerdict figures={figures} settings={settings} cashouts={report.cashouts} />
           <DrawerTerms figures={figures} settings={settings} />
-          <Text variant="label" tone="muted" style={styles.reviewPart}>
-            How Final adds up
-          </Text>
+          <Text variant="label" tone="muted" style={styles.reviewPart}>{t('How Final adds up')}</Text>
         </>
       )}
       <FinalTerms figures={figures} settings={settings} />
       {pendingCents > 0 && (
         <Notice
           tone="waiting"
-          message={`${formatMoney(pendingCents)} is pending. Payout follows if it is approved.`}
+          message={t('{amount} is pending. Payout follows if it is approved.', { amount: formatMoney(pendingCents) })}
         />
       )}
-      {note ? <Text tone="muted">{`Note: ${note}`}</Text> : null}
+      {note ? <Text tone="muted">{t('Note: {note}', { note })}</Text> : null}
     </View>
   );
 };

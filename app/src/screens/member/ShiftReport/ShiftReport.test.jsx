@@ -112,3 +112,14 @@ test('a keystroke redraws only its own machine and the totals', async () => {
   await type('Machine 2 IN 1', '100');
   expect(mockDrawn.sort()).toEqual(['$100.00', '$70.00', 'Final ', 'IN ', 'IN 1', 'Machine 2 IN 1']);
 });
+
+test('a long report draws a far machine only when the focus goes there', async () => {
+  const machines = Array.from({ length: 100 }, (_, index) => ({ id: `m${index + 1}`, label: `Machine ${index + 1}`, active: true }));
+  await openReport({ machines });
+  expect(screen.queryByLabelText('Machine 100 OUT 2')).toBeNull();
+
+  fireEvent(field('Note for the manager (optional)'), 'focus');
+  press('Previous field');
+  expect(lastFocused()).toBe('Machine 100 OUT 2');
+  expect(screen.queryByLabelText('Machine 50 IN 1')).toBeNull();
+});

@@ -1,5 +1,5 @@
 import { formatDate } from '@store-staff/core/dates';
-import { countOf } from '@store-staff/core/text';
+import { msg, t, translated } from '@store-staff/core/language';
 import { useEffect, useRef, useState } from 'react';
 import Dialog from '@/components/molecules/Dialog/Dialog';
 import Notice from '@/components/molecules/Notice/Notice';
@@ -12,15 +12,15 @@ import { useDraftState } from '@/features/drafts/useDraft';
 import Review from './Review';
 import UnusualDialog from './UnusualDialog';
 
-const FAILURES = {
-  no_connection: 'No connection — submitting is not confirmed. Your figures are kept. Try again.',
-  stale_version: 'Not submitted: another phone changed this report. Check the figures again.',
-};
+const FAILURES = translated({
+  no_connection: msg('No connection — submitting is not confirmed. Your figures are kept. Try again.'),
+  stale_version: msg('Not submitted: another phone changed this report. Check the figures again.'),
+});
 
 const describeFailure = (error) => FAILURES[error.code] ?? error.message;
 
 const describeUnchecked = ({ code, message }) =>
-  code === 'no_connection' ? 'No connection — not submitted. Your figures are kept. Try again.' : message;
+  code === 'no_connection' ? t('No connection — not submitted. Your figures are kept. Try again.') : message;
 
 /** What will be sent. It follows the draft, and Submit sends only what it shows. `onClose` may get a field to go to. */
 const SubmitDialog = ({ draft, sheet, report, onClose }) => {
@@ -56,8 +56,8 @@ const SubmitDialog = ({ draft, sheet, report, onClose }) => {
   if (wasBeaten) {
     return (
       <Dialog
-        title="Already submitted"
-        error="Another phone submitted this report first, with other figures. Those are the ones that count."
+        title={t('Already submitted')}
+        error={t('Another phone submitted this report first, with other figures. Those are the ones that count.')}
         onClose={onClose}
       />
     );
@@ -73,17 +73,17 @@ const SubmitDialog = ({ draft, sheet, report, onClose }) => {
     );
   }
 
-  const sending = { label: 'Submit', busy: submit.isPending, busyLabel: 'Submitting…', onPress: send };
+  const sending = { label: t('Submit'), busy: submit.isPending, busyLabel: t('Submitting…'), onPress: send };
   const checking = {
-    label: 'Try again',
+    label: t('Try again'),
     busy: check.isFetching,
-    busyLabel: 'Checking…',
+    busyLabel: t('Checking…'),
     onPress: () => check.refetch(),
   };
   return (
     <Dialog
-      title={`Submit for ${formatDate(draft.date, 'long')}?`}
-      message={`${countOf(body.readings.length, 'machine')} read. After this, only a manager can reopen it.`}
+      title={t('Submit for {date}?', { date: formatDate(draft.date, 'long') })}
+      message={t('{count, plural, one {# machine} other {# machines}} read. After this, only a manager can reopen it.', { count: body.readings.length })}
       error={
         check.data
           ? submit.error && describeFailure(submit.error)
@@ -91,13 +91,13 @@ const SubmitDialog = ({ draft, sheet, report, onClose }) => {
       }
       confirm={check.data ? { ...sending, disabled: !report } : checking}
       closesWhileBusy
-      closeLabel={submit.isPending ? 'Close' : 'Back'}
+      closeLabel={submit.isPending ? t('Close') : t('Back')}
       onClose={leave}
     >
       {report ? (
         <Review draft={draft} sheet={sheet} report={report} jumps={check.data?.jumps} />
       ) : (
-        <Notice tone="waiting" title="No connection" message="Submit needs one. Your figures are kept." />
+        <Notice tone="waiting" title={t('No connection')} message={t('Submit needs one. Your figures are kept.')} />
       )}
     </Dialog>
   );

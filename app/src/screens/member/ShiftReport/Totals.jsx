@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { View } from 'react-native';
 import Icon from '@/components/atoms/Icon/Icon';
 import Text from '@/components/atoms/Text/Text';
@@ -28,7 +29,7 @@ const Totals = ({ draft, chain, sheet, report }) => {
       <View style={styles.final}>
         <Amount
           testID="shift-final"
-          label="Final"
+          label={t('Final')}
           variant="body"
           amountVariant="total"
           tone={finalCents === null ? 'muted' : finalTone}
@@ -37,7 +38,7 @@ const Totals = ({ draft, chain, sheet, report }) => {
         {finalCents < 0 && <Warning>{negativeFinalOf(sheet.settings).title}</Warning>}
         {unreadable && (
           <Touchable onPress={() => chain.focus(unreadable)} style={styles.fixLink}>
-            <Warning>{`Correct ${fieldLabel(unreadable, sheet.machines)}`}</Warning>
+            <Warning>{t('Correct {field}', { field: fieldLabel(unreadable, sheet.machines) })}</Warning>
           </Touchable>
         )}
       </View>

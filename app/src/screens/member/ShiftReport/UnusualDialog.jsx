@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { formatMoney } from '@store-staff/core/money';
 import Dialog from '@/components/molecules/Dialog/Dialog';
 import Line from '@/components/molecules/Line/Line';
@@ -22,21 +23,21 @@ const UnusualDialog = ({ readings, entries, onCorrect, onConfirm }) => {
   const areMeters = readings.every((unusual) => entryOf(unusual).kind === 'meters');
   return (
     <Dialog
-      title="Is this a running total?"
+      title={t('Is this a running total?')}
       message={
         areMeters
-          ? 'Now less Before is far more than one shift usually brings. Check both against the machine.'
-          : 'It is far more than one shift usually brings. Enter only what went in or out during your shift.'
+          ? t('Now less Before is far more than one shift usually brings. Check both against the machine.')
+          : t('It is far more than one shift usually brings. Enter only what went in or out during your shift.')
       }
-      confirm={{ label: 'No, it is right', variant: 'outline', onPress: onConfirm }}
-      closeLabel="Correct it"
+      confirm={{ label: t('No, it is right'), variant: 'outline', onPress: onConfirm }}
+      closeLabel={t('Correct it')}
       onClose={() => onCorrect(fieldToCorrect(readings[0], entryOf(readings[0])))}
     >
       {readings.map((unusual) => (
         <Line
           key={unusual.machineId + unusual.side}
           label={`${entryOf(unusual).machine.label} ${SIDES[unusual.side].label}`}
-          hint={unusual.usualCents === null ? undefined : `Usually about ${formatMoney(unusual.usualCents)}`}
+          hint={unusual.usualCents === null ? undefined : t('Usually about {amount}', { amount: formatMoney(unusual.usualCents) })}
           tone="waiting"
           cents={unusual.cents}
         />

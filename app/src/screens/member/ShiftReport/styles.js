@@ -1,4 +1,4 @@
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { sizes, space } from '@/theme';
 
 // Links keep a full touch target while their row takes only the height of its text.
@@ -11,8 +11,7 @@ export const styles = StyleSheet.create({
   wideFigure: { flexGrow: 1, flexBasis: '40%', maxWidth: '50%' },
 
   machinesLabel: { minHeight: sizes.touch, marginVertical: -space.sm, rowGap: 0, alignContent: 'center' },
-  // A browser measures every child of a flex column again at each keystroke, but only the changed one of a block.
-  list: { marginBottom: -space.md, ...Platform.select({ web: { display: 'block' } }) },
+  list: { marginBottom: -space.md },
   stacked: { marginBottom: space.md },
   half: { width: '49.2%', marginBottom: space.md },
   pair: { flexDirection: 'row', justifyContent: 'space-between' },
@@ -21,8 +20,6 @@ export const styles = StyleSheet.create({
     paddingTop: space.sm,
     paddingBottom: FOOT_OVERHANG - space.sm,
     gap: space.xs,
-    // This spares a browser from painting the cards that are off the screen.
-    ...Platform.select({ web: { contentVisibility: 'auto', containIntrinsicSize: 'auto 120px' } }),
   },
   machineHead: { minHeight: 24, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
   machineName: { flexGrow: 1, flexShrink: 1 },
