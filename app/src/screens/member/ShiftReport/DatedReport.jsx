@@ -70,7 +70,7 @@ const DatedReport = ({ date, isDateChosen, onChooseDate }) => {
           icon="calendar-outline"
           title={t('No report for this date')}
           message={query.error.message}
-          action={{ label: t('Choose a date'), onPress: () => setPicking('open') }}
+          action={{ label: t('action|Choose a date'), onPress: () => setPicking('open') }}
         />
       );
     }

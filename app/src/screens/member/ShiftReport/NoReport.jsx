@@ -13,7 +13,7 @@ const NoReport = ({ paidCents, onPickDate }) => (
         ? t('This day is locked, and you filed no report for it. Your {amount} in cashouts is on record.', { amount: formatMoney(paidCents) })
         : t('This day is locked, and you filed no report for it.')
     }
-    action={{ label: t('Choose a date'), variant: 'outline', onPress: onPickDate }}
+    action={{ label: t('action|Choose a date'), variant: 'outline', onPress: onPickDate }}
   />
 );
 
