@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useStoreReport } from '@/data/days';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 
@@ -6,7 +5,7 @@ const POLL_MS = 20_000;
 
 /** The store report of a screen that is being looked at: shifts come in while the manager waits for them. */
 export const useOpenDay = (date) => {
-  const query = useStoreReport(date, { refetchInterval: useIsFocused() && POLL_MS });
-  useRefetchOnFocus(query);
+  const query = useStoreReport(date);
+  useRefetchOnFocus(query, { everyMs: POLL_MS });
   return query;
 };

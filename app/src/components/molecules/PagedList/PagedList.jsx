@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { t } from '@store-staff/core/language';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import Button from '@/components/atoms/Button/Button';
 import QueryState from '@/components/molecules/QueryState/QueryState';
@@ -13,6 +13,9 @@ import { styles } from './styles';
 const keyById = (item) => item.id;
 // These lists are newest first: keeping the old first row in place would hide a new one above it.
 const FOLLOW_DATA = { disabled: true };
+// A list opens with one screenful, laid out in one or two passes, and draws ahead once it is scrolled.
+const FIRST_BATCH = { initialDrawBatchSize: 8 };
+const DRAW_AHEAD_DP = { atFirst: 20, whenScrolled: 400 };
 
 const Footer = ({ query }) => {
   if (query.isFetchingNextPage) {
@@ -42,15 +45,21 @@ const PagedList = ({ query, items = query.data, renderItem, header, empty, singl
   const hasData = query.data !== undefined;
   const isStale = hasData && (query.isError || query.isPaused);
   const loadMore = useLoadMore(query, items?.length);
+  const [wasScrolled, setScrolled] = useState(false);
+  const renderCell = useCallback(
+    (row) => <View style={[styles.cell, columnCount > 1 && styles.gridCell]}>{renderItem(row)}</View>,
+    [renderItem, columnCount],
+  );
 
   return (
     <FlashList
       data={items}
       keyExtractor={keyById}
       numColumns={columnCount}
-      renderItem={(row) => (
-        <View style={[styles.cell, columnCount > 1 && styles.gridCell]}>{renderItem(row)}</View>
-      )}
+      renderItem={renderCell}
+      overrideProps={FIRST_BATCH}
+      drawDistance={wasScrolled ? DRAW_AHEAD_DP.whenScrolled : DRAW_AHEAD_DP.atFirst}
+      onScroll={() => setScrolled(true)}
       ListHeaderComponent={
         header || isStale ? (
           <View style={styles.header}>

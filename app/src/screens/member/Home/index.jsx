@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { formatDate, MINUTE_MS } from '@store-staff/core/dates';
 import { t } from '@store-staff/core/language';
 import { useEffect } from 'react';
@@ -19,11 +18,11 @@ import Totals from './Totals';
 
 const Home = () => {
   const store = useStore();
-  // Colleagues pay out too, and the day ends, while the phone lies on the counter.
-  const query = useHome({ refetchInterval: useIsFocused() && MINUTE_MS });
+  const query = useHome();
   const { hasEnded: hasDayEnded } = useLastHeardDay();
   const { data: home, refetch } = query;
-  useRefetchOnFocus(query);
+  // Colleagues pay out too, and the day ends, while the phone lies on the counter.
+  useRefetchOnFocus(query, { everyMs: MINUTE_MS });
   useEffect(() => {
     if (hasDayEnded) refetch({ cancelRefetch: false });
   }, [hasDayEnded, refetch]);
