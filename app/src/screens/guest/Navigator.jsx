@@ -1,23 +1,18 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { followingLanguage } from '@/hooks/language';
+import { createElement } from 'react';
 import { useSessionStore } from '@/session/store';
-import AcceptInvite from './AcceptInvite';
-import ForgotPassword from './ForgotPassword';
-import ResetPassword from './ResetPassword';
-import ServerAddress from './ServerAddress';
-import SetUp from './SetUp';
+import { lazyScreen } from '../lazyScreen';
 import { TypedEmailProvider } from './shared/typedEmail';
-import SignIn from './SignIn';
 
 const Stack = createNativeStackNavigator();
 
 const screens = {
-  SignIn: followingLanguage(SignIn),
-  SetUp: followingLanguage(SetUp),
-  AcceptInvite: followingLanguage(AcceptInvite),
-  ForgotPassword: followingLanguage(ForgotPassword),
-  ResetPassword: followingLanguage(ResetPassword),
-  ServerAddress: followingLanguage(ServerAddress),
+  SignIn: lazyScreen(() => require('./SignIn')),
+  SetUp: lazyScreen(() => require('./SetUp')),
+  AcceptInvite: lazyScreen(() => require('./AcceptInvite')),
+  ForgotPassword: lazyScreen(() => require('./ForgotPassword')),
+  ResetPassword: lazyScreen(() => require('./ResetPassword')),
+  ServerAddress: lazyScreen(() => require('./ServerAddress')),
 };
 
 /**
@@ -37,7 +32,7 @@ export const guestLinks = {
 
 // Asking in a screen's place keeps the link that opened it.
 const WithServer = ({ navigation, children }) =>
-  useSessionStore((state) => state.serverUrl) ? children : <screens.ServerAddress navigation={navigation} />;
+  useSessionStore((state) => state.serverUrl) ? children : createElement(screens.ServerAddress(), { navigation });
 
 // A link with another code opens a fresh form.
 const codeOf = ({ params }) => params?.code;
@@ -48,12 +43,12 @@ const GuestNavigator = () => (
     layout={({ children }) => <TypedEmailProvider>{children}</TypedEmailProvider>}
     screenLayout={({ navigation, children }) => <WithServer navigation={navigation}>{children}</WithServer>}
   >
-    <Stack.Screen name="SignIn" component={screens.SignIn} />
-    <Stack.Screen name="SetUp" component={screens.SetUp} getId={codeOf} />
-    <Stack.Screen name="AcceptInvite" component={screens.AcceptInvite} getId={codeOf} />
-    <Stack.Screen name="ForgotPassword" component={screens.ForgotPassword} />
-    <Stack.Screen name="ResetPassword" component={screens.ResetPassword} getId={codeOf} />
-    <Stack.Screen name="ServerAddress" component={screens.ServerAddress} />
+    <Stack.Screen name="SignIn" getComponent={screens.SignIn} />
+    <Stack.Screen name="SetUp" getComponent={screens.SetUp} getId={codeOf} />
+    <Stack.Screen name="AcceptInvite" getComponent={screens.AcceptInvite} getId={codeOf} />
+    <Stack.Screen name="ForgotPassword" getComponent={screens.ForgotPassword} />
+    <Stack.Screen name="ResetPassword" getComponent={screens.ResetPassword} getId={codeOf} />
+    <Stack.Screen name="ServerAddress" getComponent={screens.ServerAddress} />
   </Stack.Navigator>
 );
 

@@ -6,6 +6,7 @@ import TabBar from '@/components/molecules/TabBar/TabBar';
 import AttemptWatcher from '@/features/payout/AttemptWatcher';
 import { followingLanguage, useLanguage } from '@/hooks/language';
 import { useIsManager, useSessionStore, useStore } from '@/session/store';
+import { lazyScreen } from '../lazyScreen';
 import AccessDenied from './AccessDenied';
 import NoStore from './NoStore';
 import { returningTo, routes } from './routes';
@@ -59,15 +60,12 @@ const Frame = ({ row, navigation, children }) => {
   );
 };
 
-const loaded = {};
-const componentOf = ({ name, load }) => (loaded[name] ??= followingLanguage(load().default));
-
 const screensOf = ({ Screen }, rows) =>
   rows.map((row) => (
     <Screen
       key={row.name}
       name={row.name}
-      getComponent={() => componentOf(row)}
+      getComponent={lazyScreen(row.load)}
       layout={({ navigation, children }) => (
         <Frame row={row} navigation={navigation}>
           {children}
@@ -75,6 +73,10 @@ const screensOf = ({ Screen }, rows) =>
       )}
     />
   ));
+
+const tabScreens = screensOf(Tab, tabs);
+const pushedScreens = screensOf(Stack, pushed);
+const storelessScreens = screensOf(Stack, storeless);
 
 const renderTabBar = ({ state, navigation }) => (
   <TabBar
@@ -100,7 +102,7 @@ const Tabs = () => {
   return (
     <>
       <Tab.Navigator screenOptions={NO_HEADER} tabBar={renderTabBar}>
-        {screensOf(Tab, tabs)}
+        {tabScreens}
       </Tab.Navigator>
       <AttemptWatcher />
     </>
@@ -111,12 +113,12 @@ const MemberNavigator = () =>
   useStore() ? (
     <Stack.Navigator screenOptions={NO_HEADER}>
       <Stack.Screen name="Tabs" component={Tabs} />
-      {screensOf(Stack, pushed)}
+      {pushedScreens}
     </Stack.Navigator>
   ) : (
     <Stack.Navigator screenOptions={NO_HEADER}>
       <Stack.Screen name="NoStore" component={NoStoreScreen} />
-      {screensOf(Stack, storeless)}
+      {storelessScreens}
     </Stack.Navigator>
   );
 
