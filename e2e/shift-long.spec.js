@@ -10,7 +10,11 @@ const readAll = (machines) => machines.map((machine) => readingOf(machine, [100,
 const expectFewDrawn = ({ page }, most = MOST_CARDS_DRAWN) =>
   expect.poll(() => page.getByRole('group').count()).toBeLessThanOrEqual(most);
 
-test('of 1,000 machines few are drawn, and Submit finds the one that lacks a reading', async ({ phone, manager, staff }) => {
+test('of 1,000 machines few are drawn, and Submit finds the one that lacks a reading', async ({
+  phone,
+  manager,
+  staff,
+}) => {
   const machines = await manager.addMachines(1000);
   await staff.put(OWN_REPORT, { startCents: 0, readings: readAll(machines.toSpliced(899, 1)) });
   await phone.open(staff, '/shift');
@@ -52,7 +56,10 @@ test('Tab goes through every machine in order, down and up', async ({ phone, man
 });
 
 test('a manager scrolls to the last of someone’s many readings', async ({ phone, manager, staff }) => {
-  await staff.post(`${OWN_REPORT}/submit`, { startCents: 0, readings: readAll(await manager.addMachines(60)) });
+  await staff.post(`${OWN_REPORT}/submit`, {
+    startCents: 0,
+    readings: readAll(await manager.addMachines(60)),
+  });
   await phone.open(manager, `/days/${TODAY}/shifts/${staff.id}`);
   const shift = new ShiftReportScreen(phone.page);
 

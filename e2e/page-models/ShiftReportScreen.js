@@ -39,7 +39,8 @@ export class ShiftReportScreen extends AppScreen {
   /** Only the cards near the screen are drawn, so this goes down the list until it comes to that one. */
   async scrollToMachine(label) {
     const lastDrawn = this.page.getByRole('group').last();
-    while ((await this.machine(label).count()) === 0) await lastDrawn.evaluate((card) => card.scrollIntoView());
+    while ((await this.machine(label).count()) === 0)
+      await lastDrawn.evaluate((card) => card.scrollIntoView());
     await this.machine(label).scrollIntoViewIfNeeded();
   }
 

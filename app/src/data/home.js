@@ -51,14 +51,19 @@ const watchClock = (notify) => {
   };
 };
 
-const dateOf = (home) => home.businessDate;
+const watchReplies = (notify) =>
+  queryClient.getQueryCache().subscribe(({ type }) => type === 'updated' && notify());
 
-/** The `date` that Home last gave, and whether the time that it had left has gone by. It asks the server nothing. */
+/**
+ * The `date` that Home last gave, and whether the time that it had left has gone by. It asks the server nothing.
+ * It is no `useQuery`, which would draw its screen twice whenever that opens by asking for Home.
+ */
 export const useLastHeardDay = () => {
   const api = useStoreApi();
-  const { data: date } = useHome({ enabled: false, select: dateOf });
+  const heard = () => queryClient.getQueryState(api.key('home')) ?? {};
+  const date = useSyncExternalStore(watchReplies, () => heard().data?.businessDate);
   const hasEnded = useSyncExternalStore(watchClock, () => {
-    const { data: home, dataUpdatedAt } = queryClient.getQueryState(api.key('home')) ?? {};
+    const { data: home, dataUpdatedAt } = heard();
     return Date.now() - dataUpdatedAt >= home?.minutesLeftToday * MINUTE_MS;
   });
   return { date, hasEnded };

@@ -47,8 +47,16 @@ const ConflictDialog = ({ draft, machines, onClose }) => {
             <Text variant="strong" tone="title">
               {label}
             </Text>
-            {option('mine', t('This phone: {value}', { value: fieldValueLabel(conflict.name, conflict.value, conflict.text) }))}
-            {option('theirs', t('Other phone: {value}', { value: fieldValueLabel(conflict.name, conflict.theirs) }))}
+            {option(
+              'mine',
+              t('This phone: {value}', {
+                value: fieldValueLabel(conflict.name, conflict.value, conflict.text),
+              }),
+            )}
+            {option(
+              'theirs',
+              t('Other phone: {value}', { value: fieldValueLabel(conflict.name, conflict.theirs) }),
+            )}
           </View>
         );
       })}

@@ -24,7 +24,13 @@ const NextBar = ({ draft, chain, middle, children }) => {
           <Button variant="link" label={t('Done')} onPress={chain.stopTyping} />
           <View style={styles.nextBarMiddle}>{middle}</View>
           <IconButton icon="chevron-back" label={t('Previous field')} onPress={chain.previous} />
-          <Button compact label={t('Next')} aria-label={t('Next field')} onPress={chain.next} style={styles.next} />
+          <Button
+            compact
+            label={t('Next')}
+            aria-label={t('Next field')}
+            onPress={chain.next}
+            style={styles.next}
+          />
         </View>
       )}
       {(IS_WEB || !isTyping) && children}

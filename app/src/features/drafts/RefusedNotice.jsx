@@ -25,7 +25,11 @@ const RefusedNotice = ({ draft, machines, children }) => {
   const entries = unsyncedOf(state.draft);
 
   return (
-    <Notice tone="bad" title={t('Not accepted: {message}', { message: refusalOf(state.draft)?.message })} message={message}>
+    <Notice
+      tone="bad"
+      title={t('Not accepted: {message}', { message: refusalOf(state.draft)?.message })}
+      message={message}
+    >
       <View role="list" aria-label={t('Kept on this phone')} style={styles.refused}>
         {entries.slice(0, showsAll ? undefined : SHOWN_AT_FIRST).map(({ name, text, value }) => (
           <Line
@@ -38,7 +42,11 @@ const RefusedNotice = ({ draft, machines, children }) => {
       </View>
       <Row wrap between>
         {!showsAll && entries.length > SHOWN_AT_FIRST && (
-          <Button variant="link" label={t('Show all {count}', { count: entries.length })} onPress={() => setShowsAll(true)} />
+          <Button
+            variant="link"
+            label={t('Show all {count}', { count: entries.length })}
+            onPress={() => setShowsAll(true)}
+          />
         )}
         {!isClosed(state.draft) && children}
         {!isClosed(state.draft) && (
@@ -50,7 +58,9 @@ const RefusedNotice = ({ draft, machines, children }) => {
       <Dialog
         visible={isAsking}
         title={t('Discard what you typed?')}
-        message={t('{count, plural, one {# field} other {# fields}} on this phone will be gone for good.', { count: entries.length })}
+        message={t('{count, plural, one {# field} other {# fields}} on this phone will be gone for good.', {
+          count: entries.length,
+        })}
         confirm={{ label: t('Discard'), variant: 'danger', onPress: () => draft.discard() }}
         closeLabel={t('Keep')}
         onClose={() => setAsking(false)}

@@ -22,7 +22,8 @@ const createFieldChain = (viewport) => {
   const reveal = (name) =>
     viewport.measure(inputs.get(name), (top, height) => {
       const view = viewport.store.getState();
-      const isClear = top - CLEAR_ABOVE_DP >= view.top && top + height + CLEAR_BELOW_DP <= view.top + view.height;
+      const isClear =
+        top - CLEAR_ABOVE_DP >= view.top && top + height + CLEAR_BELOW_DP <= view.top + view.height;
       const above = Math.min(CLEAR_ABOVE_DP, (view.height - height) / 2);
       if (!isClear) viewport.scrollTo(Math.max(0, top - above));
     });

@@ -12,9 +12,13 @@ const AfterDayEnd = ({ report }) => {
     <Notice
       icon="moon-outline"
       title={
-        dayEndsAtHour === 0 ? t('{amount} was paid after midnight', { amount }) : t('{amount} was paid after the day ended', { amount })
+        dayEndsAtHour === 0
+          ? t('{amount} was paid after midnight', { amount })
+          : t('{amount} was paid after the day ended', { amount })
       }
-      message={t('It counts on {date}, so it is not in this Payout.', { date: formatDate(addDays(report.businessDate, 1)) })}
+      message={t('It counts on {date}, so it is not in this Payout.', {
+        date: formatDate(addDays(report.businessDate, 1)),
+      })}
     />
   );
 };

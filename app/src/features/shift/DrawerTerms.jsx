@@ -18,12 +18,15 @@ const describeMachineCash = ({ machineCashInDrawer, cashoutsPayMachineOut }) => 
 const possibleCauses = (cashouts, paidAfterCountCents) => {
   const { pendingCents, rejectedCents, reversedCents } = unpaidOf(cashouts);
   const causes = [
-    paidAfterCountCents > 0 && t('{amount} was saved after the count.', { amount: formatMoney(paidAfterCountCents) }),
+    paidAfterCountCents > 0 &&
+      t('{amount} was saved after the count.', { amount: formatMoney(paidAfterCountCents) }),
     pendingCents > 0 && t('{amount} is pending.', { amount: formatMoney(pendingCents) }),
     rejectedCents > 0 && t('{amount} was rejected.', { amount: formatMoney(rejectedCents) }),
     reversedCents > 0 && t('{amount} was reversed.', { amount: formatMoney(reversedCents) }),
   ].filter(Boolean);
-  return causes.length > 0 ? [t('Cashouts outside Expected may be the cause.'), ...causes].join(' ') : undefined;
+  return causes.length > 0
+    ? [t('Cashouts outside Expected may be the cause.'), ...causes].join(' ')
+    : undefined;
 };
 
 export const DrawerVerdict = ({ figures: { overShortCents, paidAfterCountCents }, settings, cashouts }) => {

@@ -7,8 +7,9 @@ export const negativeFinalOf = ({ cashoutsPayMachineOut }) =>
   cashoutsPayMachineOut
     ? {
         title: t('Negative: OUT is subtracted twice'),
-        message:
-          t('Cashouts are the machines’ OUT in this store, and Final subtracts both. It need not mean that cash is missing.'),
+        message: t(
+          'Cashouts are the machines’ OUT in this store, and Final subtracts both. It need not mean that cash is missing.',
+        ),
       }
     : { title: t('Final is negative'), message: t('More went out than Start, Extra and IN together.') };
 
@@ -20,7 +21,11 @@ const FinalTerms = ({ figures, settings }) => (
     <Line label={t('Machines OUT')} sign="-" cents={figures.totalOutCents} />
     <Line
       label={t('Payout')}
-      hint={figures.bonusCents ? t('With {amount} of Bonus', { amount: formatMoney(figures.bonusCents) }) : undefined}
+      hint={
+        figures.bonusCents
+          ? t('With {amount} of Bonus', { amount: formatMoney(figures.bonusCents) })
+          : undefined
+      }
       sign="-"
       cents={figures.payoutCents}
     />

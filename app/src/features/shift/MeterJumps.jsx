@@ -17,7 +17,10 @@ const describeJump = ({ machineId, figure, cents, staffId, staffName, businessDa
       : t('{meter}: {amount} is counted twice.', { meter, amount: formatMoney(-cents) });
   const isOwn = staffId === report.staffId && businessDate === report.businessDate;
   if (isOwn) return jump;
-  return [jump, t('See {staffName}’s Before on {date}.', { staffName, date: formatDate(businessDate, 'short') })].join(' ');
+  return [
+    jump,
+    t('See {staffName}’s Before on {date}.', { staffName, date: formatDate(businessDate, 'short') }),
+  ].join(' ');
 };
 
 /** The Befores that continue no Now, in `report` or because of it. */
@@ -31,7 +34,10 @@ const MeterJumps = ({ jumps = [], report }) => {
       icon="speedometer-outline"
       title={t('Before differs from the last reading')}
       action={
-        shown.length < jumps.length && { label: t('Show all {count}', { count: jumps.length }), onPress: () => setShowsAll(true) }
+        shown.length < jumps.length && {
+          label: t('Show all {count}', { count: jumps.length }),
+          onPress: () => setShowsAll(true),
+        }
       }
     >
       {shown.map((jump, index) => (

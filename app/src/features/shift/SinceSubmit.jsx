@@ -10,8 +10,14 @@ const SinceSubmit = ({ report }) =>
       icon="swap-vertical"
       title={t('Cashouts changed since it was submitted')}
       message={[
-        t('Payout was {before}, now {after}', { before: formatMoney(report.payoutAtSubmitCents), after: formatMoney(report.payoutCents) }),
-        t('Final was {before}, now {after}', { before: formatMoney(report.finalAtSubmitCents), after: formatMoney(report.finalCents) }),
+        t('Payout was {before}, now {after}', {
+          before: formatMoney(report.payoutAtSubmitCents),
+          after: formatMoney(report.payoutCents),
+        }),
+        t('Final was {before}, now {after}', {
+          before: formatMoney(report.finalAtSubmitCents),
+          after: formatMoney(report.finalCents),
+        }),
       ].join('\n')}
     />
   ) : null;

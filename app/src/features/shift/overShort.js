@@ -8,6 +8,9 @@ export const overShortLook = (cents, settings) => {
   return {
     tone: isDrawerOff(cents, settings) ? 'bad' : 'neutral',
     icon: cents > 0 ? 'arrow-up-circle-outline' : 'arrow-down-circle-outline',
-    label: cents > 0 ? t('{amount} over', { amount: formatMoney(cents) }) : t('{amount} short', { amount: formatMoney(-cents) }),
+    label:
+      cents > 0
+        ? t('{amount} over', { amount: formatMoney(cents) })
+        : t('{amount} short', { amount: formatMoney(-cents) }),
   };
 };

@@ -32,7 +32,9 @@ export const guestLinks = {
 
 // Asking in a screen's place keeps the link that opened it.
 const WithServer = ({ navigation, children }) =>
-  useSessionStore((state) => state.serverUrl) ? children : createElement(screens.ServerAddress(), { navigation });
+  useSessionStore((state) => state.serverUrl)
+    ? children
+    : createElement(screens.ServerAddress(), { navigation });
 
 // A link with another code opens a fresh form.
 const codeOf = ({ params }) => params?.code;

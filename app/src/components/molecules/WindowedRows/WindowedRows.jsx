@@ -1,11 +1,14 @@
 import { startTransition, useEffect, useRef, useState } from 'react';
 import { Dimensions, View } from 'react-native';
+import { memoPerLanguage } from '@/hooks/language';
 import { edgesOf, partsOf, rowsBetween } from './rows';
 import { styles } from './styles';
 
 const MARGIN_DP = 250;
 // Until the list is measured. The header and whatever lies above the list take the rest.
 const SHARE_OF_WINDOW = 0.8;
+
+const Row = memoPerLanguage(({ item, renderItem }) => renderItem(item));
 
 /**
  * A long list inside a scrolling Screen, of which only the rows near the `viewport` and near `keptIndex` are drawn.
@@ -43,7 +46,7 @@ const WindowedRows = ({ viewport, items, keyOf, renderItem, rowHeight, keptIndex
     };
     return (
       <View key={keyOf(item)} onLayout={noteHeight}>
-        {renderItem(item)}
+        <Row item={item} renderItem={renderItem} />
       </View>
     );
   };

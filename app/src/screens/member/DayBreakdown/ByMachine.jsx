@@ -20,12 +20,9 @@ const ByMachine = ({ report: { machines, totalInCents, totalOutCents }, viewport
         keyOf={({ machineId }) => machineId}
         rowHeight={USUAL_ROW_DP}
         renderItem={(machine) => (
-        <NetRow
-          label={machineLabel(machine)}
-          inCents={machine.inCents}
-          outCents={machine.outCents}
-        />
-      )} />
+          <NetRow label={machineLabel(machine)} inCents={machine.inCents} outCents={machine.outCents} />
+        )}
+      />
     </SectionCard>
   );
 

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { formatRelativeDate } from '@store-staff/core/dates';
 import { msg, t, translated } from '@store-staff/core/language';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import Pill from '@/components/atoms/Pill/Pill';
 import Text from '@/components/atoms/Text/Text';
 import ListCard from '@/components/molecules/ListCard/ListCard';
@@ -55,11 +55,12 @@ const ShiftCard = ({ date, today, shift }) => {
   const lastKnownMachines = useLastKnownMachines(date);
   const machines = report?.machines ?? lastKnownMachines;
   const settings = useSettings();
+  const sheet = useMemo(() => ({ machines: machines ?? [], settings }), [machines, settings]);
   const local = useDraftState(useDraft(SHIFT_REPORT, date, report), (state) => ({
     isKnown: state.draft.version !== null || !isSynced(state.draft),
     lookName: refusalOf(state.draft) ? 'refused' : lookNameOf(state),
     isBlank: isBlank(state.draft),
-    ...progressOf(state.draft, { machines: machines ?? [], settings }),
+    ...progressOf(state.draft, sheet),
   }));
   const isRefused = local.lookName === 'refused';
   const isTyped = local.isKnown && machines && (!shift || OPEN_STATUSES.includes(shift.status));

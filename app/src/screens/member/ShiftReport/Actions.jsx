@@ -27,7 +27,8 @@ const Actions = ({ draft, onSubmit }) => {
     save.mutate(undefined, {
       onSuccess: (state) => SAVED[state] && showToast(SAVED[state]),
       onError: ({ message }) =>
-        isSynced(draft.getState().draft) && showToast(t('{message}. Nothing is waiting to sync', { message }), 'info'),
+        isSynced(draft.getState().draft) &&
+        showToast(t('{message}. Nothing is waiting to sync', { message }), 'info'),
     });
 
   return (

@@ -92,7 +92,11 @@ const CashCounter = ({ draft, onClose }) => {
     <Dialog
       title={t('How many of each?')}
       error={problem}
-      confirm={{ label: t('Use {amount}', { amount: formatMoney(totalCents) }), disabled: Boolean(problem), onPress: finish }}
+      confirm={{
+        label: t('Use {amount}', { amount: formatMoney(totalCents) }),
+        disabled: Boolean(problem),
+        onPress: finish,
+      }}
       closeLabel={t('Later')}
       onClose={onClose}
     >

@@ -16,7 +16,8 @@ const Outcome = ({ draft, sheet, report }) => {
   const figures = useFigures(draft, sheet, report);
   if (!report) return <FieldMessage hint={t('Over or short shows once your cashouts have loaded.')} />;
   if (report.status === 'locked' && !report.submittedAt) return null;
-  if (figures.overShortCents === null) return <FieldMessage hint={t('Over or short shows once Start, every machine and Counted are in.')} />;
+  if (figures.overShortCents === null)
+    return <FieldMessage hint={t('Over or short shows once Start, every machine and Counted are in.')} />;
   return (
     <>
       <DrawerVerdict figures={figures} settings={sheet.settings} cashouts={report.cashouts} />

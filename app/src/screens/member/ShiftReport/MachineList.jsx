@@ -54,7 +54,12 @@ const Cards = ({ draft, chain, sheet: { machines, settings }, showsMissing }) =>
 const MachineList = ({ showsMissing, ...form }) => {
   const { machines, settings } = form.sheet;
   if (machines.length === 0) {
-    return <Notice title={t('No machines to read')} message={t('A manager adds the store’s machines under Manage.')} />;
+    return (
+      <Notice
+        title={t('No machines to read')}
+        message={t('A manager adds the store’s machines under Manage.')}
+      />
+    );
   }
   return (
     <>

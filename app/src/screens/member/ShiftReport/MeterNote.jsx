@@ -47,7 +47,10 @@ const MeterNote = ({ isReadOnly, onReset, ...card }) => {
   if (noActivity) {
     const undo = { label: t('Undo'), 'aria-label': t('Undo No activity on {label}', { label }) };
     return (
-      <CardNote text={t('No activity: Now stays equal to Before')} action={clearing([names.noActivity], undo)} />
+      <CardNote
+        text={t('No activity: Now stays equal to Before')}
+        action={clearing([names.noActivity], undo)}
+      />
     );
   }
 
@@ -56,7 +59,11 @@ const MeterNote = ({ isReadOnly, onReset, ...card }) => {
     const use = { label: t('Use it'), 'aria-label': t('Use it as Before on {label}', { label }) };
     return (
       <CardNote
-        text={t('{staffName}’s reading of {date} ends on {totals}', { staffName: lastReading.staffName, date, totals: departed })}
+        text={t('{staffName}’s reading of {date} ends on {totals}', {
+          staffName: lastReading.staffName,
+          date,
+          totals: departed,
+        })}
         action={clearing(names.metersBefore, use)}
       />
     );
@@ -68,7 +75,11 @@ const MeterNote = ({ isReadOnly, onReset, ...card }) => {
     <CardNote
       text={lastReading && isCorrected ? t('Before is as typed') : source}
       action={
-        isCurrent && { label: t('Meter reset'), 'aria-label': t('Meter reset on {label}', { label }), onPress: onReset }
+        isCurrent && {
+          label: t('Meter reset'),
+          'aria-label': t('Meter reset on {label}', { label }),
+          onPress: onReset,
+        }
       }
     />
   );

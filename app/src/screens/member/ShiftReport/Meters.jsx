@@ -14,13 +14,19 @@ import ResetDialog from './ResetDialog';
 import { styles } from './styles';
 import { useMachineEntry } from './useMachineEntry';
 
-const describeBack = (name) => t('{figure}: Now is below Before', { figure: figureLabels[splitField(name).figure] });
+const describeBack = (name) =>
+  t('{figure}: Now is below Before', { figure: figureLabels[splitField(name).figure] });
 
 const WaysOut = ({ chain, machine, now, onReset }) => {
   const before = fieldsOfMachine(machine.id).metersBefore[splitField(now).figure];
   return (
     <Row wrap>
-      <Button variant="soft" label={t('Correct Now')} onPress={() => chain.focus(now)} style={styles.wayOut} />
+      <Button
+        variant="soft"
+        label={t('Correct Now')}
+        onPress={() => chain.focus(now)}
+        style={styles.wayOut}
+      />
       <Button
         variant="soft"
         label={t('Correct Before')}

@@ -26,12 +26,18 @@ const MyFigures = ({ draft, chain, report, showsMissing }) => {
       <FieldMessage error={lacksStart && startRequired()} />
       {lastCount ? (
         <FieldMessage
-          hint={t('Last count: {amount}, by {staffName} for {date}.', { amount: formatMoney(lastCount.countedCents), staffName: lastCount.staffName, date: formatDate(lastCount.businessDate, 'short') })}
+          hint={t('Last count: {amount}, by {staffName} for {date}.', {
+            amount: formatMoney(lastCount.countedCents),
+            staffName: lastCount.staffName,
+            date: formatDate(lastCount.businessDate, 'short'),
+          })}
         />
       ) : null}
       {report && (
         <FieldMessage
-          hint={t('Bonus is added to Payout, which already holds {amount} in bonus cashouts.', { amount: formatMoney(report.cashouts.byType.bonus) })}
+          hint={t('Bonus is added to Payout, which already holds {amount} in bonus cashouts.', {
+            amount: formatMoney(report.cashouts.byType.bonus),
+          })}
         />
       )}
     </SectionCard>

@@ -10,7 +10,9 @@ const NoReport = ({ paidCents, onPickDate }) => (
     title={t('No report')}
     message={
       paidCents > 0
-        ? t('This day is locked, and you filed no report for it. Your {amount} in cashouts is on record.', { amount: formatMoney(paidCents) })
+        ? t('This day is locked, and you filed no report for it. Your {amount} in cashouts is on record.', {
+            amount: formatMoney(paidCents),
+          })
         : t('This day is locked, and you filed no report for it.')
     }
     action={{ label: t('action|Choose a date'), variant: 'outline', onPress: onPickDate }}

@@ -18,7 +18,8 @@ const wordProblems = (draft, sheet) => {
     back.length === 1 && t('Now is below Before on {label}', { label: back[0].machine.label }),
     back.length > 1 && t('Now is below Before on {count} machines', { count: back.length }),
     sheet.settings.countsDrawer && isBlank('countedCents') && t('Counted is blank'),
-    unreadableCount > 0 && t('{count, plural, one {# field} other {# fields}} to correct', { count: unreadableCount }),
+    unreadableCount > 0 &&
+      t('{count, plural, one {# field} other {# fields}} to correct', { count: unreadableCount }),
     conflictsOf(draft).length > 0 && t('Choose between the two phones’ figures'),
   ]
     .filter(Boolean)

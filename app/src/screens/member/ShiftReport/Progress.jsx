@@ -18,7 +18,10 @@ const Progress = ({ draft, chain, sheet }) => {
       variant="link"
       icon="arrow-down-circle-outline"
       label={label}
-      aria-label={t('{read} of {count} machines read. Go to the next gap', { read: machinesRead, count: machineCount })}
+      aria-label={t('{read} of {count} machines read. Go to the next gap', {
+        read: machinesRead,
+        count: machineCount,
+      })}
       onPress={jump}
     />
   );

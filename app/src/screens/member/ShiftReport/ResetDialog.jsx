@@ -26,11 +26,19 @@ const ResetDialog = ({ draft, machine, onClose }) => {
   return (
     <Dialog
       title={t('Meter reset or replaced')}
-      message={t('{label} will take the totals that it shows now, and the amounts for this shift.', { label: machine.label })}
+      message={t('{label} will take the totals that it shows now, and the amounts for this shift.', {
+        label: machine.label,
+      })}
       confirm={{ label: t('Continue'), onPress: submit }}
       onClose={onClose}
     >
-      <FormField control={control} name="reason" label={t('What happened?')} autoFocus onSubmitEditing={submit} />
+      <FormField
+        control={control}
+        name="reason"
+        label={t('What happened?')}
+        autoFocus
+        onSubmitEditing={submit}
+      />
     </Dialog>
   );
 };

@@ -26,14 +26,18 @@ const Review = ({ draft, sheet, report, jumps }) => {
         <>
           <DrawerVerdict figures={figures} settings={settings} cashouts={report.cashouts} />
           <DrawerTerms figures={figures} settings={settings} />
-          <Text variant="label" tone="muted" style={styles.reviewPart}>{t('How Final adds up')}</Text>
+          <Text variant="label" tone="muted" style={styles.reviewPart}>
+            {t('How Final adds up')}
+          </Text>
         </>
       )}
       <FinalTerms figures={figures} settings={settings} />
       {pendingCents > 0 && (
         <Notice
           tone="waiting"
-          message={t('{amount} is pending. Payout follows if it is approved.', { amount: formatMoney(pendingCents) })}
+          message={t('{amount} is pending. Payout follows if it is approved.', {
+            amount: formatMoney(pendingCents),
+          })}
         />
       )}
       {note ? <Text tone="muted">{t('Note: {note}', { note })}</Text> : null}

@@ -114,7 +114,11 @@ test('a keystroke redraws only its own machine and the totals', async () => {
 });
 
 test('a long report draws a far machine only when the focus goes there', async () => {
-  const machines = Array.from({ length: 100 }, (_, index) => ({ id: `m${index + 1}`, label: `Machine ${index + 1}`, active: true }));
+  const machines = Array.from({ length: 100 }, (_, index) => ({
+    id: `m${index + 1}`,
+    label: `Machine ${index + 1}`,
+    active: true,
+  }));
   await openReport({ machines });
   expect(screen.queryByLabelText('Machine 100 OUT 2')).toBeNull();
 

@@ -57,7 +57,9 @@ const SubmitDialog = ({ draft, sheet, report, onClose }) => {
     return (
       <Dialog
         title={t('Already submitted')}
-        error={t('Another phone submitted this report first, with other figures. Those are the ones that count.')}
+        error={t(
+          'Another phone submitted this report first, with other figures. Those are the ones that count.',
+        )}
         onClose={onClose}
       />
     );
@@ -83,7 +85,10 @@ const SubmitDialog = ({ draft, sheet, report, onClose }) => {
   return (
     <Dialog
       title={t('Submit for {date}?', { date: formatDate(draft.date, 'long') })}
-      message={t('{count, plural, one {# machine} other {# machines}} read. After this, only a manager can reopen it.', { count: body.readings.length })}
+      message={t(
+        '{count, plural, one {# machine} other {# machines}} read. After this, only a manager can reopen it.',
+        { count: body.readings.length },
+      )}
       error={
         check.data
           ? submit.error && describeFailure(submit.error)
@@ -97,7 +102,11 @@ const SubmitDialog = ({ draft, sheet, report, onClose }) => {
       {report ? (
         <Review draft={draft} sheet={sheet} report={report} jumps={check.data?.jumps} />
       ) : (
-        <Notice tone="waiting" title={t('No connection')} message={t('Submit needs one. Your figures are kept.')} />
+        <Notice
+          tone="waiting"
+          title={t('No connection')}
+          message={t('Submit needs one. Your figures are kept.')}
+        />
       )}
     </Dialog>
   );

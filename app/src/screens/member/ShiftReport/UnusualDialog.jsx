@@ -27,7 +27,9 @@ const UnusualDialog = ({ readings, entries, onCorrect, onConfirm }) => {
       message={
         areMeters
           ? t('Now less Before is far more than one shift usually brings. Check both against the machine.')
-          : t('It is far more than one shift usually brings. Enter only what went in or out during your shift.')
+          : t(
+              'It is far more than one shift usually brings. Enter only what went in or out during your shift.',
+            )
       }
       confirm={{ label: t('No, it is right'), variant: 'outline', onPress: onConfirm }}
       closeLabel={t('Correct it')}
@@ -37,7 +39,11 @@ const UnusualDialog = ({ readings, entries, onCorrect, onConfirm }) => {
         <Line
           key={unusual.machineId + unusual.side}
           label={`${entryOf(unusual).machine.label} ${SIDES[unusual.side].label}`}
-          hint={unusual.usualCents === null ? undefined : t('Usually about {amount}', { amount: formatMoney(unusual.usualCents) })}
+          hint={
+            unusual.usualCents === null
+              ? undefined
+              : t('Usually about {amount}', { amount: formatMoney(unusual.usualCents) })
+          }
           tone="waiting"
           cents={unusual.cents}
         />

@@ -1,11 +1,10 @@
 import { findingsOfReport } from '@store-staff/core/findings';
 import ReportFindings from '@/features/day/ReportFindings';
-import { useOpenDay } from '@/features/day/useOpenDay';
 import Readings from './Readings';
 
 /** The report's findings. Opened for one machine, it shows that one's, with a reading that may lie far below. */
-const Evidence = ({ report, machineId, viewport }) => {
-  const findings = findingsOfReport(useOpenDay(report.businessDate).data?.findings ?? [], report.staffId);
+const Evidence = ({ report, day, machineId, viewport }) => {
+  const findings = findingsOfReport(day?.findings ?? [], report.staffId);
   const isOfMachine = (record) => record.machineId === machineId;
   const readings = report.readings.filter(isOfMachine);
   if (readings.length === 0) return <ReportFindings findings={findings} />;

@@ -8,6 +8,7 @@ import Screen from '@/components/molecules/Screen/Screen';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
 import { useStaffShift } from '@/data/shifts';
 import ReopenDialog from '@/features/day/ReopenDialog';
+import { useOpenDay } from '@/features/day/useOpenDay';
 import { describeCashCount } from '@/features/drafts/wording';
 import AfterDayEnd from '@/features/shift/AfterDayEnd';
 import DrawerTerms, { DrawerVerdict } from '@/features/shift/DrawerTerms';
@@ -43,6 +44,7 @@ const Standing = ({ report }) => {
 const StaffShift = ({ navigation, route }) => {
   const { date, staffId, machineId } = route.params;
   const query = useStaffShift(date, staffId);
+  const { data: day } = useOpenDay(date);
   const [isReopening, setReopening] = useState(false);
   const viewport = useViewport();
   const loaded = query.data;
@@ -80,7 +82,9 @@ const StaffShift = ({ navigation, route }) => {
             <SinceSubmit report={report} />
             <AfterDayEnd report={report} />
             <MeterJumps jumps={report.jumps} report={report} />
-            {report.submittedAt && <Evidence report={report} machineId={machineId} viewport={viewport} />}
+            {report.submittedAt && (
+              <Evidence report={report} day={day} machineId={machineId} viewport={viewport} />
+            )}
             <NoteCard report={report} />
             {report.submittedAt && report.settings.countsDrawer && (
               <SectionCard title="Drawer" testID="drawer">
