@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { cashoutStatusLabels } from '@store-staff/core/messages';
 
 export const TYPE_ICONS = {
@@ -16,10 +17,15 @@ const STATUS_LOOKS = {
 /** The props of a cashout's status pill. */
 export const statusPill = ({ status, decision }) => ({
   ...STATUS_LOOKS[status],
-  label: decision === 'reversed' ? 'Reversed' : cashoutStatusLabels[status],
+  label: decision === 'reversed' ? t('Reversed') : cashoutStatusLabels[status],
 });
 
-const DECISION_WORDS = { approved: 'Approved', rejected: 'Rejected', reversed: 'Reversed' };
+const DECISIONS = {
+  approved: (name, time) => t('Approved by {name} at {time}', { name, time }),
+  selfApproved: (name, time) => t('Self-approved by {name} at {time}', { name, time }),
+  rejected: (name, time) => t('Rejected by {name} at {time}', { name, time }),
+  reversed: (name, time) => t('Reversed by {name} at {time}', { name, time }),
+};
 
 /** `Reversed by Maria at 6:50 PM: Wrong customer`, or null while nobody has decided anything. */
 export const describeDecision = ({
@@ -30,6 +36,6 @@ export const describeDecision = ({
   decisionReason,
 }) => {
   if (!decision) return null;
-  const who = `${selfApproved ? 'Self-approved' : DECISION_WORDS[decision]} by ${decidedByName}`;
-  return `${who} at ${decidedAtLabel}${decisionReason ? `: ${decisionReason}` : ''}`;
+  const decided = DECISIONS[selfApproved ? 'selfApproved' : decision](decidedByName, decidedAtLabel);
+  return decisionReason ? `${decided}: ${decisionReason}` : decided;
 };

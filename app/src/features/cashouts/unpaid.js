@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { formatMoney } from '@store-staff/core/money';
 
 /** What stands outside a total of cashouts. The server's `rejectedCents` holds the reversed ones too. */
@@ -11,9 +12,11 @@ export const unpaidOf = ({ pendingCents, rejectedCents, reversedCents = 0 }) => 
 export const describeUnpaid = (totals) => {
   const { pendingCents, rejectedCents, reversedCents } = unpaidOf(totals);
   const parts = [
-    pendingCents > 0 && `${formatMoney(pendingCents)} pending`,
-    rejectedCents > 0 && `${formatMoney(rejectedCents)} rejected`,
-    reversedCents > 0 && `${formatMoney(reversedCents)} reversed`,
+    pendingCents > 0 && t('{amount} pending', { amount: formatMoney(pendingCents) }),
+    rejectedCents > 0 && t('{amount} rejected', { amount: formatMoney(rejectedCents) }),
+    reversedCents > 0 && t('{amount} reversed', { amount: formatMoney(reversedCents) }),
   ].filter(Boolean);
-  return parts.join(parts.length > 2 ? ', ' : ' and ');
+  return parts.length === 2
+    ? t('{first} and {second}', { first: parts[0], second: parts[1] })
+    : parts.join(', ');
 };

@@ -1,5 +1,6 @@
 // What staff are told about payouts that are not on record. A notice is `{ order, tone, icon, title, message,
 // actions }`, and its actions are any of `reopen`, `openVoucher`, `openReceipt` (of `cashoutId`) and `dismiss`.
+import { msg, t, translated } from '@store-staff/core/language';
 import { messages } from '@store-staff/core/messages';
 import { formatMoney } from '@store-staff/core/money';
 import { codeOf, isOnForm, isSamePayout, mayCorrect, payoutOfForm } from './payouts.js';
@@ -10,10 +11,14 @@ const sentences = (...all) => all.filter(Boolean).join(' ');
 
 const whoWasPaid = ({ paidByName, amountCents, customerName, cashoutStatus }) =>
   sentences(
-    `${paidByName} paid ${formatMoney(amountCents)} to ${customerName}.`,
+    t('{paidByName} paid {amount} to {customerName}.', {
+      paidByName,
+      amount: formatMoney(amountCents),
+      customerName,
+    }),
     cashoutStatus === 'rejected'
-      ? 'That cashout was reversed. Don’t pay: a manager issues a new voucher.'
-      : 'Don’t pay it again.',
+      ? t('That cashout was reversed. Don’t pay: a manager issues a new voucher.')
+      : t('Don’t pay it again.'),
   );
 
 /** Why a scan cannot be paid. */
@@ -23,15 +28,15 @@ export const verdictOf = ({ status, code, error }) => {
   }
   if (status === 'invalid') {
     const message = code
-      ? 'It is void, or not one of this store’s. Don’t pay.'
-      : 'This QR code is not a voucher.';
+      ? t('It is void, or not one of this store’s. Don’t pay.')
+      : t('This QR code is not a voucher.');
     return { tone: 'bad', icon: 'close-circle', title: messages.voucherInvalid, message };
   }
   return {
     tone: 'waiting',
     icon: error.code === 'no_connection' ? 'cloud-offline-outline' : 'time-outline',
     title: error.message,
-    message: 'The voucher could not be checked, and may well be good. Don’t pay yet.',
+    message: t('The voucher could not be checked, and may well be good. Don’t pay yet.'),
   };
 };
 
@@ -41,29 +46,33 @@ const inDoubt = ({ attempt, error, mayHaveLeft }, order, isAbove) => {
   const first = wordsOf(attempt);
   const waits =
     !isSamePayout(order, attempt) &&
-    `${notSavedYet(order)}. Don’t pay yet: the earlier ${first.amount} for ${first.name} has to be checked first.`;
+    t(
+      '{amount} for {name} is not saved yet. Don’t pay yet: the earlier {firstAmount} for {firstName} has to be checked first.',
+      { amount, name, firstAmount: first.amount, firstName: first.name },
+    );
   if (!error) {
-    const message = waits || `Don’t pay ${amount} for ${name} yet.`;
-    return { tone: 'waiting', title: 'Checking your last cashout', message };
+    const message = waits || t('Don’t pay {amount} for {name} yet.', { amount, name });
+    return { tone: 'waiting', title: t('Checking your last cashout'), message };
   }
   if (error.code !== 'no_connection') {
-    const message = waits || `Don’t pay yet: ${amount} for ${name} is being checked.`;
-    return { tone: 'bad', title: 'Cashout not confirmed', message: `${error.message}. ${message}` };
+    const message = waits || t('Don’t pay yet: {amount} for {name} is being checked.', { amount, name });
+    return { tone: 'bad', title: t('Cashout not confirmed'), message: `${error.message}. ${message}` };
   }
   const message = mayHaveLeft
-    ? waits || `Don’t pay yet. ${amount} for ${name} is checked when the connection returns.`
+    ? waits ||
+      t('Don’t pay yet. {amount} for {name} is checked when the connection returns.', { amount, name })
     : sentences(
-        `This phone is offline, so ${amount} for ${name} is not saved.`,
-        isAbove && 'Save again once it is connected.',
+        t('This phone is offline, so {amount} for {name} is not saved.', { amount, name }),
+        isAbove && t('Save again once it is connected.'),
       );
   return { tone: 'bad', title: messages.cashoutNotSaved, message };
 };
 
-const REFUSAL_TITLES = {
-  not_found: 'This customer was deleted',
-  other_tab: 'Another tab took this cashout over. Check the customer’s cashouts first',
-  phone_storage: 'This phone could not store the cashout',
-};
+const REFUSAL_TITLES = translated({
+  not_found: msg('This customer was deleted'),
+  other_tab: msg('Another tab took this cashout over. Check the customer’s cashouts first'),
+  phone_storage: msg('This phone could not store the cashout'),
+});
 
 const refused = (error, order, isAbove) => {
   const { amount, name } = wordsOf(order);
@@ -72,9 +81,9 @@ const refused = (error, order, isAbove) => {
     error.code === 'phone_storage'
       ? sentences(
           `${notSavedYet(order)}.`,
-          isAbove ? 'Free some space, then Save again.' : 'Free some space.',
+          isAbove ? t('Free some space, then Save again.') : t('Free some space.'),
         )
-      : `${amount} for ${name}. The cashout was not saved. Don’t pay.`;
+      : t('{amount} for {name}. The cashout was not saved. Don’t pay.', { amount, name });
   return { tone: 'bad', title, message };
 };
 
@@ -84,34 +93,45 @@ const notOnRecord = (order, isAbove) => {
   if (order.savedBefore) {
     const saved = formatMoney(order.savedBefore.amountCents);
     const message = sentences(
-      `If the saved ${saved} is wrong, have it reversed.`,
-      isAbove && 'Then Save again.',
+      t('If the saved {saved} is wrong, have it reversed.', { saved }),
+      isAbove && t('Then Save again.'),
     );
     return { ...look, title: notSavedYet(order), message, cashoutId: order.savedBefore.id };
   }
   // Typed in as a normal cashout, the amount would be paid and the voucher would still be good.
-  const whereToGo = codeOf(order) ? 'To pay it, open its voucher.' : 'Open it if it is still owed.';
-  const advice = isAbove ? 'To pay it, Confirm and Save again.' : whereToGo;
+  const whereToGo = codeOf(order) ? t('To pay it, open its voucher.') : t('Open it if it is still owed.');
+  const advice = isAbove ? t('To pay it, Confirm and Save again.') : whereToGo;
   if (!order.isChecked) return { ...look, title: notSavedYet(order), message: advice };
-  const finding = `${amount} for ${name} is not on record`;
+  const finding = t('{amount} for {name} is not on record', { amount, name });
   // After a later Save, "nothing was saved" would be taken for that one's outcome.
   return order.isKept || isAbove
-    ? { ...look, title: 'Checked: nothing was saved', message: `${finding}. ${advice}` }
+    ? { ...look, title: t('Checked: nothing was saved'), message: `${finding}. ${advice}` }
     : { ...look, title: finding, message: advice };
 };
 
 const spent = (lookUp, order) => {
   const { amount, name } = wordsOf(order);
   const verdict = verdictOf({ ...lookUp, code: codeOf(order) });
-  return { ...verdict, message: `Your voucher of ${amount} for ${name} was not saved. ${verdict.message}` };
+  return {
+    ...verdict,
+    message: t('Your voucher of {amount} for {name} was not saved. {message}', {
+      amount,
+      name,
+      message: verdict.message,
+    }),
+  };
 };
 
 const lastSaved = ({ attempt, result }) => {
   const { amount, name } = wordsOf({ shown: { ...result, customer: { name: result.customerName } } });
   return {
     order: attempt,
-    title: 'Your last cashout was saved',
-    message: `${amount} for ${name} at ${result.localTime}. Don’t enter it again.`,
+    title: t('Your last cashout was saved'),
+    message: t('{amount} for {name} at {time}. Don’t enter it again.', {
+      amount,
+      name,
+      time: result.localTime,
+    }),
     actions: ['openReceipt'],
     cashoutId: result.id,
   };

@@ -1,4 +1,5 @@
 // A payout is `{ request, shown }`: the body to send, and the customer and amount that name it on the screen.
+import { saying, t } from '@store-staff/core/language';
 import { formatDecimal } from '@store-staff/core/money';
 import { note } from '@store-staff/core/schemas/cashouts';
 import { amountCents, reason, typedMoney } from '@store-staff/core/schemas/fields';
@@ -7,7 +8,7 @@ import * as z from 'zod';
 export const BLANK_FORM = { customer: null, type: 'normal', amount: '', note: '', reason: '' };
 
 const common = z.object({
-  customer: z.looseObject({ id: z.string() }, 'Choose a customer'),
+  customer: z.looseObject({ id: z.string() }, saying('Choose a customer')),
   amount: typedMoney(amountCents),
 });
 
@@ -27,7 +28,7 @@ export const payoutOfForm = (form) => formSchema.safeParse(form).data ?? null;
 
 /** The problem to show beside each field of the counter's form. */
 export const formProblemsOf = ({ form, showsProblems, hasLinkFailed }) => {
-  const problems = hasLinkFailed ? { customer: 'That customer could not be loaded. Choose one here' } : {};
+  const problems = hasLinkFailed ? { customer: t('That customer could not be loaded. Choose one here') } : {};
   const issues = (showsProblems && formSchema.safeParse(form).error?.issues) || [];
   for (const { path, message } of issues) problems[path[0]] ??= message;
   return problems;

@@ -1,4 +1,5 @@
 // What a receipt tells staff to do.
+import { t } from '@store-staff/core/language';
 import { messages } from '@store-staff/core/messages';
 import { formatMoney } from '@store-staff/core/money';
 import { shortName } from '../customers/shortName.js';
@@ -31,29 +32,35 @@ export const wordsOf = ({ shown }) => ({
 
 export const notSavedYet = (payout) => {
   const { amount, name } = wordsOf(payout);
-  return `${amount} for ${name} is not saved yet`;
+  return t('{amount} for {name} is not saved yet', { amount, name });
 };
 
 const foundReceipt = (state, cashout) => {
-  const head = { seal: 'waiting', icon: 'cloud-done-outline', title: 'Saved after all' };
+  const head = { seal: 'waiting', icon: 'cloud-done-outline', title: t('Saved after all') };
   const saved = formatMoney(cashout.amountCents);
   const correction = correctionOf(state, cashout);
   if (correction) {
-    const title = `${saved} was saved, and the form says ${wordsOf(correction).amount}`;
-    const message = `If ${saved} is wrong, don’t pay it, and have a manager reverse it. If it is right, pay it only if nobody has yet.`;
+    const title = t('{saved} was saved, and the form says {amount}', {
+      saved,
+      amount: wordsOf(correction).amount,
+    });
+    const message = t(
+      'If {saved} is wrong, don’t pay it, and have a manager reverse it. If it is right, pay it only if nobody has yet.',
+      { saved },
+    );
     return { ...head, warning: { tone: 'bad', title, message } };
   }
-  const advice = 'Don’t enter it again. Hand over the cash only if nobody has yet.';
+  const advice = t('Don’t enter it again. Hand over the cash only if nobody has yet.');
   const other = payoutsInHand(state)[0] ?? state.unsaved.find(({ isKept }) => isKept);
   if (!other) return { ...head, advice };
   const title =
     other.request.customerId === cashout.customerId
-      ? `${wordsOf(other).amount} is not saved yet`
+      ? t('{amount} is not saved yet', { amount: wordsOf(other).amount })
       : notSavedYet(other);
   return {
     ...head,
     advice,
-    warning: { tone: 'waiting', title, message: 'It is kept for you to save next.' },
+    warning: { tone: 'waiting', title, message: t('It is kept for you to save next.') },
   };
 };
 
@@ -62,11 +69,11 @@ export const receiptOf = (state, cashout) => {
   const kind = receiptKindOf(state, cashout.id);
   if (kind === 'copy') return { seal: 'copy', icon: 'copy-outline', title: messages.receiptCopy };
   if (cashout.status === 'rejected') {
-    const title = cashout.decision === 'reversed' ? 'Reversed — do not pay' : 'Rejected — do not pay';
+    const title = cashout.decision === 'reversed' ? t('Reversed — do not pay') : t('Rejected — do not pay');
     return { seal: 'bad', icon: 'close', title };
   }
   if (kind === 'found') return foundReceipt(state, cashout);
-  const title = `Pay ${cashout.customerName}`;
+  const title = t('Pay {name}', { name: cashout.customerName });
   return cashout.status === 'pending_approval'
     ? { seal: 'waiting', icon: 'time-outline', title }
     : { seal: 'good', icon: 'checkmark', title };

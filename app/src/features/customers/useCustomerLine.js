@@ -1,4 +1,5 @@
 import { formatRelativeDate } from '@store-staff/core/dates';
+import { t } from '@store-staff/core/language';
 import { formatPhone } from '@store-staff/core/text';
 import { useHome, useIfStillToday } from '@/data/home';
 
@@ -7,5 +8,10 @@ export const useCustomerLine = () => {
   const { data, isError } = useHome({ refetchOnMount: false });
   const today = useIfStillToday(isError ? undefined : data?.businessDate);
   return ({ phone, lastCashoutDate }) =>
-    `${formatPhone(phone)} · ${lastCashoutDate ? `last cashout ${formatRelativeDate(lastCashoutDate, today)}` : 'no cashouts yet'}`;
+    lastCashoutDate
+      ? t('{phone} · last cashout {date}', {
+          phone: formatPhone(phone),
+          date: formatRelativeDate(lastCashoutDate, today),
+        })
+      : t('{phone} · no cashouts yet', { phone: formatPhone(phone) });
 };

@@ -1,4 +1,4 @@
-import { getFocusedRouteNameFromRoute, StackActions, useNavigation } from '@react-navigation/native';
+import { getFocusedRouteNameFromRoute, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { refetchOutdated, useSuggestions } from '@/data/cashouts';
@@ -9,6 +9,7 @@ import { useIssuer } from '@/features/vouchers/useIssuer';
 import { useCounter, useCounterState } from './useCounter';
 
 const SUGGESTIONS_EVERY_MS = 120_000;
+// eslint-disable-next-line lingui/no-unlocalized-strings -- These are route names.
 const PAYING_SCREENS = ['Cashout', 'Scanner', 'Receipt'];
 
 const receiptToOpen = ({ status, result }) =>
@@ -37,7 +38,7 @@ const AttemptWatcher = () => {
       const top = navigation.getState().routes.at(-1);
       if (counter.getState().status !== status || top.params?.cashoutId === cashoutId) return;
       Keyboard.dismiss();
-      navigation.dispatch(StackActions.push('Receipt', { cashoutId }));
+      navigation.push('Receipt', { cashoutId });
     };
     openReceipt();
     // "Saved after all" comes back until its button is tapped.

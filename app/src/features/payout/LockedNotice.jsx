@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { formatDayEnd, MINUTE_MS } from '@store-staff/core/dates';
+import { t } from '@store-staff/core/language';
 import Notice from '@/components/molecules/Notice/Notice';
 import { useHome, useIfStillToday } from '@/data/home';
 import { useSettings } from '@/data/settings';
@@ -17,8 +18,8 @@ const LockedNotice = () => {
     <Notice
       tone="waiting"
       icon="lock-closed"
-      title="Today is locked"
-      message={`No cashout can be paid until ${formatDayEnd(dayEndsAtHour)}, store time.`}
+      title={t('Today is locked')}
+      message={t('No cashout can be paid until {time}, store time.', { time: formatDayEnd(dayEndsAtHour) })}
     />
   ) : null;
 };

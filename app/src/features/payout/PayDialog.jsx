@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { formatCode } from '@store-staff/core/codes';
-import { cashoutTypeLabels } from '@store-staff/core/messages';
+import { msg, t, translated } from '@store-staff/core/language';
 import { formatMoney } from '@store-staff/core/money';
-import { memo, useCallback, useDeferredValue } from 'react';
+import { useCallback, useDeferredValue } from 'react';
 import Divider from '@/components/atoms/Divider/Divider';
 import Text from '@/components/atoms/Text/Text';
 import Dialog from '@/components/molecules/Dialog/Dialog';
@@ -10,6 +10,7 @@ import Line from '@/components/molecules/Line/Line';
 import Notice from '@/components/molecules/Notice/Notice';
 import { useSuggestions } from '@/data/cashouts';
 import CustomerNote from '@/features/customers/CustomerNote';
+import { memoPerLanguage } from '@/hooks/language';
 import { useHasElapsed } from '@/hooks/useHasElapsed';
 import { useUser } from '@/session/store';
 import { useChosenCustomer, useCounter, useCounterState } from './useCounter';
@@ -19,10 +20,14 @@ import { bonusWarning, repeatWarning, unusualWarning } from './warnings';
 const CHECK_PATIENCE_MS = 1200;
 const RECHECK_MS = 5000;
 
-const titleOf = (type) =>
-  type === 'without_proof' ? 'Cashout without proof' : `${cashoutTypeLabels[type]} cashout`;
+const TITLES = translated({
+  voucher: msg('Voucher cashout'),
+  normal: msg('Normal cashout'),
+  bonus: msg('Bonus cashout'),
+  without_proof: msg('Cashout without proof'),
+});
 
-const Summary = memo(function Summary({ review: { request, shown }, isSaving }) {
+const Summary = memoPerLanguage(function Summary({ review: { request, shown }, isSaving }) {
   const counter = useCounter();
   const { customer, amountCents } = shown;
   const userId = useUser()?.id;
@@ -45,13 +50,13 @@ const Summary = memo(function Summary({ review: { request, shown }, isSaving }) 
 
   return (
     <Dialog
-      title={titleOf(request.type)}
-      error={isLocked && 'Today is locked, so no cashout can be paid'}
-      closeLabel="Back"
+      title={TITLES[request.type]}
+      error={isLocked && t('Today is locked, so no cashout can be paid')}
+      closeLabel={t('Back')}
       onClose={counter.closeSummary}
       confirm={{
-        label: 'Save',
-        busyLabel: 'Saving…',
+        label: t('Save'),
+        busyLabel: t('Saving…'),
         busy: isSaving,
         disabled: isChecking || isLocked,
         onPress: counter.save,
@@ -62,27 +67,27 @@ const Summary = memo(function Summary({ review: { request, shown }, isSaving }) 
       </Text>
       {/* Warnings come before the details, so that large text cannot push them out of sight. */}
       {repeat ? (
-        <Notice tone="waiting" icon="warning-outline" title="Paid already?" message={repeat} />
+        <Notice tone="waiting" icon="warning-outline" title={t('Paid already?')} message={repeat} />
       ) : null}
       <CustomerNote note={customer.note} />
       {bonus ? (
-        <Notice tone="waiting" icon="gift-outline" title="Already had a bonus today" message={bonus} />
+        <Notice tone="waiting" icon="gift-outline" title={t('Already had a bonus today')} message={bonus} />
       ) : null}
       {unusual ? (
-        <Notice tone="waiting" icon="warning-outline" title="Unusual amount" message={unusual} />
+        <Notice tone="waiting" icon="warning-outline" title={t('Unusual amount')} message={unusual} />
       ) : null}
       <Divider />
-      <Line label="Customer" value={customer.name} />
-      <Line label="Phone" value={`ends ${customer.phone.slice(-4)}`} />
-      {request.voucherCode ? <Line label="Voucher" value={formatCode(request.voucherCode)} /> : null}
-      {request.note ? <Line label="Note" value={request.note} /> : null}
-      {request.reason ? <Line label="Reason" value={request.reason} /> : null}
+      <Line label={t('Customer')} value={customer.name} />
+      <Line label={t('Phone')} value={t('ends {digits}', { digits: customer.phone.slice(-4) })} />
+      {request.voucherCode ? <Line label={t('Voucher')} value={formatCode(request.voucherCode)} /> : null}
+      {request.note ? <Line label={t('Note')} value={request.note} /> : null}
+      {request.reason ? <Line label={t('Reason')} value={request.reason} /> : null}
       {request.type === 'without_proof' && (
-        <Notice message="It counts in your Payout once a manager approves it." />
+        <Notice message={t('It counts in your Payout once a manager approves it.')} />
       )}
       {!isCurrent && !isChecking && (
         <Text variant="caption" tone="muted" align="center">
-          This customer’s latest cashouts could not be checked.
+          {t('This customer’s latest cashouts could not be checked.')}
         </Text>
       )}
     </Dialog>

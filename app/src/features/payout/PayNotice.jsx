@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from '@store-staff/core/language';
 import ActionNotice from '@/features/attempts/ActionNotice';
 import { noticesOf } from '@/features/counter/notices';
 import { useCounter, useCounterState } from './useCounter';
@@ -18,10 +19,10 @@ const PayNotice = ({ place = 'home', from, to }) => {
 
   return notices.map(({ order, cashoutId, actions, ...notice }) => {
     const buttons = {
-      reopen: { label: 'Open cashout', onPress: () => reopen(order) },
-      openVoucher: { label: 'Open voucher', onPress: () => openVoucher(order) },
-      openReceipt: { label: 'Open receipt', onPress: () => navigation.navigate('Receipt', { cashoutId }) },
-      dismiss: { label: 'Dismiss', onPress: () => counter.dismiss(order) },
+      reopen: { label: t('Open cashout'), onPress: () => reopen(order) },
+      openVoucher: { label: t('Open voucher'), onPress: () => openVoucher(order) },
+      openReceipt: { label: t('Open receipt'), onPress: () => navigation.navigate('Receipt', { cashoutId }) },
+      dismiss: { label: t('Dismiss'), onPress: () => counter.dismiss(order) },
     };
     return <ActionNotice key={order.id} {...notice} actions={actions.map((name) => buttons[name])} />;
   });

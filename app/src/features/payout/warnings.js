@@ -1,10 +1,7 @@
 import { MINUTE_MS } from '@store-staff/core/dates';
+import { t } from '@store-staff/core/language';
 import { REPEAT_WARNING_MINUTES } from '@store-staff/core/limits';
 import { formatMoney } from '@store-staff/core/money';
-import { countOf } from '@store-staff/core/text';
-
-const ago = (ageMs) =>
-  ageMs < MINUTE_MS ? 'less than a minute ago' : `${countOf(Math.floor(ageMs / MINUTE_MS), 'minute')} ago`;
 
 /** `isCurrent` is false for a list that could not be refreshed, whose ages have grown since. */
 export const repeatWarning = (recentCashouts, { type, amountCents, userId, isCurrent }) => {
@@ -17,9 +14,22 @@ export const repeatWarning = (recentCashouts, { type, amountCents, userId, isCur
       cashout.ageMs <= REPEAT_WARNING_MINUTES * MINUTE_MS,
   );
   if (!repeat) return null;
-  const who = repeat.staffId === userId ? 'You' : repeat.staffName;
-  const when = isCurrent ? ago(repeat.ageMs) : `at ${repeat.localTime}`;
-  return `${who} paid this customer ${formatMoney(amountCents)}, ${when}.`;
+  const { staffId, staffName, localTime: time, ageMs } = repeat;
+  const amount = formatMoney(amountCents);
+  if (!isCurrent)
+    return staffId === userId
+      ? t('You paid this customer {amount}, at {time}.', { amount, time })
+      : t('{staffName} paid this customer {amount}, at {time}.', { staffName, amount, time });
+  const minutes = Math.max(0, Math.floor(ageMs / MINUTE_MS));
+  return staffId === userId
+    ? t(
+        'You paid this customer {amount}, {minutes, plural, =0 {less than a minute} one {# minute} other {# minutes}} ago.',
+        { amount, minutes },
+      )
+    : t(
+        '{staffName} paid this customer {amount}, {minutes, plural, =0 {less than a minute} one {# minute} other {# minutes}} ago.',
+        { staffName, amount, minutes },
+      );
 };
 
 /** Each bonus that the customer has had on the business date, the earliest first. Empty without one. */
@@ -31,14 +41,23 @@ export const bonusWarning = ({ items, today }, userId) =>
     .reverse()
     .map(({ staffId, staffName, amountCents, localTime }) =>
       staffId === userId
-        ? `You gave this customer a bonus of ${formatMoney(amountCents)} at ${localTime}.`
-        : `${staffName} gave this customer a bonus of ${formatMoney(amountCents)} at ${localTime}.`,
+        ? t('You gave this customer a bonus of {amount} at {time}.', {
+            amount: formatMoney(amountCents),
+            time: localTime,
+          })
+        : t('{staffName} gave this customer a bonus of {amount} at {time}.', {
+            staffName,
+            amount: formatMoney(amountCents),
+            time: localTime,
+          }),
     )
     .join('\n');
 
 export const unusualWarning = (suggestions, amountCents) => {
   if (!suggestions || amountCents <= suggestions.unusualAboveCents) return null;
   return suggestions.usualCents === null
-    ? 'This is a large amount. Check it before you save.'
-    : `This is far above this store’s usual ${formatMoney(suggestions.usualCents)}. Check it before you save.`;
+    ? t('This is a large amount. Check it before you save.')
+    : t('This is far above this store’s usual {amount}. Check it before you save.', {
+        amount: formatMoney(suggestions.usualCents),
+      });
 };

@@ -1,6 +1,7 @@
 // Issuing vouchers exactly once, and what the manager is told meanwhile. The simulation drives this very module.
+import { t } from '@store-staff/core/language';
+import { formatMoney } from '@store-staff/core/money';
 import { createAttempts } from '../attempts/attempts.js';
-import { describeVouchers } from './describeVouchers.js';
 
 const ORDERS = {
   idOf: (batch) => batch.items?.[0]?.clientRequestId,
@@ -15,24 +16,42 @@ const ORDERS = {
 /** Attempts whose `request` is `{ amountCents, count }` and whose result is `{ items }`. */
 export const createIssuer = (options) => createAttempts({ ...options, kind: ORDERS });
 
+const notConfirmed = ({ count, amountCents }) =>
+  t('Issuing {count, plural, one {# voucher} other {# vouchers}} of {amount} was not confirmed', {
+    count,
+    amount: formatMoney(amountCents),
+  });
+
+const notSent = ({ count, amountCents }) =>
+  t(
+    'Your order of {count, plural, one {# voucher} other {# vouchers}} of {amount} was not sent, since this one has to be checked first.',
+    { count, amount: formatMoney(amountCents) },
+  );
+
+const notIssued = ({ count, amountCents }) =>
+  t('Your order of {count, plural, one {# voucher} other {# vouchers}} of {amount} was not issued.', {
+    count,
+    amount: formatMoney(amountCents),
+  });
+
 /** `{ title, message, order }`, or null with nothing to tell. Only a notice with an `order` can be put away. */
 export const issueNoticeOf = ({ status, attempt, error, refusal, unsaved: [order], isSaving }) => {
   if (isSaving) return null;
   if (status === 'unknown') {
-    const title = `Issuing ${describeVouchers(attempt.request)} was not confirmed`;
+    const title = notConfirmed(attempt.request);
     const cause =
-      error && error.code !== 'no_connection' ? `${error.message}.` : 'The server has not answered.';
+      error && error.code !== 'no_connection' ? `${error.message}.` : t('The server has not answered.');
     const next =
       order && !ORDERS.isSame(order, attempt)
-        ? `Your order of ${describeVouchers(order.request)} was not sent, since this one has to be checked first.`
-        : 'Nothing more is issued until it is checked.';
+        ? notSent(order.request)
+        : t('Nothing more is issued until it is checked.');
     return { title, message: `${cause} ${next}` };
   }
   const unissued = refusal?.order ?? order;
   if (!unissued) return null;
   return {
-    title: refusal ? refusal.error.message : 'Not issued',
-    message: `Your order of ${describeVouchers(unissued.request)} was not issued.`,
+    title: refusal ? refusal.error.message : t('Not issued'),
+    message: notIssued(unissued.request),
     order: unissued,
   };
 };

@@ -1,8 +1,8 @@
 import { formatDate } from '@store-staff/core/dates';
-import { memo } from 'react';
 import { View } from 'react-native';
 import Row from '@/components/atoms/Row/Row';
 import Text from '@/components/atoms/Text/Text';
+import { memoPerLanguage } from '@/hooks/language';
 import { Amount, Marks } from './parts';
 import { styles } from './styles';
 
@@ -20,4 +20,4 @@ const CashoutLine = ({ cashout, withDate }) => (
   </Row>
 );
 
-export default memo(CashoutLine);
+export default memoPerLanguage(CashoutLine);

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from '@store-staff/core/language';
 import Row from '@/components/atoms/Row/Row';
 import Text from '@/components/atoms/Text/Text';
 import ListCard from '@/components/molecules/ListCard/ListCard';
@@ -23,7 +24,11 @@ const CashoutRow = ({ cashout, withDate, ofCustomer }) => {
       testID="cashout-row"
       tone={status === 'completed' ? 'info' : pill.tone}
       title={ofCustomer ? moment : cashout.customerName}
-      subtitle={ofCustomer ? `Paid by ${staffName}` : `${withDate ? moment : localTime} · ${staffName}`}
+      subtitle={
+        ofCustomer
+          ? t('Paid by {staffName}', { staffName })
+          : `${withDate ? moment : localTime} · ${staffName}`
+      }
       right={<Amount cashout={cashout} variant="heading" />}
       onPress={() => navigation.navigate('Receipt', { cashoutId: cashout.id })}
     >

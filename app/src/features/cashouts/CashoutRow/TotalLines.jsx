@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { cashoutTypeLabels, messages } from '@store-staff/core/messages';
 import Line from '@/components/molecules/Line/Line';
 
@@ -14,10 +15,15 @@ export const TypeLines = ({ totals }) =>
 export const UnpaidLines = ({ totals: { pendingCents, rejectedCents } }) => (
   <>
     {pendingCents > 0 && (
-      <Line label={messages.pendingApproval} hint="Not in the total" tone="waiting" cents={pendingCents} />
+      <Line
+        label={messages.pendingApproval}
+        hint={t('Not in the total')}
+        tone="waiting"
+        cents={pendingCents}
+      />
     )}
     {rejectedCents > 0 && (
-      <Line label="Rejected or reversed" hint="Not in the total" tone="bad" cents={rejectedCents} />
+      <Line label={t('Rejected or reversed')} hint={t('Not in the total')} tone="bad" cents={rejectedCents} />
     )}
   </>
 );

@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { formatMoney } from '@store-staff/core/money';
 import { useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
@@ -33,7 +34,7 @@ const Card = ({ cashout }) => {
       <Text>“{cashout.reason}”</Text>
       {isOwn && (
         <Row>
-          <Pill icon="person-outline" label="Your own cashout" />
+          <Pill icon="person-outline" label={t('Your own cashout')} />
         </Row>
       )}
       {approval.data && <Notice tone="good" title={describeDecision(approval.data)} />}
@@ -49,11 +50,11 @@ const Card = ({ cashout }) => {
           <Button
             compact
             variant="dangerOutline"
-            label="Reject"
+            label={t('Reject')}
             disabled={approval.isPending}
             onPress={() => setRejecting(true)}
           />
-          <Button compact label="Approve" busy={approval.isPending} onPress={approve} />
+          <Button compact label={t('Approve')} busy={approval.isPending} onPress={approve} />
         </Row>
       )}
       {isRejecting && (

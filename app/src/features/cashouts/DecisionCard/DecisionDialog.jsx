@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { msg, t, translated } from '@store-staff/core/language';
 import { formatMoney } from '@store-staff/core/money';
 import { rejectionSchema, reversalSchema } from '@store-staff/core/schemas/cashouts';
 import { useForm } from 'react-hook-form';
@@ -10,27 +11,37 @@ import { useDecideCashout } from '@/data/cashouts';
 import { useStoreApi } from '@/data/storeScope';
 import { describeFailure } from './describeFailure';
 
-const ACTIONS = {
+const ACTIONS = translated({
   reject: {
-    verb: 'Reject',
-    done: 'Cashout rejected',
+    verb: msg('Reject'),
+    question: (amount, name) => t('Reject {amount} for {name}?', { amount, name }),
+    done: msg('Cashout rejected'),
     schema: rejectionSchema,
-    reasonLabel: 'Reason (optional)',
-    effect: ({ staffName }) => `It stays in the history and never counts in ${staffName}’s Payout.`,
+    reasonLabel: msg('Reason (optional)'),
+    effect: ({ staffName }) =>
+      t('It stays in the history and never counts in {staffName}’s Payout. This cannot be undone.', {
+        staffName,
+      }),
   },
   reverse: {
-    verb: 'Reverse',
-    done: 'Cashout reversed',
+    verb: msg('Reverse'),
+    question: (amount, name) => t('Reverse {amount} for {name}?', { amount, name }),
+    done: msg('Cashout reversed'),
     schema: reversalSchema,
-    reasonLabel: 'Reason',
+    reasonLabel: msg('Reason'),
     effect: ({ staffName, type }) =>
-      `It stays in the history and leaves ${staffName}’s Payout.${type === 'voucher' ? ' Its voucher stays redeemed.' : ''}`,
+      type === 'voucher'
+        ? t(
+            'It stays in the history and leaves {staffName}’s Payout. Its voucher stays redeemed. This cannot be undone.',
+            { staffName },
+          )
+        : t('It stays in the history and leaves {staffName}’s Payout. This cannot be undone.', { staffName }),
   },
-};
+});
 
 /** Asks a manager why, then rejects or reverses the cashout, as `action` says. */
 const DecisionDialog = ({ cashout, action, onClose }) => {
-  const { verb, done, schema, reasonLabel, effect } = ACTIONS[action];
+  const { verb, question, done, schema, reasonLabel, effect } = ACTIONS[action];
   const api = useStoreApi();
   const decision = useDecideCashout(cashout.id);
   const { control, handleSubmit } = useForm({ resolver: zodResolver(schema), defaultValues: { reason: '' } });
@@ -55,14 +66,14 @@ const DecisionDialog = ({ cashout, action, onClose }) => {
   const isFinal = decision.error?.status === 409;
   return (
     <Dialog
-      title={`${verb} ${formatMoney(cashout.amountCents)} for ${cashout.customerName}?`}
+      title={question(formatMoney(cashout.amountCents), cashout.customerName)}
       error={describeFailure(decision.error)}
       onClose={close}
       confirm={
         isFinal ? undefined : { label: verb, variant: 'danger', busy: decision.isPending, onPress: decide }
       }
     >
-      <Text align="center">{effect(cashout)} This cannot be undone.</Text>
+      <Text align="center">{effect(cashout)}</Text>
       <FormField
         control={control}
         name="reason"

@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { customerSchema } from '@store-staff/core/schemas/customers';
 import { useState } from 'react';
 import { useAddCustomer } from '@/data/customers';
@@ -26,8 +27,8 @@ const AddCustomerDialog = ({ typed, onDone, onClose }) => {
   });
   return (
     <CustomerDialog
-      title="Add customer"
-      labels={{ save: 'Add', anyway: 'Add anyway' }}
+      title={t('Add customer')}
+      labels={{ save: t('Add'), anyway: t('Add anyway') }}
       form={form}
       duplicate={duplicate}
       startsOnPhone={start.name !== ''}

@@ -1,3 +1,4 @@
+import { msg, t, translated } from '@store-staff/core/language';
 import { useWatch } from 'react-hook-form';
 import Button from '@/components/atoms/Button/Button';
 import Dialog from '@/components/molecules/Dialog/Dialog';
@@ -5,7 +6,10 @@ import FormField from '@/components/molecules/FormField/FormField';
 import Notice from '@/components/molecules/Notice/Notice';
 
 // Checked on blur, an error would move Cancel away from under the finger that is pressing it.
-export const CUSTOMER_FORM = { mode: 'onSubmit', whenUnreachable: 'No connection — customer not saved' };
+export const CUSTOMER_FORM = translated({
+  mode: 'onSubmit',
+  whenUnreachable: msg('No connection — customer not saved'),
+});
 
 /** What adding and editing share. `onUse(customer)` offers the owner of a number instead of adding it twice. */
 const CustomerDialog = ({ title, labels, form, duplicate, startsOnPhone, onUse, onClose, children }) => {
@@ -18,7 +22,7 @@ const CustomerDialog = ({ title, labels, form, duplicate, startsOnPhone, onUse, 
       onClose={onClose}
       confirm={{
         label: owners.length > 0 ? labels.anyway : labels.save,
-        busyLabel: 'Saving…',
+        busyLabel: t('Saving…'),
         busy: isSubmitting,
         onPress: submit,
       }}
@@ -26,7 +30,7 @@ const CustomerDialog = ({ title, labels, form, duplicate, startsOnPhone, onUse, 
       <FormField
         control={control}
         name="name"
-        label="Name"
+        label={t('Name')}
         autoFocus={!startsOnPhone}
         autoCapitalize="words"
         autoComplete="off"
@@ -38,7 +42,7 @@ const CustomerDialog = ({ title, labels, form, duplicate, startsOnPhone, onUse, 
       <FormField
         control={control}
         name="phone"
-        label="Phone"
+        label={t('Phone')}
         autoFocus={startsOnPhone}
         inputMode="tel"
         autoComplete="off"
@@ -49,13 +53,18 @@ const CustomerDialog = ({ title, labels, form, duplicate, startsOnPhone, onUse, 
         <Notice
           tone="waiting"
           icon="people-outline"
-          title="This number is already in use"
-          message={`It belongs to ${owners.map((owner) => owner.name).join(', ')}.`}
+          title={t('This number is already in use')}
+          message={t('It belongs to {names}.', { names: owners.map((owner) => owner.name).join(', ') })}
         />
       )}
       {onUse &&
         owners.map((owner) => (
-          <Button key={owner.id} variant="soft" label={`Use ${owner.name}`} onPress={() => onUse(owner)} />
+          <Button
+            key={owner.id}
+            variant="soft"
+            label={t('Use {name}', { name: owner.name })}
+            onPress={() => onUse(owner)}
+          />
         ))}
       {children}
     </Dialog>

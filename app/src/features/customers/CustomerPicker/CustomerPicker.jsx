@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import Button from '@/components/atoms/Button/Button';
@@ -23,7 +24,9 @@ const Chosen = ({ customer, onChange }) => {
       avatarName={customer.name}
       title={customer.name}
       subtitle={lineOf(customer)}
-      right={<Button variant="link" label="Change" aria-label="Change customer" onPress={onChange} />}
+      right={
+        <Button variant="link" label={t('Change')} aria-label={t('Change customer')} onPress={onChange} />
+      }
     />
   );
 };
@@ -52,7 +55,7 @@ const CustomerPicker = ({ value, onChange, onFound = Keyboard.dismiss, error, co
     <View style={styles.picker}>
       <SearchField
         ref={searchRef}
-        label="Name or phone"
+        label={t('Name or phone')}
         value={text}
         onChangeText={setText}
         maxLength={200}
@@ -68,14 +71,14 @@ const CustomerPicker = ({ value, onChange, onFound = Keyboard.dismiss, error, co
           onAdd={() => setAdding(true)}
         />
       ) : (
-        <Row wrap role="group" aria-label="Recent customers">
+        <Row wrap role="group" aria-label={t('Recent customers')}>
           {recent.slice(0, limits.recent).map((customer) => (
             <Chip key={customer.id} label={chipLabel(customer, recent)} onPress={() => choose(customer)} />
           ))}
           <Chip
             icon="add"
-            label={recent.length > 0 ? 'Add' : 'Add customer'}
-            aria-label="Add customer"
+            label={recent.length > 0 ? t('Add') : t('Add customer')}
+            aria-label={t('Add customer')}
             onPress={() => setAdding(true)}
           />
         </Row>

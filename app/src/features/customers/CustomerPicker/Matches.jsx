@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { collapseSpaces } from '@store-staff/core/text';
 import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
@@ -19,11 +20,11 @@ const Unanswered = ({ search }) =>
       tone="waiting"
       icon="cloud-offline-outline"
       title={search.error.message}
-      message="Only recent customers can be found right now."
-      action={{ label: 'Try again', onPress: () => search.refetch() }}
+      message={t('Only recent customers can be found right now.')}
+      action={{ label: t('Try again'), onPress: () => search.refetch() }}
     />
   ) : (
-    <ActivityIndicator color={colors.brand} aria-label="Searching" style={styles.match} />
+    <ActivityIndicator color={colors.brand} aria-label={t('Searching')} style={styles.match} />
   );
 
 /** The server's answer only adds rows under the recent ones, so none moves under a finger. */
@@ -36,7 +37,7 @@ const Matches = ({ text, recent, limit, onChoose, onAdd }) => {
   const customers = [...early, ...others];
 
   return (
-    <View role="group" aria-label="Matching customers">
+    <View role="group" aria-label={t('Matching customers')}>
       {customers.slice(0, limit).map((customer) => (
         <Touchable key={customer.id} onPress={() => onChoose(customer)} style={styles.match}>
           <RowContent avatarName={customer.name} title={customer.name} subtitle={lineOf(customer)} />
@@ -47,14 +48,14 @@ const Matches = ({ text, recent, limit, onChoose, onAdd }) => {
           {(customers.length === 0 || customers.length > limit) && (
             <Text tone="muted" style={styles.remark}>
               {customers.length === 0
-                ? 'No customer matches.'
-                : 'More match. Type more of the name or number.'}
+                ? t('No customer matches.')
+                : t('More match. Type more of the name or number.')}
             </Text>
           )}
           <Button
             variant="soft"
             icon="person-add-outline"
-            label={`Add “${shortName(collapseSpaces(text))}”`}
+            label={t('Add “{name}”', { name: shortName(collapseSpaces(text)) })}
             onPress={onAdd}
             style={styles.add}
           />

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { t } from '@store-staff/core/language';
 import Text from '@/components/atoms/Text/Text';
 import EmptyState from '@/components/molecules/EmptyState/EmptyState';
 import PagedList from '@/components/molecules/PagedList/PagedList';
@@ -11,13 +12,13 @@ const Approvals = () => {
   const store = useStore();
   const pending = useCashouts({ status: 'pending_approval' }, { enabled: useIsFocused() });
   return (
-    <Screen title="Pending cashouts" subtitle={store.name} scroll={false}>
+    <Screen title={t('Pending cashouts')} subtitle={store.name} scroll={false}>
       <PagedList
         query={pending}
         header={
           pending.data?.length > 0 && (
             <Text tone="muted">
-              Approving adds a cashout to the Payout of whoever recorded it. Nobody pays again.
+              {t('Approving adds a cashout to the Payout of whoever recorded it. Nobody pays again.')}
             </Text>
           )
         }
@@ -26,8 +27,8 @@ const Approvals = () => {
           <EmptyState
             icon="checkmark-done-outline"
             tone="good"
-            title="Nothing to decide"
-            message="Cashouts without proof wait here for a manager."
+            title={t('Nothing to decide')}
+            message={t('Cashouts without proof wait here for a manager.')}
           />
         }
       />

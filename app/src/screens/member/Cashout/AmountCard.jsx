@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { formatDecimal, formatMoneyShort, parseMoney } from '@store-staff/core/money';
 import { Keyboard } from 'react-native';
 import Chip from '@/components/atoms/Chip/Chip';
@@ -18,16 +19,16 @@ const AmountCard = ({ amountRef, onSubmit }) => {
   };
 
   return (
-    <SectionCard title="Amount">
+    <SectionCard title={t('Amount')}>
       <MoneyField
         ref={amountRef}
         variant="large"
-        label="Amount"
+        label={t('Amount')}
         placeholder="0.00"
         {...field}
         onSubmitEditing={onSubmit}
       />
-      <Row wrap role="group" aria-label="Usual amounts">
+      <Row wrap role="group" aria-label={t('Usual amounts')}>
         {usualAmounts.map((cents) => (
           <Chip
             key={cents}

@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import Card from '@/components/atoms/Card/Card';
 import SectionLabel from '@/components/molecules/SectionLabel/SectionLabel';
 import CashoutLine from '@/features/cashouts/CashoutRow/CashoutLine';
@@ -10,7 +11,7 @@ const CustomerToday = ({ customer }) => {
   if (cashouts.length === 0) return null;
   return (
     <Card testID="customer-today">
-      <SectionLabel title={`${customer.name.split(' ')[0]} today`} />
+      <SectionLabel title={t('{name} today', { name: customer.name.split(' ')[0] })} />
       {cashouts.map((cashout) => (
         <CashoutLine key={cashout.id} cashout={cashout} />
       ))}

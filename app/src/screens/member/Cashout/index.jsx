@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import Button from '@/components/atoms/Button/Button';
@@ -57,19 +58,19 @@ const Cashout = ({ navigation, route }) => {
   return (
     <Screen
       narrow
-      title="Cashout"
+      title={t('Cashout')}
       subtitle={store.name}
       scrollRef={scrollRef}
       footer={
         <>
           <PayNotice place="form" to={1} />
-          <Button label="Confirm" onPress={confirm} />
+          <Button label={t('Confirm')} onPress={confirm} />
         </>
       }
     >
       <LockedNotice />
       <PayNotice place="form" from={1} />
-      <SectionCard title="Customer">
+      <SectionCard title={t('Customer')}>
         <CustomerPicker
           key={formCount}
           searchRef={searchRef}

@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { messages } from '@store-staff/core/messages';
 import Dialog from '@/components/molecules/Dialog/Dialog';
 import { showToast } from '@/components/molecules/Toasts/showToast';
@@ -10,7 +11,9 @@ const DeleteDialog = ({ customer, onDeleted, onClose }) => {
     return (
       <Dialog
         title={messages.customerHasTransactions}
-        message={`Cashouts are kept as business records, so ${customer.name} cannot be deleted.`}
+        message={t('Cashouts are kept as business records, so {name} cannot be deleted.', {
+          name: customer.name,
+        })}
         onClose={onClose}
       />
     );
@@ -18,16 +21,16 @@ const DeleteDialog = ({ customer, onDeleted, onClose }) => {
 
   const onSuccess = () => {
     onDeleted();
-    showToast(`${customer.name} deleted`);
+    showToast(t('{name} deleted', { name: customer.name }));
   };
   return (
     <Dialog
-      title={`Delete ${customer.name}?`}
-      message="Their name and phone number are removed for good."
+      title={t('Delete {name}?', { name: customer.name })}
+      message={t('Their name and phone number are removed for good.')}
       error={deletion.error?.message}
       onClose={onClose}
       confirm={{
-        label: 'Delete',
+        label: t('Delete'),
         variant: 'danger',
         busy: deletion.isPending,
         onPress: () => deletion.mutate(undefined, { onSuccess }),

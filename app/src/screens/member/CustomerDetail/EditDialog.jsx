@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { notedCustomerSchema } from '@store-staff/core/schemas/customers';
 import { formatPhone } from '@store-staff/core/text';
 import FormField from '@/components/molecules/FormField/FormField';
@@ -23,8 +24,8 @@ const EditDialog = ({ customer: { id, name, phone, note }, onClose }) => {
   });
   return (
     <CustomerDialog
-      title="Edit customer"
-      labels={{ save: 'Save', anyway: 'Save anyway' }}
+      title={t('Edit customer')}
+      labels={{ save: t('Save'), anyway: t('Save anyway') }}
       form={form}
       duplicate={duplicate}
       onClose={onClose}
@@ -34,8 +35,8 @@ const EditDialog = ({ customer: { id, name, phone, note }, onClose }) => {
           multiline
           control={form.control}
           name="note"
-          label="Note for staff (optional)"
-          hint="Staff see it before they save a cashout, as in “Ask for ID”."
+          label={t('Note for staff (optional)')}
+          hint={t('Staff see it before they save a cashout, as in “Ask for ID”.')}
         />
       )}
     </CustomerDialog>

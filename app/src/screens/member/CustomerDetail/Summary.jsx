@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { formatPhone } from '@store-staff/core/text';
 import { View } from 'react-native';
 import Avatar from '@/components/atoms/Avatar/Avatar';
@@ -25,7 +26,7 @@ const Summary = ({ customer: { name, phone, note, sharesPhoneWith, totals } }) =
           </Text>
           {sharesPhoneWith.length > 0 && (
             <Text variant="caption" tone="waiting">
-              Same number as {sharesPhoneWith.map((other) => other.name).join(', ')}
+              {t('Same number as {names}', { names: sharesPhoneWith.map((other) => other.name).join(', ') })}
             </Text>
           )}
         </View>
@@ -33,9 +34,9 @@ const Summary = ({ customer: { name, phone, note, sharesPhoneWith, totals } }) =
     </Card>
     <CustomerNote note={note} />
     {totals.count > 0 && (
-      <SectionCard title="Cashouts so far" testID="customer-totals">
+      <SectionCard title={t('Cashouts so far')} testID="customer-totals">
         <TypeLines totals={totals} />
-        <Line total label="Paid" cents={totals.completedCents} />
+        <Line total label={t('Paid')} cents={totals.completedCents} />
         <UnpaidLines totals={totals} />
       </SectionCard>
     )}

@@ -1,6 +1,6 @@
 import { formatDate } from '@store-staff/core/dates';
+import { t } from '@store-staff/core/language';
 import { businessDate } from '@store-staff/core/schemas/fields';
-import { countOf } from '@store-staff/core/text';
 import { useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
 import IconButton from '@/components/atoms/IconButton/IconButton';
@@ -35,9 +35,13 @@ const CustomerDetail = ({ navigation, route }) => {
   const isGone = [400, 404].includes(query.error?.status);
   if (isGone || !customer) {
     return (
-      <Screen title="Customer" subtitle={store.name}>
+      <Screen title={t('Customer')} subtitle={store.name}>
         {isGone ? (
-          <EmptyState icon="person-outline" title="No such customer" message="They may have been deleted." />
+          <EmptyState
+            icon="person-outline"
+            title={t('No such customer')}
+            message={t('They may have been deleted.')}
+          />
         ) : (
           <QueryState query={query} />
         )}
@@ -49,7 +53,7 @@ const CustomerDetail = ({ navigation, route }) => {
   const close = () => setOpenDialog(null);
   return (
     <Screen
-      title="Customer"
+      title={t('Customer')}
       subtitle={store.name}
       scroll={false}
       right={
@@ -57,13 +61,13 @@ const CustomerDetail = ({ navigation, route }) => {
           <IconButton
             tone="inverse"
             icon="pencil"
-            label="Edit customer"
+            label={t('Edit customer')}
             onPress={() => setOpenDialog('edit')}
           />
           <IconButton
             tone="inverse"
             icon="trash-outline"
-            label="Delete customer"
+            label={t('Delete customer')}
             onPress={() => setOpenDialog('delete')}
           />
         </>
@@ -71,7 +75,7 @@ const CustomerDetail = ({ navigation, route }) => {
       footer={
         <Button
           icon="cash-outline"
-          label="New cashout"
+          label={t('New cashout')}
           onPress={() => navigation.navigate('Cashout', { customerId })}
         />
       }
@@ -84,22 +88,27 @@ const CustomerDetail = ({ navigation, route }) => {
             {date && (
               <Notice
                 icon="calendar-outline"
-                title={`Cashouts of ${formatDate(date)} only`}
+                title={t('Cashouts of {date} only', { date: formatDate(date) })}
                 action={{
-                  label: 'Show every date',
+                  label: t('Show every date'),
                   onPress: () => navigation.setParams({ date: undefined }),
                 }}
               />
             )}
-            {count > 0 && !date && <SectionLabel title="History" right={countOf(count, 'cashout')} />}
+            {count > 0 && !date && (
+              <SectionLabel
+                title={t('History')}
+                right={t('{count, plural, one {# cashout} other {{count} cashouts}}', { count })}
+              />
+            )}
           </>
         }
         renderItem={({ item }) => <CashoutRow cashout={item} ofCustomer />}
         empty={
           <EmptyState
             icon="receipt-outline"
-            title="No cashouts yet"
-            message="They will be listed here, newest first."
+            title={t('No cashouts yet')}
+            message={t('They will be listed here, newest first.')}
           />
         }
         {...pull}

@@ -1,10 +1,12 @@
+import { t } from '@store-staff/core/language';
 import { formatPhone } from '@store-staff/core/text';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
 import Line from '@/components/molecules/Line/Line';
 import RowContent from '@/components/molecules/RowContent/RowContent';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
 import SettingsRow from '@/components/molecules/SettingsRow/SettingsRow';
+import { memoPerLanguage } from '@/hooks/language';
 import { formatCount } from './wording';
 
 const PROBLEMS_AT_A_TIME = 50;
@@ -14,14 +16,14 @@ const joined = (...parts) => parts.filter(Boolean).join(' · ');
 const Problems = ({ problems }) => {
   const [shownCount, setShownCount] = useState(PROBLEMS_AT_A_TIME);
   return (
-    <SectionCard flush title="Rows that cannot be read" testID="import-problems">
+    <SectionCard flush title={t('Rows that cannot be read')} testID="import-problems">
       {problems.slice(0, shownCount).map(({ row, name, phone, message }) => (
-        <SettingsRow key={row} title={joined(`Row ${row}`, name, phone)} subtitle={message} />
+        <SettingsRow key={row} title={joined(t('Row {row}', { row }), name, phone)} subtitle={message} />
       ))}
       {problems.length > shownCount && (
         <Button
           variant="link"
-          label="Show more"
+          label={t('Show more')}
           onPress={() => setShownCount(shownCount + PROBLEMS_AT_A_TIME)}
         />
       )}
@@ -32,23 +34,23 @@ const Problems = ({ problems }) => {
 /** What an import would do or, with `isDone`, what it did. */
 const Outcome = ({ fileName, outcome: { added, existing, problems, columns, sample }, isDone }) => (
   <>
-    <SectionCard title={isDone ? 'Result' : 'Preview'} testID="import-counts">
+    <SectionCard title={isDone ? t('Result') : t('Preview')} testID="import-counts">
       <RowContent
         icon="document-text-outline"
         title={fileName}
-        subtitle={`Columns read: ${columns.join(', ')}`}
+        subtitle={t('Columns read: {columns}', { columns: columns.join(', ') })}
       />
-      <Line label="Already here, or listed twice" value={formatCount(existing)} />
+      <Line label={t('Already here, or listed twice')} value={formatCount(existing)} />
       <Line
-        label="Cannot be read"
-        hint={problems.length > 0 && 'Correct these in the file, then import it again.'}
+        label={t('Cannot be read')}
+        hint={problems.length > 0 && t('Correct these in the file, then import it again.')}
         value={formatCount(problems.length)}
         tone={problems.length > 0 ? 'bad' : undefined}
       />
-      <Line total label={isDone ? 'Added' : 'Will be added'} value={formatCount(added)} />
+      <Line total label={isDone ? t('Added') : t('Will be added')} value={formatCount(added)} />
     </SectionCard>
     {!isDone && sample.length > 0 && (
-      <SectionCard title="The first new customers">
+      <SectionCard title={t('The first new customers')}>
         {sample.map(({ name, phone, note }) => (
           <RowContent
             key={name + phone}
@@ -63,4 +65,4 @@ const Outcome = ({ fileName, outcome: { added, existing, problems, columns, samp
   </>
 );
 
-export default memo(Outcome);
+export default memoPerLanguage(Outcome);

@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import ProgressBar from '@/components/atoms/ProgressBar/ProgressBar';
 import { formatCount } from './wording';
 
@@ -5,7 +6,7 @@ import { formatCount } from './wording';
 const SENDING = { preview: 0.8, import: 0.2 };
 
 export const PreviewProgress = ({ sending: { sentShare } }) => (
-  <ProgressBar label="Reading the file…" share={sentShare * SENDING.preview} />
+  <ProgressBar label={t('Reading the file…')} share={sentShare * SENDING.preview} />
 );
 
 export const ImportProgress = ({ sending: { sentShare, addedCount }, total }) => {
@@ -13,7 +14,7 @@ export const ImportProgress = ({ sending: { sentShare, addedCount }, total }) =>
   const done = Math.min(Math.max(addedCount, 0), total);
   return (
     <ProgressBar
-      label={`Added ${formatCount(done)} of ${formatCount(total)}…`}
+      label={t('Added {done} of {total}…', { done: formatCount(done), total: formatCount(total) })}
       share={(done > 0 ? 1 : sentShare) * SENDING.import + (done / total) * (1 - SENDING.import)}
     />
   );

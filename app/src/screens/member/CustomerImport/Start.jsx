@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { MAX_IMPORT_ROWS } from '@store-staff/core/limits';
 import Button from '@/components/atoms/Button/Button';
 import Text from '@/components/atoms/Text/Text';
@@ -10,22 +11,28 @@ const Start = () => {
   const share = useShareCsv();
   return (
     <>
-      <SectionCard title="Import">
+      <SectionCard title={t('Import')}>
         <Text>
-          Choose an .xlsx or CSV file of up to {formatCount(MAX_IMPORT_ROWS)} rows, with the headings Name and
-          Phone above those columns.
+          {t(
+            'Choose an .xlsx or CSV file of up to {max} rows, with the headings Name and Phone above those columns.',
+            { max: formatCount(MAX_IMPORT_ROWS) },
+          )}
         </Text>
-        <Text tone="muted">You see a preview first. Customers who are already here are never changed.</Text>
+        <Text tone="muted">
+          {t('You see a preview first. Customers who are already here are never changed.')}
+        </Text>
       </SectionCard>
-      <SectionCard title="Export">
-        <Text>Every customer’s name, phone and note, in a file that can be imported again.</Text>
-        {share.isError && <Notice tone="bad" title="The file was not shared" message={share.error.message} />}
+      <SectionCard title={t('Export')}>
+        <Text>{t('Every customer’s name, phone and note, in a file that can be imported again.')}</Text>
+        {share.isError && (
+          <Notice tone="bad" title={t('The file was not shared')} message={share.error.message} />
+        )}
         <Button
           variant="soft"
           icon="share-outline"
-          label="Share CSV"
+          label={t('Share CSV')}
           busy={share.isPending}
-          busyLabel="Preparing…"
+          busyLabel={t('Preparing…')}
           onPress={() => share.mutate({ sheet: 'customers' })}
         />
       </SectionCard>

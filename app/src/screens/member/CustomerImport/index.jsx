@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
 import Notice from '@/components/molecules/Notice/Notice';
@@ -36,8 +37,10 @@ const CustomerImport = ({ navigation }) => {
     if (!outcome) {
       return (
         <>
-          {readError ? <Notice tone="bad" title="The file was not read" message={readError.message} /> : null}
-          <Button icon="document-text-outline" label="Choose a file" onPress={choose} />
+          {readError ? (
+            <Notice tone="bad" title={t('The file was not read')} message={readError.message} />
+          ) : null}
+          <Button icon="document-text-outline" label={t('Choose a file')} onPress={choose} />
         </>
       );
     }
@@ -47,13 +50,13 @@ const CustomerImport = ({ navigation }) => {
           <Notice
             tone="bad"
             title={adding.error.message}
-            message="The import may not have finished. Try again: nobody is added twice."
+            message={t('The import may not have finished. Try again: nobody is added twice.')}
           />
         )}
-        {outcome.added === 0 && <Notice title="This file has nobody left to add" />}
+        {outcome.added === 0 && <Notice title={t('This file has nobody left to add')} />}
         {adding.data?.added > 0 && <Notice tone="good" title={addedTitle(outcome.added)} />}
         {adding.isSuccess || outcome.added === 0 ? (
-          <Button label="Done" onPress={() => navigation.goBack()} />
+          <Button label={t('Done')} onPress={() => navigation.goBack()} />
         ) : (
           <Button
             icon="person-add-outline"
@@ -61,13 +64,13 @@ const CustomerImport = ({ navigation }) => {
             onPress={() => adding.mutate(file)}
           />
         )}
-        <Button variant="link" label="Choose another file" onPress={choose} />
+        <Button variant="link" label={t('Choose another file')} onPress={choose} />
       </>
     );
   };
 
   return (
-    <Screen narrow title="Import and export" subtitle={store.name} footer={actions()}>
+    <Screen narrow title={t('Import and export')} subtitle={store.name} footer={actions()}>
       {outcome ? <Outcome fileName={file.name} outcome={outcome} isDone={adding.isSuccess} /> : <Start />}
     </Screen>
   );

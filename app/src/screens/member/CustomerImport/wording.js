@@ -1,6 +1,8 @@
+import { t } from '@store-staff/core/language';
+
 export const formatCount = (count) => count.toLocaleString('en-US');
 
-export const addLabel = (count) => (count === 1 ? 'Add 1 customer' : `Add ${formatCount(count)} customers`);
+export const addLabel = (count) => t('Add {count, plural, one {# customer} other {# customers}}', { count });
 
 export const addedTitle = (count) =>
-  count === 1 ? '1 customer was added' : `${formatCount(count)} customers were added`;
+  t('{count, plural, one {# customer was added} other {# customers were added}}', { count });

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { t } from '@store-staff/core/language';
 import { messages } from '@store-staff/core/messages';
 import { collapseSpaces } from '@store-staff/core/text';
 import { useState } from 'react';
@@ -33,7 +34,7 @@ const Customers = ({ navigation }) => {
 
   return (
     <Screen
-      title="Customers"
+      title={t('Customers')}
       subtitle={store.name}
       scroll={false}
       right={
@@ -41,13 +42,13 @@ const Customers = ({ navigation }) => {
           <IconButton
             tone="inverse"
             icon="folder-open-outline"
-            label="Import and export"
+            label={t('Import and export')}
             onPress={openImport}
           />
         )
       }
-      top={<SearchField label="Name or phone" value={text} onChangeText={setText} maxLength={200} />}
-      footer={<Button icon="person-add-outline" label="Add customer" onPress={add} />}
+      top={<SearchField label={t('Name or phone')} value={text} onChangeText={setText} maxLength={200} />}
+      footer={<Button icon="person-add-outline" label={t('Add customer')} onPress={add} />}
     >
       <PagedList
         key={typed}
@@ -65,16 +66,16 @@ const Customers = ({ navigation }) => {
           typed ? (
             <EmptyState
               icon="search-outline"
-              title="No customer matches"
-              message="Check the spelling, or try part of the phone number."
-              action={{ variant: 'soft', label: `Add “${typed}”`, onPress: add }}
+              title={t('No customer matches')}
+              message={t('Check the spelling, or try part of the phone number.')}
+              action={{ variant: 'soft', label: t('Add “{name}”', { name: typed }), onPress: add }}
             />
           ) : (
             <EmptyState
               icon="people-outline"
               title={messages.noCustomers}
-              message="A name and a phone number are all it takes."
-              action={isManager && { variant: 'soft', label: 'Import a list', onPress: openImport }}
+              message={t('A name and a phone number are all it takes.')}
+              action={isManager && { variant: 'soft', label: t('Import a list'), onPress: openImport }}
             />
           )
         }

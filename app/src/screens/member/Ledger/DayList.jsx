@@ -1,5 +1,5 @@
 import { summarizeCashouts } from '@store-staff/core/cashoutTotals';
-import { countOf } from '@store-staff/core/text';
+import { t } from '@store-staff/core/language';
 import EmptyState from '@/components/molecules/EmptyState/EmptyState';
 import PagedList from '@/components/molecules/PagedList/PagedList';
 import SectionLabel from '@/components/molecules/SectionLabel/SectionLabel';
@@ -47,7 +47,10 @@ const DayList = ({ date, filter, onFilter }) => {
           {count > 0 && (
             <>
               <Subtotals groups={groups} filter={filter} staff={staff} isLocked={totals.data.locked} />
-              <SectionLabel title="Newest first" right={countOf(count, 'cashout')} />
+              <SectionLabel
+                title={t('Newest first')}
+                right={t('{count, plural, one {# cashout} other {{count} cashouts}}', { count })}
+              />
             </>
           )}
         </>
@@ -56,11 +59,11 @@ const DayList = ({ date, filter, onFilter }) => {
       empty={
         <EmptyState
           icon="receipt-outline"
-          title={isFiltered ? 'No cashout matches' : 'No cashouts on this date'}
-          message={isFiltered ? undefined : 'Tap the date above to see another.'}
+          title={isFiltered ? t('No cashout matches') : t('No cashouts on this date')}
+          message={isFiltered ? undefined : t('Tap the date above to see another.')}
           action={
             isFiltered
-              ? { variant: 'soft', label: 'Show all', onPress: () => changeFilter(NO_FILTER) }
+              ? { variant: 'soft', label: t('Show all'), onPress: () => changeFilter(NO_FILTER) }
               : undefined
           }
         />

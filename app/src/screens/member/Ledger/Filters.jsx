@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { cashoutStatusLabels, cashoutTypeLabels } from '@store-staff/core/messages';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -8,13 +9,10 @@ import Dialog from '@/components/molecules/Dialog/Dialog';
 
 const optionsOf = (labels) => Object.entries(labels).map(([value, label]) => ({ value, label }));
 
-const TYPES = optionsOf(cashoutTypeLabels);
-const STATUSES = optionsOf({ ...cashoutStatusLabels, rejected: 'Rejected or reversed' });
-
-const Filter = ({ name, options, value, onChange }) => {
+const Filter = ({ title, options, value, onChange }) => {
   const [isOpen, setOpen] = useState(false);
   // A link may name someone who paid nothing on this date.
-  const chosen = value && (options.find((option) => option.value === value)?.label ?? 'One person');
+  const chosen = value && (options.find((option) => option.value === value)?.label ?? t('One person'));
   const choose = (option) => {
     setOpen(false);
     onChange(option.value);
@@ -24,14 +22,14 @@ const Filter = ({ name, options, value, onChange }) => {
     <>
       <Chip
         icon="caret-down"
-        label={chosen ?? name}
-        aria-label={`${name}: ${chosen ?? 'All'}`}
+        label={chosen ?? title}
+        aria-label={`${title}: ${chosen ?? t('All')}`}
         selected={Boolean(value)}
         onPress={() => setOpen(true)}
       />
-      <Dialog visible={isOpen} title={name} onClose={() => setOpen(false)}>
-        <View role="radiogroup" aria-label={name}>
-          {[{ label: 'All' }, ...options].map((option) => (
+      <Dialog visible={isOpen} title={title} onClose={() => setOpen(false)}>
+        <View role="radiogroup" aria-label={title}>
+          {[{ label: t('All') }, ...options].map((option) => (
             <CheckRow
               key={option.value ?? 'all'}
               role="radio"
@@ -49,15 +47,20 @@ const Filter = ({ name, options, value, onChange }) => {
 const Filters = ({ filter, staff, onChange }) => (
   <Row wrap>
     <Filter
-      name="Staff"
+      title={t('Staff')}
       options={staff}
       value={filter.staffId}
       onChange={(staffId) => onChange({ staffId })}
     />
-    <Filter name="Type" options={TYPES} value={filter.type} onChange={(type) => onChange({ type })} />
     <Filter
-      name="Status"
-      options={STATUSES}
+      title={t('Type')}
+      options={optionsOf(cashoutTypeLabels)}
+      value={filter.type}
+      onChange={(type) => onChange({ type })}
+    />
+    <Filter
+      title={t('Status')}
+      options={optionsOf({ ...cashoutStatusLabels, rejected: t('Rejected or reversed') })}
       value={filter.status}
       onChange={(status) => onChange({ status })}
     />

@@ -1,4 +1,5 @@
 import { parseReceiptId } from '@store-staff/core/codes';
+import { t } from '@store-staff/core/language';
 import { useState } from 'react';
 import EmptyState from '@/components/molecules/EmptyState/EmptyState';
 import PagedList from '@/components/molecules/PagedList/PagedList';
@@ -15,13 +16,13 @@ const FindById = ({ onClose }) => {
   return (
     <Screen
       narrow
-      title="Find a cashout"
-      subtitle="From any date"
+      title={t('Find a cashout')}
+      subtitle={t('From any date')}
       onBack={onClose}
       scroll={false}
       top={
         <SearchField
-          label="Cashout ID"
+          label={t('Cashout ID')}
           autoFocus
           autoCapitalize="characters"
           value={text}
@@ -37,16 +38,16 @@ const FindById = ({ onClose }) => {
           empty={
             <EmptyState
               icon="search-outline"
-              title="No cashout has this ID"
-              message="Check it against the receipt."
+              title={t('No cashout has this ID')}
+              message={t('Check it against the receipt.')}
             />
           }
         />
       ) : (
         <EmptyState
           icon="receipt-outline"
-          title="Type the ID on the receipt"
-          message="It has 8 digits and letters A to F, like 9F3A-61C2."
+          title={t('Type the ID on the receipt')}
+          message={t('It has 8 digits and letters A to F, like 9F3A-61C2.')}
         />
       )}
     </Screen>

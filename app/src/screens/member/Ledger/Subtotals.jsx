@@ -1,4 +1,5 @@
 import { summarizeCashouts } from '@store-staff/core/cashoutTotals';
+import { t } from '@store-staff/core/language';
 import Divider from '@/components/atoms/Divider/Divider';
 import Line from '@/components/molecules/Line/Line';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
@@ -13,19 +14,24 @@ const Subtotals = ({ groups, filter, staff, isLocked }) => {
   const byStaff = hasPaid && !filter.staffId;
 
   return (
-    <SectionCard title="Subtotals" right={isLocked ? 'Day locked' : undefined} testID="subtotals">
+    <SectionCard title={t('Subtotals')} right={isLocked ? t('Day locked') : undefined} testID="subtotals">
       {byType && <TypeLines totals={totals} />}
       {byType && byStaff && <Divider />}
       {byStaff &&
         staff.map(({ value: staffId, label }) => (
           <Line
             key={staffId}
-            label={`By ${label}`}
+            label={t('By {name}', { name: label })}
             cents={summarizeCashouts(groups, { ...filter, staffId }).completedCents}
           />
         ))}
       {hasPaid && (
-        <Line total label="Paid" cents={totals.completedCents} style={!byType && !byStaff && styles.alone} />
+        <Line
+          total
+          label={t('Paid')}
+          cents={totals.completedCents}
+          style={!byType && !byStaff && styles.alone}
+        />
       )}
       <UnpaidLines totals={totals} />
     </SectionCard>

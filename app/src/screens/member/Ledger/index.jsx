@@ -1,4 +1,5 @@
 import { formatDate } from '@store-staff/core/dates';
+import { t } from '@store-staff/core/language';
 import { cashoutFilterSchema } from '@store-staff/core/schemas/cashouts';
 import { useState } from 'react';
 import IconButton from '@/components/atoms/IconButton/IconButton';
@@ -27,15 +28,15 @@ const Ledger = ({ navigation, route: { params = {} } }) => {
   if (isFinding) return <FindById onClose={() => setFinding(false)} />;
   return (
     <Screen
-      title="Cashouts"
+      title={t('Cashouts')}
       subtitle={date && formatDate(date, date.slice(0, 4) === today?.slice(0, 4) ? 'medium' : 'withYear')}
-      subtitleLabel="Change date"
+      subtitleLabel={t('Change date')}
       onSubtitlePress={() => setPickingDate(true)}
       right={
         <IconButton
           tone="inverse"
           icon="search"
-          label="Find by cashout ID"
+          label={t('Find by cashout ID')}
           onPress={() => setFinding(true)}
         />
       }

@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { useDeferredValue, useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
 import Row from '@/components/atoms/Row/Row';
@@ -20,25 +21,25 @@ const Actions = ({ cashout, isCopy }) => {
 
   const share = () =>
     shareText(ticketText(ticket)).then(
-      (how) => how === 'copied' && showToast('Receipt copied'),
-      () => showToast('The receipt could not be shared', 'error'),
+      (how) => how === 'copied' && showToast(t('Receipt copied')),
+      () => showToast(t('The receipt could not be shared'), 'error'),
     );
   const print = () =>
     printHtml(ticketHtml(ticket), papers.roll).catch(() =>
-      showToast('The receipt could not be printed', 'error'),
+      showToast(t('The receipt could not be printed'), 'error'),
     );
 
   return (
     <>
       <Row equal>
-        <Button variant="soft" icon="share-outline" label="Share" onPress={share} />
-        <Button variant="soft" icon="print-outline" label="Print" onPress={print} />
+        <Button variant="soft" icon="share-outline" label={t('Share')} onPress={share} />
+        <Button variant="soft" icon="print-outline" label={t('Print')} onPress={print} />
       </Row>
       {canReverse && (
         <Button
           variant="dangerLink"
           icon="arrow-undo-outline"
-          label="Reverse cashout"
+          label={t('Reverse cashout')}
           onPress={() => setReversing(true)}
         />
       )}

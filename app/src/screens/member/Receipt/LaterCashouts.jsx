@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { View } from 'react-native';
 import Text from '@/components/atoms/Text/Text';
 import SectionLabel from '@/components/molecules/SectionLabel/SectionLabel';
@@ -22,16 +23,16 @@ const LaterCashouts = ({ cashout }) => {
 
   return (
     <View testID="later-cashouts" style={[styles.later, later?.length > 0 ? tints.bad : tints.neutral]}>
-      <SectionLabel title="This customer’s later cashouts" />
+      <SectionLabel title={t('This customer’s later cashouts')} />
       {!later && (
         <Text tone="muted">
-          {query.isError ? 'They could not be checked. Ask your colleagues first.' : 'Checking…'}
+          {query.isError ? t('They could not be checked. Ask your colleagues first.') : t('Checking…')}
         </Text>
       )}
-      {later?.length === 0 && <Text tone="muted">None, from any phone.</Text>}
+      {later?.length === 0 && <Text tone="muted">{t('None, from any phone.')}</Text>}
       {later?.length > 0 && (
         <Text variant="strong" tone="bad">
-          If one of these was the same payout, hand over nothing and ask a manager to reverse one.
+          {t('If one of these was the same payout, hand over nothing and ask a manager to reverse one.')}
         </Text>
       )}
       {later?.map((other) => (

@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { formatMoney } from '@store-staff/core/money';
 import { Children } from 'react';
 import { View } from 'react-native';
@@ -16,7 +17,7 @@ const Slip = ({ cashout, kind, words, children }) => {
   const isRejected = cashout.status === 'rejected';
   const remark =
     cashout.status === 'pending_approval'
-      ? 'Not in Payout until a manager approves it.'
+      ? t('Not in Payout until a manager approves it.')
       : describeDecision(cashout);
 
   return (
@@ -41,7 +42,7 @@ const Slip = ({ cashout, kind, words, children }) => {
         </Text>
         {kind === 'found' && (
           <Text variant="strong" align="center" style={styles.wrapping}>
-            for {cashout.customerName}
+            {t('for {name}', { name: cashout.customerName })}
           </Text>
         )}
         <Pill {...statusPill(cashout)} style={styles.pill} />

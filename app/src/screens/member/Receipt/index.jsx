@@ -1,4 +1,5 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { t } from '@store-staff/core/language';
 import { useCallback, useDeferredValue, useEffect } from 'react';
 import Button from '@/components/atoms/Button/Button';
 import EmptyState from '@/components/molecules/EmptyState/EmptyState';
@@ -21,7 +22,7 @@ const RECHECK_MS = 10_000;
 const STRAY_TAP_MS = 1000;
 
 const AcknowledgeButton = ({ onPress }) => (
-  <Button label="Got it" disabled={!useHasElapsed(STRAY_TAP_MS)} onPress={onPress} />
+  <Button label={t('Got it')} disabled={!useHasElapsed(STRAY_TAP_MS)} onPress={onPress} />
 );
 
 const Receipt = ({ navigation, route }) => {
@@ -65,13 +66,13 @@ const Receipt = ({ navigation, route }) => {
         }}
       />
     ) : (
-      isLatest && <Button label="Next customer" onPress={() => navigation.navigate('Cashout')} />
+      isLatest && <Button label={t('Next customer')} onPress={() => navigation.navigate('Cashout')} />
     );
 
   return (
     <Screen
       narrow
-      title="Receipt"
+      title={t('Receipt')}
       subtitle={store.name}
       onBack={kind === 'copy' ? undefined : null}
       footer={footer}
@@ -83,7 +84,7 @@ const Receipt = ({ navigation, route }) => {
             {words.warning && <Notice icon="warning-outline" {...words.warning} />}
             {kind === 'found' && <LaterCashouts cashout={cashout} />}
             {kind === 'copy' && isLatest && cashout.status !== 'rejected' && (
-              <Notice message="This is your last cashout. It is saved, so don’t enter it again." />
+              <Notice message={t('This is your last cashout. It is saved, so don’t enter it again.')} />
             )}
           </Slip>
           {kind !== 'found' && <Actions cashout={cashout} isCopy={kind === 'copy'} />}
@@ -91,8 +92,8 @@ const Receipt = ({ navigation, route }) => {
       ) : [400, 404].includes(query.error?.status) ? (
         <EmptyState
           icon="receipt-outline"
-          title="No such cashout"
-          message={`${store.name} has no cashout with this ID.`}
+          title={t('No such cashout')}
+          message={t('{name} has no cashout with this ID.', { name: store.name })}
         />
       ) : (
         <QueryState query={query} />

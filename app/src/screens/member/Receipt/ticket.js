@@ -1,4 +1,5 @@
 import { formatReceiptId } from '@store-staff/core/codes';
+import { currentLanguage, msg, t } from '@store-staff/core/language';
 import { messages } from '@store-staff/core/messages';
 import { formatMoney } from '@store-staff/core/money';
 import { html } from '@/device/html';
@@ -6,16 +7,16 @@ import { describeDecision, statusPill } from '@/features/cashouts/cashoutLooks';
 import { detailsOf } from './details';
 
 // It leaves with the customer, so not even the first one tells anybody to pay.
-const NOT_A_VOUCHER = 'A record only. Not redeemable for cash.';
+const notAVoucher = msg('A record only. Not redeemable for cash.');
 
 export const ticketText = ({ cashout, storeName, isCopy }) =>
   [
-    `${storeName}: cashout receipt`,
+    t('{storeName}: cashout receipt', { storeName }),
     isCopy && messages.receiptCopy,
     `${formatMoney(cashout.amountCents)} · ${statusPill(cashout).label}`,
     describeDecision(cashout),
     ...detailsOf(cashout).map(([label, text]) => `${label}: ${text}`),
-    NOT_A_VOUCHER,
+    notAVoucher(),
   ]
     .filter(Boolean)
     .join('\n');
@@ -23,11 +24,11 @@ export const ticketText = ({ cashout, storeName, isCopy }) =>
 /** Black on white and at most 72 mm wide: it fills an 80 mm roll and shrinks to a 58 mm one. */
 export const ticketHtml = ({ cashout, storeName, isCopy }) =>
   html`<!doctype html>
-    <html lang="en">
+    <html lang="${currentLanguage()}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <title>Receipt ${formatReceiptId(cashout.id)}</title>
+        <title>${t('Receipt {id}', { id: formatReceiptId(cashout.id) })}</title>
         <style>
           @page {
             margin: 4mm;
@@ -83,7 +84,7 @@ export const ticketHtml = ({ cashout, storeName, isCopy }) =>
       </head>
       <body>
         <h1>${storeName}</h1>
-        <p>Cashout receipt</p>
+        <p>${t('Cashout receipt')}</p>
         ${isCopy && html`<p class="copy">${messages.receiptCopy}</p>`}
         <p class="amount">${formatMoney(cashout.amountCents)}</p>
         <p><b>${statusPill(cashout).label}</b></p>
@@ -97,6 +98,6 @@ export const ticketHtml = ({ cashout, storeName, isCopy }) =>
               </tr>`,
           )}
         </table>
-        <p>${NOT_A_VOUCHER}</p>
+        <p>${notAVoucher()}</p>
       </body>
     </html>`;

@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { View } from 'react-native';
 import Button from '@/components/atoms/Button/Button';
 import Text from '@/components/atoms/Text/Text';
@@ -7,13 +8,15 @@ import Sheet from './Sheet';
 import { styles } from './styles';
 
 const AimSheet = ({ customer, onType }) => (
-  <Sheet footer={<Button variant="outline" icon="keypad-outline" label="Type the code" onPress={onType} />}>
+  <Sheet
+    footer={<Button variant="outline" icon="keypad-outline" label={t('Type the code')} onPress={onType} />}
+  >
     <View style={styles.words}>
       <Text variant="heading" tone="title" align="center">
-        Point at the voucher’s QR code
+        {t('Point at the voucher’s QR code')}
       </Text>
       <Text tone="muted" align="center">
-        {customer ? `For ${customer.name}` : 'You choose the customer next.'}
+        {customer ? t('For {name}', { name: customer.name }) : t('You choose the customer next.')}
       </Text>
     </View>
     <LockedNotice />

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from '@store-staff/core/language';
 import { voucherCodeForm } from '@store-staff/core/schemas/vouchers';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -24,10 +25,10 @@ const CodeSheet = ({ start = '', onEnter, onCancel }) => {
       footer={
         <>
           <Row equal>
-            {onCancel && <Button variant="outline" label="Cancel" onPress={onCancel} />}
+            {onCancel && <Button variant="outline" label={t('Cancel')} onPress={onCancel} />}
             <Button
               variant={onCancel || formState.isDirty ? 'primary' : 'outline'}
-              label="Look up"
+              label={t('Look up')}
               onPress={submit}
             />
           </Row>
@@ -38,7 +39,7 @@ const CodeSheet = ({ start = '', onEnter, onCancel }) => {
       <FormField
         control={control}
         name="code"
-        label="Voucher code"
+        label={t('Voucher code')}
         placeholder="XXXX XXXX XXXX"
         autoFocus={Boolean(onCancel)}
         autoCapitalize="characters"

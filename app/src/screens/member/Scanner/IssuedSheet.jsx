@@ -1,5 +1,6 @@
 import { formatCode } from '@store-staff/core/codes';
 import { formatDate } from '@store-staff/core/dates';
+import { t } from '@store-staff/core/language';
 import { formatMoney } from '@store-staff/core/money';
 import { useContext } from 'react';
 import { Keyboard, View } from 'react-native';
@@ -18,21 +19,25 @@ import { styles } from './styles';
 const Worth = ({ voucher: { amountCents, code, issuedDate }, isUnconfirmed }) => {
   const isCramped = useContext(CrampedContext);
   return (
-    <View role="status" aria-live="polite" aria-label="Voucher">
+    <View role="status" aria-live="polite" aria-label={t('Voucher')}>
       <Row between wrap>
         <Text variant={isCramped ? 'total' : 'display'} tone="title">
           {formatMoney(amountCents)}
         </Text>
         {isUnconfirmed ? (
-          <Pill tone="waiting" label="Not confirmed" style={styles.centred} />
+          <Pill tone="waiting" label={t('Not confirmed')} style={styles.centred} />
         ) : (
           <VoucherStatus status="issued" style={styles.centred} />
         )}
       </Row>
       {!isCramped && (
         <Text variant="caption" tone="muted" numeric>
-          {formatCode(code)}
-          {issuedDate ? ` · issued ${formatDate(issuedDate, 'withYear')}` : ''}
+          {issuedDate
+            ? t('{code} · issued {date}', {
+                code: formatCode(code),
+                date: formatDate(issuedDate, 'withYear'),
+              })
+            : formatCode(code)}
         </Text>
       )}
     </View>
@@ -51,7 +56,7 @@ const IssuedSheet = ({ scan, customer, nextLabel }) => {
           <PayNotice place="scanner" to={1} />
           <Row style={styles.sameHeight}>
             <Button variant="outline" label={nextLabel} onPress={counter.scanNext} style={styles.lesser} />
-            <Button label="Confirm" onPress={confirm} style={styles.greater} />
+            <Button label={t('Confirm')} onPress={confirm} style={styles.greater} />
           </Row>
         </>
       }
@@ -61,7 +66,7 @@ const IssuedSheet = ({ scan, customer, nextLabel }) => {
         compact
         value={customer}
         onChange={counter.pickCustomer}
-        error={showsProblems ? 'Choose a customer' : undefined}
+        error={showsProblems ? t('Choose a customer') : undefined}
       />
     </Sheet>
   );

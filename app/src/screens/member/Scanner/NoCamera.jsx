@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 import Button from '@/components/atoms/Button/Button';
 import Card from '@/components/atoms/Card/Card';
@@ -12,8 +13,8 @@ const Reason = ({ camera }) => {
     case 'unasked':
       return (
         <PermissionExplainer
-          title="Scan with the camera"
-          message="It reads the voucher’s QR code. No picture is kept or sent."
+          title={t('Scan with the camera')}
+          message={t('It reads the voucher’s QR code. No picture is kept or sent.')}
           onAllow={camera.ask}
         />
       );
@@ -21,12 +22,12 @@ const Reason = ({ camera }) => {
       return (
         <PermissionExplainer
           denied
-          title="The camera is not allowed"
-          message="It is needed to read a voucher’s QR code."
+          title={t('The camera is not allowed')}
+          message={t('It is needed to read a voucher’s QR code.')}
           onAllow={camera.ask}
         >
           {canOpenSettings && camera.canAskAgain && (
-            <Button variant="link" label="Ask again" onPress={camera.ask} />
+            <Button variant="link" label={t('Ask again')} onPress={camera.ask} />
           )}
         </PermissionExplainer>
       );
@@ -35,8 +36,8 @@ const Reason = ({ camera }) => {
         <EmptyState
           icon="videocam-off-outline"
           tone="neutral"
-          title="No camera found"
-          message="Type the code that is printed under the QR."
+          title={t('No camera found')}
+          message={t('Type the code that is printed under the QR.')}
         />
       );
     default:
@@ -44,9 +45,9 @@ const Reason = ({ camera }) => {
         <EmptyState
           icon="videocam-off-outline"
           tone="waiting"
-          title="The camera did not start"
-          message="Close other apps that use it, or type the code."
-          action={{ label: 'Try again', variant: 'outline', icon: 'refresh', onPress: camera.ask }}
+          title={t('The camera did not start')}
+          message={t('Close other apps that use it, or type the code.')}
+          action={{ label: t('Try again'), variant: 'outline', icon: 'refresh', onPress: camera.ask }}
         />
       );
   }
@@ -56,7 +57,7 @@ const Reason = ({ camera }) => {
 const NoCamera = ({ camera }) =>
   camera.status === 'checking' ? (
     <View style={styles.stage}>
-      <ActivityIndicator size="large" color={colors.inverse} aria-label="Starting the camera" />
+      <ActivityIndicator size="large" color={colors.inverse} aria-label={t('Starting the camera')} />
     </View>
   ) : (
     <ScrollView

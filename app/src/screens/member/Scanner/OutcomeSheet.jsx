@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatCode } from '@store-staff/core/codes';
+import { t } from '@store-staff/core/language';
 import { useEffect } from 'react';
 import { AccessibilityInfo, ActivityIndicator, Platform, View } from 'react-native';
 import Button from '@/components/atoms/Button/Button';
@@ -33,7 +34,7 @@ const Checking = () => (
   <View role="status" aria-live="polite" style={styles.verdict}>
     <ActivityIndicator size="large" color={colors.brand} aria-hidden />
     <Text variant="heading" tone="title" align="center">
-      Checking the voucher…
+      {t('Checking the voucher…')}
     </Text>
   </View>
 );
@@ -49,16 +50,18 @@ const OutcomeSheet = ({ scan, nextLabel, onEdit }) => {
     <Sheet
       footer={
         <Row equal>
-          {status === 'redeemed' && <Button variant="outline" label="Receipt" onPress={openReceipt} />}
-          {status === 'invalid' && typed && <Button variant="outline" label="Edit code" onPress={onEdit} />}
+          {status === 'redeemed' && <Button variant="outline" label={t('Receipt')} onPress={openReceipt} />}
+          {status === 'invalid' && typed && (
+            <Button variant="outline" label={t('Edit code')} onPress={onEdit} />
+          )}
           <Button
             variant={status === 'redeemed' || status === 'invalid' ? 'primary' : 'outline'}
             label={nextLabel}
             onPress={scanNext}
           />
-          {status === 'failed' && <Button label="Try again" onPress={retryLookUp} />}
+          {status === 'failed' && <Button label={t('Try again')} onPress={retryLookUp} />}
           {/* Holds the place of the button that began the look-up, so that a double tap cancels nothing. */}
-          {status === 'checking' && <Button label="Confirm" disabled />}
+          {status === 'checking' && <Button label={t('Confirm')} disabled />}
         </Row>
       }
     >

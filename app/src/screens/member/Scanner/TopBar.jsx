@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from '@store-staff/core/language';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import IconButton from '@/components/atoms/IconButton/IconButton';
@@ -11,20 +12,25 @@ const TopBar = ({ hasTorch, isTorchOn, onTorch, onType }) => {
   return (
     <View style={[styles.top, clearOfTop(insets)]}>
       <View style={styles.bar}>
-        <IconButton icon="chevron-back" label="Back" tone="inverse" onPress={() => navigation.goBack()} />
+        <IconButton
+          icon="chevron-back"
+          label={t('Back')}
+          tone="inverse"
+          onPress={() => navigation.goBack()}
+        />
         <Text role="heading" variant="title" tone="inverse" scaleLimit={1.2} style={styles.fill}>
-          Scan voucher
+          {t('Scan voucher')}
         </Text>
         {hasTorch && (
           <IconButton
             icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
-            label={isTorchOn ? 'Turn the torch off' : 'Turn the torch on'}
+            label={isTorchOn ? t('Turn the torch off') : t('Turn the torch on')}
             tone={isTorchOn ? 'title' : 'inverse'}
             style={isTorchOn && styles.lit}
             onPress={onTorch}
           />
         )}
-        <IconButton icon="keypad-outline" label="Enter a code by hand" tone="inverse" onPress={onType} />
+        <IconButton icon="keypad-outline" label={t('Enter a code by hand')} tone="inverse" onPress={onType} />
       </View>
     </View>
   );

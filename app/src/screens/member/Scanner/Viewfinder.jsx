@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { useState } from 'react';
 import { View } from 'react-native';
 import Notice from '@/components/molecules/Notice/Notice';
@@ -23,8 +24,8 @@ const Viewfinder = ({ status = 'checking', seesAnother, onAim }) => {
         <Notice
           tone="waiting"
           icon="warning-outline"
-          title="A different voucher is in view"
-          message="Tap Scan next to read it instead."
+          title={t('A different voucher is in view')}
+          message={t('Tap Scan next to read it instead.')}
           style={styles.another}
         />
       )}

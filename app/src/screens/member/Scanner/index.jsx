@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { useState } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -38,10 +39,10 @@ const Scanner = () => {
   };
 
   const renderSheet = () => {
-    const nextLabel = isReady ? 'Scan next' : 'Next code';
+    const nextLabel = isReady ? t('Scan next') : t('Next code');
     if (typing)
       return (
-        <CodeSheet key="asked for" start={typing.start} onEnter={enter} onCancel={() => setTyping(null)} />
+        <CodeSheet key="requested" start={typing.start} onEnter={enter} onCancel={() => setTyping(null)} />
       );
     if (scan?.voucher)
       return <IssuedSheet scan={scan} customer={redemption.customer} nextLabel={nextLabel} />;

@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import { countOf } from '@store-staff/core/text';
+import { t } from '@store-staff/core/language';
 import { useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
 import Dialog from '@/components/molecules/Dialog/Dialog';
@@ -24,21 +24,21 @@ const VoidAllDialog = ({ batchId, issuedCount, onClose }) => {
   const finish = ({ voidedCount }) => {
     showToast(
       voidedCount > 0
-        ? `${countOf(voidedCount, 'voucher')} voided`
-        : 'None of this batch can be redeemed now',
+        ? t('{count, plural, one {# voucher voided} other {# vouchers voided}}', { count: voidedCount })
+        : t('None of this batch can be redeemed now'),
     );
     onClose();
   };
   return (
     <Dialog
-      title={`Void ${countOf(count, 'voucher')}?`}
-      message="Nobody will be able to redeem what is left of this batch. This cannot be undone."
+      title={t('Void {count, plural, one {# voucher} other {# vouchers}}?', { count })}
+      message={t('Nobody will be able to redeem what is left of this batch. This cannot be undone.')}
       error={voidFailure(voiding.error)}
       confirm={{
         variant: 'danger',
-        label: 'Void',
+        label: t('action|Void'),
         busy: voiding.isPending,
-        busyLabel: 'Voiding…',
+        busyLabel: t('Voiding…'),
         onPress: () => voiding.mutate(batchId, { onSuccess: finish }),
       }}
       onClose={onClose}
@@ -50,12 +50,15 @@ const Summary = ({ batch, issued, onVoid }) => {
   const [{ amountCents, issuedByName, issuedAtLabel }] = batch;
   return (
     <SectionCard title={describeVouchers({ count: batch.length, amountCents })}>
-      <Line label="Issued by" value={issuedByName} />
-      <Line label="Issued at" value={issuedAtLabel} />
-      <Line label="Not yet redeemed" value={`${issued.length} of ${batch.length}`} />
-      <Line total label="Outstanding" cents={issued.length * amountCents} />
+      <Line label={t('Issued by')} value={issuedByName} />
+      <Line label={t('Issued at')} value={issuedAtLabel} />
+      <Line
+        label={t('Not yet redeemed')}
+        value={t('{count} of {total}', { count: issued.length, total: batch.length })}
+      />
+      <Line total label={t('Outstanding')} cents={issued.length * amountCents} />
       {issued.length > 0 && (
-        <Button variant="dangerLink" icon="ban-outline" label="Void all unredeemed" onPress={onVoid} />
+        <Button variant="dangerLink" icon="ban-outline" label={t('Void all unredeemed')} onPress={onVoid} />
       )}
     </SectionCard>
   );
@@ -71,7 +74,7 @@ const VoucherBatch = () => {
 
   return (
     <Screen
-      title="Voucher batch"
+      title={t('Voucher batch')}
       subtitle={store.name}
       scroll={false}
       footer={issued.length > 0 && <HandOut vouchers={issued} />}

@@ -1,4 +1,5 @@
 import { formatCode } from '@store-staff/core/codes';
+import { t } from '@store-staff/core/language';
 import { formatMoney } from '@store-staff/core/money';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
@@ -19,7 +20,7 @@ const Face = ({ voucher }) => (
     </Text>
     <VoucherStatus status={voucher.status} style={styles.centred} />
     {voucher.status === 'issued' && (
-      <View accessible role="img" aria-label="Voucher QR code">
+      <View accessible role="img" aria-label={t('Voucher QR code')}>
         <QRCode value={voucher.code} ecl={QR_CORRECTION} size={QR_SIZE_DP} quietZone={QR_QUIET_ZONE_DP} />
       </View>
     )}

@@ -1,4 +1,4 @@
-import { countOf } from '@store-staff/core/text';
+import { t } from '@store-staff/core/language';
 import { useMutation } from '@tanstack/react-query';
 import Button from '@/components/atoms/Button/Button';
 import Row from '@/components/atoms/Row/Row';
@@ -11,7 +11,10 @@ import { printHtml, PRINTS_TWO_SIDED, sharePdf } from '@/device/printing';
 import { useStore } from '@/session/store';
 import { voucherSheet, voucherTicket } from './template';
 
-const NOT_CHECKED = 'No connection, so it is not known what can still be paid. Try again.';
+const describeFailure = ({ code, message }) =>
+  code === 'no_connection'
+    ? t('No connection, so it is not known what can still be paid. Try again.')
+    : message;
 
 const documentOf = (storeName, vouchers, options) =>
   vouchers.length > 1
@@ -33,7 +36,12 @@ const HandOut = ({ vouchers }) => {
       const live = await keepStillIssued(api, vouchers);
       const spentCount = vouchers.length - live.length;
       if (spentCount > 0)
-        showToast(`${countOf(spentCount, 'voucher')} left out: already redeemed or void`, 'info');
+        showToast(
+          t('{count, plural, one {# voucher} other {# vouchers}} left out: already redeemed or void', {
+            count: spentCount,
+          }),
+          'info',
+        );
       if (live.length > 0) await send(way, store.name, live);
     },
   });
@@ -47,15 +55,15 @@ const HandOut = ({ vouchers }) => {
       {handOut.isError && (
         <Notice
           tone="bad"
-          title={`Could not ${handOut.variables}`}
-          message={handOut.error.code === 'no_connection' ? NOT_CHECKED : handOut.error.message}
+          title={handOut.variables === 'print' ? t('Could not print') : t('Could not share')}
+          message={describeFailure(handOut.error)}
         />
       )}
       <Row equal>
-        <Button variant="outline" icon="share-outline" label="Share" {...pressing('share')} />
+        <Button variant="outline" icon="share-outline" label={t('Share')} {...pressing('share')} />
         <Button
           icon="print-outline"
-          label={vouchers.length > 1 ? `Print ${vouchers.length}` : 'Print'}
+          label={vouchers.length > 1 ? t('Print {count}', { count: vouchers.length }) : t('Print')}
           {...pressing('print')}
         />
       </Row>

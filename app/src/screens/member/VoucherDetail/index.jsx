@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { formatCode, formatReceiptId } from '@store-staff/core/codes';
+import { t } from '@store-staff/core/language';
 import { formatMoney } from '@store-staff/core/money';
-import { countOf } from '@store-staff/core/text';
 import { useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
 import Card from '@/components/atoms/Card/Card';
@@ -24,15 +24,15 @@ const Facts = ({ voucher }) => {
   const batchSize = useVoucherBatch(batchId).data?.length;
   return (
     <Card>
-      <Line label="Issued by" value={voucher.issuedByName} />
-      <Line label="Issued at" value={voucher.issuedAtLabel} />
+      <Line label={t('Issued by')} value={voucher.issuedByName} />
+      <Line label={t('Issued at')} value={voucher.issuedAtLabel} />
       {voucher.status === 'redeemed' && (
         <>
-          <Line label="Redeemed at" value={voucher.redeemedAtLabel} />
-          <Line label="Paid to" value={voucher.customerName} />
-          <Line label="Paid by" value={voucher.paidByName} />
+          <Line label={t('Redeemed at')} value={voucher.redeemedAtLabel} />
+          <Line label={t('Paid to')} value={voucher.customerName} />
+          <Line label={t('Paid by')} value={voucher.paidByName} />
           <Line
-            label="Receipt"
+            label={t('Receipt')}
             value={formatReceiptId(voucher.redeemedCashoutId)}
             onPress={() => navigation.navigate('Receipt', { cashoutId: voucher.redeemedCashoutId })}
           />
@@ -40,8 +40,8 @@ const Facts = ({ voucher }) => {
       )}
       {batchSize > 1 && (
         <Line
-          label="Batch"
-          value={countOf(batchSize, 'voucher')}
+          label={t('Batch')}
+          value={t('{count, plural, one {# voucher} other {# vouchers}}', { count: batchSize })}
           onPress={() => navigation.navigate('VoucherBatch', { batchId }, { pop: true })}
         />
       )}
@@ -53,15 +53,17 @@ const VoidDialog = ({ voucher, onClose }) => {
   const voiding = useVoidVoucher();
   const confirm = {
     variant: 'danger',
-    label: 'Void',
+    label: t('action|Void'),
     busy: voiding.isPending,
-    busyLabel: 'Voiding…',
+    busyLabel: t('Voiding…'),
     onPress: () => voiding.mutate(voucher.id, { onSuccess: onClose }),
   };
   return (
     <Dialog
-      title={`Void this ${formatMoney(voucher.amountCents)} voucher?`}
-      message={`Nobody will be able to redeem ${formatCode(voucher.code)}. This cannot be undone.`}
+      title={t('Void this {amount} voucher?', { amount: formatMoney(voucher.amountCents) })}
+      message={t('Nobody will be able to redeem {code}. This cannot be undone.', {
+        code: formatCode(voucher.code),
+      })}
       error={voidFailure(voiding.error)}
       confirm={voiding.error?.code === 'already_redeemed' ? undefined : confirm}
       onClose={onClose}
@@ -79,7 +81,7 @@ const VoucherDetail = () => {
   return (
     <Screen
       narrow
-      title="Voucher"
+      title={t('Voucher')}
       subtitle={store.name}
       onRefresh={query.refetch}
       footer={isIssued && <HandOut vouchers={[query.data]} />}
@@ -92,8 +94,8 @@ const VoucherDetail = () => {
             {voucher.cashoutStatus === 'rejected' && (
               <Notice
                 tone="waiting"
-                title="Its cashout was reversed"
-                message="The voucher stays redeemed. Issue a new one if the customer is still owed."
+                title={t('Its cashout was reversed')}
+                message={t('The voucher stays redeemed. Issue a new one if the customer is still owed.')}
               />
             )}
             <Facts voucher={voucher} />
@@ -101,7 +103,7 @@ const VoucherDetail = () => {
               <Button
                 variant="dangerLink"
                 icon="ban-outline"
-                label="Void voucher"
+                label={t('Void voucher')}
                 onPress={() => setVoiding(true)}
               />
             )}

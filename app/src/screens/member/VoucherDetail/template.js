@@ -1,5 +1,6 @@
 import { formatCode } from '@store-staff/core/codes';
 import { formatDate } from '@store-staff/core/dates';
+import { currentLanguage, t } from '@store-staff/core/language';
 import { formatMoney } from '@store-staff/core/money';
 import { create as encodeQr } from 'qrcode';
 import { html } from '@/device/html';
@@ -12,6 +13,8 @@ const SHEET_COLUMNS = 3;
 // A row that spilled over would put vouchers on the backs, so these pages keep room for one to spare.
 const ROWS_BEFORE_BLANK_BACK = 3;
 
+const inMm = (length) => `${length}mm`;
+
 const inGroupsOf = (size, items) =>
   Array.from({ length: Math.ceil(items.length / size) }, (_, group) =>
     items.slice(group * size, (group + 1) * size),
@@ -20,13 +23,14 @@ const inGroupsOf = (size, items) =>
 const qrOf = (code) => {
   const { size, data } = encodeQr(code, { errorCorrectionLevel: QR_CORRECTION }).modules;
   const squares = Array.from(data, (isDark, index) =>
+    // eslint-disable-next-line lingui/no-unlocalized-strings -- This is an SVG path.
     isDark ? `M${index % size} ${Math.floor(index / size)}h1v1h-1z` : '',
   );
   const side = size + 2 * QUIET_MODULES;
   return html`<svg
     viewBox="${-QUIET_MODULES} ${-QUIET_MODULES} ${side} ${side}"
     role="img"
-    aria-label="QR code"
+    aria-label="${t('QR code')}"
   >
     <path d="${squares}" />
   </svg>`;
@@ -38,14 +42,14 @@ const faceOf = (storeName, { code, amountCents, issuedDate }) => html`
     <p class="amount">${formatMoney(amountCents)}</p>
     ${qrOf(code)}
     <p class="code">${formatCode(code)}</p>
-    <p>Voucher · pays once</p>
-    <p>Issued ${formatDate(issuedDate, 'withYear')}</p>
+    <p>${t('Voucher · pays once')}</p>
+    <p>${t('Issued {date}', { date: formatDate(issuedDate, 'withYear') })}</p>
   </article>
 `;
 
 const documentOf = (title, layoutCss, body) =>
   html`<!doctype html>
-    <html lang="en">
+    <html lang="${currentLanguage()}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
@@ -95,14 +99,14 @@ const documentOf = (title, layoutCss, body) =>
 /** One voucher, as wide as a receipt printer's roll. */
 export const voucherTicket = (storeName, voucher) =>
   documentOf(
-    'Voucher',
+    t('Voucher'),
     html`<style>
       @page {
-        size: ${papers.voucher.width}mm ${papers.voucher.height}mm;
+        size: ${inMm(papers.voucher.width)} ${inMm(papers.voucher.height)};
         margin: 0;
       }
       article {
-        width: ${papers.voucher.width}mm;
+        width: ${inMm(papers.voucher.width)};
         max-width: 100%;
         margin: 0 auto;
         padding: 6mm 5mm 0;
@@ -136,7 +140,7 @@ export const voucherSheet = (storeName, vouchers, { blankBacks }) => {
     (row) => html`<section>${row.map((voucher) => faceOf(storeName, voucher))}</section>`,
   );
   return documentOf(
-    'Vouchers',
+    t('Vouchers'),
     html`<style>
       @page {
         margin: 10mm;

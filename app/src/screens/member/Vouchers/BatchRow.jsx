@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from '@store-staff/core/language';
 import Row from '@/components/atoms/Row/Row';
 import ListCard from '@/components/molecules/ListCard/ListCard';
 import VoucherStatus, { voucherTones } from '@/features/vouchers/VoucherStatus';
@@ -6,9 +7,9 @@ import { describeVouchers } from '@/features/vouchers/describeVouchers';
 import { describeIssue } from './wording';
 
 const COUNT_LABELS = {
-  issued: (count) => `${count} left`,
-  redeemed: (count) => `${count} redeemed`,
-  void: (count) => `${count} void`,
+  issued: (count) => t('vouchers|{count} left', { count }),
+  redeemed: (count) => t('{count} redeemed', { count }),
+  void: (count) => t('{count} void', { count }),
 };
 
 const BatchRow = ({ batch: { id, count, counts, voucher } }) => {

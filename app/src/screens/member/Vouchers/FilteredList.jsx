@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { msg, t, translated } from '@store-staff/core/language';
 import { voucherStatusLabels } from '@store-staff/core/messages';
 import { formatMoney } from '@store-staff/core/money';
-import { countOf } from '@store-staff/core/text';
 import { useState } from 'react';
 import Text from '@/components/atoms/Text/Text';
 import EmptyState from '@/components/molecules/EmptyState/EmptyState';
@@ -14,31 +14,39 @@ import BatchRow from './BatchRow';
 import { styles } from './styles';
 import VoucherRow from './VoucherRow';
 
-const FILTERS = [
-  { value: undefined, label: 'All' },
+const filters = () => [
+  { value: undefined, label: t('All') },
   ...Object.entries(voucherStatusLabels).map(([value, label]) => ({ value, label })),
 ];
+
+const NONE_TITLES = translated({
+  issued: msg('No issued vouchers'),
+  redeemed: msg('No redeemed vouchers'),
+  void: msg('No void vouchers'),
+});
 
 const Outstanding = ({ cents, count }) => (
   <HeroCard style={styles.outstanding}>
     <Text variant="strong" tone="inverse">
-      Outstanding
+      {t('Outstanding')}
     </Text>
     <Text variant="display" tone="inverse" testID="outstanding">
       {formatMoney(cents)}
     </Text>
-    <Text tone="inverse">{countOf(count, 'voucher')} not yet redeemed</Text>
+    <Text tone="inverse">
+      {t('{count, plural, one {# voucher} other {{count} vouchers}} not yet redeemed', { count })}
+    </Text>
   </HeroCard>
 );
 
 const NoVouchers = ({ status }) => (
   <EmptyState
     icon="qr-code-outline"
-    title={status ? `No ${voucherStatusLabels[status].toLowerCase()} vouchers` : 'No vouchers yet'}
+    title={status ? NONE_TITLES[status] : t('No vouchers yet')}
     message={
       status
-        ? 'Choose All to see the others.'
-        : 'Issue one, then print or share it. Staff scan its QR code to pay it out.'
+        ? t('Choose All to see the others.')
+        : t('Issue one, then print or share it. Staff scan its QR code to pay it out.')
     }
   />
 );
@@ -46,7 +54,7 @@ const NoVouchers = ({ status }) => (
 const FilteredList = () => {
   const navigation = useNavigation();
   const { params } = useRoute();
-  const status = FILTERS.find((filter) => filter.value === params?.status)?.value;
+  const status = filters().find((filter) => filter.value === params?.status)?.value;
   const query = useVoucherList(status);
   useRefetchOnFocus(query);
 
@@ -65,8 +73,8 @@ const FilteredList = () => {
         <>
           {outstanding && <Outstanding {...outstanding} />}
           <FilterChips
-            label="Status"
-            options={FILTERS}
+            label={t('Status')}
+            options={filters()}
             value={status}
             onChange={(value) => navigation.setParams({ status: value })}
           />

@@ -1,4 +1,5 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { t } from '@store-staff/core/language';
 import { useCallback, useState } from 'react';
 import { useStore } from 'zustand';
 import Button from '@/components/atoms/Button/Button';
@@ -36,8 +37,8 @@ const IssueBar = () => {
 
   const open = () => setIssuing(true);
   const actions = [
-    { label: 'Try again', onPress: open },
-    { label: 'Dismiss', onPress: () => issuer.dismiss(notice.order) },
+    { label: t('Try again'), onPress: open },
+    { label: t('Dismiss'), onPress: () => issuer.dismiss(notice.order) },
   ];
 
   return (
@@ -50,7 +51,7 @@ const IssueBar = () => {
           actions={notice.order ? actions : []}
         />
       )}
-      <Button icon="add" label="Issue vouchers" onPress={open} />
+      <Button icon="add" label={t('Issue vouchers')} onPress={open} />
       {isIssuing && (
         <IssueDialog
           start={(notice?.order ?? state.unsaved[0])?.request}

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from '@store-staff/core/language';
 import { MAX_VOUCHER_BATCH } from '@store-staff/core/limits';
 import { formatDecimal } from '@store-staff/core/money';
 import { voucherIssueForm } from '@store-staff/core/schemas/vouchers';
@@ -22,27 +23,32 @@ const IssueDialog = ({ start, notice, isBusy, onIssue, onClose }) => {
 
   return (
     <Dialog
-      title="Issue vouchers"
+      title={t('Issue vouchers')}
       confirm={{
-        label: 'Issue',
+        label: t('Issue'),
         busy: isBusy,
-        busyLabel: 'Issuing…',
+        busyLabel: t('Issuing…'),
         onPress: () => handleSubmit(onIssue)(),
       }}
       onClose={onClose}
     >
       {notice && <Notice tone="bad" title={notice.title} message={notice.message} />}
-      <FormField control={control} name="amountCents" as={MoneyField} label="Amount" autoFocus />
+      <FormField control={control} name="amountCents" as={MoneyField} label={t('Amount')} autoFocus />
       <FormField
         control={control}
         name="count"
-        label="How many"
-        hint={`Up to ${MAX_VOUCHER_BATCH}. Several print as a sheet to cut up.`}
+        label={t('How many')}
+        hint={t('Up to {max}. Several print as a sheet to cut up.', { max: MAX_VOUCHER_BATCH })}
         inputMode="numeric"
         selectTextOnFocus
       />
       {order && (
-        <Line total label="Total" hint={describeVouchers(order)} cents={order.amountCents * order.count} />
+        <Line
+          total
+          label={t('Total')}
+          hint={describeVouchers(order)}
+          cents={order.amountCents * order.count}
+        />
       )}
     </Dialog>
   );

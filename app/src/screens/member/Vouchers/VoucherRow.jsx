@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatCode } from '@store-staff/core/codes';
+import { t } from '@store-staff/core/language';
 import { formatMoney } from '@store-staff/core/money';
 import { View } from 'react-native';
 import Text from '@/components/atoms/Text/Text';
@@ -15,7 +16,10 @@ const VoucherRow = ({ voucher }) => {
       title={formatCode(voucher.code)}
       subtitle={
         voucher.status === 'redeemed'
-          ? `To ${voucher.customerName} · ${voucher.redeemedAtLabel}`
+          ? t('To {customerName} · {time}', {
+              customerName: voucher.customerName,
+              time: voucher.redeemedAtLabel,
+            })
           : describeIssue(voucher)
       }
       tone={voucherTones[voucher.status]}

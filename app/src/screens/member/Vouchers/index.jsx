@@ -1,3 +1,4 @@
+import { t } from '@store-staff/core/language';
 import { useState } from 'react';
 import EmptyState from '@/components/molecules/EmptyState/EmptyState';
 import PagedList from '@/components/molecules/PagedList/PagedList';
@@ -20,8 +21,8 @@ const Matches = ({ text }) => {
       empty={
         <EmptyState
           icon="search-outline"
-          title="No voucher matches"
-          message="Try fewer characters. Any part of the code will do."
+          title={t('No voucher matches')}
+          message={t('Try fewer characters. Any part of the code will do.')}
         />
       }
     />
@@ -34,12 +35,12 @@ const Vouchers = () => {
   const [text, setText] = useState('');
   return (
     <Screen
-      title="Vouchers"
+      title={t('Vouchers')}
       subtitle={store.name}
       scroll={false}
       top={
         <SearchField
-          label="Any part of a code"
+          label={t('Any part of a code')}
           autoCapitalize="characters"
           maxLength={40}
           value={text}

@@ -1,4 +1,9 @@
-export const describeIssue = ({ issuedByName, issuedAtLabel }) => `By ${issuedByName} · ${issuedAtLabel}`;
+import { t } from '@store-staff/core/language';
+
+export const describeIssue = ({ issuedByName, issuedAtLabel }) =>
+  t('By {name} · {time}', { name: issuedByName, time: issuedAtLabel });
 
 export const voidFailure = (error) =>
-  error?.code === 'no_connection' ? 'No connection — voiding was not confirmed. Try again' : error?.message;
+  error?.code === 'no_connection'
+    ? t('No connection — voiding was not confirmed. Try again')
+    : error?.message;
