@@ -19,4 +19,5 @@ export const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   amount: { marginLeft: 'auto' },
+  half: { flexGrow: 1, minWidth: '45%' },
 });

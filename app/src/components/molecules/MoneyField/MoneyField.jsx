@@ -35,6 +35,7 @@ const MoneyField = ({
       aria-hidden
       variant={{ compact: 'caption', inline: 'body', regular: 'strong' }[variant]}
       tone={isInline ? 'text' : 'muted'}
+      scaleLimit={isInline ? maxScale.control : undefined}
       style={isInline && styles.inlineLabel}
     >
       {label}

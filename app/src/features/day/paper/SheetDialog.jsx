@@ -4,6 +4,7 @@ import Button from '@/components/atoms/Button/Button';
 import Row from '@/components/atoms/Row/Row';
 import Dialog from '@/components/molecules/Dialog/Dialog';
 import { printHtml, sharePdf } from '@/device/printing';
+import { styles } from '../styles';
 
 const describeFailure = (way, { message }) =>
   way === 'print'
@@ -24,9 +25,15 @@ const SheetDialog = ({ sheetOf, fileStem, paper, onExport, children, ...dialogPr
   return (
     <Dialog error={handOut.error && describeFailure(handOut.variables, handOut.error)} {...dialogProps}>
       {children}
-      <Row equal>
-        <Button compact icon="share-outline" label={t('Share PDF')} {...pressing('share')} />
-        <Button compact icon="print-outline" label={t('Print')} {...pressing('print')} />
+      <Row wrap>
+        <Button
+          compact
+          style={styles.half}
+          icon="share-outline"
+          label={t('Share PDF')}
+          {...pressing('share')}
+        />
+        <Button compact style={styles.half} icon="print-outline" label={t('Print')} {...pressing('print')} />
       </Row>
       <Button variant="link" icon="download-outline" label={t('Export CSV')} onPress={onExport} />
     </Dialog>

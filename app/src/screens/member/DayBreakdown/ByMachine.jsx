@@ -1,4 +1,4 @@
-import { countOf } from '@store-staff/core/text';
+import { t } from '@store-staff/core/language';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
 import WindowedRows from '@/components/molecules/WindowedRows/WindowedRows';
 import { machineLabel } from '@/features/day/labels';
@@ -11,9 +11,13 @@ const ByMachine = ({ report: { machines, totalInCents, totalOutCents }, viewport
   machines.length === 0 ? (
     <NothingCounted />
   ) : (
-    <SectionCard flush title={countOf(machines.length, 'machine')} right="Net">
+    <SectionCard
+      flush
+      title={t('{count, plural, one {# machine} other {# machines}}', { count: machines.length })}
+      right={t('Net')}
+    >
       {/* The total comes first here: under a hundred machines it would be a long way down. */}
-      <NetRow total label="All machines" inCents={totalInCents} outCents={totalOutCents} />
+      <NetRow total label={t('All machines')} inCents={totalInCents} outCents={totalOutCents} />
       <WindowedRows
         viewport={viewport}
         items={machines}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from '@store-staff/core/language';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
 import { isCounted } from '@/features/day/labels';
 import NetRow from '@/features/day/NetRow';
@@ -15,7 +16,7 @@ const ByShift = ({ report }) => {
       {counted.length === 0 ? (
         <NothingCounted />
       ) : (
-        <SectionCard flush title="Submitted shifts" right="Net">
+        <SectionCard flush title={t('Submitted shifts')} right={t('Net')}>
           {counted.map(({ staffId, staffName, totalInCents, totalOutCents }) => (
             <NetRow
               key={staffId}
@@ -25,11 +26,16 @@ const ByShift = ({ report }) => {
               onPress={() => navigation.navigate('StaffShift', { date: report.businessDate, staffId })}
             />
           ))}
-          <NetRow total label="All shifts" inCents={report.totalInCents} outCents={report.totalOutCents} />
+          <NetRow
+            total
+            label={t('All shifts')}
+            inCents={report.totalInCents}
+            outCents={report.totalOutCents}
+          />
         </SectionCard>
       )}
       {uncounted.length > 0 && (
-        <SectionCard flush title="Not counted">
+        <SectionCard flush title={t('Not counted')}>
           {uncounted.map((shift) => (
             <ShiftRow key={shift.staffId} shift={shift} />
           ))}

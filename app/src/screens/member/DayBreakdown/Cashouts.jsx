@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from '@store-staff/core/language';
 import { cashoutStatusLabels, cashoutTypeLabels } from '@store-staff/core/messages';
 import Text from '@/components/atoms/Text/Text';
 import EmptyState from '@/components/molecules/EmptyState/EmptyState';
@@ -10,16 +11,16 @@ const Cashouts = ({ report: { businessDate: date, cashouts, shifts } }) => {
   const ledger = (filter) => () => navigation.navigate('Ledger', { date, status: 'completed', ...filter });
   const payers = shifts.filter((shift) => shift.cashouts.completedCents > 0);
 
-  if (cashouts.count === 0) return <EmptyState icon="cash-outline" title="No cashouts on this day" />;
+  if (cashouts.count === 0) return <EmptyState icon="cash-outline" title={t('No cashouts on this day')} />;
   return (
     <>
-      <SectionCard title="Completed, by type">
+      <SectionCard title={t('Completed, by type')}>
         {Object.entries(cashoutTypeLabels).map(([type, label]) => (
           <Line key={type} label={label} cents={cashouts.byType[type]} onPress={ledger({ type })} />
         ))}
-        <Line total label="All completed" cents={cashouts.completedCents} onPress={ledger()} />
+        <Line total label={t('All completed')} cents={cashouts.completedCents} onPress={ledger()} />
       </SectionCard>
-      <SectionCard title="Not in any Payout">
+      <SectionCard title={t('Not in any Payout')}>
         <Line
           label={cashoutStatusLabels.pending_approval}
           cents={cashouts.pendingCents}
@@ -27,16 +28,16 @@ const Cashouts = ({ report: { businessDate: date, cashouts, shifts } }) => {
           onPress={ledger({ status: 'pending_approval' })}
         />
         <Line
-          label="Rejected or reversed"
+          label={t('Rejected or reversed')}
           cents={cashouts.rejectedCents}
           onPress={ledger({ status: 'rejected' })}
         />
         <Text variant="caption" tone="muted">
-          This cash may still have left the drawer.
+          {t('This cash may still have left the drawer.')}
         </Text>
       </SectionCard>
       {payers.length > 0 && (
-        <SectionCard title="Completed, by person">
+        <SectionCard title={t('Completed, by person')}>
           {payers.map(({ staffId, staffName, cashouts: own }) => (
             <Line key={staffId} label={staffName} cents={own.completedCents} onPress={ledger({ staffId })} />
           ))}

@@ -1,3 +1,4 @@
+import { msg, t, translated } from '@store-staff/core/language';
 import FilterChips from '@/components/molecules/FilterChips/FilterChips';
 import QueryState from '@/components/molecules/QueryState/QueryState';
 import Screen from '@/components/molecules/Screen/Screen';
@@ -9,11 +10,11 @@ import ByMachine from './ByMachine';
 import ByShift from './ByShift';
 import Cashouts from './Cashouts';
 
-const PARTS = [
-  { value: 'shifts', label: 'By shift', Part: ByShift },
-  { value: 'machines', label: 'By machine', Part: ByMachine },
-  { value: 'cashouts', label: 'Cashouts', Part: Cashouts },
-];
+const PARTS = translated([
+  { value: 'shifts', label: msg('By shift'), Part: ByShift },
+  { value: 'machines', label: msg('By machine'), Part: ByMachine },
+  { value: 'cashouts', label: msg('Cashouts'), Part: Cashouts },
+]);
 
 const Parts = ({ navigation, route, date }) => {
   const query = useOpenDay(date);
@@ -23,11 +24,11 @@ const Parts = ({ navigation, route, date }) => {
   return (
     <Screen
       narrow
-      title="Breakdown"
+      title={t('Breakdown')}
       subtitle={query.data && dayTitle(query.data.businessDate, query.data.today)}
       top={
         <FilterChips
-          label="Part of the day"
+          label={t('Part of the day')}
           options={PARTS}
           value={value}
           onChange={(part) => navigation.setParams({ part })}
@@ -42,7 +43,7 @@ const Parts = ({ navigation, route, date }) => {
 };
 
 const DayBreakdown = (props) => (
-  <OnRouteDate title="Breakdown">{(date) => <Parts {...props} date={date} />}</OnRouteDate>
+  <OnRouteDate title={t('Breakdown')}>{(date) => <Parts {...props} date={date} />}</OnRouteDate>
 );
 
 export default DayBreakdown;

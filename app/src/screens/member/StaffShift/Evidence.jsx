@@ -1,4 +1,5 @@
 import { findingsOfReport } from '@store-staff/core/findings';
+import { t } from '@store-staff/core/language';
 import ReportFindings from '@/features/day/ReportFindings';
 import Readings from './Readings';
 
@@ -11,7 +12,7 @@ const Evidence = ({ report, day, machineId, viewport }) => {
   return (
     <>
       <ReportFindings findings={findings.filter(isOfMachine)} />
-      <Readings title="The reading" report={{ ...report, readings }} viewport={viewport} />
+      <Readings title={t('The reading')} report={{ ...report, readings }} viewport={viewport} />
     </>
   );
 };

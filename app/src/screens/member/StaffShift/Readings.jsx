@@ -1,8 +1,8 @@
 import { machineTotals } from '@store-staff/core/formulas';
+import { t } from '@store-staff/core/language';
 import { figureLabels } from '@store-staff/core/messages';
 import { formatMoney } from '@store-staff/core/money';
 import { figuresOfMachine, resolveReading } from '@store-staff/core/readings';
-import { countOf } from '@store-staff/core/text';
 import { View } from 'react-native';
 import Text from '@/components/atoms/Text/Text';
 import Line from '@/components/molecules/Line/Line';
@@ -34,8 +34,8 @@ const Meters = ({ machine, reading }) =>
         label={figureLabels[figure]}
         hint={
           reading.metersBefore
-            ? `From ${valueLabel(reading.metersBefore[figure])} to ${now}`
-            : `Now at ${now}`
+            ? t('From {before} to {now}', { before: valueLabel(reading.metersBefore[figure]), now })
+            : t('Now at {now}', { now })
         }
         cents={reading[figure]}
         value="—"
@@ -45,7 +45,7 @@ const Meters = ({ machine, reading }) =>
 
 const Reading = ({ machine, typed }) => {
   const reading = resolveReading(machine, typed);
-  const label = machine.active ? machine.label : `${machine.label} (deactivated)`;
+  const label = machine.active ? machine.label : t('{machine} (deactivated)', { machine: machine.label });
   const Figures = reading.metersNow ? Meters : Amounts;
   return (
     <View role="group" aria-label={label} style={styles.reading}>
@@ -53,22 +53,28 @@ const Reading = ({ machine, typed }) => {
         <Text weight="bold" tone="title" style={styles.name}>
           {label}
         </Text>
-        <Text
-          variant="caption"
-          tone="muted"
-          numeric
-        >{`Net ${formatMoney(machineTotals(reading).netCents)}`}</Text>
+        <Text variant="caption" tone="muted" numeric>
+          {t('Net {amount}', { amount: formatMoney(machineTotals(reading).netCents) })}
+        </Text>
       </View>
-      {reading.resetReason && <Text tone="waiting">{`Meter reset or replaced: ${reading.resetReason}`}</Text>}
+      {reading.resetReason && (
+        <Text tone="waiting">
+          {t('Meter reset or replaced: {resetReason}', { resetReason: reading.resetReason })}
+        </Text>
+      )}
       <Figures machine={machine} reading={reading} />
     </View>
   );
 };
 
-const Readings = ({ report, viewport, title = 'Machines · this shift only' }) => {
+const Readings = ({ report, viewport, title = t('Machines · this shift only') }) => {
   const machineOf = new Map(report.machines.map((machine) => [machine.id, machine]));
   return (
-    <SectionCard flush title={title} right={countOf(report.readings.length, 'machine')}>
+    <SectionCard
+      flush
+      title={title}
+      right={t('{count, plural, one {# machine} other {# machines}}', { count: report.readings.length })}
+    >
       <WindowedRows
         viewport={viewport}
         items={report.readings}

@@ -1,4 +1,5 @@
 import { formatDate } from '@store-staff/core/dates';
+import { t } from '@store-staff/core/language';
 import { useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
 import Text from '@/components/atoms/Text/Text';
@@ -26,15 +27,22 @@ import Readings from './Readings';
 
 const Standing = ({ report }) => {
   if (report.submittedAt) {
-    const message = report.status === 'locked' ? 'The day is locked, so it cannot be reopened.' : undefined;
-    return <Notice tone="good" title={`Submitted at ${report.submittedAtLabel}`} message={message} />;
+    const message =
+      report.status === 'locked' ? t('The day is locked, so it cannot be reopened.') : undefined;
+    return (
+      <Notice
+        tone="good"
+        title={t('Submitted at {time}', { time: report.submittedAtLabel })}
+        message={message}
+      />
+    );
   }
   return (
     <Notice
       tone="waiting"
-      title={report.id ? 'Not submitted' : 'No report was started'}
+      title={report.id ? t('Not submitted') : t('No report was started')}
       message={
-        report.id ? 'A draft does not count in the store report.' : 'Only their cashouts are on record.'
+        report.id ? t('A draft does not count in the store report.') : t('Only their cashouts are on record.')
       }
     />
   );
@@ -54,12 +62,12 @@ const StaffShift = ({ navigation, route }) => {
     submitted: {
       variant: 'outline',
       icon: 'arrow-undo-outline',
-      label: 'Reopen',
+      label: t('Reopen'),
       onPress: () => setReopening(true),
     },
     draft: !loaded?.authorActive && {
       icon: 'create-outline',
-      label: 'Finish this report',
+      label: t('Finish this report'),
       onPress: () => navigation.navigate('FinishShift', { date, staffId }),
     },
   }[loaded?.status];
@@ -67,8 +75,8 @@ const StaffShift = ({ navigation, route }) => {
   return (
     <Screen
       narrow
-      title={loaded?.staffName ?? 'Shift report'}
-      subtitle={loaded && `Shift report · ${formatDate(date)}`}
+      title={loaded?.staffName ?? t('Shift report')}
+      subtitle={loaded && t('Shift report · {date}', { date: formatDate(date) })}
       onRefresh={query.refetch}
       {...viewport.screenProps}
       footer={action && <Button {...action} />}
@@ -87,7 +95,7 @@ const StaffShift = ({ navigation, route }) => {
             )}
             <NoteCard report={report} />
             {report.submittedAt && report.settings.countsDrawer && (
-              <SectionCard title="Drawer" testID="drawer">
+              <SectionCard title={t('Drawer')} testID="drawer">
                 <DrawerVerdict figures={report} settings={report.settings} cashouts={report.cashouts} />
                 <DrawerTerms figures={report} settings={report.settings} />
                 {report.cashCount && (
@@ -98,11 +106,11 @@ const StaffShift = ({ navigation, route }) => {
               </SectionCard>
             )}
             {report.id && (
-              <SectionCard title="Final">
+              <SectionCard title={t('Final')}>
                 <FinalTerms figures={report} settings={report.settings} />
               </SectionCard>
             )}
-            <SectionCard title="Payout">
+            <SectionCard title={t('Payout')}>
               <PayoutTerms report={report} bonusCents={report.bonusCents} payoutCents={report.payoutCents} />
             </SectionCard>
             {report.readings.length > 0 && <Readings report={report} viewport={viewport} />}
@@ -110,16 +118,22 @@ const StaffShift = ({ navigation, route }) => {
               <ReopenDialog
                 date={date}
                 reports={{ staffIds: [staffId], shiftVersions: { [staffId]: report.version } }}
-                title="Reopen this report?"
+                title={t('Reopen this report?')}
                 message={
                   report.authorActive
-                    ? `It returns to draft and leaves the store’s totals until ${report.staffName} submits it again.`
-                    : `${report.staffName} is no longer active. It leaves the store’s totals until a manager finishes it.`
+                    ? t(
+                        'It returns to draft and leaves the store’s totals until {staffName} submits it again.',
+                        { staffName: report.staffName },
+                      )
+                    : t(
+                        '{staffName} is no longer active. It leaves the store’s totals until a manager finishes it.',
+                        { staffName: report.staffName },
+                      )
                 }
                 hint={
                   report.authorActive
-                    ? `${report.staffName} sees this on Home.`
-                    : 'It goes in the audit trail'
+                    ? t('{staffName} sees this on Home.', { staffName: report.staffName })
+                    : t('It goes in the audit trail')
                 }
                 onClose={() => setReopening(false)}
               />
