@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { todayAt } from '#core/storeTime';
 import { dialectOf, preparedRow } from './prepared.js';
+import { inSharedCommit } from './sharedCommits.js';
 import { STORE_RULE_COLUMNS, storeRulesOf } from './storeRules.js';
 import { inTurn } from './turns.js';
 
@@ -26,10 +27,10 @@ const lockStoreRow = preparedRow((db, $) =>
 
 const lockStore = async (scope) => atPresent(scope, await lockStoreRow(scope.db, scope));
 
-const write = ({ db }, lockName, work) => {
-  const transact = () => db.transaction().execute(work);
-  return dialectOf(db) === 'postgres' ? inTurn(db, lockName, transact) : transact();
-};
+const write = ({ db }, lockName, work) =>
+  dialectOf(db) === 'postgres'
+    ? inTurn(db, lockName, () => db.transaction().execute(work))
+    : inSharedCommit(db, work);
 
 /**
  * One transaction that first locks the store, then reads its settings and the clock. In that order, a write that
