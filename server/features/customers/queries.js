@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { preparedRow } from '#server/db/prepared.js';
+import { jsonField, jsonRows } from '#server/db/jsonRows.js';
+import { prepared, preparedRow } from '#server/db/prepared.js';
 
 const ROWS_PER_BATCH = 500;
 
@@ -62,7 +63,25 @@ export const selectAddedSince = async ({ db, storeId }, seq) => {
   return (await rows.orderBy('seq').execute()).filter((row) => row.storeId === storeId);
 };
 
-export const insertCustomers = ({ db }, customers) => db.insertInto('customers').values(customers).execute();
+const LISTED_COLUMNS = ['id', 'name', 'foldedName', 'searchName', 'phone', 'note'];
+
+// Building and parsing a statement with thousands of values would add seconds to an import.
+const insertListed = prepared((db, $) => {
+  const values = {
+    ...Object.fromEntries(LISTED_COLUMNS.map((column) => [column, jsonField(column)])),
+    storeId: $.storeId,
+    createdBy: $.userId,
+    createdAt: $.now,
+    updatedAt: $.now,
+  };
+  const selected = Object.entries(values).map(([column, value]) => value.as(column));
+  return db
+    .insertInto('customers')
+    .columns(Object.keys(values))
+    .expression(db.selectFrom(jsonRows(db, $.list)).select(selected));
+});
+export const insertCustomers = ({ db, storeId, userId, now }, customers) =>
+  insertListed(db, { storeId, userId, now, list: JSON.stringify(customers) });
 
 /** False when the id is taken. */
 export const insertCustomer = async ({ db }, customer) =>

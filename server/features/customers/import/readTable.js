@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { CsvError, parse } from 'csv-parse/sync';
 import { unzipSync } from 'fflate';
 // Unlike the library's Node entry, this one unpacks no more than the sizes that the archive states.
@@ -17,20 +18,13 @@ const CSV_OPTIONS = {
 // Leaves room for an empty row after each customer.
 const MAX_RECORDS = 2 * MAX_IMPORT_ROWS + HEADER_WITHIN_ROWS;
 const BLANK_BYTES = new Set(Buffer.from(`${SEPARATORS.join('')} \r\n`));
-const MAX_UNPACKED_BYTES = 64 * 1024 * 1024;
+const BYTE_ORDER_MARK = Buffer.from('\ufeff');
+const MAX_UNPACKED_BYTES = 40 * 1024 * 1024;
 const ZIP = 'PK\x03\x04';
 // An .xls or a workbook with a password, and a PDF.
 const OTHER_FORMATS = ['\xd0\xcf\x11\xe0', '%PDF'];
 
 const isFilled = ({ cells }) => cells.some((cell) => String(cell ?? '').trim() !== '');
-
-const decode = (bytes) => {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw refusal(REFUSALS.notUtf8);
-  }
-};
 
 // What the parser makes of a stray quote that a later row's opening quote closes.
 const hasSwallowedRows = (cell) => cell.startsWith('"') && /[\r\n]/.test(cell);
@@ -54,10 +48,15 @@ const parseCsv = (text, options) => {
 };
 
 const readCsv = (bytes) => {
+  const start = BYTE_ORDER_MARK.equals(bytes.subarray(0, BYTE_ORDER_MARK.length))
+    ? BYTE_ORDER_MARK.length
+    : 0;
   // A sheet whose columns were formatted whole is saved with a million empty rows at its end.
-  const text = decode(bytes.subarray(0, bytes.findLastIndex((byte) => !BLANK_BYTES.has(byte)) + 1));
-  if (text.includes('\0')) throw refusal(REFUSALS.notUtf8);
-  if (text === '') throw refusal(REFUSALS.empty);
+  const end = bytes.findLastIndex((byte) => !BLANK_BYTES.has(byte)) + 1;
+  // Left as bytes, since the parser would copy a string whole at each try.
+  const text = Buffer.from(bytes.buffer, bytes.byteOffset + start, end - start);
+  if (!isUtf8(text) || text.includes(0)) throw refusal(REFUSALS.notUtf8);
+  if (text.length === 0) throw refusal(REFUSALS.empty);
   // Counting separators goes wrong under a title, and with names like "Lee, Ann".
   const delimiter = SEPARATORS.find((each) =>
     findHeader(parseCsv(text, { delimiter: each, relax_quotes: true, to: HEADER_WITHIN_ROWS }).rows),
