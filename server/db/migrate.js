@@ -12,6 +12,7 @@ import metersAndDrawer from './migrations/010-meters-and-drawer.js';
 import customers from './migrations/011-customers.js';
 import findings from './migrations/013-findings.js';
 import periodTotals from './migrations/014-period-totals.js';
+import voucherSearch from './migrations/015-voucher-search.js';
 import { dialectOf } from './prepared.js';
 
 // A released migration never changes. Add the next number instead.
@@ -28,6 +29,7 @@ const statementsOf = {
   '011-customers': customers,
   '013-findings': findings,
   '014-period-totals': periodTotals,
+  '015-voucher-search': voucherSearch,
 };
 
 export const MIGRATION_NAMES = Object.keys(statementsOf);

@@ -11,7 +11,7 @@ import { hasCashouts } from '../totals/cashouts.js';
 import { selectStoreReports } from '../totals/queries.js';
 import { emptyStoreReport, withTotals } from '../totals/storeReport.js';
 import { machineBreakdown, rankedByNet } from './machines.js';
-import { findFirstDate, selectReportDates } from './queries.js';
+import { findFirstDate, selectDatesWithRecords, selectLockedDates } from './queries.js';
 
 const SUMMARY_FIGURES = [...STORE_FIELDS, 'totalInCents', 'totalOutCents', 'profitCents'];
 
@@ -59,14 +59,12 @@ const dateOf = (report) => report.businessDate;
 /** The days before today that have a cashout or a report and no lock, however far back they lie. */
 export const countUnlockedDays = (scope) =>
   readSnapshot(scope, async (snapshot) => {
-    const reports = await selectReportDates(snapshot);
-    const lockedDates = new Set(reports.filter(({ status }) => status === 'locked').map(dateOf));
-    const reportDates = new Set(reports.map(dateOf));
-    const unlocked = [];
-    for (const date of datesFromTo(await findFirstDate(snapshot), scope.today).slice(0, -1)) {
-      if (lockedDates.has(date)) continue;
-      if (reportDates.has(date) || (await hasCashouts(snapshot, date))) unlocked.push(date);
-    }
+    const locked = new Set(await selectLockedDates(snapshot));
+    const past = datesFromTo(await findFirstDate(snapshot), scope.today).slice(0, -1);
+    const unlocked = await selectDatesWithRecords(
+      snapshot,
+      past.filter((date) => !locked.has(date)),
+    );
     return { count: unlocked.length, oldestDate: unlocked[0] ?? null };
   });
 

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { READING_FIELDS } from '#core/formulas';
+import { jsonField, jsonRows } from '#server/db/jsonRows.js';
 import { prepared, preparedRow } from '#server/db/prepared.js';
 import { ofDates } from '../totals/queries.js';
 import { DATED_TABLES, writtenRows } from '../totals/writtenRows.js';
@@ -15,12 +16,28 @@ const sums = prepared((db, $) => readingSumsBy(db, $, 'machineId'));
 /** For each machine, its submitted readings added into one. */
 export const sumReadingsByMachine = ({ db, storeId }, from, to) => sums(db, { storeId, from, to });
 
-const reportDates = prepared((db, $) => {
-  const of = (table) => writtenRows(db, $, table).select(['businessDate', 'status']);
-  return of('store_reports').union(of('shift_reports'));
+const locks = prepared((db, $) =>
+  db.selectFrom('day_locks').select('businessDate').where('storeId', '=', $.storeId),
+);
+export const selectLockedDates = async (scope) =>
+  (await locks(scope.db, scope)).map(({ businessDate }) => businessDate);
+
+const withRecords = prepared((db, $) => {
+  const date = jsonField('date');
+  // As `exists`, PostgreSQL may read the store's whole history once instead of looking each date up.
+  const found = (table) =>
+    writtenRows(db, $, table).select('businessDate').where('businessDate', '=', date).limit(sql.lit(1));
+  return db
+    .selectFrom(jsonRows(db, $.list))
+    .select(date.as('date'))
+    .where(db.fn.coalesce(...DATED_TABLES.map(found)), 'is not', null)
+    .orderBy('date');
 });
-/** Each date that has a report of either kind, once for each status among them. */
-export const selectReportDates = ({ db, storeId }) => reportDates(db, { storeId });
+/** Those of `dates` that have a cashout or a report, oldest first. */
+export const selectDatesWithRecords = async ({ db, storeId }, dates) => {
+  const list = JSON.stringify(dates.map((date) => ({ date })));
+  return (await withRecords(db, { storeId, list })).map(({ date }) => date);
+};
 
 const firstDates = preparedRow((db, $) =>
   db.selectNoFrom(

@@ -16,6 +16,7 @@ import {
   selectBatch,
   selectBatchLeads,
   selectVouchers,
+  selectVouchersWith,
   sumOutstanding,
 } from './queries.js';
 
@@ -80,7 +81,7 @@ export const searchVouchers = async (scope, { code, cursor }) => {
   const codePart = normalizeCode(code);
   // No code holds anything else, and `%` or `_` would match them all.
   const rows = /^[0-9A-Z]+$/.test(codePart)
-    ? await selectVouchers(scope, { codePart, after: readCursor(cursor) })
+    ? await selectVouchersWith(scope, codePart, readCursor(cursor))
     : [];
   return toPage(rows, (row) => presentVoucher(scope, row));
 };
