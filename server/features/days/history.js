@@ -54,8 +54,6 @@ export const listDays = (scope, { cursor }) =>
     return { ...toPage(newestFirst, (day) => day, 'businessDate'), today: scope.today };
   });
 
-const dateOf = (report) => report.businessDate;
-
 /** The days before today that have a cashout or a report and no lock, however far back they lie. */
 export const countUnlockedDays = (scope) =>
   readSnapshot(scope, async (snapshot) => {
