@@ -18,11 +18,12 @@ export const useUnlockedDays = () => {
 };
 
 /** Profit by date and the machines ranked by net, over the `days` dates that end on `to` (else today). */
-export const useTrends = (days, to) => {
+export const useTrends = (days, to, options) => {
   const api = useStoreApi();
   return useQuery({
     queryKey: api.key('trends', { days, to }),
     queryFn: ({ signal }) => api.get('/trends', { params: { days, to }, signal }),
+    ...options,
   });
 };
 

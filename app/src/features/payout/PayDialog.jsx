@@ -27,6 +27,36 @@ const TITLES = translated({
   without_proof: msg('Cashout without proof'),
 });
 
+const Particulars = memoPerLanguage(
+  ({ request, shown: { customer, amountCents }, repeat, bonus, unusual }) => (
+    <>
+      <Text variant="display" align="center">
+        {formatMoney(amountCents)}
+      </Text>
+      {/* Warnings come before the details, so that large text cannot push them out of sight. */}
+      {repeat ? (
+        <Notice tone="waiting" icon="warning-outline" title={t('Paid already?')} message={repeat} />
+      ) : null}
+      <CustomerNote note={customer.note} />
+      {bonus ? (
+        <Notice tone="waiting" icon="gift-outline" title={t('Already had a bonus today')} message={bonus} />
+      ) : null}
+      {unusual ? (
+        <Notice tone="waiting" icon="warning-outline" title={t('Unusual amount')} message={unusual} />
+      ) : null}
+      <Divider />
+      <Line label={t('Customer')} value={customer.name} />
+      <Line label={t('Phone')} value={t('ends {digits}', { digits: customer.phone.slice(-4) })} />
+      {request.voucherCode ? <Line label={t('Voucher')} value={formatCode(request.voucherCode)} /> : null}
+      {request.note ? <Line label={t('Note')} value={request.note} /> : null}
+      {request.reason ? <Line label={t('Reason')} value={request.reason} /> : null}
+      {request.type === 'without_proof' && (
+        <Notice message={t('It counts in your Payout once a manager approves it.')} />
+      )}
+    </>
+  ),
+);
+
 const Summary = memoPerLanguage(function Summary({ review: { request, shown }, isSaving }) {
   const counter = useCounter();
   const { customer, amountCents } = shown;
@@ -62,29 +92,7 @@ const Summary = memoPerLanguage(function Summary({ review: { request, shown }, i
         onPress: counter.save,
       }}
     >
-      <Text variant="display" align="center">
-        {formatMoney(amountCents)}
-      </Text>
-      {/* Warnings come before the details, so that large text cannot push them out of sight. */}
-      {repeat ? (
-        <Notice tone="waiting" icon="warning-outline" title={t('Paid already?')} message={repeat} />
-      ) : null}
-      <CustomerNote note={customer.note} />
-      {bonus ? (
-        <Notice tone="waiting" icon="gift-outline" title={t('Already had a bonus today')} message={bonus} />
-      ) : null}
-      {unusual ? (
-        <Notice tone="waiting" icon="warning-outline" title={t('Unusual amount')} message={unusual} />
-      ) : null}
-      <Divider />
-      <Line label={t('Customer')} value={customer.name} />
-      <Line label={t('Phone')} value={t('ends {digits}', { digits: customer.phone.slice(-4) })} />
-      {request.voucherCode ? <Line label={t('Voucher')} value={formatCode(request.voucherCode)} /> : null}
-      {request.note ? <Line label={t('Note')} value={request.note} /> : null}
-      {request.reason ? <Line label={t('Reason')} value={request.reason} /> : null}
-      {request.type === 'without_proof' && (
-        <Notice message={t('It counts in your Payout once a manager approves it.')} />
-      )}
+      <Particulars request={request} shown={shown} repeat={repeat} bonus={bonus} unusual={unusual} />
       {!isCurrent && !isChecking && (
         <Text variant="caption" tone="muted" align="center">
           {t('This customer’s latest cashouts could not be checked.')}

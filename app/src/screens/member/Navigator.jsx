@@ -4,7 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import TabBar from '@/components/molecules/TabBar/TabBar';
 import AttemptWatcher from '@/features/payout/AttemptWatcher';
-import { followingLanguage, useLanguage } from '@/hooks/language';
+import { followingLanguage, memoPerLanguage, useLanguage } from '@/hooks/language';
 import { useIsManager, useSessionStore, useStore } from '@/session/store';
 import { lazyScreen } from '../lazyScreen';
 import AccessDenied from './AccessDenied';
@@ -78,12 +78,16 @@ const tabScreens = screensOf(Tab, tabs);
 const pushedScreens = screensOf(Stack, pushed);
 const storelessScreens = screensOf(Stack, storeless);
 
-const renderTabBar = ({ state, navigation }) => (
+const OwnTabBar = memoPerLanguage(({ activeName, navigation }) => (
   <TabBar
     tabs={tabs}
-    activeName={state.routes[state.index].name}
+    activeName={activeName}
     onSelect={(name) => navigation.navigate(name, undefined, returningTo(name))}
   />
+));
+
+const renderTabBar = ({ state, navigation }) => (
+  <OwnTabBar activeName={state.routes[state.index].name} navigation={navigation} />
 );
 
 const Tabs = () => {

@@ -5,6 +5,7 @@ import { ActivityIndicator, View } from 'react-native';
 import Button from '@/components/atoms/Button/Button';
 import QueryState from '@/components/molecules/QueryState/QueryState';
 import StaleNotice from '@/components/molecules/StaleNotice/StaleNotice';
+import { useLanguage } from '@/hooks/language';
 import { useLayout } from '@/hooks/scaling';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { colors } from '@/theme';
@@ -57,6 +58,7 @@ const PagedList = ({ query, items = query.data, renderItem, header, empty, singl
       keyExtractor={keyById}
       numColumns={columnCount}
       renderItem={renderCell}
+      extraData={useLanguage()}
       overrideProps={FIRST_BATCH}
       drawDistance={wasScrolled ? DRAW_AHEAD_DP.whenScrolled : DRAW_AHEAD_DP.atFirst}
       onScroll={() => setScrolled(true)}

@@ -9,6 +9,7 @@ import Line from '@/components/molecules/Line/Line';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
 import { TypeLines, UnpaidLines } from '@/features/cashouts/CashoutRow/TotalLines';
 import CustomerNote from '@/features/customers/CustomerNote';
+import { memoPerLanguage } from '@/hooks/language';
 import { useIsCrowded } from '@/hooks/scaling';
 import { styles } from './styles';
 
@@ -43,4 +44,4 @@ const Summary = ({ customer: { name, phone, note, sharesPhoneWith, totals } }) =
   </>
 );
 
-export default Summary;
+export default memoPerLanguage(Summary);

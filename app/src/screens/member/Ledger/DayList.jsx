@@ -1,5 +1,6 @@
 import { summarizeCashouts } from '@store-staff/core/cashoutTotals';
 import { t } from '@store-staff/core/language';
+import { useMemo } from 'react';
 import EmptyState from '@/components/molecules/EmptyState/EmptyState';
 import PagedList from '@/components/molecules/PagedList/PagedList';
 import SectionLabel from '@/components/molecules/SectionLabel/SectionLabel';
@@ -12,6 +13,9 @@ import Filters from './Filters';
 import Subtotals from './Subtotals';
 
 const NO_FILTER = { staffId: undefined, type: undefined, status: undefined };
+const NO_GROUPS = [];
+
+const renderRow = ({ item }) => <CashoutRow cashout={item} />;
 
 const staffOf = (groups) =>
   [...new Map(groups.map(({ staffId, staffName }) => [staffId, staffName]))]
@@ -26,8 +30,8 @@ const DayList = ({ date, filter, onFilter }) => {
   useRefetchOnFocus(list);
   useRefetchOnFocus(totals);
 
-  const groups = totals.data?.groups ?? [];
-  const staff = staffOf(groups);
+  const groups = totals.data?.groups ?? NO_GROUPS;
+  const staff = useMemo(() => staffOf(groups), [groups]);
   const { count } = summarizeCashouts(groups, filter);
   const isFiltered = Object.values(filter).some(Boolean);
 
@@ -55,7 +59,7 @@ const DayList = ({ date, filter, onFilter }) => {
           )}
         </>
       }
-      renderItem={({ item }) => <CashoutRow cashout={item} />}
+      renderItem={renderRow}
       empty={
         <EmptyState
           icon="receipt-outline"

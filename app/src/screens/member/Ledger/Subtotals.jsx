@@ -4,6 +4,7 @@ import Divider from '@/components/atoms/Divider/Divider';
 import Line from '@/components/molecules/Line/Line';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
 import { TypeLines, UnpaidLines } from '@/features/cashouts/CashoutRow/TotalLines';
+import { memoPerLanguage } from '@/hooks/language';
 import { styles } from './styles';
 
 /** Two ways to the same total: by type, and by who paid. A person's line is their Payout less its shift Bonus. */
@@ -38,4 +39,4 @@ const Subtotals = ({ groups, filter, staff, isLocked }) => {
   );
 };
 
-export default Subtotals;
+export default memoPerLanguage(Subtotals);

@@ -12,9 +12,9 @@ import { styles } from './styles';
 
 const SAVED = translated({ synced: msg('Draft saved and synced'), empty: msg('Nothing to save yet') });
 
-const Actions = ({ draft, onSubmit }) => {
+/** Why Save draft left something on this phone. */
+const SaveNotice = ({ draft, save }) => {
   const lookName = useDraftState(draft, (state) => lookNameOf({ ...state, isSyncing: false }));
-  const save = useSaveDraft(draft);
   const { reset, isPending, isIdle } = save;
   const isWaiting = lookName === 'waiting' || lookName === 'unreadable';
 
@@ -22,14 +22,6 @@ const Actions = ({ draft, onSubmit }) => {
   useEffect(() => {
     if (!isWaiting && !isPending && !isIdle) reset();
   }, [isWaiting, isPending, isIdle, reset]);
-
-  const saveNow = () =>
-    save.mutate(undefined, {
-      onSuccess: (state) => SAVED[state] && showToast(SAVED[state]),
-      onError: ({ message }) =>
-        isSynced(draft.getState().draft) &&
-        showToast(t('{message}. Nothing is waiting to sync', { message }), 'info'),
-    });
 
   return (
     <>
@@ -50,6 +42,23 @@ const Actions = ({ draft, onSubmit }) => {
           style={styles.slimNotice}
         />
       )}
+    </>
+  );
+};
+
+const Actions = ({ draft, onSubmit }) => {
+  const save = useSaveDraft(draft);
+  const saveNow = () =>
+    save.mutate(undefined, {
+      onSuccess: (state) => SAVED[state] && showToast(SAVED[state]),
+      onError: ({ message }) =>
+        isSynced(draft.getState().draft) &&
+        showToast(t('{message}. Nothing is waiting to sync', { message }), 'info'),
+    });
+
+  return (
+    <>
+      <SaveNotice draft={draft} save={save} />
       <Row equal>
         <Button
           variant="outline"

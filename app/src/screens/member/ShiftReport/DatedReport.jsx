@@ -26,11 +26,11 @@ const subtitleOf = (date, today) => {
 };
 
 /** One date's report: its form, or whatever has to be settled before the form can show. */
-const DatedReport = ({ date, isDateChosen, onChooseDate }) => {
+const DatedReport = ({ date, isDateChosen, wasJustLoaded, onChooseDate }) => {
   // Cashouts, new machines and a lock all come while the form lies open.
   const query = useShiftReport(date, { refetchInterval: useIsFocused() && MINUTE_MS });
   useRefetchOnFocus(query);
-  const answer = useServerAnswer(query);
+  const answer = useServerAnswer(query, wasJustLoaded);
   const lastKnownMachines = useLastKnownMachines(date);
   const draft = useDraft(SHIFT_REPORT, date, query.data);
   const { isStarted, isRefused, isLockedEmpty } = useDraftState(draft, (state) => ({

@@ -5,6 +5,7 @@ import { useDrafts } from '@/features/drafts/useDraft';
 import { dateToOpen } from '@/features/shift/dueReport';
 import DatedReport from './DatedReport';
 import OpeningDate from './OpeningDate';
+import { useReportAhead } from './useReportAhead';
 
 // The date lives in the route. A tap on the tab takes it away, and so does the day's end, to have it settled again.
 const ShiftReport = ({ navigation, route }) => {
@@ -29,10 +30,12 @@ const ShiftReport = ({ navigation, route }) => {
     lastToday.current = today;
   }, [today, navigation]);
 
-  // While the server is asked, the form stays in view unless the phone already expects another date.
-  const isShown = useDrafts(
-    (drafts) => Boolean(routeDate) || dateToOpen({ openDate, drafts, home: today && home }) === openDate,
+  const expectedDate = useDrafts(
+    (drafts) => routeDate ?? dateToOpen({ openDate, drafts, home: today && home }),
   );
+  const wasJustLoaded = useReportAhead(expectedDate, openDate);
+  // While the server is asked, the form stays in view unless the phone already expects another date.
+  const isShown = expectedDate === openDate;
 
   return (
     <>
@@ -42,6 +45,7 @@ const ShiftReport = ({ navigation, route }) => {
           key={openDate}
           date={openDate}
           isDateChosen={openDate === chosenDate}
+          wasJustLoaded={wasJustLoaded}
           onChooseDate={chooseDate}
         />
       )}

@@ -23,7 +23,7 @@ import { useServerAnswer } from '@/features/drafts/useServerAnswer';
 import Actions from './Actions';
 import Columns from './Columns';
 import { FIELD_ORDER, isFigure, shownTotals } from './figures';
-import Hero from './Hero';
+import Hero, { useRecentAhead } from './Hero';
 import Note from './Note';
 import PrintDialog from './PrintDialog';
 import RunningProfit from './RunningProfit';
@@ -47,6 +47,7 @@ const useIsBlind = (query) => {
 const Day = ({ date }) => {
   const navigation = useNavigation();
   const query = useOpenDay(date);
+  useRecentAhead(date);
   const report = query.data;
   const isBlind = useIsBlind(query);
   const draft = useDraft(STORE_REPORT, date, report);

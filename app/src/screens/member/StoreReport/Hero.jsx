@@ -15,10 +15,13 @@ import { BARS_HEIGHT, styles } from './styles';
 
 const RECENT_DAYS = 14;
 
+/** Asks for the fortnight together with the day's report, and not once that is drawn. */
+export const useRecentAhead = (date) => useTrends(RECENT_DAYS, date, { notifyOnChangeProps: [] });
+
 /** The fortnight that ends on this date, whose own bar follows what is typed. */
 const Recent = ({ date, profitCents }) => {
   const navigation = useNavigation();
-  const days = useTrends(RECENT_DAYS, date).data?.days;
+  const days = useTrends(RECENT_DAYS, date, { refetchOnMount: false }).data?.days;
   const bars = days?.map((day) => {
     const solid = day.businessDate === date;
     const savedCents = hasActivity(day) ? day.profitCents : null;
