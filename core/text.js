@@ -50,6 +50,3 @@ export const formatPhone = (digits) =>
     .replace(/^(1?)(\d{3})(\d{3})(\d{4})$/, '$1 $2 $3 $4')
     .replace(/^(\d{3})(\d{4})$/, '$1 $2')
     .trim();
-
-/** `3 machines`, `1 machine`. */
-export const countOf = (count, noun, plural = `${noun}s`) => `${count} ${count === 1 ? noun : plural}`;

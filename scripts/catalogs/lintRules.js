@@ -1,6 +1,5 @@
 // The part of ESLint's config that keeps what users read in the catalogs, and following a change of language.
 import lingui from 'eslint-plugin-lingui';
-import { catalogNames } from '#server/catalogs.js';
 
 const NOT_TEXT = {
   ignore: [
@@ -84,10 +83,4 @@ export const catalogRules = {
   },
 };
 
-export const convertedFolders = catalogNames('es')
-  .filter((name) => name.includes('/'))
-  .map((name) => `app/src/${name.replace(/^screens\/(?=[A-Z])/, 'screens/member/')}/**/*.{js,jsx}`)
-  .concat(
-    ...catalogRules.files.slice(1),
-    'app/src/{components,data,device,hooks,http,session}/**/*.{js,jsx}',
-  );
+export const convertedFolders = catalogRules.files;

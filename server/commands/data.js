@@ -1,12 +1,12 @@
 import { statSync } from 'node:fs';
 import { dirname, join, resolve } from 'node:path';
-import { countOf } from '#core/text';
 import { writeBackup } from '../features/backups/backup.js';
 import { restoreBackup } from '../features/backups/restore.js';
 import { removeScratchWhenInterrupted } from '../features/backups/scratch.js';
 import { checkRecords } from '../features/check/service.js';
 import { anyUserExists } from '../features/users/queries.js';
 import { makePrivateFolder } from '../files.js';
+import { countOf } from './countOf.js';
 import { lastServedAddress, locate, refuseDemo, refuseWithoutDatabase, withDatabase } from './location.js';
 import { describeRestore } from './restoreReport.js';
 

@@ -3,7 +3,7 @@ import { COPY_RETENTION_DAYS, INVITATION_DAYS } from '#core/limits';
 import { roleLabels } from '#core/messages';
 import { formatMoney } from '#core/money';
 import { calendarDateAt } from '#core/storeTime';
-import { countOf } from '#core/text';
+import { countOf } from './countOf.js';
 
 const CHANGES = {
   erased: () => 'stays erased',

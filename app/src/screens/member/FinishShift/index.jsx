@@ -1,4 +1,5 @@
 import { formatDate } from '@store-staff/core/dates';
+import { t } from '@store-staff/core/language';
 import { useMemo } from 'react';
 import EmptyState from '@/components/molecules/EmptyState/EmptyState';
 import QueryState from '@/components/molecules/QueryState/QueryState';
@@ -21,7 +22,7 @@ const FinishShift = ({ route }) => {
   useRefetchOnFocus(query);
 
   const header = {
-    title: report?.staffName ?? 'Shift report',
+    title: report?.staffName ?? t('Shift report'),
     subtitle: report && formatDate(date),
     right: <SyncBadge draft={draft} />,
   };
@@ -35,8 +36,8 @@ const FinishShift = ({ route }) => {
         {({ staffName }) => (
           <EmptyState
             icon="person-outline"
-            title={`${staffName} is active`}
-            message="Only they can change this report."
+            title={t('{staffName} is active', { staffName })}
+            message={t('Only they can change this report.')}
           />
         )}
       </QueryState>
