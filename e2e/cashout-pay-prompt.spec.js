@@ -3,9 +3,17 @@ import { expect } from './fixtures/index.js';
 import { setVisibility } from './fixtures/visibility.js';
 
 test('"Pay" does not come back by Back, Forward or a reload', async ({ phone, page, form, receipt }) => {
+  // A test can leave a receipt before it is even drawn, and that one rightly comes back.
+  const drawn = () =>
+    page.waitForFunction(() =>
+      Object.entries(localStorage).some(
+        ([key, text]) => key.endsWith('cashout-attempt') && JSON.parse(text).result,
+      ),
+    );
   await form.confirmAndSave();
   await expect(receipt.payPrompt).toBeVisible();
   await expect(page).toHaveURL(/\/receipts\/[0-9a-f-]{36}$/);
+  await drawn();
   await page.goBack();
   await expect(form.amount).toHaveValue('');
   await page.goForward();
@@ -16,6 +24,7 @@ test('"Pay" does not come back by Back, Forward or a reload', async ({ phone, pa
   await form.confirmAndSave();
   await expect(receipt.payPrompt).toBeVisible();
   await expect(receipt.button('Share')).toBeVisible();
+  await drawn();
   await phone.restart();
   await expect(receipt.copyHeading).toBeVisible();
   await expect(receipt.slip).toContainText('This is your last cashout');
