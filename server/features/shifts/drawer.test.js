@@ -93,6 +93,18 @@ test('Expected follows decisions on earlier cashouts, and no later cashout erase
   assert.deepEqual(await checkRecords(server.db), []);
 });
 
+test('a shortage that goes with a second submit leaves its trace in the audit trail', async () => {
+  const { manager, sam, dana, form } = await openStore();
+  const { businessDate } = await sam.post(SUBMIT, { ...form, note: 'Five short' });
+  await sam.pay(dana, 5_00);
+  await manager.post(`/days/${businessDate}/reopen`, { staffIds: [sam.id] });
+  assertFields(await sam.post(SUBMIT, { ...form, note: null }), { overShortCents: 0 });
+  assert.deepEqual((await manager.get('/audit')).items[0].details.changes, [
+    { figure: 'expectedCashCents', from: 500_00, to: 495_00 },
+    { figure: 'note', from: 'Five short', to: null },
+  ]);
+});
+
 test('a submitted report keeps its settings, and a reopened one takes the store’s', async () => {
   const { manager, sam, form } = await openStore();
   const report = await sam.post(SUBMIT, form);

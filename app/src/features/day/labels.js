@@ -14,6 +14,7 @@ export const totalLabels = translated({
   totalInCents: msg('Machines IN'),
   totalOutCents: msg('Machines OUT'),
   payoutCents: msg('Payout'),
+  expectedCashCents: msg('Expected'),
   profitCents: msg('Profit'),
   finalCents: msg('Final'),
 });
