@@ -28,7 +28,7 @@ export const useLastKnownMachines = (date) => {
 };
 
 const withCashout = (report, { id, createdAt, type, status, amountCents }) => {
-  const { cashouts, latestCashouts = [] } = report;
+  const { cashouts, latestCashouts } = report;
   if (latestCashouts.some((held) => held.id === id || held.createdAt > createdAt)) return undefined;
   const added = summarizeCashouts([{ type, status, amountCents, count: 1 }]);
   const cents = added.completedCents;

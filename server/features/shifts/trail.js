@@ -5,7 +5,14 @@ import { changesBetween, figuresOf, findBeforeReopening } from '../audit/correct
 import { recordEvent } from '../audit/queries.js';
 import { selectReadings } from '../machines/readings/queries.js';
 
-const AUDITED_FIGURES = [...SHIFT_FIELDS, ...DRAWER_FIELDS, 'expectedCashCents', 'payoutCents', 'finalCents', 'note'];
+const AUDITED_FIGURES = [
+  ...SHIFT_FIELDS,
+  ...DRAWER_FIELDS,
+  'expectedCashCents',
+  'payoutCents',
+  'finalCents',
+  'note',
+];
 
 const snapshotOf = (shift, readings) => ({
   figures: figuresOf(shift, AUDITED_FIGURES),
