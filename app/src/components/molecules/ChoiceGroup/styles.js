@@ -6,4 +6,5 @@ export const styles = StyleSheet.create({
   share: { flexGrow: 1, flexBasis: 0 },
   third: { flexGrow: 1, flexBasis: '30%' },
   half: { flexGrow: 1, flexBasis: '40%' },
+  whole: { flexBasis: '100%' },
 });

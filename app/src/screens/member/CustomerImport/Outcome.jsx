@@ -1,4 +1,4 @@
-import { t } from '@store-staff/core/language';
+import { reworded, t } from '@store-staff/core/language';
 import { formatPhone } from '@store-staff/core/text';
 import { useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
@@ -18,7 +18,11 @@ const Problems = ({ problems }) => {
   return (
     <SectionCard flush title={t('Rows that cannot be read')} testID="import-problems">
       {problems.slice(0, shownCount).map(({ row, name, phone, message }) => (
-        <SettingsRow key={row} title={joined(t('Row {row}', { row }), name, phone)} subtitle={message} />
+        <SettingsRow
+          key={row}
+          title={joined(t('Row {row}', { row }), name, phone)}
+          subtitle={reworded(message)}
+        />
       ))}
       {problems.length > shownCount && (
         <Button

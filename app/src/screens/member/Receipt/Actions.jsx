@@ -7,13 +7,16 @@ import { papers } from '@/device/papers';
 import { printHtml } from '@/device/printing';
 import { shareText } from '@/device/sharing';
 import DecisionDialog from '@/features/cashouts/DecisionCard/DecisionDialog';
+import { useIsCrowded } from '@/hooks/scaling';
 import { useIsManager, useStore } from '@/session/store';
+import { styles } from './styles';
 import { ticketHtml, ticketText } from './ticket';
 
 const Actions = ({ cashout, isCopy }) => {
   const storeName = useStore().name;
   const canReverse = useIsManager() && cashout.status === 'completed' && !cashout.dayLocked;
   const [isReversing, setReversing] = useState(false);
+  const width = useIsCrowded() && styles.wholeRow;
   // What to pay is drawn first, and these buttons under it a frame later.
   if (!useDeferredValue(true, false)) return null;
 
@@ -31,9 +34,9 @@ const Actions = ({ cashout, isCopy }) => {
 
   return (
     <>
-      <Row equal>
-        <Button variant="soft" icon="share-outline" label={t('Share')} onPress={share} />
-        <Button variant="soft" icon="print-outline" label={t('Print')} onPress={print} />
+      <Row equal wrap>
+        <Button variant="soft" icon="share-outline" label={t('Share')} onPress={share} style={width} />
+        <Button variant="soft" icon="print-outline" label={t('Print')} onPress={print} style={width} />
       </Row>
       {canReverse && (
         <Button

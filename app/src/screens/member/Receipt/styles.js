@@ -15,6 +15,7 @@ export const styles = StyleSheet.create({
   smallSeal: { width: 44, height: 44 },
   wrapping: { alignSelf: 'stretch' },
   aside: { gap: space.sm, paddingHorizontal: 14, paddingBottom: 14 },
+  wholeRow: { minWidth: '100%' },
   later: { gap: space.sm, padding: space.md, borderRadius: radius.control },
   struck: { textDecorationLine: 'line-through' },
   pill: { alignSelf: 'center' },

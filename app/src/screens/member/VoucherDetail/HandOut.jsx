@@ -8,6 +8,7 @@ import { useStoreApi } from '@/data/storeScope';
 import { keepStillIssued } from '@/data/vouchers';
 import { papers } from '@/device/papers';
 import { printHtml, PRINTS_TWO_SIDED, sharePdf } from '@/device/printing';
+import { useIsCrowded } from '@/hooks/scaling';
 import { useStore } from '@/session/store';
 import { voucherSheet, voucherTicket } from './template';
 
@@ -31,6 +32,7 @@ const send = (way, storeName, vouchers) => {
 const HandOut = ({ vouchers }) => {
   const store = useStore();
   const api = useStoreApi();
+  const hasIcons = !useIsCrowded();
   const handOut = useMutation({
     mutationFn: async (way) => {
       const live = await keepStillIssued(api, vouchers);
@@ -60,9 +62,14 @@ const HandOut = ({ vouchers }) => {
         />
       )}
       <Row equal>
-        <Button variant="outline" icon="share-outline" label={t('Share')} {...pressing('share')} />
         <Button
-          icon="print-outline"
+          variant="outline"
+          icon={hasIcons && 'share-outline'}
+          label={t('Share')}
+          {...pressing('share')}
+        />
+        <Button
+          icon={hasIcons && 'print-outline'}
           label={vouchers.length > 1 ? t('Print {count}', { count: vouchers.length }) : t('Print')}
           {...pressing('print')}
         />
