@@ -105,3 +105,15 @@ test('offline the date is confirmed first, and a wrong one is refused and moved'
   await expect(shift.final).toHaveText('Final $300.00');
   expect((await staff.get(OWN_REPORT)).finalCents).toBe(30000);
 });
+
+test('Shift opens on the new day when its own request is the first to hear of it', async ({ phone, server, manager, staff }) => {
+  await manager.addMachines(1);
+  await phone.open(staff);
+  await keptForOffline(phone);
+  const shift = new ShiftReportScreen(phone.page);
+
+  server.clock.set('2027-03-05T05:10:00.000Z');
+  await phone.tab('Shift').click();
+  await expect(shift.date('Friday, March 5')).toBeVisible();
+  await expect(shift.field('Start')).toBeEditable();
+});

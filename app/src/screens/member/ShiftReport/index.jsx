@@ -26,9 +26,10 @@ const ShiftReport = ({ navigation, route }) => {
   const today = useIfStillToday(home?.businessDate);
   const lastToday = useRef(today);
   useEffect(() => {
-    if (lastToday.current && lastToday.current !== today) navigation.setParams({ date: undefined });
+    // Without a date, the reply that tells of the new day is also choosing one, which must stand.
+    if (routeDate && lastToday.current && lastToday.current !== today) navigation.setParams({ date: undefined });
     lastToday.current = today;
-  }, [today, navigation]);
+  }, [today, routeDate, navigation]);
 
   const expectedDate = useDrafts(
     (drafts) => routeDate ?? dateToOpen({ openDate, drafts, home: today && home }),
