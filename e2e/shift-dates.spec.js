@@ -106,7 +106,12 @@ test('offline the date is confirmed first, and a wrong one is refused and moved'
   expect((await staff.get(OWN_REPORT)).finalCents).toBe(30000);
 });
 
-test('Shift opens on the new day when its own request is the first to hear of it', async ({ phone, server, manager, staff }) => {
+test('Shift opens on the new day when its own request is the first to hear of it', async ({
+  phone,
+  server,
+  manager,
+  staff,
+}) => {
   await manager.addMachines(1);
   await phone.open(staff);
   await keptForOffline(phone);

@@ -81,7 +81,8 @@ export const staffStops = {
     await guide.tap('Submit');
     await guide.look('Reading missing');
     await guide.tap('No activity');
-    await guide.peek('Submit', 'only a manager can reopen');
+    await guide.tap('Submit');
+    await guide.peek('No, it is right', 'only a manager can reopen');
     await guide.visit(`/shift?date=${dates.locked}`, 'This day is locked');
   },
   Ledger: async (guide) => {

@@ -20,6 +20,11 @@ const Line = ({ label, hint, cents, sign, value, right, total, tone, onPress, st
   const shown = typeof cents === 'number' ? signedMoney(cents, sign) : value;
   const isProse = typeof cents !== 'number' && value?.length > MOST_CHARS_UNWRAPPED;
   const keepsLabelWhole = useIsCrowded() || total || isProse;
+  const name = (
+    <Text variant={total ? 'heading' : 'body'} tone={total ? 'title' : 'text'} style={styles.shrink}>
+      {label}
+    </Text>
+  );
   return (
     <Frame
       onPress={onPress}
@@ -27,12 +32,14 @@ const Line = ({ label, hint, cents, sign, value, right, total, tone, onPress, st
       {...props}
     >
       <View style={[styles.words, keepsLabelWhole && styles.wholeWords, isProse && styles.besideProse]}>
-        <View style={styles.label}>
-          <Text variant={total ? 'heading' : 'body'} tone={total ? 'title' : 'text'} style={styles.shrink}>
-            {label}
-          </Text>
-          {onPress ? <Icon name="chevron-forward" tone="action" size={14} /> : null}
-        </View>
+        {onPress ? (
+          <View style={styles.label}>
+            {name}
+            <Icon name="chevron-forward" tone="action" size={14} />
+          </View>
+        ) : (
+          name
+        )}
         {hint ? (
           <Text variant="caption" tone="muted">
             {hint}

@@ -12,6 +12,7 @@ import MoneyField from '@/components/molecules/MoneyField/MoneyField';
 import { shownField } from '@/features/drafts/logic/draft';
 import { CASH_COUNT, writeText } from '@/features/drafts/logic/kinds';
 import { pieceLabel } from '@/features/drafts/wording';
+import { maxScale } from '@/theme';
 import { styles } from './styles';
 
 const PIECES = [...BILLS, ...COINS];
@@ -58,7 +59,7 @@ const CashCounter = ({ draft, onClose }) => {
 
   const column = (title, pieces) => (
     <View style={styles.counterColumn}>
-      <Text variant="label" tone="muted">
+      <Text variant="label" tone="muted" scaleLimit={maxScale.control}>
         {title}
       </Text>
       {pieces.map((cents) => (

@@ -51,7 +51,7 @@ const DatedReport = ({ date, isDateChosen, wasJustLoaded, onChooseDate }) => {
   };
 
   const header = {
-    title: t('Shift Report'),
+    title: t('header|Shift Report'),
     subtitle: subtitleOf(date, today),
     subtitleLabel: t('{date}. Change the date', { date: formatDate(date, 'long') }),
     onSubtitlePress: () => setPicking('open'),

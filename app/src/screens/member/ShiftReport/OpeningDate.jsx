@@ -21,7 +21,7 @@ const OpeningDate = ({ openDate, isHidden, onChooseDate }) => {
 
   if (isHidden) return null;
   return (
-    <Screen title={t('Shift Report')}>
+    <Screen title={t('header|Shift Report')}>
       {answer === 'silent' && query.data ? (
         <ConfirmDate onChooseDate={onChooseDate} />
       ) : (

@@ -27,7 +27,8 @@ const ShiftReport = ({ navigation, route }) => {
   const lastToday = useRef(today);
   useEffect(() => {
     // Without a date, the reply that tells of the new day is also choosing one, which must stand.
-    if (routeDate && lastToday.current && lastToday.current !== today) navigation.setParams({ date: undefined });
+    if (routeDate && lastToday.current && lastToday.current !== today)
+      navigation.setParams({ date: undefined });
     lastToday.current = today;
   }, [today, routeDate, navigation]);
 

@@ -6,7 +6,7 @@ const FOOT_HEIGHT = 22;
 const FOOT_OVERHANG = sizes.touch - FOOT_HEIGHT;
 
 export const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: space.sm },
   slimFigure: { flex: 1, minWidth: 0 },
   wideFigure: { flexGrow: 1, flexBasis: '40%', maxWidth: '50%' },
 
