@@ -53,7 +53,7 @@ const isEntered = (cents) => cents !== null && cents !== undefined;
 
 export const isReadingComplete = (reading) => READING_FIELDS.every((field) => isEntered(reading?.[field]));
 
-export const isReadingBlank = (reading) =>
+const isReadingBlank = (reading) =>
   !reading?.metersNow && !READING_FIELDS.some((field) => isEntered(reading?.[field]));
 
 /** The machines that block Submit: active ones without all four figures, and inactive ones left half filled. */

@@ -51,6 +51,11 @@ export const todayAt = (now, rules) => {
 /** `6:42 PM`, for an instant and a timezone. A cashout stores it, so it is the same in every language. */
 export const formatStoreTime = formatterFor({ hour: 'numeric', minute: '2-digit' });
 
+export const localDateAndTime = (instant, { timezone }) => ({
+  localDate: calendarDateAt(instant, timezone),
+  localTime: formatStoreTime(instant, timezone),
+});
+
 /** `6:42 PM` when both the calendar and the books call it `today`, else `Mar 4, 6:42 PM`. Null stays null. */
 export const formatStoreMoment = (instant, scope) => {
   if (instant === null) return null;

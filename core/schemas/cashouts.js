@@ -3,8 +3,7 @@ import { parseReceiptId } from '../codes.js';
 import { saying } from '../language.js';
 import { MAX_NOTE_LENGTH } from '../limits.js';
 import { cashoutStatusLabels, cashoutTypeLabels } from '../messages.js';
-import { amountCents, body, businessDate, cursor, id, optionalText, reason } from './fields.js';
-import { phoneTime } from './phoneTime.js';
+import { amountCents, body, businessDate, cursor, id, optionalText, phoneTime, reason } from './fields.js';
 import { typedVoucherCode } from './vouchers.js';
 
 export const CASHOUT_TYPES = Object.keys(cashoutTypeLabels);

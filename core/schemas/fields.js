@@ -1,6 +1,6 @@
 // Each input's rules, declared once for the app's forms and the server's routes.
 import * as z from 'zod';
-import { saying, t } from '../language.js';
+import { msg, saying, t } from '../language.js';
 import { MAX_ENTRY_CENTS, MAX_NAME_LENGTH, PASSWORD_LENGTH, PHONE_DIGITS, REASON_LENGTH } from '../limits.js';
 import { moneyProblems, parseMoney } from '../money.js';
 import { hasDecimals, isRoundedNumber, withoutNumberFormat } from '../phones.js';
@@ -75,6 +75,12 @@ export const timezone = requiredLine(saying('Choose a timezone'), 64);
 export const businessDate = z.iso
   .date(saying('Use a date like 2027-03-04'))
   .refine((date) => date >= '2000-01-01', saying('Use a date from the year 2000 on'));
+
+/** What the phone's clock says as it sends a write. It can stop a write, and never dates one. */
+export const phoneTime = z.iso
+  .datetime({ offset: true, error: msg('Send a time like 2027-03-04T18:00:00Z') })
+  .max(40, saying('Send a time like 2027-03-04T18:00:00Z'))
+  .nullish();
 
 export const version = z.string(saying('Send the version that was read')).max(100, tooLong(100));
 

@@ -8,7 +8,7 @@ const figures = byFigure(() => entryCents().nullish());
 
 const meters = z.object(figures, saying('Send the running totals as an object')).nullish();
 
-export const resetReason = optionalText(1000).pipe(reason.nullish());
+const resetReason = optionalText(1000).pipe(reason.nullish());
 
 const reading = z.object(
   {

@@ -4,8 +4,18 @@ import { BILLS, COINS, DRAWER_FIELDS } from '../drawer.js';
 import { SHIFT_FIELDS, STORE_FIELDS } from '../formulas.js';
 import { msg, saying } from '../language.js';
 import { MAX_BILL_COUNT, MAX_RANGE_DAYS, MAX_REPORT_NOTE_LENGTH, REASON_LENGTH } from '../limits.js';
-import { body, businessDate, cursor, entryCents, flag, id, optionalText, reason, version } from './fields.js';
-import { phoneTime } from './phoneTime.js';
+import {
+  body,
+  businessDate,
+  cursor,
+  entryCents,
+  flag,
+  id,
+  optionalText,
+  phoneTime,
+  reason,
+  version,
+} from './fields.js';
 import { draftReadings, submittedReadings } from './readings.js';
 
 // In a draft, null blanks a figure and leaving it out keeps what is saved.

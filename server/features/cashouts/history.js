@@ -5,7 +5,7 @@ import { REPEAT_WARNING_MINUTES } from '#core/limits';
 import { businessDateAt } from '#core/storeTime';
 import { readCursor, toPage } from '#server/db/paging.js';
 import { findCustomer } from '../customers/queries.js';
-import { findLock } from '../locks/dayLocks.js';
+import { isLocked } from '../locks/dayLocks.js';
 import { selectDayGroups } from '../totals/cashouts.js';
 import { presentCashout } from './present.js';
 import { findCashout, selectCashouts } from './queries.js';
@@ -19,7 +19,7 @@ export const listCashouts = async (scope, { cursor, ...filter }) =>
 
 export const getCashout = async (scope, id) => {
   const cashout = presentCashout(scope, orNotFound(await findCashout(scope, id)));
-  return { ...cashout, dayLocked: Boolean(await findLock(scope, cashout.businessDate)) };
+  return { ...cashout, dayLocked: await isLocked(scope, cashout.businessDate) };
 };
 
 /** A customer's cashouts of today, and of yesterday while the repeat warning still reaches across the day's end. */
@@ -29,12 +29,12 @@ export const listRecentCashouts = async (scope, customerId, { cursor }) => {
   const fromDate = businessDateAt(nowMs - REPEAT_WARNING_MINUTES * MINUTE_MS, scope);
   const rows = await selectCashouts(scope, { customerId, fromDate }, readCursor(cursor));
   const withAge = (row) => ({ ...presentCashout(scope, row), ageMs: nowMs - Date.parse(row.createdAt) });
-  const locked = Boolean(await findLock(scope, scope.today));
+  const locked = await isLocked(scope, scope.today);
   return { ...toPage(rows, withAge, 'businessDate'), customer, today: scope.today, locked };
 };
 
 export const getDayTotals = async (scope, businessDate) => {
   const groups = await selectDayGroups(scope, businessDate);
-  const locked = Boolean(await findLock(scope, businessDate));
+  const locked = await isLocked(scope, businessDate);
   return { businessDate, today: scope.today, locked, groups, ...summarizeCashouts(groups) };
 };

@@ -5,6 +5,7 @@ import { AppError, orNotFound } from '#core/errors';
 import { isSamePhone, phoneEnding } from '#core/phones';
 import { readCursor, toPage } from '#server/db/paging.js';
 import { readSnapshot, writeInStore } from '#server/db/transactions.js';
+import { effectOfEdits } from '../audit/edits.js';
 import { recordEvent } from '../audit/queries.js';
 import { selectCustomerGroups } from '../totals/cashouts.js';
 import { deleteCustomer, findCustomer, insertCustomer, updateCustomer } from './queries.js';
@@ -46,18 +47,14 @@ export const addCustomer = (scope, { id = randomUUID(), name, phone }) =>
     return { ...(await describe(tx, id)), replayed: true };
   });
 
-const pick = (record, fields) => Object.fromEntries(fields.map((field) => [field, record[field]]));
-
 export const changeCustomer = (scope, id, changes) =>
   writeInStore(scope, async (tx) => {
     if (changes.note !== undefined && tx.role !== 'manager') throw new AppError('forbidden');
     const customer = orNotFound(await findCustomer(tx, id));
-    const changed = Object.keys(changes).filter(
-      (field) => ![undefined, customer[field]].includes(changes[field]),
-    );
-    if (changed.length === 0) return describe(tx, id);
+    const effect = effectOfEdits(customer, changes);
+    if (!effect) return describe(tx, id);
 
-    const [from, to] = [pick(customer, changed), pick(changes, changed)];
+    const { from, to } = effect;
     await updateCustomer(tx, id, { ...to, ...nameKeys(to.name ?? customer.name), updatedAt: tx.now });
     if (customer.lastCashoutDate)
       await recordEvent(tx, 'customer_changed', { subjectId: id, customerName: customer.name, from, to });

@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit/object/pick';
 import { addDays, datesFromTo } from '#core/dates';
 import { parseOrThrow } from '#core/errors';
 import { STORE_FIELDS, storeFinalOf } from '#core/formulas';
@@ -24,7 +25,7 @@ const summarizeDay = async (scope, date, saved, shifts) => {
   return {
     businessDate: date,
     status: hasActivity ? report.status : 'none',
-    ...Object.fromEntries(SUMMARY_FIGURES.map((name) => [name, report[name]])),
+    ...pick(report, SUMMARY_FIGURES),
     finalCents: storeFinalOf(report),
     note: report.note,
     submittedShifts: shifts.filter(({ submittedAt }) => submittedAt).length,

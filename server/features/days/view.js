@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { summarizeCashouts } from '#core/cashoutTotals';
 import { addDays } from '#core/dates';
 import { storeTotals } from '#core/formulas';
-import { calendarDateAt, formatStoreMoment, formatStoreTime, minutesUntilNextDate } from '#core/storeTime';
+import { formatStoreMoment, localDateAndTime, minutesUntilNextDate } from '#core/storeTime';
 import { readSnapshot } from '#server/db/transactions.js';
 import { findReopening } from '../audit/service.js';
 import { presentCashout } from '../cashouts/present.js';
@@ -44,8 +44,7 @@ const describeLock = (scope, lock) =>
     ? {
         ...lock,
         lockedAtLabel: formatStoreMoment(lock.lockedAt, scope),
-        localDate: calendarDateAt(lock.lockedAt, scope.timezone),
-        localTime: formatStoreTime(lock.lockedAt, scope.timezone),
+        ...localDateAndTime(lock.lockedAt, scope),
       }
     : null;
 
@@ -80,8 +79,7 @@ export const describeDay = async (scope, date) => {
     findings,
     duplicateReadings: duplicateReadingsIn(findings),
     today: scope.today,
-    localDate: calendarDateAt(scope.now, scope.timezone),
-    localTime: formatStoreTime(scope.now, scope.timezone),
+    ...localDateAndTime(scope.now, scope),
     minutesLeftToday: date === scope.today ? minutesUntilNextDate(scope.now, scope) : null,
   };
 };

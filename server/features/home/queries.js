@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { prepared, preparedRow } from '#server/db/prepared.js';
-import { ofDates } from '../totals/queries.js';
+import { ofDates, ofPersonsDate } from '../totals/queries.js';
 import { writtenRows } from '../totals/writtenRows.js';
 
 const pastDrafts = prepared((db, $) =>
@@ -27,17 +27,13 @@ export const selectFinishedDates = ({ db, storeId, userId }, from, to) =>
   finished(db, { storeId, userId, from, to });
 
 const ownCashout = preparedRow((db, $) =>
-  db
-    .selectFrom('cashouts')
+  ofPersonsDate(db.selectFrom('cashouts'), $)
     .select('seq')
-    .where('storeId', '=', $.storeId)
-    .where('businessDate', '=', $.date)
-    .where('staffId', '=', $.userId)
     .where(sql`status <> 'rejected'`)
     .limit(sql.lit(1)),
 );
-export const hasPaidOn = async ({ db, storeId, userId }, date) =>
-  Boolean(await ownCashout(db, { storeId, userId, date }));
+export const hasPaidOn = async ({ db, storeId, userId }, businessDate) =>
+  Boolean(await ownCashout(db, { storeId, staffId: userId, businessDate }));
 
 const setUpSteps = preparedRow((db, $) => {
   const rowsOf = (table) => db.selectFrom(table).select('storeId').where('storeId', '=', $.storeId);

@@ -3,7 +3,7 @@ import { addDays, shiftDates } from '#core/dates';
 import { minutesUntilNextDate } from '#core/storeTime';
 import { findReopening } from '../audit/service.js';
 import { summarizeDays } from '../days/history.js';
-import { findLock } from '../locks/dayLocks.js';
+import { isLocked } from '../locks/dayLocks.js';
 import { countMachinesRead } from '../shifts/progress.js';
 import { findWrittenShift } from '../shifts/queries.js';
 import { staffReminders } from '../staff/members.js';
@@ -48,7 +48,7 @@ export const getHome = async (scope) => {
   const yesterday = addDays(today, -1);
   const groups = await selectDayGroups(scope, today);
   const { completedCents, pendingCents, pendingCount } = summarizeCashouts(groups);
-  const locked = Boolean(await findLock(scope, today));
+  const locked = await isLocked(scope, today);
   const unfinishedShifts = await listUnfinished(scope);
   return {
     businessDate: today,
@@ -57,7 +57,7 @@ export const getHome = async (scope) => {
     role,
     settings: scope.settings,
     locked,
-    yesterdayLocked: Boolean(await findLock(scope, yesterday)),
+    yesterdayLocked: await isLocked(scope, yesterday),
     paidTodayCents: completedCents,
     myPaidCents: summarizeCashouts(groups, { staffId: userId }).completedCents,
     pendingCents,

@@ -1,5 +1,5 @@
 import { writeInStore } from '#server/db/transactions.js';
-import { updateStore } from '../settings/queries.js';
+import { updateStore } from '../stores/queries.js';
 import { selectSetUpSteps } from './queries.js';
 
 /** Which of a new store's first steps are done. Null once all are, or the list was dismissed. */

@@ -14,6 +14,8 @@ const ofDate = preparedRow((db, $) =>
 );
 export const findLock = ({ db, storeId }, date) => ofDate(db, { storeId, date });
 
+export const isLocked = async (scope, date) => Boolean(await findLock(scope, date));
+
 export const dayLocked = (businessDate) =>
   new AppError('day_locked', {
     message: () => t('{date} is locked', { date: formatDate(businessDate) }),
@@ -21,7 +23,7 @@ export const dayLocked = (businessDate) =>
   });
 
 export const refuseIfLocked = async (scope, businessDate) => {
-  if (await findLock(scope, businessDate)) throw dayLocked(businessDate);
+  if (await isLocked(scope, businessDate)) throw dayLocked(businessDate);
 };
 
 export const refuseFutureDate = ({ today }, date) => {

@@ -4,6 +4,7 @@ import { t } from '#core/language';
 import { MAX_MACHINES } from '#core/limits';
 import { foldName } from '#core/text';
 import { writeInStore } from '#server/db/transactions.js';
+import { effectOfEdits } from '../audit/edits.js';
 import { recordEvent } from '../audit/queries.js';
 import { insertMachines, selectMachines, updateMachine, updateSecondPairs } from './queries.js';
 
@@ -46,13 +47,12 @@ export const changeMachine = (scope, id, changes) =>
   writeInStore(scope, async (tx) => {
     const machines = await selectMachines(tx);
     const machine = orNotFound(machines.find((each) => each.id === id));
-    const changed = Object.keys(changes).filter((name) => changes[name] !== machine[name]);
-    if (changed.length === 0) return machine;
-    const valuesIn = (record) => Object.fromEntries(changed.map((name) => [name, record[name]]));
-    const event = { subjectId: id, label: machine.label, from: valuesIn(machine), to: valuesIn(changes) };
+    const effect = effectOfEdits(machine, changes);
+    if (!effect) return machine;
+    const event = { subjectId: id, label: machine.label, ...effect };
 
     Object.assign(machine, changes);
-    if (changed.includes('active')) machine.deactivatedOn = machine.active ? null : tx.today;
+    if ('active' in effect.to) machine.deactivatedOn = machine.active ? null : tx.today;
     refuseSharedLabels(machines);
     await updateMachine(tx, machine);
     await recordEvent(tx, 'machine_changed', event);

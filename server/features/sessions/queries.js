@@ -1,5 +1,6 @@
 import { preparedRow } from '#server/db/prepared.js';
 import { STORE_RULE_COLUMNS } from '#server/db/storeRules.js';
+import { activeAnywhere } from '../users/queries.js';
 
 /** Runs at every request. `role` is null unless the user is active in that store. */
 export const selectCaller = preparedRow((db, $) =>
@@ -21,11 +22,7 @@ export const selectCaller = preparedRow((db, $) =>
       'member.role',
       'stores.name as storeName',
       ...STORE_RULE_COLUMNS,
-      query
-        .selectFrom('memberships')
-        .select(({ fn }) => fn.max('active').as('active'))
-        .whereRef('memberships.userId', '=', 'pair.userId')
-        .as('activeAnywhere'),
+      activeAnywhere(query, 'pair.userId'),
     ])
     .where('pair.accessHash', '=', $.accessHash)
     .where('pair.accessExpiresAt', '>', $.now),

@@ -14,7 +14,7 @@ import {
   submitAndLock,
 } from '#server/testing/store.js';
 import { checkRecords } from '../check/service.js';
-import { updateStore } from './queries.js';
+import { updateStore } from '../stores/queries.js';
 
 const openStore = shareServer();
 

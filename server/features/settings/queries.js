@@ -1,14 +1,5 @@
 import { DATED_TABLES, writtenRows } from '../totals/writtenRows.js';
 
-const toColumn = ([name, value]) => [name, typeof value === 'boolean' ? Number(value) : value];
-
-export const updateStore = ({ db, storeId }, changes) =>
-  db
-    .updateTable('stores')
-    .set(Object.fromEntries(Object.entries(changes).map(toColumn)))
-    .where('id', '=', storeId)
-    .execute();
-
 /** Whether `date` is locked, or any later date has a cashout or a report. */
 export const hasMovedPast = async ({ db, storeId }, date) => {
   const later = (table) =>

@@ -1,8 +1,11 @@
+import { pick } from 'es-toolkit/object/pick';
 import { businessDateAt } from '#core/storeTime';
 import { writeInStore } from '#server/db/transactions.js';
+import { effectOfEdits } from '../audit/edits.js';
 import { recordEvent } from '../audit/queries.js';
+import { updateStore } from '../stores/queries.js';
 import { checkedTimezone } from '../stores/timezone.js';
-import { hasMovedPast, updateStore } from './queries.js';
+import { hasMovedPast } from './queries.js';
 
 /** Today, where the new rule would move it back onto a locked date or away from records that it already has. */
 const dateToHold = async (scope, settings) => {
@@ -14,11 +17,12 @@ export const changeSettings = (manager, edits) =>
   writeInStore(manager, async (scope) => {
     const settings = { ...scope.settings, ...edits };
     if (edits.timezone) settings.timezone = checkedTimezone(edits.timezone);
-    const changed = Object.keys(edits).filter((name) => settings[name] !== scope.settings[name]);
-    const [from, to] = [scope.settings, settings].map((values) =>
-      Object.fromEntries(changed.map((name) => [name, values[name]])),
-    );
-    await updateStore(scope, { ...to, heldDate: await dateToHold(scope, settings), settingsReviewed: true });
-    if (changed.length > 0) await recordEvent(scope, 'settings_changed', { from, to });
+    const effect = effectOfEdits(scope.settings, pick(settings, Object.keys(edits)));
+    await updateStore(scope, {
+      ...effect?.to,
+      heldDate: await dateToHold(scope, settings),
+      settingsReviewed: true,
+    });
+    if (effect) await recordEvent(scope, 'settings_changed', effect);
     return settings;
   });

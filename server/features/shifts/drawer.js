@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { expectedCashOf, overShortOf, sumCashCount } from '#core/drawer';
 import { formatStoreMoment } from '#core/storeTime';
 import { prepared, preparedRow } from '#server/db/prepared.js';
+import { ofPersonsDate } from '../totals/queries.js';
 
 const NOT_COUNTED = { toSafeCents: null, countedCents: null, cashCount: null };
 
@@ -11,12 +12,6 @@ export const countToSubmit = ({ toSafeCents, countedCents = null, cashCount }, {
   const addsUp = cashCount && sumCashCount(cashCount) === countedCents;
   return { toSafeCents, countedCents, cashCount: addsUp ? cashCount : null };
 };
-
-const ofPersonsDate = (query, $) =>
-  query
-    .where('storeId', '=', $.storeId)
-    .where('businessDate', '=', $.businessDate)
-    .where('staffId', '=', $.staffId);
 
 const lastCashout = preparedRow((db, $) =>
   ofPersonsDate(db.selectFrom('cashouts'), $).select(sql`coalesce(max(seq), 0)`.as('seq')),

@@ -1,5 +1,6 @@
 import { prepared, preparedRow } from '#server/db/prepared.js';
 import { returnReadingsToDraft } from '../machines/readings/queries.js';
+import { ofPersonsDate } from '../totals/queries.js';
 import { writtenRows } from '../totals/writtenRows.js';
 import { rowOf, shiftIn } from './rows.js';
 
@@ -34,17 +35,13 @@ export const selectShifts = async ({ db, storeId }, from, to = from) =>
   (await inRange(db, { storeId, from, to })).map(shiftIn);
 
 const latestCashouts = prepared((db, $) => {
-  const paid = db
-    .selectFrom('cashouts')
-    .where('storeId', '=', $.storeId)
-    .where('businessDate', '=', $.date)
-    .where('staffId', '=', $.staffId);
+  const paid = ofPersonsDate(db.selectFrom('cashouts'), $);
   const lastTime = paid.select(({ fn }) => fn.max('createdAt').as('createdAt'));
   return paid.select(['id', 'createdAt']).where('createdAt', '=', lastTime).orderBy('seq');
 });
 /** More than one only where they share a millisecond. */
-export const selectLatestCashouts = ({ db, storeId }, staffId, date) =>
-  latestCashouts(db, { storeId, staffId, date });
+export const selectLatestCashouts = ({ db, storeId }, staffId, businessDate) =>
+  latestCashouts(db, { storeId, staffId, businessDate });
 
 export const findAuthor = ({ db, storeId }, staffId) =>
   db
@@ -67,15 +64,10 @@ export const saveShift = ({ db }, shift) =>
 
 /** Changes nothing where that person has saved no report for the date. */
 export const movePayout = (db, $) =>
-  db
-    .updateTable('shift_reports')
-    .set((eb) => ({
-      payoutCents: eb('payoutCents', '+', $.cents),
-      finalCents: eb('finalCents', '-', $.cents),
-    }))
-    .where('storeId', '=', $.storeId)
-    .where('businessDate', '=', $.businessDate)
-    .where('staffId', '=', $.staffId);
+  ofPersonsDate(db.updateTable('shift_reports'), $).set((eb) => ({
+    payoutCents: eb('payoutCents', '+', $.cents),
+    finalCents: eb('finalCents', '-', $.cents),
+  }));
 
 const payoutMove = prepared(movePayout);
 export const addToPayout = ({ db, storeId }, { staffId, businessDate }, cents) =>

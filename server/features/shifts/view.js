@@ -8,7 +8,7 @@ import { formatStoreMoment } from '#core/storeTime';
 import { readSnapshot } from '#server/db/transactions.js';
 import { findReopening } from '../audit/service.js';
 import { refuseFutureReport } from '../locks/clock.js';
-import { findLock } from '../locks/dayLocks.js';
+import { isLocked } from '../locks/dayLocks.js';
 import { selectReadings } from '../machines/readings/queries.js';
 import { selectDayGroups } from '../totals/cashouts.js';
 import { sumPaidAfterDayEnd } from './afterDayEnd.js';
@@ -50,7 +50,7 @@ const ownShift = async (scope, date) => {
   const saved = await (date > scope.today ? findWrittenShift : findShift)(scope, scope.userId, date);
   if (saved) return saved;
   await refuseFutureReport(scope, date);
-  if (!shiftDates(scope.today).includes(date) && !(await findLock(scope, date))) {
+  if (!shiftDates(scope.today).includes(date) && !(await isLocked(scope, date))) {
     throw invalidFields({
       date: () =>
         t('A shift report is for today or the {shiftLookbackDays} days before', {
@@ -101,7 +101,7 @@ export const describeShift = async (scope, { revision, countedThroughSeq, ...shi
   const saved = await selectReadings(scope, shift);
   const machines = await machinesOfShift(scope, shift, saved);
   const cashouts = summarizeCashouts(await selectDayGroups(scope, businessDate), { staffId });
-  const locked = Boolean(await findLock(scope, businessDate));
+  const locked = await isLocked(scope, businessDate);
   const settings = shift.settings ?? reportSettingsOf(scope.settings);
   const current = withCurrentTotals(shift, resolveReadings(machines, saved), cashouts);
   return {

@@ -1,4 +1,5 @@
 import { prepared, preparedRow } from '#server/db/prepared.js';
+import { activeAnywhere } from '../users/queries.js';
 
 export const hasRecords = async ({ db, storeId }, userId) => {
   const madeBy = (table, column) =>
@@ -15,13 +16,6 @@ export const hasRecords = async ({ db, storeId }, userId) => {
   return false;
 };
 
-const activeAnywhere = (query) =>
-  query
-    .selectFrom('memberships')
-    .select(({ fn }) => fn.max('active').as('active'))
-    .whereRef('memberships.userId', '=', 'member.userId')
-    .as('activeAnywhere');
-
 const members = ({ db, storeId }) =>
   db
     .selectFrom('memberships as member')
@@ -33,7 +27,7 @@ const members = ({ db, storeId }) =>
       'member.active',
       'photos.id as photoId',
       'member.createdAt as joinedAt',
-      activeAnywhere(query),
+      activeAnywhere(query, 'member.userId'),
     ])
     .where('member.storeId', '=', storeId);
 
@@ -46,7 +40,12 @@ export const selectAskingForDeletion = prepared((db, $) =>
   db
     .selectFrom('memberships as member')
     .innerJoin('users', 'users.id', 'member.userId')
-    .select((query) => ['users.id', 'deletionRequestedAt', 'member.active', activeAnywhere(query)])
+    .select((query) => [
+      'users.id',
+      'deletionRequestedAt',
+      'member.active',
+      activeAnywhere(query, 'member.userId'),
+    ])
     .where('member.storeId', '=', $.storeId)
     .where('deletionRequestedAt', 'is not', null),
 );

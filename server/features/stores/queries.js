@@ -1,3 +1,5 @@
+import { mapValues } from 'es-toolkit/object/mapValues';
+
 const STORE_FIELDS = ['id', 'name', 'timezone', 'createdAt'];
 
 export const insertStore = ({ db }, store) => db.insertInto('stores').values(store).execute();
@@ -5,8 +7,15 @@ export const insertStore = ({ db }, store) => db.insertInto('stores').values(sto
 export const selectStore = ({ db }, storeId) =>
   db.selectFrom('stores').select(STORE_FIELDS).where('id', '=', storeId).executeTakeFirst();
 
+const toColumn = (value) => (typeof value === 'boolean' ? Number(value) : value);
+
 export const updateStore = ({ db, storeId }, changes) =>
-  db.updateTable('stores').set(changes).where('id', '=', storeId).returning(STORE_FIELDS).executeTakeFirst();
+  db
+    .updateTable('stores')
+    .set(mapValues(changes, toColumn))
+    .where('id', '=', storeId)
+    .returning(STORE_FIELDS)
+    .executeTakeFirst();
 
 /** Whether anything has been given one of the store's dates. */
 export const isInUse = async ({ db, storeId }) => {

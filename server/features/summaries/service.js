@@ -5,7 +5,7 @@ import { orNotFound } from '#core/errors';
 import { machineTotals, sumOf } from '#core/formulas';
 import { groupBy } from '#core/groupBy';
 import { periodBefore, splitRange } from '#core/periods';
-import { calendarDateAt, formatStoreTime } from '#core/storeTime';
+import { localDateAndTime } from '#core/storeTime';
 import { dialectOf } from '#server/db/prepared.js';
 import { atPresent, readSnapshot } from '#server/db/transactions.js';
 import { countUnlockedDays, summarizeDays } from '../days/history.js';
@@ -74,8 +74,7 @@ export const getSummary = async (scope, period) => {
     staff: summarizeStaff(shifts, cashoutGroups),
     findings: findings.sort((one, other) => Math.abs(other.amountCents) - Math.abs(one.amountCents)),
     today: scope.today,
-    localDate: calendarDateAt(scope.now, scope.timezone),
-    localTime: formatStoreTime(scope.now, scope.timezone),
+    ...localDateAndTime(scope.now, scope),
   };
 };
 

@@ -1,7 +1,7 @@
 // Cashouts added up by the database into groups, which the core's `summarizeCashouts` turns into totals.
 import { sql } from 'kysely';
 import { prepared, preparedRow } from '#server/db/prepared.js';
-import { ofDates } from './queries.js';
+import { ofDates, ofPersonsDate } from './queries.js';
 
 const groupedBy = (db, columns) =>
   db
@@ -34,16 +34,12 @@ const ofDay = prepared((db, $) =>
 export const selectDayGroups = ({ db, storeId }, date) => ofDay(db, { storeId, date });
 
 const completedBy = preparedRow((db, $) =>
-  db
-    .selectFrom('cashouts')
+  ofPersonsDate(db.selectFrom('cashouts'), $)
     .select(sql`coalesce(sum("amountCents"), 0)`.as('cents'))
-    .where('storeId', '=', $.storeId)
-    .where('businessDate', '=', $.date)
-    .where('staffId', '=', $.staffId)
     .where('status', '=', 'completed'),
 );
-export const sumCompleted = async ({ db, storeId }, staffId, date) =>
-  (await completedBy(db, { storeId, staffId, date })).cents;
+export const sumCompleted = async ({ db, storeId }, staffId, businessDate) =>
+  (await completedBy(db, { storeId, staffId, businessDate })).cents;
 
 const timesOf = prepared((db, $) =>
   ofDates(db.selectFrom('cashouts'), $)

@@ -6,6 +6,12 @@ export const ofDates = (query, $) =>
     .where('businessDate', '>=', $.from)
     .where('businessDate', '<=', $.to);
 
+export const ofPersonsDate = (query, $) =>
+  query
+    .where('storeId', '=', $.storeId)
+    .where('businessDate', '=', $.businessDate)
+    .where('staffId', '=', $.staffId);
+
 const reports = prepared((db, $) => ofDates(db.selectFrom('store_reports').selectAll(), $));
 export const selectStoreReports = ({ db, storeId }, from, to) => reports(db, { storeId, from, to });
 

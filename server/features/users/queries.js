@@ -34,6 +34,14 @@ export const selectStoresOf = ({ db }, userId) =>
     .orderBy('memberships.seq')
     .execute();
 
+/** A column: 1 where that user is active in some store, 0 where in none of theirs, and null without a store. */
+export const activeAnywhere = (query, userIdColumn) =>
+  query
+    .selectFrom('memberships')
+    .select(({ fn }) => fn.max('active').as('active'))
+    .whereRef('memberships.userId', '=', userIdColumn)
+    .as('activeAnywhere');
+
 export const insertSetupCode = ({ db }, codeHash) =>
   db.insertInto('setup_codes').values({ codeHash }).execute();
 

@@ -4,7 +4,7 @@ import { AppError, orNotFound } from '#core/errors';
 import { FAILED_LOOKUPS_PER_MINUTE } from '#core/limits';
 import { messages } from '#core/messages';
 import { calendarDateAt, formatStoreMoment } from '#core/storeTime';
-import { readCursor, toPage } from '#server/db/paging.js';
+import { readCursor, toPage, wholeList } from '#server/db/paging.js';
 import { readSnapshot, writeInStore } from '#server/db/transactions.js';
 import { recordEvent } from '../audit/queries.js';
 import { recordFailure, refuseIfThrottled } from '../throttle/service.js';
@@ -68,7 +68,7 @@ export const getVoucher = async (scope, id) =>
 export const getBatch = async (scope, clientRequestId) => {
   const rows = await selectBatch(scope, clientRequestId);
   if (rows[0]?.storeId !== scope.storeId) throw new AppError('not_found');
-  return { items: rows.map((row) => presentVoucher(scope, row)), nextCursor: null };
+  return wholeList(rows.map((row) => presentVoucher(scope, row)));
 };
 
 export const listVouchers = (scope, { status, cursor }) =>
