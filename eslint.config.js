@@ -38,7 +38,8 @@ const APP_FEATURES = [
 ];
 const SERVER_FEATURES = `
   health housekeeping backups check exports summaries home days findings cashouts shifts vouchers customers machines
-  accounts staff erasure invitations profile settings stores sessions users totals locks audit throttle`
+  accounts staff erasure invitations profile settings stores sessions users totals
+  requestIds clockCheck locks audit throttle`
   .trim()
   .split(/\s+/);
 

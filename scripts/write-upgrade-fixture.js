@@ -13,7 +13,7 @@ const [checkout, folder] = process.argv.slice(2);
 const released = (path) => import(pathToFileURL(join(checkout, 'server', path)));
 const { startTestServer } = await released('testing/server.js');
 const { readingOf, withoutProof } = await released('testing/client.js');
-const { furnishStore, shiftForm, shiftPath, STORE_FORM, storePath, submitAndLock } =
+const { populateStore, shiftForm, shiftPath, STORE_FORM, storePath, submitAndLock } =
   await released('testing/store.js');
 const { sqliteFileIn } = await released('db/sqlite.js');
 
@@ -23,7 +23,7 @@ const ONE_PIXEL_PNG =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
 
 const server = await startTestServer({ now: `${LOCKED}T18:00Z` });
-const { manager, sam, dana, machines } = await furnishStore(await server.openStore());
+const { manager, sam, dana, machines } = await populateStore(await server.openStore());
 const [tess, former] = [await manager.hire('Tess Ng'), await manager.hire('Fred Gone')];
 const maria = await sam.addCustomer('María O’Neil-López', '+1 (555) 777-0199');
 await sam.addCustomer('Table 12', '555 000 0012');

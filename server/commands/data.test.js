@@ -3,7 +3,7 @@ import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { usingDatabase } from '../db/open.js';
-import { assertRefused, commandBench } from '../testing/commands.js';
+import { assertRefused, setUpCommands } from '../testing/commands.js';
 
 const succeeded = async (command) => {
   const { exitCode, output } = await command;
@@ -12,7 +12,7 @@ const succeeded = async (command) => {
 };
 
 test('a backup taken under load restores to a store that passes check', async (t) => {
-  const [live, restored] = [await commandBench(t), await commandBench(t)];
+  const [live, restored] = [await setUpCommands(t), await setUpCommands(t)];
   const file = join(live.location.dataDir, 'elsewhere', 'copy.backup');
   const manager = await (await live.serve()).openStore();
   const customer = await manager.addCustomer();
@@ -47,7 +47,7 @@ test('a backup taken under load restores to a store that passes check', async (t
 });
 
 test('check names a mismatch and fails', async (t) => {
-  const bench = await commandBench(t);
+  const bench = await setUpCommands(t);
   await bench.inProcess(async (server) => {
     const manager = await server.openStore();
     await manager.pay(await manager.addCustomer(), 2000);
@@ -61,7 +61,7 @@ test('check names a mismatch and fails', async (t) => {
 });
 
 test('neither backup nor restore overwrites unasked', async (t) => {
-  const bench = await commandBench(t);
+  const bench = await setUpCommands(t);
   const { code } = await bench.inProcess(async (server) => (await server.openStore()).issueVoucher(5000));
   const file = join(bench.location.dataDir, 'copy');
   writeFileSync(file, 'precious');
@@ -77,7 +77,7 @@ test('neither backup nor restore overwrites unasked', async (t) => {
 });
 
 test('a mistyped data folder or database is not taken for an empty store', async (t) => {
-  const bench = await commandBench(t);
+  const bench = await setUpCommands(t);
   const commands = [['check'], ['backup', join(bench.location.dataDir, 'copy')]];
   await Promise.all(
     commands.map((args) => assertRefused(bench.run(...args), /There is no (database|store) in/)),

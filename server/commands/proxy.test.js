@@ -7,7 +7,7 @@ import { test } from 'node:test';
 import { mailTo, outcomeOf } from '../testing/accounts.js';
 import { makeCertificate, needsOpensslAndLinux } from '../testing/certificate.js';
 import { TEST_PASSWORD } from '../testing/client.js';
-import { commandBench } from '../testing/commands.js';
+import { setUpCommands } from '../testing/commands.js';
 
 const [GUESSER, COLLEAGUE] = ['127.0.0.2', '127.0.0.3'];
 
@@ -43,7 +43,7 @@ test(
   'behind a proxy: only HTTPS is served, links are public, and limits count each phone',
   needsOpensslAndLinux,
   async (t) => {
-    const bench = await commandBench(t);
+    const bench = await setUpCommands(t);
     const server = await bench.serve(
       '--trust-proxy',
       '127.0.0.1',

@@ -14,12 +14,12 @@ import { filesUnder, mailTo, postAuth, signIn } from '../testing/accounts.js';
 import { makeCertificate, needsOpenssl } from '../testing/certificate.js';
 import { cashoutBody } from '../testing/client.js';
 import { postgresOnly, sqliteOnly } from '../testing/database.js';
-import { assertRefused, commandBench } from '../testing/commands.js';
+import { assertRefused, setUpCommands } from '../testing/commands.js';
 import { codeIn, startServerProcess } from '../testing/process.js';
 import { readSettings } from './settings.js';
 
 test('from an empty folder: set-up, a restart, private files, and a log that holds no details', async (t) => {
-  const bench = await commandBench(t);
+  const bench = await setUpCommands(t);
   const server = await bench.serve();
   assert.match(server.output(), /http:\/\/127\.0\.0\.1:\d+\/setup\?code=\w{16}$/m);
   assert.deepEqual((await server.call('GET', '/health')).body, { status: 'ok' });
@@ -60,7 +60,7 @@ const untilRefused = async (url) => {
 };
 
 test('shutdown finishes a cashout that is on its way, and waits for no unused connection', async (t) => {
-  const server = await (await commandBench(t)).serve();
+  const server = await (await setUpCommands(t)).serve();
   const manager = await server.openStore();
   const body = JSON.stringify(cashoutBody(await manager.addCustomer(), 2000));
   const slow = request(`${server.url}/api/v1/stores/${manager.storeId}/cashouts`, {
@@ -86,7 +86,7 @@ test('shutdown finishes a cashout that is on its way, and waits for no unused co
 });
 
 test('a request that fell due while the server was off is carried out before it answers', async (t) => {
-  const bench = await commandBench(t);
+  const bench = await setUpCommands(t);
   const manager = await bench.inProcess(
     async (server) => {
       const person = await server.openStore();
@@ -99,7 +99,7 @@ test('a request that fell due while the server was off is carried out before it 
 });
 
 test('it serves HTTPS from a certificate and key', needsOpenssl, async (t) => {
-  const bench = await commandBench(t);
+  const bench = await setUpCommands(t);
   const { cert, certFile, keyFile } = makeCertificate(t);
   const server = await bench.serve('--tls-cert', certFile, '--tls-key', keyFile);
   assert.match(server.output(), /https:\/\/127\.0\.0\.1:\d+\/setup\?code=/);
@@ -138,19 +138,19 @@ test('settings that are unsafe or incomplete are refused by name', () => {
 });
 
 test('a variable that is empty counts as not set', async (t) => {
-  const { location } = await commandBench(t);
+  const { location } = await setUpCommands(t);
   const server = await startServerProcess(location, { env: { PUBLIC_URL: '', TRUST_PROXY: '', PORT: '' } });
   assert.equal((await server.stop()).exitCode, 0);
 });
 
 test('PostgreSQL is not served from a folder that still holds a SQLite store', postgresOnly, async (t) => {
-  const bench = await commandBench(t);
+  const bench = await setUpCommands(t);
   await usingDatabase({ dataDir: bench.location.dataDir }, () => {});
   await assertRefused(bench.run('serve', '--port', '0'), /DATABASE_URL is set, but .* is here too/);
 });
 
 test('a database from a newer release is refused', async (t) => {
-  const bench = await commandBench(t);
+  const bench = await setUpCommands(t);
   await usingDatabase(bench.location, (db) =>
     db.insertInto('kysely_migration').values({ name: '999-future', timestamp: '2999-01-01' }).execute(),
   );
@@ -158,7 +158,7 @@ test('a database from a newer release is refused', async (t) => {
 });
 
 test('a lost database is not started afresh, and the daily backup brings it back', sqliteOnly, async (t) => {
-  const bench = await commandBench(t);
+  const bench = await setUpCommands(t);
   const server = await bench.serve();
   const manager = await server.openStore();
   await manager.pay(await manager.addCustomer(), 2000);
@@ -175,7 +175,7 @@ test('a lost database is not started afresh, and the daily backup brings it back
 });
 
 test('the demo store has a folder of its own and never mixes with real data', async (t) => {
-  const [demo, real] = [await commandBench(t), await commandBench(t)];
+  const [demo, real] = [await setUpCommands(t), await setUpCommands(t)];
   writeFileSync(join(real.location.dataDir, 'anything'), '');
   const [server] = await Promise.all([
     demo.serve('--demo'),

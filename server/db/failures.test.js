@@ -4,9 +4,9 @@ import { test } from 'node:test';
 import { sql } from 'kysely';
 import { checkRecords } from '../features/check/service.js';
 import { outcomeOf } from '../testing/accounts.js';
-import { commandBench } from '../testing/commands.js';
+import { setUpCommands } from '../testing/commands.js';
 import { postgresOnly, sqliteOnly } from '../testing/database.js';
-import { crampDisk } from '../testing/disk.js';
+import { mockFreeSpace } from '../testing/disk.js';
 import { openCounter, serveThroughRelay, UNAVAILABLE } from '../testing/outage.js';
 import { startServerProcess } from '../testing/process.js';
 import { startTestServer } from '../testing/server.js';
@@ -48,7 +48,7 @@ test('a full disk refuses a cashout whole, and paying resumes once there is room
   assert.deepEqual(outcomeOf(reply), UNAVAILABLE);
   assert.match(reply.body.message, /disk is full/);
   assert.equal(await paidCents(), receipts * 100);
-  const makeRoom = crampDisk(t, 0);
+  const makeRoom = mockFreeSpace(t, 0);
   assert.deepEqual(outcomeOf(await server.call('GET', '/health')), UNAVAILABLE);
 
   makeRoom();
@@ -61,7 +61,7 @@ test(
   'every receipt given before the disk refused a write is there after a restart',
   sqliteOnly,
   async (t) => {
-    const bench = await commandBench(t);
+    const bench = await setUpCommands(t);
     const wrapper = ['sh', '-c', 'ulimit -f 3000 && exec "$@"', 'sh'];
     const cramped = await startServerProcess(bench.location, { wrapper });
     t.after(cramped.kill);

@@ -4,7 +4,7 @@ import { after, before, test } from 'node:test';
 import { cashoutBody, createMember, withoutProof } from '../testing/client.js';
 import { createTestLocation } from '../testing/database.js';
 import { runCommand, startServerProcess } from '../testing/process.js';
-import { furnishStore, readAll, shiftForm, shiftPath, STORE_FORM, storePath } from '../testing/store.js';
+import { populateStore, readAll, shiftForm, shiftPath, STORE_FORM, storePath } from '../testing/store.js';
 
 const ROUNDS = 8;
 
@@ -18,7 +18,7 @@ const timezone = `Etc/GMT${new Intl.NumberFormat('en', { signDisplay: 'always' }
 before(async () => {
   location = await createTestLocation();
   servers = await Promise.all([startServerProcess(location), startServerProcess(location)]);
-  store = await furnishStore(await servers[0].openStore({ timezone }));
+  store = await populateStore(await servers[0].openStore({ timezone }));
 });
 
 after(async () => {

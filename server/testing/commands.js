@@ -10,7 +10,7 @@ export const assertRefused = async (command, message) => {
 };
 
 /** An empty location to run commands on. It goes, with any server left running, when test `t` ends. */
-export const commandBench = async (t) => {
+export const setUpCommands = async (t) => {
   const location = await createTestLocation();
   const servers = [];
   t.after(() => Promise.all(servers.map((server) => server.kill())).then(location.remove));

@@ -1,6 +1,6 @@
 import { buildApp } from '../app.js';
 import { openDatabase } from '../db/open.js';
-import { foundStore } from '../features/accounts/setup.js';
+import { createStoreWithManager } from '../features/accounts/setup.js';
 import { callApi, createMember, emailFor, TEST_PASSWORD } from './client.js';
 import { createTestClock } from './clock.js';
 import { createTestLocation } from './database.js';
@@ -46,7 +46,10 @@ export const startTestServer = async ({ now = TEST_NOW, location, ...appOptions 
     displayName = 'Alex Rivera',
   } = {}) => {
     const account = { displayName, email: emailFor(displayName), password: TEST_PASSWORD };
-    return createMember(server, await foundStore(server.app.context, { storeName, timezone, ...account }));
+    return createMember(
+      server,
+      await createStoreWithManager(server.app.context, { storeName, timezone, ...account }),
+    );
   };
 
   await server.start();

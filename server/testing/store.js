@@ -15,11 +15,11 @@ export const shareServer = () => {
   return async (storeOptions) => {
     const server = await starting;
     server.clock.set(TEST_NOW);
-    return { server, ...(await furnishStore(await server.openStore(storeOptions))) };
+    return { server, ...(await populateStore(await server.openStore(storeOptions))) };
   };
 };
 
-export const furnishStore = async (manager) => ({
+export const populateStore = async (manager) => ({
   manager,
   sam: await manager.hire('Sam Okafor'),
   dana: await manager.addCustomer(),

@@ -30,7 +30,11 @@ export const issueSetupCode = (context) =>
   });
 
 /** A new store and a new account as its manager, signed in. `precondition` runs in the same transaction. */
-export const foundStore = async (context, { storeName, timezone, password, ...account }, precondition) => {
+export const createStoreWithManager = async (
+  context,
+  { storeName, timezone, password, ...account },
+  precondition,
+) => {
   const passwordHash = await hashPassword(password);
   return writeAccounts(context, async (scope) => {
     await precondition?.(scope);
@@ -44,5 +48,5 @@ export const foundStore = async (context, { storeName, timezone, password, ...ac
 export const setUp = async (scope, { code, ...details }) => {
   await refuseIfSetUp(scope);
   await findByCode(scope, () => selectSetupCode(scope, codeDigest(code)), wrongSetupCode);
-  return foundStore(scope, details, refuseIfSetUp);
+  return createStoreWithManager(scope, details, refuseIfSetUp);
 };

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { existsSync, mkdirSync, readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { commandBench } from '#server/testing/commands.js';
+import { setUpCommands } from '#server/testing/commands.js';
 import { runCommand } from '#server/testing/process.js';
 import { inScratchFolder, removeAbandonedScratch } from './scratch.js';
 
@@ -23,7 +23,7 @@ const interruptedBy = (signal) => {
 };
 
 const openBench = async (t) => {
-  const bench = await commandBench(t);
+  const bench = await setUpCommands(t);
   await bench.inProcess((server) => server.openStore());
   const { dataDir } = bench.location;
   const leftovers = () =>
@@ -58,7 +58,7 @@ test('the copies of a killed backup and a killed restore go when the server star
 });
 
 test("a copy in use stays, as does a folder of the owner's that only has such a name", async (t) => {
-  const { location } = await commandBench(t);
+  const { location } = await setUpCommands(t);
   const { dataDir } = location;
   const folderWith = (name, fileName) => {
     mkdirSync(join(dataDir, name));

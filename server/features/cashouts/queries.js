@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { PAGE_PROBE } from '#server/db/paging.js';
 import { prepared, preparedRow, preparedWrites } from '#server/db/prepared.js';
+import { recordAgreement } from '../clockCheck/clockCheck.js';
 import { advanceLastCashoutDate } from '../customers/queries.js';
-import { recordAgreement } from '../locks/clock.js';
 import { movePayout } from '../shifts/queries.js';
 
 const nameOf = (db, table, nameColumn, id) => db.selectFrom(table).select(nameColumn).where('id', '=', id);

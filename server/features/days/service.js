@@ -5,7 +5,7 @@ import { refuseIfEditedSince } from '#core/versions';
 import { writeInStore } from '#server/db/transactions.js';
 import { changesBetween, figuresOf, findBeforeReopening } from '../audit/corrections.js';
 import { recordEvent } from '../audit/queries.js';
-import { checkClock, refuseFutureReport } from '../locks/clock.js';
+import { checkClock, refuseFutureReport } from '../clockCheck/clockCheck.js';
 import { insertLock, refuseIfLocked } from '../locks/dayLocks.js';
 import { returnShiftToDraft, selectShifts } from '../shifts/queries.js';
 import { refreshStoreTotals } from '../shifts/storeTotals.js';

@@ -15,7 +15,7 @@ import {
   TINY_PNG,
 } from '#server/testing/accounts.js';
 import { startTestServer, TEST_TODAY } from '#server/testing/server.js';
-import { keepHouse } from '../housekeeping/service.js';
+import { runHousekeeping } from '../housekeeping/service.js';
 
 const DETAILS = {
   name: 'Zelda Quixote',
@@ -28,7 +28,7 @@ const openStore = async (t) => {
   const server = await startTestServer();
   t.after(server.close);
   const manager = await server.openStore();
-  const tidy = () => keepHouse(server.app.context, { error: (_, message) => assert.fail(message) });
+  const tidy = () => runHousekeeping(server.app.context, { error: (_, message) => assert.fail(message) });
   return { server, manager, tidy, erase: ({ id }) => manager.attempt.post(`/staff/${id}/erase`) };
 };
 

@@ -5,11 +5,11 @@ import { DAY_MS, HOUR_MS } from '#core/dates';
 import { sqliteFileIn } from '#server/db/sqlite.js';
 import { filesUnder, mailTo, postAuth, signIn } from '#server/testing/accounts.js';
 import { sqliteOnly } from '#server/testing/database.js';
-import { crampDisk } from '#server/testing/disk.js';
+import { mockFreeSpace } from '#server/testing/disk.js';
 import { startTestServer } from '#server/testing/server.js';
 import { backupsOf, listBackups } from '../backups/backup.js';
 import { restoreBackup } from '../backups/restore.js';
-import { keepHouse } from './service.js';
+import { runHousekeeping } from './service.js';
 
 const start = async (t) => {
   const server = await startTestServer();
@@ -17,7 +17,7 @@ const start = async (t) => {
   const errors = [];
   const tidyAfter = (ms) => {
     server.clock.advance(ms);
-    return keepHouse(server.app.context, { error: (_, message) => errors.push(message) });
+    return runHousekeeping(server.app.context, { error: (_, message) => errors.push(message) });
   };
   const backupDays = async () => (await listBackups(server.dataDir)).map(({ madeAt }) => madeAt.slice(8, 10));
   return { server, errors, tidyAfter, backupDays };
@@ -90,7 +90,7 @@ test(
       [await manager.get('/home'), (await server.call('GET', '/health')).body, await staff.get('/home')].map(
         ({ backupFailing }) => backupFailing,
       );
-    const makeRoom = crampDisk(t, 4096);
+    const makeRoom = mockFreeSpace(t, 4096);
     await tidyAfter(0);
     assert.deepEqual(await warnings(), [true, true, undefined]);
     assert.deepEqual(errors, [
@@ -113,7 +113,7 @@ test(
     await stayer.call('POST', '/me/deletion-request');
     await tidyAfter(0);
     await tidyAfter(DAY_MS);
-    crampDisk(t, 4096);
+    mockFreeSpace(t, 4096);
     await stayer.call('DELETE', '/me/deletion-request');
     await leaver.call('POST', '/me/deletion-request');
 

@@ -31,13 +31,13 @@ const run = async (chores, context, log) => {
 };
 
 /** Each chore works from the records and the clock alone, so a run makes up for any downtime. */
-export const keepHouse = (context, log) => run({ ...quickChores, ...slowChores }, context, log);
+export const runHousekeeping = (context, log) => run({ ...quickChores, ...slowChores }, context, log);
 
 /** Resolves once what is overdue has been erased, to a function that stops after the chore at hand. */
 export const startHousekeeping = async (context, log) => {
   await run(quickChores, context, log);
   let round = run(slowChores, context, log);
-  const timer = setInterval(() => (round = round.then(() => keepHouse(context, log))), INTERVAL_MS);
+  const timer = setInterval(() => (round = round.then(() => runHousekeeping(context, log))), INTERVAL_MS);
   return () => {
     clearInterval(timer);
     return round;

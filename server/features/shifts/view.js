@@ -7,7 +7,7 @@ import { SHIFT_LOOKBACK_DAYS } from '#core/limits';
 import { formatStoreMoment } from '#core/storeTime';
 import { readSnapshot } from '#server/db/transactions.js';
 import { findReopening } from '../audit/service.js';
-import { refuseFutureReport } from '../locks/clock.js';
+import { refuseFutureReport } from '../clockCheck/clockCheck.js';
 import { isLocked } from '../locks/dayLocks.js';
 import { selectReadings } from '../machines/readings/queries.js';
 import { selectDayGroups } from '../totals/cashouts.js';

@@ -27,7 +27,7 @@ const findAccount = async (scope, staffId) => {
 };
 
 /** The store must keep a manager, and the invitations of one who goes lapse with them. */
-const standDown = async (scope, member) => {
+const endManagerRole = async (scope, member) => {
   if ((await countActiveManagers(scope)) === 1) throw new AppError('last_manager');
   await deleteInvitations(scope, { storeId: scope.storeId, issuedBy: member.id });
 };
@@ -50,7 +50,7 @@ export const changeMembership = async (scope, staffId, changes) => {
   const member = await findAccount(scope, staffId);
   const { displayName = member.displayName, role = member.role, active = Boolean(member.active) } = changes;
   if (displayName !== member.displayName) await rename(scope, member, displayName);
-  if (manages(member) && !manages({ role, active })) await standDown(scope, member);
+  if (manages(member) && !manages({ role, active })) await endManagerRole(scope, member);
   if (active) await endSessionsIfDeactivated(scope, staffId);
 
   await updateMembership(scope, staffId, { role, active: Number(active) });
@@ -84,7 +84,7 @@ const erase = async (scope, member) => {
 export const removeStaff = async (manager, { dataDir }, staffId) => {
   const removed = await writeAsManager(manager, async (scope) => {
     const member = await findMember(scope, staffId);
-    if (manages(member)) await standDown(scope, member);
+    if (manages(member)) await endManagerRole(scope, member);
     if (await hasRecords(scope, staffId)) throw new AppError('has_records');
     if (showsDeletionRequest(member)) await erase(scope, member);
 

@@ -4,7 +4,7 @@ import { AppError } from '#core/errors';
 import { wholeList } from '#server/db/paging.js';
 import { writeInStore } from '#server/db/transactions.js';
 import { recordEvent } from '../audit/queries.js';
-import { claimRequest, findRequest } from '../locks/requestIds.js';
+import { claimRequest, findRequest } from '../requestIds/queries.js';
 import { insertVouchers, selectBatch } from './queries.js';
 import { presentVoucher } from './service.js';
 

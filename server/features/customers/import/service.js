@@ -4,7 +4,7 @@ import { isSamePhone, phoneEnding } from '#core/phones';
 import { writeInStore } from '#server/db/transactions.js';
 import { recordEvent } from '../../audit/queries.js';
 import { customerBatches, insertCustomers, selectAddedSince, selectLastSeq } from '../queries.js';
-import { readApart } from './readApart.js';
+import { readInChildProcess } from './readInChildProcess.js';
 
 const ROWS_PER_TRANSACTION = 500;
 // SQLite answers without ever leaving the event loop, so waiting cashouts need their turn between transactions.
@@ -65,7 +65,7 @@ const addAll = async (scope, newcomers, lastSeq) => {
 
 export const importCustomers = (scope, bytes, { preview }) =>
   inTurn(async () => {
-    const { customers, problems, columns } = await readApart(bytes, scope.language);
+    const { customers, problems, columns } = await readInChildProcess(bytes, scope.language);
     const lastSeq = await selectLastSeq(scope);
     const newcomers = await findNewcomers(scope, customers);
     const added = preview ? newcomers.length : await addAll(scope, newcomers, lastSeq);

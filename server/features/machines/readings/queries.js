@@ -48,7 +48,7 @@ export const deleteReadings = async ({ db }, shiftReportId, machineIds) => {
 const updateOf = (db, shift) => db.updateTable('machine_readings').where('shiftReportId', '=', shift.id);
 
 /** Lets later reports find the running totals of a report that was just submitted. */
-export const dateMeters = ({ db }, shift) =>
+export const saveMeterDates = ({ db }, shift) =>
   updateOf(db, shift).set({ meterDate: shift.businessDate }).where('in1NowCents', 'is not', null).execute();
 
 /**

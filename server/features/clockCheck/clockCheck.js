@@ -5,7 +5,7 @@ import { AppError } from '#core/errors';
 import { messages } from '#core/messages';
 import { calendarDateAt, formatStoreTime } from '#core/storeTime';
 import { prepared } from '#server/db/prepared.js';
-import { refuseFutureDate } from './dayLocks.js';
+import { refuseFutureDate } from '../locks/dayLocks.js';
 
 export const recordAgreement = (db, $) =>
   db

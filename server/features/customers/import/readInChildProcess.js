@@ -14,7 +14,7 @@ const ABORTED = 134;
  * `readList` in a process of its own, since a few kilobytes of workbook can describe billions of cells. A thread
  * would leave up to 150 MB in the server afterwards.
  */
-export const readApart = async (bytes, language = ENGLISH) => {
+export const readInChildProcess = async (bytes, language = ENGLISH) => {
   const reading = promisify(execFile)(process.execPath, [...HEAP_LIMITS, READER, language], OPTIONS);
   // A reader that ends early says why by how it ends.
   reading.child.stdin.on('error', () => {}).end(bytes);
