@@ -2,12 +2,10 @@ import { MINUTE_MS } from '@store-staff/core/dates';
 import { replaceEqualDeep, useMutation, useQuery } from '@tanstack/react-query';
 import http from '@/http/client';
 import { apiUrl } from '@/http/transport';
-import { useSessionStore, useUser } from '@/session/store';
+import { session, useUser } from '@/session/store';
 
 // Signing out must work at once on a phone that cannot reach the server.
 const SIGN_OUT_TIMEOUT_MS = 3000;
-
-const session = () => useSessionStore.getState();
 
 const postAsGuest = async (path, body) => (await http.post(path, body, { anonymous: true })).data;
 

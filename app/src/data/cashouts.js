@@ -1,17 +1,17 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { queryClient } from './queryClient';
 import { addToKeptReport, reloadKeptReport } from './shifts';
-import { usePagedList, useStoreApi } from './storeScope';
+import { usePagedList, useStoreApi, useStoreQuery } from './storeScope';
 
 // Approving is one tap. If its card left at once, a double tap would approve the one that moves up.
 const APPROVED_STAYS_MS = 800;
 
-const cashoutKey = (api, id) => api.key('cashouts', 'one', id);
-const suggestionsKey = (api) => api.key('cashouts', 'suggestions');
+const cashoutKey = (id) => ['cashouts', 'one', id];
+const SUGGESTIONS_KEY = ['cashouts', 'suggestions'];
 
 /** Makes no request, so that the receipt waits for nothing. `refetchOutdated` catches up later. */
 export const noteCashoutSaved = (api, cashout, customer) => {
-  queryClient.setQueryData(suggestionsKey(api), (suggestions) => {
+  queryClient.setQueryData(api.key(...SUGGESTIONS_KEY), (suggestions) => {
     if (!suggestions) return undefined;
     const others = suggestions.recentCustomers.filter(({ id }) => id !== customer.id);
     const latest = { ...customer, lastCashoutDate: cashout.businessDate };
@@ -19,7 +19,7 @@ export const noteCashoutSaved = (api, cashout, customer) => {
   });
   addToKeptReport(api, cashout);
   queryClient.invalidateQueries({ queryKey: api.key(), refetchType: 'none' });
-  queryClient.setQueryData(cashoutKey(api, cashout.id), cashout);
+  queryClient.setQueryData(api.key(...cashoutKey(cashout.id)), cashout);
 };
 
 export const refetchOutdated = (api) =>
@@ -29,18 +29,14 @@ export const refetchOutdated = (api) =>
   );
 
 /** Recent customers, usual amounts and what counts as unusual. Kept on the phone, so the form opens offline. */
-export const useSuggestions = (options) => {
-  const api = useStoreApi();
-  return useQuery({
-    queryKey: suggestionsKey(api),
-    queryFn: ({ signal }) => api.get('/cashouts/suggestions', { signal }),
+export const useSuggestions = (options) =>
+  useStoreQuery(SUGGESTIONS_KEY, '/cashouts/suggestions', {
     staleTime: 60_000,
     // The form and the summary mount for every payout, which must not cost a request.
     refetchOnMount: false,
     meta: { persist: true },
     ...options,
   });
-};
 
 const readRecentCashouts = async (api, customerId, signal) => {
   const recent = await api.get(`/customers/${customerId}/recent-cashouts`, { signal });
@@ -60,26 +56,15 @@ export const useRecentCashouts = (customerId, options) => {
   });
 };
 
-export const useCashout = (id, options) => {
-  const api = useStoreApi();
-  return useQuery({
-    queryKey: cashoutKey(api, id),
-    queryFn: ({ signal }) => api.get(`/cashouts/${encodeURIComponent(id)}`, { signal }),
-    ...options,
-  });
-};
+export const useCashout = (id, options) =>
+  useStoreQuery(cashoutKey(id), `/cashouts/${encodeURIComponent(id)}`, options);
 
 /** Newest first, by any of `customerId`, `businessDate`, `staffId`, `type`, `status` and `receiptId`. */
 export const useCashouts = (filter, options) => usePagedList('/cashouts', filter, options);
 
 /** A date's cashouts as `groups` for the core's `summarizeCashouts`. */
-export const useCashoutTotals = (date) => {
-  const api = useStoreApi();
-  return useQuery({
-    queryKey: api.key('cashouts', 'totals', date),
-    queryFn: ({ signal }) => api.get(`/days/${encodeURIComponent(date)}/cashout-totals`, { signal }),
-  });
-};
+export const useCashoutTotals = (date) =>
+  useStoreQuery(['cashouts', 'totals', date], `/days/${encodeURIComponent(date)}/cashout-totals`);
 
 /** Takes `{ action, reason }`, where the action is `approve`, `reject` or `reverse`. */
 export const useDecideCashout = (id) => {
@@ -87,7 +72,7 @@ export const useDecideCashout = (id) => {
   return useMutation({
     mutationFn: ({ action, reason }) => api.post(`/cashouts/${id}/${action}`, { reason }),
     onSuccess: (cashout) => {
-      queryClient.setQueryData(cashoutKey(api, id), cashout);
+      queryClient.setQueryData(api.key(...cashoutKey(id)), cashout);
       reloadKeptReport(api, cashout);
       if (cashout.decision === 'approved') setTimeout(() => api.invalidate(), APPROVED_STAYS_MS);
       else api.invalidate();

@@ -1,13 +1,13 @@
 import { isSamePhone, phoneEnding } from '@store-staff/core/phones';
 import { collapseSpaces } from '@store-staff/core/text';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useDebounced } from '@/hooks/useDebounced';
 import { queryClient } from './queryClient';
-import { usePagedList, useStoreApi } from './storeScope';
+import { usePagedList, useStoreApi, useStoreQuery } from './storeScope';
 
 const TYPING_PAUSE_MS = 120;
 
-const customerKey = (api, id) => api.key('customers', 'one', id);
+const customerKey = (id) => ['customers', 'one', id];
 const customerPath = (id) => `/customers/${encodeURIComponent(id)}`;
 
 /**
@@ -21,14 +21,7 @@ export const useCustomerSearch = (text, { enabled = true } = {}) => {
 };
 
 /** With `totals` and `sharesPhoneWith`. Waits while there is no id. */
-export const useCustomer = (id) => {
-  const api = useStoreApi();
-  return useQuery({
-    queryKey: customerKey(api, id),
-    queryFn: ({ signal }) => api.get(customerPath(id), { signal }),
-    enabled: Boolean(id),
-  });
-};
+export const useCustomer = (id) => useStoreQuery(customerKey(id), customerPath(id), { enabled: Boolean(id) });
 
 /** Gives a function that asks who has these digits as their number, with or without a country code. */
 export const useFindByPhone = () => {
@@ -40,7 +33,7 @@ export const useFindByPhone = () => {
 };
 
 const noteSaved = (api, customer) => {
-  queryClient.setQueryData(customerKey(api, customer.id), customer);
+  queryClient.setQueryData(api.key(...customerKey(customer.id)), customer);
   api.invalidate('customers');
   api.invalidate('cashouts');
 };

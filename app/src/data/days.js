@@ -1,7 +1,7 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { queryClient } from './queryClient';
 import { reportKey, useReport } from './reports';
-import { useStoreApi } from './storeScope';
+import { useStoreApi, useStoreQuery } from './storeScope';
 
 const STORE_REPORT = 'store-report';
 
@@ -9,23 +9,11 @@ const STORE_REPORT = 'store-report';
 export const useStoreReport = (date, options) => useReport(STORE_REPORT, date, options);
 
 /** `{ count, oldestDate }` of the past days that still need a lock. */
-export const useUnlockedDays = () => {
-  const api = useStoreApi();
-  return useQuery({
-    queryKey: api.key('days', 'unlocked'),
-    queryFn: ({ signal }) => api.get('/unlocked-days', { signal }),
-  });
-};
+export const useUnlockedDays = () => useStoreQuery(['days', 'unlocked'], '/unlocked-days');
 
 /** Profit by date and the machines ranked by net, over the `days` dates that end on `to` (else today). */
-export const useTrends = (days, to, options) => {
-  const api = useStoreApi();
-  return useQuery({
-    queryKey: api.key('trends', { days, to }),
-    queryFn: ({ signal }) => api.get('/trends', { params: { days, to }, signal }),
-    ...options,
-  });
-};
+export const useTrends = (days, to, options) =>
+  useStoreQuery(['trends', { days, to }], '/trends', { params: { days, to }, ...options });
 
 const useDayAction = (date, action, toBody = (fields) => fields) => {
   const api = useStoreApi();

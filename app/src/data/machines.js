@@ -1,5 +1,5 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { useStoreApi } from './storeScope';
+import { useQuery } from '@tanstack/react-query';
+import { useStoreApi, useStoreWrite } from './storeScope';
 
 export const useMachines = () => {
   const api = useStoreApi();
@@ -9,15 +9,10 @@ export const useMachines = () => {
   });
 };
 
-// Machines are part of Home and of every report. A failure refetches too, since only its reply may be lost.
-const useMachineWrite = (write) => {
-  const api = useStoreApi();
-  return useMutation({ mutationFn: (input) => write(api, input), onSettled: () => void api.invalidate() });
-};
+// Machines are part of Home and of every report, so these refetch all of the store's queries.
+export const useAddMachines = () => useStoreWrite((api, batch) => api.post('/machines/batch', batch));
 
-export const useAddMachines = () => useMachineWrite((api, batch) => api.post('/machines/batch', batch));
-
-export const useChangeAllMachines = () => useMachineWrite((api, changes) => api.patch('/machines', changes));
+export const useChangeAllMachines = () => useStoreWrite((api, changes) => api.patch('/machines', changes));
 
 export const useChangeMachine = () =>
-  useMachineWrite((api, { id, ...changes }) => api.patch(`/machines/${id}`, changes));
+  useStoreWrite((api, { id, ...changes }) => api.patch(`/machines/${id}`, changes));

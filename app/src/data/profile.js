@@ -1,10 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { preparePhoto, toDataUri } from '@/device/photo';
 import http from '@/http/client';
-import { useSessionStore } from '@/session/store';
+import { session } from '@/session/store';
 import { queryClient } from './queryClient';
-
-const session = () => useSessionStore.getState();
 
 export const reloadUser = () => queryClient.invalidateQueries({ queryKey: ['me'] });
 

@@ -1,8 +1,10 @@
+import { DAY_MS } from '@store-staff/core/dates';
+import { SHIFT_LOOKBACK_DAYS } from '@store-staff/core/limits';
 import { notifyManager, QueryClient } from '@tanstack/react-query';
 import { hasNetwork } from '@/http/connection';
 
 /** How long a query with `meta: { persist: true }` is kept unrefreshed: the days that a report can be for. */
-export const PERSISTED_FOR_MS = 8 * 24 * 60 * 60 * 1000;
+export const PERSISTED_FOR_MS = (SHIFT_LOOKBACK_DAYS + 1) * DAY_MS;
 
 const isPassingFault = (error) => (error.code === 'no_connection' && hasNetwork()) || error.status >= 500;
 

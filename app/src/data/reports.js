@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useStoreApi } from './storeScope';
+import { useStoreApi, useStoreWrite } from './storeScope';
 
 /** Where a `shift-report` or `store-report` lives in the cache. Drafts put each of the server's replies there. */
 export const reportKey = (api, name, date) => api.key('days', date, name);
@@ -18,13 +18,4 @@ export const useReport = (name, date, options) => {
 /** Syncs a draft at once. Resolves to its sync state. */
 export const useSaveDraft = (draft) => useMutation({ mutationFn: () => draft.saveNow() });
 
-export const useSubmitDraft = (draft, body) => {
-  const api = useStoreApi();
-  return useMutation({
-    mutationFn: () => draft.submit(body),
-    // After a failure too: the reply alone may have been lost. Not awaited, since offline it would take a while.
-    onSettled: () => {
-      api.invalidate();
-    },
-  });
-};
+export const useSubmitDraft = (draft, body) => useStoreWrite(() => draft.submit(body));

@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { reloadUser } from './profile';
-import { usePagedList, useStoreApi } from './storeScope';
+import { usePagedList, useStoreApi, useStoreWrite } from './storeScope';
 
 export const useStaff = () => {
   const api = useStoreApi();
@@ -33,17 +33,9 @@ export const useStaffAction = (staffId) => {
 
 export const useInvitations = () => usePagedList('/invites');
 
-const useInvitationWrite = (write) => {
-  const api = useStoreApi();
-  return useMutation({
-    mutationFn: (input) => write(api, input),
-    onSettled: () => void api.invalidate('invites'),
-  });
-};
+export const useInvite = () => useStoreWrite((api, invitee) => api.post('/invites', invitee), 'invites');
 
-export const useInvite = () => useInvitationWrite((api, invitee) => api.post('/invites', invitee));
-
-export const useRevokeInvitation = () => useInvitationWrite((api, id) => api.delete(`/invites/${id}`));
+export const useRevokeInvitation = () => useStoreWrite((api, id) => api.delete(`/invites/${id}`), 'invites');
 
 export const useConfirmStaffList = () => {
   const api = useStoreApi();

@@ -1,4 +1,4 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import http from '@/http/client';
 import { useScope } from '@/session/store';
@@ -36,6 +36,28 @@ export const storeApi = (scope) => {
 export const useStoreApi = () => {
   const scope = useScope();
   return useMemo(() => storeApi(scope), [scope]);
+};
+
+/** A GET within the open store, cached under `api.key(...keyParts)`. Other options go to `useQuery`. */
+export const useStoreQuery = (keyParts, path, { params, ...options } = {}) => {
+  const api = useStoreApi();
+  return useQuery({
+    queryKey: api.key(...keyParts),
+    queryFn: ({ signal }) => api.get(path, { params, signal }),
+    ...options,
+  });
+};
+
+/**
+ * A mutation of `write(api, input)` that then refetches what `api.invalidate(...keyParts)` names. It does so after
+ * a failure too, since the reply alone may have been lost, and does not wait, since offline that takes a while.
+ */
+export const useStoreWrite = (write, ...keyParts) => {
+  const api = useStoreApi();
+  return useMutation({
+    mutationFn: (input) => write(api, input),
+    onSettled: () => void api.invalidate(...keyParts),
+  });
 };
 
 const joinPages = ({ pages }) => pages.flatMap((page) => page.items);

@@ -2,12 +2,10 @@ import { invalidFields } from '@store-staff/core/errors';
 import { t } from '@store-staff/core/language';
 import { useMutation } from '@tanstack/react-query';
 import http from '@/http/client';
-import { useSessionStore } from '@/session/store';
+import { session } from '@/session/store';
 import { lookUpInvitation } from './account';
 import { reloadUser } from './profile';
 import { useStoreApi } from './storeScope';
-
-const session = () => useSessionStore.getState();
 
 /** Adds the store and opens it. Its `id` comes from the caller, so that a retry cannot add a second. */
 export const useAddStore = () =>

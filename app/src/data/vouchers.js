@@ -3,7 +3,7 @@ import { normalizeCode } from '@store-staff/core/codes';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useDebounced } from '@/hooks/useDebounced';
 import { queryClient } from './queryClient';
-import { usePagedList, useStoreApi } from './storeScope';
+import { usePagedList, useStoreApi, useStoreQuery } from './storeScope';
 
 const TYPING_PAUSE_MS = 200;
 
@@ -38,13 +38,8 @@ export const useVoucherSearch = (text) => {
   );
 };
 
-export const useVoucher = (voucherId) => {
-  const api = useStoreApi();
-  return useQuery({
-    queryKey: api.key('vouchers', 'one', voucherId),
-    queryFn: ({ signal }) => api.get(`/vouchers/${encodeURIComponent(voucherId)}`, { signal }),
-  });
-};
+export const useVoucher = (voucherId) =>
+  useStoreQuery(['vouchers', 'one', voucherId], `/vouchers/${encodeURIComponent(voucherId)}`);
 
 /** The vouchers that were issued together. `batchId` is their `clientRequestId`. */
 export const useVoucherBatch = (batchId) => {

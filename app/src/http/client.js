@@ -2,13 +2,11 @@ import { AppError } from '@store-staff/core/errors';
 import { currentLanguage } from '@store-staff/core/language';
 import axios from 'axios';
 import { readTokens, saveTokens, withTokenLock } from '@/device/tokenStore';
-import { useSessionStore } from '@/session/store';
+import { session } from '@/session/store';
 import { apiUrl, transport } from './transport';
 
 // Long enough for bad Wi-Fi, short enough for someone with a queue to learn where they stand.
 const TIMEOUT_MS = 12_000;
-
-const session = () => useSessionStore.getState();
 
 /** The tokens of that user, who may have signed out since the request was made. */
 const tokensOf = (userId) => {

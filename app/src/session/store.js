@@ -103,8 +103,11 @@ export const useSessionStore = create((set, get) => {
   };
 });
 
+/** The session as it stands, for code outside React. */
+export const session = () => useSessionStore.getState();
+
 onTokensChangedElsewhere(() => {
-  const { user, restore } = useSessionStore.getState();
+  const { user, restore } = session();
   if (readTokens()?.userId !== user?.id) restore();
 });
 
@@ -121,7 +124,7 @@ export const useIsManager = () => useSessionStore((state) => storeOf(state)?.rol
 /** Whose work this is: `{ serverUrl, userId, storeId }`, the same object until one of them changes. */
 export const useScope = () => useSessionStore(useShallow(scopeOf));
 
-export const currentScope = () => scopeOf(useSessionStore.getState());
+export const currentScope = () => scopeOf(session());
 
 /** Where to keep a draft or attempt: `scopedStorageKey(scope, 'shift-draft', date)`. Outlives sign-out. */
 export const scopedStorageKey = ({ serverUrl, userId, storeId }, ...names) =>
