@@ -1,7 +1,6 @@
+import { pick } from 'es-toolkit/object/pick';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useServerForm } from './useServerForm';
-
-const pick = (record, names) => Object.fromEntries(names.map((name) => [name, record[name]]));
 
 const isRefusal = ({ status }) => status >= 400 && status < 500;
 

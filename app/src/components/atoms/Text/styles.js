@@ -1,12 +1,11 @@
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { Platform, StyleSheet } from 'react-native';
 import { colors, fonts, tabular, type } from '@/theme';
 
 // A phone breaks a word that is wider than its box, where a browser would let it stick out.
 const WITHIN_BOX = Platform.select({ web: { minWidth: 0, maxWidth: '100%', flexShrink: 0 } });
 
-export const variants = StyleSheet.create(
-  Object.fromEntries(Object.entries(type).map(([name, look]) => [name, { ...look, ...WITHIN_BOX }])),
-);
+export const variants = StyleSheet.create(mapValues(type, (look) => ({ ...look, ...WITHIN_BOX })));
 
 export const inks = StyleSheet.create({
   text: { color: colors.text },

@@ -9,6 +9,7 @@
 // `edits` counts how often the user has changed each field, which tells two browser tabs whose text is the later.
 import { errorCatalog } from '@store-staff/core/errors';
 import { revisionIn } from '@store-staff/core/versions';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { readText, writeText } from './kinds.js';
 
 export const EMPTY_DRAFT = { version: null, status: 'draft', fields: {}, edits: {}, refusal: null };
@@ -97,12 +98,10 @@ export const needsSync = (draft) =>
 export const markSent = (draft, values) =>
   withFields(
     draft,
-    Object.fromEntries(
-      Object.entries(values).map(([name, value]) => {
-        const { unsynced, ...field } = draft.fields[name];
-        return [name, { ...field, unsynced: { ...unsynced, sent: [...new Set([...unsynced.sent, value])] } }];
-      }),
-    ),
+    mapValues(values, (value, name) => {
+      const { unsynced, ...field } = draft.fields[name];
+      return { ...field, unsynced: { ...unsynced, sent: [...new Set([...unsynced.sent, value])] } };
+    }),
   );
 
 /** The fields whose text is on this phone only, each as `{ name, text, value, theirs }`. */
@@ -179,5 +178,4 @@ export const shownField = (draft, name) => {
 };
 
 /** Every value of the form by field name: null when blank, undefined when unreadable. */
-export const valuesOf = (draft) =>
-  Object.fromEntries(Object.keys(draft.fields).map((name) => [name, shownField(draft, name).value]));
+export const valuesOf = (draft) => mapValues(draft.fields, (_field, name) => shownField(draft, name).value);

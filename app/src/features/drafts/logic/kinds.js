@@ -4,6 +4,7 @@ import { READING_FIELDS, SHIFT_FIELDS, STORE_FIELDS } from '@store-staff/core/fo
 import { formatDecimal, parseMoney } from '@store-staff/core/money';
 import { byFigure } from '@store-staff/core/readings';
 import { reportNote } from '@store-staff/core/schemas/reports';
+import { pick } from 'es-toolkit/object/pick';
 
 export const NOTE = 'note';
 export const CASH_COUNT = 'cashCount';
@@ -64,8 +65,6 @@ export const writeText = (value) => {
   return value === true ? YES : (value ?? '');
 };
 
-const pick = (record, names) => names.map((name) => [name, record[name]]);
-
 const valuesOfReading = (reading) => {
   const names = fieldsOfMachine(reading.machineId);
   const named = (part, figures) =>
@@ -82,12 +81,11 @@ const valuesOfReading = (reading) => {
 
 export const SHIFT_REPORT = {
   name: 'shift-report',
-  valuesOf: (report) =>
-    Object.fromEntries([
-      ...pick(report, [...SHIFT_FIELDS, ...DRAWER_FIELDS, NOTE]),
-      [CASH_COUNT, report.cashCount && JSON.stringify(report.cashCount)],
-      ...report.readings.flatMap(valuesOfReading),
-    ]),
+  valuesOf: (report) => ({
+    ...pick(report, [...SHIFT_FIELDS, ...DRAWER_FIELDS, NOTE]),
+    [CASH_COUNT]: report.cashCount && JSON.stringify(report.cashCount),
+    ...Object.fromEntries(report.readings.flatMap(valuesOfReading)),
+  }),
   bodyOf: (values) => {
     const body = {};
     const readings = {};
@@ -103,7 +101,7 @@ export const SHIFT_REPORT = {
 
 export const STORE_REPORT = {
   name: 'store-report',
-  valuesOf: (report) => Object.fromEntries(pick(report, [...STORE_FIELDS, NOTE])),
+  valuesOf: (report) => pick(report, [...STORE_FIELDS, NOTE]),
   bodyOf: (values) => values,
 };
 

@@ -1,12 +1,11 @@
 // Browser tabs share one storage, and each holds its own copy of a draft. Here two copies become one.
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { isOlderThan, isSynced, merge } from './draft.js';
 
 const editsOf = (draft, name) => draft.edits[name] ?? 0;
 
 const serverValuesOf = ({ fields }) =>
-  Object.fromEntries(
-    Object.entries(fields).map(([name, { value, unsynced }]) => [name, unsynced ? unsynced.theirs : value]),
-  );
+  mapValues(fields, ({ value, unsynced }) => (unsynced ? unsynced.theirs : value));
 
 const upToDate = (draft, other) =>
   isOlderThan(draft, other) ? merge(draft, other, serverValuesOf(other)) : draft;

@@ -1,4 +1,5 @@
 import { t } from '@store-staff/core/language';
+import { chunk } from 'es-toolkit/array/chunk';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -16,15 +17,12 @@ import { styles } from './styles';
 const PAIRED_FROM_DP = 720;
 const USUAL_CARD_DP = { amounts: 150, meters: 240 };
 
-const rowsOf = (machines, perRow) =>
-  machines.flatMap((_machine, index) => (index % perRow ? [] : [machines.slice(index, index + perRow)]));
-
 const keyOfRow = ([first]) => first.id;
 
 const Cards = ({ draft, chain, sheet: { machines, settings }, showsMissing }) => {
   const { width, fontScale } = useLayout();
   const isPaired = width / Math.max(fontScale, 1) >= PAIRED_FROM_DP;
-  const rows = useMemo(() => rowsOf(machines, isPaired ? 2 : 1), [machines, isPaired]);
+  const rows = useMemo(() => chunk(machines, isPaired ? 2 : 1), [machines, isPaired]);
   const currentId = useStore(chain.store, ({ current }) => current && splitField(current).machineId);
   const cardOf = (machine) => (
     <MachineCard

@@ -1,6 +1,7 @@
 import { formatDate } from '@store-staff/core/dates';
 import { t } from '@store-staff/core/language';
 import { roleLabels } from '@store-staff/core/messages';
+import { partition } from 'es-toolkit/array/partition';
 import { useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
 import ListCard from '@/components/molecules/ListCard/ListCard';
@@ -69,22 +70,14 @@ const Staff = ({ navigation }) => {
       <ReviewNotice />
       <QueryState query={staff}>
         {(people) => {
-          const leaving = people.filter((person) => person.deletionRequestedAt);
-          const others = people.filter((person) => !person.deletionRequestedAt);
+          const [leaving, others] = partition(people, (person) => person.deletionRequestedAt);
+          const [active, inactive] = partition(others, (person) => person.active);
           return (
             <>
               {group(t('Deletion requests'), 'waiting', leaving)}
-              {group(
-                t('people|Active'),
-                'info',
-                others.filter((person) => person.active),
-              )}
+              {group(t('people|Active'), 'info', active)}
               <Invitations query={invitations} />
-              {group(
-                t('people|Inactive'),
-                'neutral',
-                others.filter((person) => !person.active),
-              )}
+              {group(t('people|Inactive'), 'neutral', inactive)}
             </>
           );
         }}

@@ -2,6 +2,7 @@ import { formatCode } from '@store-staff/core/codes';
 import { formatDate } from '@store-staff/core/dates';
 import { currentLanguage, t } from '@store-staff/core/language';
 import { formatMoney } from '@store-staff/core/money';
+import { chunk } from 'es-toolkit/array/chunk';
 import { create as encodeQr } from 'qrcode';
 import { html } from '@/device/html';
 import { papers } from '@/device/papers';
@@ -14,11 +15,6 @@ const SHEET_COLUMNS = 3;
 const ROWS_BEFORE_BLANK_BACK = 3;
 
 const inMm = (length) => `${length}mm`;
-
-const inGroupsOf = (size, items) =>
-  Array.from({ length: Math.ceil(items.length / size) }, (_, group) =>
-    items.slice(group * size, (group + 1) * size),
-  );
 
 const qrOf = (code) => {
   const { size, data } = encodeQr(code, { errorCorrectionLevel: QR_CORRECTION }).modules;
@@ -126,7 +122,7 @@ export const voucherTicket = (storeName, voucher) =>
   );
 
 const withBlankBacks = (rows) =>
-  inGroupsOf(ROWS_BEFORE_BLANK_BACK, rows).map((page, index) => [
+  chunk(rows, ROWS_BEFORE_BLANK_BACK).map((page, index) => [
     index > 0 && html`<p class="back">&nbsp;</p>`,
     page,
   ]);
@@ -136,7 +132,7 @@ const withBlankBacks = (rows) =>
  * `blankBacks` is for two-sided printing, where a ticket would otherwise carry a second code on its back.
  */
 export const voucherSheet = (storeName, vouchers, { blankBacks }) => {
-  const rows = inGroupsOf(SHEET_COLUMNS, vouchers).map(
+  const rows = chunk(vouchers, SHEET_COLUMNS).map(
     (row) => html`<section>${row.map((voucher) => faceOf(storeName, voucher))}</section>`,
   );
   return documentOf(
