@@ -4,15 +4,15 @@ import Touchable from '@/components/atoms/Touchable/Touchable';
 import { maxScale } from '@/theme';
 import { styles } from './styles';
 
-const Chip = ({ label, icon, selected, disabled, style, ...props }) => {
+const Chip = ({ label, icon, selected, style, ...props }) => {
   const ink = selected ? 'inverse' : 'brand';
   return (
     <Touchable
       // The web calls a toggled button pressed, and the phones call it selected.
       aria-pressed={selected}
       accessibilityState={{ selected }}
-      disabled={disabled}
-      style={[styles.chip, selected && styles.selected, disabled && styles.disabled, style]}
+
+      style={[styles.chip, selected && styles.selected, style]}
       {...props}
     >
       {icon ? <Icon name={icon} tone={ink} size={16} /> : null}

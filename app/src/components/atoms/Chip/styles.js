@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, disabledLook, radius, sizes, space } from '@/theme';
+import { colors, radius, sizes, space } from '@/theme';
 
 export const styles = StyleSheet.create({
   chip: {
@@ -19,5 +19,4 @@ export const styles = StyleSheet.create({
   },
   selected: { backgroundColor: colors.action, borderColor: colors.action },
   label: { flexShrink: 1 },
-  disabled: disabledLook,
 });

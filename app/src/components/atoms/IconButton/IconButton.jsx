@@ -3,11 +3,11 @@ import Touchable from '@/components/atoms/Touchable/Touchable';
 import { styles } from './styles';
 
 /** `tone="inverse"` is the round glass button for the header and the camera. */
-const IconButton = ({ icon, label, tone = 'action', disabled, style, ...props }) => (
+const IconButton = ({ icon, label, tone = 'action', style, ...props }) => (
   <Touchable
     aria-label={label}
-    disabled={disabled}
-    style={[styles.button, tone === 'inverse' && styles.glass, disabled && styles.disabled, style]}
+
+    style={[styles.button, tone === 'inverse' && styles.glass, style]}
     {...props}
   >
     <Icon name={icon} tone={tone} size={22} />

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, disabledLook, radius, sizes } from '@/theme';
+import { colors, radius, sizes } from '@/theme';
 
 export const styles = StyleSheet.create({
   button: {
@@ -10,5 +10,4 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   glass: { backgroundColor: colors.glass },
-  disabled: disabledLook,
 });

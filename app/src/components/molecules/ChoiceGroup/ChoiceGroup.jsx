@@ -17,7 +17,7 @@ const widthOf = (options, fontScale) => {
 };
 
 /** One choice among a few tiles. `options` are `{ value, label, icon }`. */
-const ChoiceGroup = ({ label, options, value, onChange, disabled }) => {
+const ChoiceGroup = ({ label, options, value, onChange }) => {
   const width = widthOf(options, useLayout().fontScale);
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -27,7 +27,7 @@ const ChoiceGroup = ({ label, options, value, onChange, disabled }) => {
           label={option.label}
           icon={option.icon}
           selected={option.value === value}
-          disabled={disabled}
+
           onPress={() => onChange(option.value)}
           style={width}
         />

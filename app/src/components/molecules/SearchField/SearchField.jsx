@@ -6,8 +6,8 @@ import Input from '@/components/atoms/Input/Input';
 import { maxScale } from '@/theme';
 import { styles } from './styles';
 
-const SearchField = ({ label, value, onChangeText, style, ...props }) => (
-  <View style={[styles.box, style]}>
+const SearchField = ({ label, value, onChangeText, ...props }) => (
+  <View style={styles.box}>
     <Input
       role="searchbox"
       aria-label={label}

@@ -4,8 +4,8 @@ import Gradient from '@/components/atoms/Gradient/Gradient';
 import Text from '@/components/atoms/Text/Text';
 import { styles } from './styles';
 
-const SectionCard = ({ title, right, flush, style, children, ...props }) => (
-  <Card flush style={[styles.card, style]} {...props}>
+const SectionCard = ({ title, right, flush, children, ...props }) => (
+  <Card flush style={styles.card} {...props}>
     <Gradient style={styles.band}>
       <Text role="heading" aria-level={2} variant="label" tone="inverse" style={styles.title}>
         {title}
