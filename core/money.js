@@ -22,6 +22,9 @@ export const formatMoney = (cents) => {
 /** `2000` → `$20`, `1999` → `$19.99`: for chips, where room is short. */
 export const formatMoneyShort = (cents) => formatMoney(cents).replace(/\.00$/, '');
 
+/** A dash stands for a figure that is not known, so that it can never be mistaken for zero. */
+export const moneyOrDash = (cents) => (typeof cents === 'number' ? formatMoney(cents) : '—');
+
 export const moneyProblems = translated({
   negative: msg('An amount cannot be negative'),
   notANumber: msg('Use digits only, like 19.99'),

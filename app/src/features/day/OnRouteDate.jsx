@@ -9,7 +9,7 @@ import EmptyState from '@/components/molecules/EmptyState/EmptyState';
 import QueryState from '@/components/molecules/QueryState/QueryState';
 import Screen from '@/components/molecules/Screen/Screen';
 import { useHome } from '@/data/home';
-import { useServerAnswer } from '@/features/drafts/useServerAnswer';
+import { useServerAnswer } from '@/hooks/useServerAnswer';
 
 /** Asks the server which day is due. Without an answer the last known one is only proposed. */
 const Opening = ({ title, onOpen }) => {

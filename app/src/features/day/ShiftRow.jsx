@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from '@store-staff/core/language';
-import { formatMoney } from '@store-staff/core/money';
+import { formatMoney, moneyOrDash } from '@store-staff/core/money';
 import { View } from 'react-native';
 import Icon from '@/components/atoms/Icon/Icon';
 import Pill from '@/components/atoms/Pill/Pill';
@@ -8,7 +8,7 @@ import Row from '@/components/atoms/Row/Row';
 import Text from '@/components/atoms/Text/Text';
 import Touchable from '@/components/atoms/Touchable/Touchable';
 import { overShortLook } from '@/features/shift/overShort';
-import { moneyOrDash, shiftPill } from './labels';
+import { shiftPill } from './labels';
 import { styles } from './styles';
 
 /** One person's day, as a row of a `flush` card. It opens their report. */

@@ -1,9 +1,5 @@
 import { formatDate, formatNearDate } from '@store-staff/core/dates';
 import { msg, t, translated } from '@store-staff/core/language';
-import { formatMoney } from '@store-staff/core/money';
-
-/** Stands for a figure that is not known, so that it can never be mistaken for zero. */
-export const moneyOrDash = (cents) => (cents === null ? '—' : formatMoney(cents));
 
 /** `Thu, Mar 4`, or `Mar 4, 2026` in another year. */
 export const dayTitle = (date, today = date) =>

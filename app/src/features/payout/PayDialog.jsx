@@ -12,6 +12,7 @@ import { useSuggestions } from '@/data/cashouts';
 import CustomerNote from '@/features/customers/CustomerNote';
 import { memoPerLanguage } from '@/hooks/language';
 import { useHasElapsed } from '@/hooks/useHasElapsed';
+import { isFreshlyAnswered } from '@/hooks/useServerAnswer';
 import { useUser } from '@/session/store';
 import { useChosenCustomer, useCounter, useCounterState } from './useCounter';
 import { bonusWarning, repeatWarning, unusualWarning } from './warnings';
@@ -65,7 +66,7 @@ const Summary = memoPerLanguage(function Summary({ review: { request, shown }, i
   const recent = useChosenCustomer(customer.id, { refetchInterval: !isSaving && RECHECK_MS });
   const isOutOfPatience = useHasElapsed(CHECK_PATIENCE_MS);
 
-  const isCurrent = recent.isFetchedAfterMount && recent.isSuccess;
+  const isCurrent = isFreshlyAnswered(recent);
   const isChecking = !recent.isFetchedAfterMount && !isOutOfPatience;
   const isLocked = isCurrent && Boolean(recent.data.locked);
   const repeat = repeatWarning(recent.data?.items ?? [], {

@@ -8,6 +8,7 @@ import { lookUpVoucher } from '@/data/vouchers';
 import { hasFreshResult } from '@/features/attempts/attempts';
 import { useAttempts } from '@/features/attempts/useAttempts';
 import { createCounter } from '@/features/counter/counter';
+import { isFreshlyAnswered } from '@/hooks/useServerAnswer';
 
 const startCounter = (api, { onChange, ...options }) => {
   let before = {};
@@ -37,7 +38,7 @@ export const useCounterState = (selector = whole) => useStore(useCounter().store
 export const useChosenCustomer = (customerId, options) => {
   const counter = useCounter();
   const query = useRecentCashouts(customerId, { enabled: useIsFocused() && Boolean(customerId), ...options });
-  const customer = query.isFetchedAfterMount && query.isSuccess ? query.data.customer : undefined;
+  const customer = isFreshlyAnswered(query) ? query.data.customer : undefined;
   useEffect(() => {
     if (customer) counter.customerLoaded(customer);
   }, [counter, customer]);

@@ -2,8 +2,9 @@
 import { formatDate } from '@store-staff/core/dates';
 import { currentLanguage, t } from '@store-staff/core/language';
 import { cashoutStatusLabels, cashoutTypeLabels } from '@store-staff/core/messages';
+import { moneyOrDash } from '@store-staff/core/money';
 import { html } from '@/device/html';
-import { machineLabel, moneyOrDash } from '../labels';
+import { machineLabel } from '../labels';
 
 export const row = (label, amounts, kind = '') =>
   html`<tr class="${kind}">

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from '@store-staff/core/language';
+import { moneyOrDash } from '@store-staff/core/money';
 import Pill from '@/components/atoms/Pill/Pill';
 import Row from '@/components/atoms/Row/Row';
 import Text from '@/components/atoms/Text/Text';
 import ListCard from '@/components/molecules/ListCard/ListCard';
-import { dayPills, dayTitle, moneyOrDash } from '@/features/day/labels';
+import { dayPills, dayTitle } from '@/features/day/labels';
 import { hasActivity, isUnlocked } from '@/features/day/trend';
 import { styles } from './styles';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatDate } from '@store-staff/core/dates';
 import { t } from '@store-staff/core/language';
-import { formatMoney } from '@store-staff/core/money';
+import { moneyOrDash } from '@store-staff/core/money';
 import { View } from 'react-native';
 import Button from '@/components/atoms/Button/Button';
 import Icon from '@/components/atoms/Icon/Icon';
@@ -11,8 +11,6 @@ import Touchable from '@/components/atoms/Touchable/Touchable';
 import HeroCard from '@/components/molecules/HeroCard/HeroCard';
 import { useUser } from '@/session/store';
 import { styles } from './styles';
-
-const moneyOrDash = (cents) => (cents === undefined ? '—' : formatMoney(cents));
 
 const Part = ({ label, cents, onPress }) => (
   <Touchable onPress={onPress} style={styles.part}>

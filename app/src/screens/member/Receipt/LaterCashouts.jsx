@@ -4,6 +4,7 @@ import Text from '@/components/atoms/Text/Text';
 import SectionLabel from '@/components/molecules/SectionLabel/SectionLabel';
 import { useCashouts } from '@/data/cashouts';
 import CashoutLine from '@/features/cashouts/CashoutRow/CashoutLine';
+import { isFreshlyAnswered } from '@/hooks/useServerAnswer';
 import { tints } from '@/theme';
 import { styles } from './styles';
 
@@ -18,7 +19,7 @@ const newerThan = ({ id }, newestFirst) => {
 const LaterCashouts = ({ cashout }) => {
   const query = useCashouts({ customerId: cashout.customerId }, { refetchInterval: RECHECK_MS });
   // A list from before this receipt opened would say "none" without knowing.
-  const history = query.isFetchedAfterMount && query.isSuccess ? query.data : undefined;
+  const history = isFreshlyAnswered(query) ? query.data : undefined;
   const later = history && newerThan(cashout, history);
 
   return (

@@ -1,4 +1,4 @@
-import { formatMoney } from '@store-staff/core/money';
+import { moneyOrDash } from '@store-staff/core/money';
 import Text from '@/components/atoms/Text/Text';
 import { memoPerLanguage } from '@/hooks/language';
 
@@ -8,7 +8,7 @@ const Amount = ({ label, cents, variant = 'caption', amountVariant = variant, to
     <Text variant={variant} weight="regular" tone="muted">
       {`${label} `}
     </Text>
-    {cents === null ? '—' : formatMoney(cents)}
+    {moneyOrDash(cents)}
   </Text>
 );
 

@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 import Screen from '@/components/molecules/Screen/Screen';
 import { useHome } from '@/data/home';
 import { useDrafts } from '@/features/drafts/useDraft';
-import { useServerAnswer } from '@/features/drafts/useServerAnswer';
 import { dateToOpen } from '@/features/shift/dueReport';
+import { useServerAnswer } from '@/hooks/useServerAnswer';
 import ConfirmDate from './ConfirmDate';
 import Waiting from './Waiting';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useShiftReport } from '@/data/shifts';
-import { isFreshlyAnswered } from '@/features/drafts/useServerAnswer';
+import { isFreshlyAnswered } from '@/hooks/useServerAnswer';
 
 /**
  * Loads the report that the phone expects while the server is first asked which one is due, so that opening takes

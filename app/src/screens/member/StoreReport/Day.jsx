@@ -19,7 +19,7 @@ import NextBar from '@/features/drafts/NextBar';
 import SyncBadge from '@/features/drafts/SyncBadge';
 import { STORE_REPORT, useDraft, useDraftValues } from '@/features/drafts/useDraft';
 import { useFieldChain } from '@/features/drafts/useFieldChain';
-import { useServerAnswer } from '@/features/drafts/useServerAnswer';
+import { useServerAnswer } from '@/hooks/useServerAnswer';
 import Actions from './Actions';
 import Columns from './Columns';
 import { FIELD_ORDER, isFigure, shownTotals } from './figures';
@@ -36,7 +36,7 @@ import { useSubmit } from './useSubmit';
 const nearnessOf = (date, today) => ({ [today]: t('today'), [addDays(today, -1)]: t('yesterday') })[date];
 
 /** True while there is no report to show and the server has not refused the date either. */
-const useIsBlind = (query) => {
+const useIsUnanswered = (query) => {
   const isSilent = useServerAnswer(query) === 'silent';
   // Remembered, since each retry clears the error of a query that has no data.
   const [wasRefused, setRefused] = useState(false);
@@ -49,7 +49,7 @@ const Day = ({ date }) => {
   const query = useOpenDay(date);
   useRecentAhead(date);
   const report = query.data;
-  const isBlind = useIsBlind(query);
+  const isUnanswered = useIsUnanswered(query);
   const draft = useDraft(STORE_REPORT, date, report);
   const chain = useFieldChain(FIELD_ORDER, isFigure);
   const typed = useDraftValues(draft, FIELD_ORDER);
@@ -58,7 +58,7 @@ const Day = ({ date }) => {
   const [dialog, setDialog] = useState(null);
 
   const closeDialog = () => setDialog(null);
-  const hasForm = Boolean(report) || isBlind;
+  const hasForm = Boolean(report) || isUnanswered;
   const hasTyped = FIELD_ORDER.some((name) => typed[name] !== null);
   const isCurrent = Boolean(useIfStillToday(report?.today)) && !query.isError;
   const title = [dayTitle(date, report?.today), isCurrent && nearnessOf(date, report.today)]
@@ -108,7 +108,7 @@ const Day = ({ date }) => {
       {...chain.screenProps}
     >
       {report && <StaleNotice query={query} />}
-      {isBlind && (
+      {isUnanswered && (
         <Notice
           tone="waiting"
           icon="cloud-offline-outline"

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from '@store-staff/core/language';
+import { moneyOrDash } from '@store-staff/core/money';
 import { View } from 'react-native';
 import Icon from '@/components/atoms/Icon/Icon';
 import Pill from '@/components/atoms/Pill/Pill';
@@ -9,7 +10,6 @@ import Touchable from '@/components/atoms/Touchable/Touchable';
 import HeroCard from '@/components/molecules/HeroCard/HeroCard';
 import ProfitBars from '@/components/molecules/ProfitBars/ProfitBars';
 import { useTrends } from '@/data/days';
-import { moneyOrDash } from '@/features/day/labels';
 import { describeTrend, hasActivity } from '@/features/day/trend';
 import { BARS_HEIGHT, styles } from './styles';
 

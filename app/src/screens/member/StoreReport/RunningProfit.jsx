@@ -1,6 +1,6 @@
 import { t } from '@store-staff/core/language';
+import { moneyOrDash } from '@store-staff/core/money';
 import Text from '@/components/atoms/Text/Text';
-import { moneyOrDash } from '@/features/day/labels';
 import { useLayout } from '@/hooks/scaling';
 
 // "−$99,999.99", with its word joiner, is the most that fits between the keys at 320 dp.
