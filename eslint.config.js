@@ -19,6 +19,10 @@ const NO_ICON_BARREL = refuse('^@expo/vector-icons$', 'Import one icon set: the 
 const NO_CLIMBING = refuse('^\\.\\./\\.\\./(?!package\\.json$)', 'Import from another folder through @/.');
 const NO_AXIOS = refuse('^axios$', 'Requests go through http/client.');
 const NO_HTTP = refuse('^@/http/client$', 'Screens and features reach the server through data/.');
+const NO_OTHER_SCREEN = refuse(
+  '^(@/screens/\\w+|\\.\\.)/[A-Z]\\w*/',
+  'What several screens share belongs in features/.',
+);
 
 // In each list a folder imports only from those after it, so no two import each other.
 const APP_LAYERS = ['screens', 'features', 'components', 'data', 'http', 'session', 'device', 'hooks'];
@@ -57,7 +61,7 @@ const restrictImports = (files, patterns) => ({
 });
 
 const ALSO_REFUSED_IN = {
-  screens: [NO_HTTP],
+  screens: [NO_HTTP, { ...NO_OTHER_SCREEN, caseSensitive: true }],
   features: [NO_HTTP],
   components: [refuse('^@/(data|http|session)/', 'Components know nothing of the server or the session.')],
 };

@@ -6,13 +6,13 @@ import { styles } from './styles';
 
 const MARKS = { checkbox: ['square-outline', 'checkbox'], radio: ['radio-button-off', 'radio-button-on'] };
 
-const CheckRow = ({ label, hint, checked, onChange, role = 'checkbox', disabled }) => (
+const CheckRow = ({ label, hint, checked, onChange, role = 'checkbox' }) => (
   <Touchable
     role={role}
     aria-checked={Boolean(checked)}
-    disabled={disabled}
+
     onPress={() => onChange(!checked)}
-    style={[styles.row, disabled && styles.disabled]}
+    style={styles.row}
   >
     <Icon name={MARKS[role][checked ? 1 : 0]} tone={checked ? 'action' : 'muted'} size={24} />
     <View style={styles.words}>

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { disabledLook, sizes, space } from '@/theme';
+import { sizes, space } from '@/theme';
 
 export const styles = StyleSheet.create({
   row: {
@@ -10,5 +10,4 @@ export const styles = StyleSheet.create({
     paddingVertical: space.xs,
   },
   words: { flex: 1 },
-  disabled: disabledLook,
 });

@@ -10,6 +10,7 @@ import { shiftReportOf } from '@/features/drafts/logic/kinds';
 import SyncBadge from '@/features/drafts/SyncBadge';
 import { useDraft } from '@/features/drafts/useDraft';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
+// eslint-disable-next-line no-restricted-imports -- This is that same screen, opened on another person's report.
 import Form from '../ShiftReport/Form';
 
 /** The shift form, for a manager who finishes the report of someone no longer active. */

@@ -9,12 +9,11 @@ import Screen from '@/components/molecules/Screen/Screen';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
 import { showToast } from '@/components/molecules/Toasts/showToast';
 import { useVoidBatch, useVoucherBatch } from '@/data/vouchers';
+import HandOut from '@/features/vouchers/HandOut';
+import ReplayNotice from '@/features/vouchers/ReplayNotice';
+import VoucherRow from '@/features/vouchers/VoucherRow';
+import { describeVouchers, voidFailure } from '@/features/vouchers/wording';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
-import HandOut from '@/screens/member/VoucherDetail/HandOut';
-import ReplayNotice from '@/screens/member/VoucherDetail/ReplayNotice';
-import VoucherRow from '@/screens/member/Vouchers/VoucherRow';
-import { describeVouchers } from '@/features/vouchers/describeVouchers';
-import { voidFailure } from '@/screens/member/Vouchers/wording';
 import { useStore } from '@/session/store';
 
 const VoidAllDialog = ({ batchId, issuedCount, onClose }) => {

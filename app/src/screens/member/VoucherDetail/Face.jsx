@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import Card from '@/components/atoms/Card/Card';
 import Text from '@/components/atoms/Text/Text';
+import { QR_CORRECTION } from '@/features/vouchers/template';
 import VoucherStatus from '@/features/vouchers/VoucherStatus';
 import { styles } from './styles';
-import { QR_CORRECTION } from './template';
 
 const QR_SIZE_DP = 248;
 const QR_QUIET_ZONE_DP = 32;

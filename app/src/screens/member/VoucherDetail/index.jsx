@@ -11,12 +11,12 @@ import Notice from '@/components/molecules/Notice/Notice';
 import QueryState from '@/components/molecules/QueryState/QueryState';
 import Screen from '@/components/molecules/Screen/Screen';
 import { useVoidVoucher, useVoucher, useVoucherBatch } from '@/data/vouchers';
+import HandOut from '@/features/vouchers/HandOut';
+import ReplayNotice from '@/features/vouchers/ReplayNotice';
+import { voidFailure } from '@/features/vouchers/wording';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
-import { voidFailure } from '@/screens/member/Vouchers/wording';
 import { useStore } from '@/session/store';
 import Face from './Face';
-import HandOut from './HandOut';
-import ReplayNotice from './ReplayNotice';
 
 const Facts = ({ voucher }) => {
   const navigation = useNavigation();

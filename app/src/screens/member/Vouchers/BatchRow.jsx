@@ -3,8 +3,7 @@ import { t } from '@store-staff/core/language';
 import Row from '@/components/atoms/Row/Row';
 import ListCard from '@/components/molecules/ListCard/ListCard';
 import VoucherStatus, { voucherTones } from '@/features/vouchers/VoucherStatus';
-import { describeVouchers } from '@/features/vouchers/describeVouchers';
-import { describeIssue } from './wording';
+import { describeIssue, describeVouchers } from '@/features/vouchers/wording';
 
 const COUNT_LABELS = {
   issued: (count) => t('vouchers|{count} left', { count }),

@@ -9,10 +9,10 @@ import FilterChips from '@/components/molecules/FilterChips/FilterChips';
 import HeroCard from '@/components/molecules/HeroCard/HeroCard';
 import PagedList from '@/components/molecules/PagedList/PagedList';
 import { useVoucherList } from '@/data/vouchers';
+import VoucherRow from '@/features/vouchers/VoucherRow';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import BatchRow from './BatchRow';
 import { styles } from './styles';
-import VoucherRow from './VoucherRow';
 
 const filters = () => [
   { value: undefined, label: t('All') },

@@ -9,7 +9,7 @@ import FormField from '@/components/molecules/FormField/FormField';
 import Line from '@/components/molecules/Line/Line';
 import MoneyField from '@/components/molecules/MoneyField/MoneyField';
 import Notice from '@/components/molecules/Notice/Notice';
-import { describeVouchers } from '@/features/vouchers/describeVouchers';
+import { describeVouchers } from '@/features/vouchers/wording';
 
 const IssueDialog = ({ start, notice, isBusy, onIssue, onClose }) => {
   const { control, handleSubmit } = useForm({

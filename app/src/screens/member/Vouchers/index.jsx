@@ -5,11 +5,11 @@ import PagedList from '@/components/molecules/PagedList/PagedList';
 import Screen from '@/components/molecules/Screen/Screen';
 import SearchField from '@/components/molecules/SearchField/SearchField';
 import { useVoucherSearch } from '@/data/vouchers';
+import VoucherRow from '@/features/vouchers/VoucherRow';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { useStore } from '@/session/store';
 import FilteredList from './FilteredList';
 import IssueBar from './IssueBar';
-import VoucherRow from './VoucherRow';
 
 const Matches = ({ text }) => {
   const search = useVoucherSearch(text);

@@ -3,5 +3,4 @@ import { space } from '@/theme';
 
 export const styles = StyleSheet.create({
   outstanding: { gap: space.xxs },
-  worth: { alignItems: 'flex-end', gap: space.xs },
 });

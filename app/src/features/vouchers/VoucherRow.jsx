@@ -5,8 +5,8 @@ import { formatMoney } from '@store-staff/core/money';
 import { View } from 'react-native';
 import Text from '@/components/atoms/Text/Text';
 import ListCard from '@/components/molecules/ListCard/ListCard';
-import VoucherStatus, { voucherTones } from '@/features/vouchers/VoucherStatus';
 import { styles } from './styles';
+import VoucherStatus, { voucherTones } from './VoucherStatus';
 import { describeIssue } from './wording';
 
 const VoucherRow = ({ voucher }) => {

@@ -1,9 +1,0 @@
-import { t } from '@store-staff/core/language';
-import { formatMoney } from '@store-staff/core/money';
-
-/** `10 vouchers of $50.00`. */
-export const describeVouchers = ({ count, amountCents }) =>
-  t('{count, plural, one {# voucher} other {# vouchers}} of {amount}', {
-    count,
-    amount: formatMoney(amountCents),
-  });

@@ -1,0 +1,6 @@
+import { StyleSheet } from 'react-native';
+import { space } from '@/theme';
+
+export const styles = StyleSheet.create({
+  worth: { alignItems: 'flex-end', gap: space.xs },
+});
