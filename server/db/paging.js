@@ -21,5 +21,11 @@ export const toPage = (rows, present, keyColumn) => {
   return { items: rows.slice(0, PAGE_SIZE).map(present), nextCursor };
 };
 
+/** As `toPage`, but `present` gives JSON text, and so does this. */
+export const toJsonPage = (rows, present, keyColumn) => {
+  const { items, nextCursor } = toPage(rows, present, keyColumn);
+  return `{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+};
+
 /** A list that is short by nature, in the same shape as a paged one. */
 export const wholeList = (items) => ({ items, nextCursor: null });

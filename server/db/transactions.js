@@ -13,7 +13,7 @@ import { inTurn } from './turns.js';
 export const atPresent = (scope, storeRow) => {
   const now = scope.clock();
   const rules = storeRulesOf(storeRow);
-  return { ...scope, ...rules, now: now.toISOString(), today: todayAt(now, rules) };
+  return Object.assign({}, scope, rules, { now: now.toISOString(), today: todayAt(now, rules) });
 };
 
 // PostgreSQL gives the row as it stands once the lock is won. SQLite's transaction holds its lock already.

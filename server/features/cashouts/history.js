@@ -3,17 +3,19 @@ import { MINUTE_MS } from '#core/dates';
 import { orNotFound } from '#core/errors';
 import { REPEAT_WARNING_MINUTES } from '#core/limits';
 import { businessDateAt } from '#core/storeTime';
-import { readCursor, toPage } from '#server/db/paging.js';
+import { readCursor, toJsonPage, toPage } from '#server/db/paging.js';
 import { findCustomer } from '../customers/queries.js';
 import { isLocked } from '../locks/dayLocks.js';
 import { selectDayGroups } from '../totals/cashouts.js';
 import { presentCashout } from './present.js';
 import { findCashout, selectCashouts } from './queries.js';
 
-export const listCashouts = async (scope, { cursor, ...filter }) =>
-  toPage(
+const cashoutIn = (scope, { json }) => presentCashout(scope, JSON.parse(json));
+
+export const listCashoutsAsJson = async (scope, { cursor, ...filter }) =>
+  toJsonPage(
     await selectCashouts(scope, filter, readCursor(cursor)),
-    (row) => presentCashout(scope, row),
+    (row) => (row.decision ? JSON.stringify(cashoutIn(scope, row)) : row.json),
     'businessDate',
   );
 
@@ -28,7 +30,10 @@ export const listRecentCashouts = async (scope, customerId, { cursor }) => {
   const nowMs = Date.parse(scope.now);
   const fromDate = businessDateAt(nowMs - REPEAT_WARNING_MINUTES * MINUTE_MS, scope);
   const rows = await selectCashouts(scope, { customerId, fromDate }, readCursor(cursor));
-  const withAge = (row) => ({ ...presentCashout(scope, row), ageMs: nowMs - Date.parse(row.createdAt) });
+  const withAge = (row) => {
+    const cashout = cashoutIn(scope, row);
+    return { ...cashout, ageMs: nowMs - Date.parse(cashout.createdAt) };
+  };
   const locked = await isLocked(scope, scope.today);
   return { ...toPage(rows, withAge, 'businessDate'), customer, today: scope.today, locked };
 };

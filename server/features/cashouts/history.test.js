@@ -113,3 +113,20 @@ test('suggestions are the store’s most frequent amounts and latest customers',
     ['Ana Soto', 'Dana Ruiz'],
   );
 });
+
+test('a list gives each cashout exactly as paying or deciding it did', async () => {
+  const { manager, sam } = await openStore();
+  const customer = await sam.addCustomer('"José" \\ 李 🎰');
+  const [own, others] = [await manager.pay(customer, 100, withoutProof), await sam.pay(customer, 200)];
+  const cashouts = [
+    await manager.post(`/cashouts/${own.id}/approve`),
+    await manager.post(`/cashouts/${others.id}/reverse`, { reason: 'Paid "twice"' }),
+    await sam.pay(customer, 999_999_999, { note: '{"a":[1]}' }),
+    await sam.pay(customer, 300, { ...withoutProof, note: 'One\n"two"}],\\' }),
+  ];
+  for (const filter of ['', `?customerId=${customer.id}`])
+    assert.deepEqual(await manager.get(`/cashouts${filter}`), {
+      items: cashouts.toReversed(),
+      nextCursor: null,
+    });
+});

@@ -8,7 +8,7 @@ import {
 } from '#core/schemas/cashouts';
 import { listOf, ok, repeatable } from '#server/http/replyShapes.js';
 import { createdOrReplayed, forManagers, forMembers } from '#server/http/routeOptions.js';
-import { getCashout, getDayTotals, listCashouts, listRecentCashouts } from './history.js';
+import { getCashout, getDayTotals, listCashoutsAsJson, listRecentCashouts } from './history.js';
 import { Cashout, CashoutWithLock, DayTotals, RecentCashouts, Settled, Suggestions } from './replies.js';
 import { createCashout, decideCashout, settleCashout } from './service.js';
 import { getSuggestions } from './suggestions.js';
@@ -58,7 +58,8 @@ export const cashoutRoutes = async (store) => {
       querystring: cashoutFilterSchema,
       response: ok(listOf(Cashout)),
     }),
-    ({ scope, query }) => listCashouts(scope, query),
+    async ({ scope, query }, reply) =>
+      reply.type('application/json').send(await listCashoutsAsJson(scope, query)),
   );
 
   store.get(

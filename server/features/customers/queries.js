@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { jsonField, jsonRows } from '#server/db/jsonRows.js';
+import { jsonField, jsonRows, selectionsOf } from '#server/db/jsonRows.js';
 import { prepared, preparedRow } from '#server/db/prepared.js';
 
 const ROWS_PER_BATCH = 500;
@@ -74,11 +74,10 @@ const insertListed = prepared((db, $) => {
     createdAt: $.now,
     updatedAt: $.now,
   };
-  const selected = Object.entries(values).map(([column, value]) => value.as(column));
   return db
     .insertInto('customers')
     .columns(Object.keys(values))
-    .expression(db.selectFrom(jsonRows(db, $.list)).select(selected));
+    .expression(db.selectFrom(jsonRows(db, $.list)).select(selectionsOf(values)));
 });
 export const insertCustomers = ({ db, storeId, userId, now }, customers) =>
   insertListed(db, { storeId, userId, now, list: JSON.stringify(customers) });

@@ -42,7 +42,7 @@ const cashouts = {
     'Decision reason': field('decisionReason'),
     'Saved at (UTC)': field('createdAt'),
     UUID: field('id'),
-    'Calendar date': (row) => row.localDate ?? row.businessDate,
+    'Calendar date': field('localDate'),
   },
   async *batches(scope, from, to) {
     let last = { businessDate: from, seq: 0 };
