@@ -66,7 +66,10 @@ test('a whole day is reported, locked, printed and exported in Spanish', async (
 
   await screen.button('Past days').click();
   await expectSpanish('Faltante en caja: $50.10');
-  await expect(await screen.printPeriod()).toContainText('Todos los días con actividad están bloqueados.');
+  const sheet = await screen.printPeriod();
+  await expect(sheet).toContainText('Todos los días con actividad están bloqueados.');
+  await office.page.locator('#print-frame').evaluate(({ style }) => (style.width = '190mm'));
+  expect(await sheet.evaluate((body) => body.scrollWidth - body.clientWidth), 'beyond the page').toBe(0);
   await screen.openExport();
   const { bytes } = await screen.downloadCsv('Days');
   expect(bytes.toString()).toMatch(/Date,Status,Machines IN.*\r\n2027-03-04,Locked,900\.10,600\.00/);

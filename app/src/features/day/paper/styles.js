@@ -56,6 +56,13 @@ const shared = html`<style>
     text-align: right;
     white-space: nowrap;
   }
+  th.money {
+    white-space: normal;
+    overflow-wrap: normal;
+  }
+  thead th {
+    vertical-align: bottom;
+  }
   .total td {
     border-top: 1pt solid #000;
     font-weight: 700;
