@@ -43,6 +43,7 @@ const MUST_OCCUR = [
   'reply: cashout request_retired',
   'reply: lock ok',
   'reply: reopen ok',
+  'reply: reopen stale_version',
   'reply: reverse day_locked',
   'reply: reverse ok',
   'reply: shift save stale_version',

@@ -15,7 +15,12 @@ export const managerActions = ({ random, zone, books, visits }, { api, reports }
       .filter(({ submittedAt }) => submittedAt && random.chance(0.5))
       .map((s) => s.staffId);
     const storeReport = staffIds.length === 0 || random.chance(0.3);
-    const shiftVersions = Object.fromEntries(shifts.map((shift) => [shift.staffId, shift.version]));
+    // A shift that was submitted anew while this screen lay open would be too rare, if left to chance.
+    const versionOf = ({ staffId, version }) =>
+      random.chance(0.3)
+        ? random.pick([version, ...books.shift(businessDate, staffId).versions.keys()])
+        : version;
+    const shiftVersions = Object.fromEntries(shifts.map((shift) => [shift.staffId, versionOf(shift)]));
     return api.post(`/days/${businessDate}/reopen`, { staffIds, shiftVersions, storeReport, version });
   };
 
