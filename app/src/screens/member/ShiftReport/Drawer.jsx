@@ -12,12 +12,15 @@ import CashCounter from './CashCounter';
 import FigureRow from './FigureRow';
 import { useFigures } from './useFigures';
 
+// Outcome follows every keystroke.
+const Hint = memoPerLanguage(FieldMessage);
+
 const Outcome = ({ draft, sheet, report }) => {
   const figures = useFigures(draft, sheet, report);
-  if (!report) return <FieldMessage hint={t('Over or short shows once your cashouts have loaded.')} />;
+  if (!report) return <Hint hint={t('Over or short shows once your cashouts have loaded.')} />;
   if (report.status === 'locked' && !report.submittedAt) return null;
   if (figures.overShortCents === null)
-    return <FieldMessage hint={t('Over or short shows once Start, every machine and Counted are in.')} />;
+    return <Hint hint={t('Over or short shows once Start, every machine and Counted are in.')} />;
   return (
     <>
       <DrawerVerdict figures={figures} settings={sheet.settings} cashouts={report.cashouts} />
