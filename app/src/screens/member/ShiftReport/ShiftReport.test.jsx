@@ -24,6 +24,7 @@ jest.mock('@/components/atoms/Input/Input', () => {
   };
 });
 
+const NEVER = new Promise(() => {});
 const DATE = '2027-03-04';
 const report = {
   businessDate: DATE,
@@ -41,9 +42,10 @@ const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const lastFocused = () => TextInput.prototype.focus.mock.contexts.at(-1).props['aria-label'];
 
 const openReport = async (more) => {
-  const server = await startScriptedServer(({ method }) =>
-    method === 'GET' ? [200, { ...report, ...more }] : null,
-  );
+  const server = await startScriptedServer(({ method, path }) => {
+    if (path.endsWith('/home')) return NEVER;
+    return method === 'GET' ? [200, { ...report, ...more }] : null;
+  });
   await signIn({ serverUrl: server.url });
   renderScreen(ShiftReport, { date: DATE });
   await screen.findByLabelText(/^Machine 3 OUT 2( Now)?$/);
