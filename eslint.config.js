@@ -16,7 +16,8 @@ const NO_SERVER = refuse(
 );
 const NO_APP = refuse('/app/src/', 'The server shares code with the app only through core/.');
 const NO_ICON_BARREL = refuse('^@expo/vector-icons$', 'Import one icon set: the index ships every font.');
-const NO_CLIMBING = refuse('^\\.\\./\\.\\./(?!package\\.json$)', 'Import from another folder through @/.');
+// Node knows no alias, so the pure modules that the simulation runs name a file in full.
+const NO_CLIMBING = refuse('^\\.\\./\\.\\./(?!.*\\.js(on)?$)', 'Import from another folder through @/.');
 const NO_AXIOS = refuse('^axios$', 'Requests go through http/client.');
 const NO_HTTP = refuse('^@/http/client$', 'Screens and features reach the server through data/.');
 const NO_OTHER_SCREEN = refuse(
@@ -30,7 +31,6 @@ const APP_FEATURES = [
   'webApp',
   'staff',
   'payout',
-  'counter',
   'period',
   'day',
   'shift',
@@ -72,14 +72,14 @@ const appFolder = (layer, subfolder = '', ...patterns) =>
       NO_SERVER,
       NO_ICON_BARREL,
       NO_CLIMBING,
-      noneBefore(APP_LAYERS, layer, '(@|\\.\\.)/'),
+      noneBefore(APP_LAYERS, layer, '(@/|(\\.\\./)+)'),
       ...(layer === 'http' ? [] : [NO_AXIOS]),
       ...(ALSO_REFUSED_IN[layer] ?? []),
       ...patterns,
     ],
   );
 const appFeature = (name) =>
-  appFolder('features', `${name}/`, noneBefore(APP_FEATURES, name, '(@/features|\\.\\.)/'));
+  appFolder('features', `${name}/`, noneBefore(APP_FEATURES, name, '(@/features/|(\\.\\./)+)'));
 
 const serverFeature = (name) => {
   const restrict = (file, ...patterns) =>

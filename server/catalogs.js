@@ -10,7 +10,7 @@ const folderOf = (language) => fileURLToPath(new URL(`../locales/${language}`, i
 
 export const catalogFile = (language, name) => path.join(folderOf(language), `${name}.po`);
 
-/** A language has a catalog for each folder of code: `core`, `features/counter` and so on. */
+/** A language has a catalog for each folder of code: `core`, `features/payout` and so on. */
 export const catalogNames = (language) =>
   fs
     .readdirSync(folderOf(language), { recursive: true })

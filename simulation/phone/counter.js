@@ -1,9 +1,9 @@
 // The app's real counter, connected as its screens and the AttemptWatcher connect it.
 import { hasFreshResult } from '../../app/src/features/attempts/attempts.js';
-import { createCounter } from '../../app/src/features/counter/counter.js';
-import { noticesOf } from '../../app/src/features/counter/notices.js';
-import { receiptOf } from '../../app/src/features/counter/receipt.js';
-import { scanOf } from '../../app/src/features/counter/scans.js';
+import { createCounter } from '../../app/src/features/payout/logic/counter.js';
+import { noticesOf } from '../../app/src/features/payout/logic/notices.js';
+import { receiptOf } from '../../app/src/features/payout/logic/receipt.js';
+import { scanOf } from '../../app/src/features/payout/logic/scans.js';
 import { attemptOptions, keepSettling, SETTLE_TIMEOUT_MS } from './attempts.js';
 import { staffAt } from './staff.js';
 

@@ -1,5 +1,5 @@
-import { createCounter } from '@/features/counter/counter';
-import { noticesOf } from '@/features/counter/notices';
+import { createCounter } from '@/features/payout/logic/counter';
+import { noticesOf } from '@/features/payout/logic/notices';
 
 export const KEY = 'attempt';
 export const DANA = { customer: { id: 'dana', name: 'Dana' }, type: 'normal', amount: '40' };

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from '@store-staff/core/language';
 import ActionNotice from '@/features/attempts/ActionNotice';
-import { noticesOf } from '@/features/counter/notices';
+import { noticesOf } from './logic/notices';
 import { useCounter, useCounterState } from './useCounter';
 
 /** What became of earlier Saves, until it is dealt with. `from` and `to` pick a part of the place's notices. */

@@ -7,8 +7,8 @@ import { noteCashoutSaved, useRecentCashouts } from '@/data/cashouts';
 import { lookUpVoucher } from '@/data/vouchers';
 import { hasFreshResult } from '@/features/attempts/attempts';
 import { useAttempts } from '@/features/attempts/useAttempts';
-import { createCounter } from '@/features/counter/counter';
 import { isFreshlyAnswered } from '@/hooks/useServerAnswer';
+import { createCounter } from './logic/counter';
 
 const startCounter = (api, { onChange, ...options }) => {
   let before = {};

@@ -1,4 +1,4 @@
-import { isAttemptOpen } from '@/features/counter/scans';
+import { isAttemptOpen } from '@/features/payout/logic/scans';
 import { useCounterState } from '@/features/payout/useCounter';
 
 const isOpen = (state) =>

@@ -6,7 +6,7 @@ import Screen from '@/components/molecules/Screen/Screen';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
 import CustomerPicker from '@/features/customers/CustomerPicker/CustomerPicker';
 import LockedNotice from '@/features/payout/LockedNotice';
-import { formProblemsOf } from '@/features/counter/payouts';
+import { formProblemsOf } from '@/features/payout/logic/payouts';
 import PayDialog from '@/features/payout/PayDialog';
 import PayNotice from '@/features/payout/PayNotice';
 import { useCounter, useCounterState } from '@/features/payout/useCounter';

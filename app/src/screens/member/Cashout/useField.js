@@ -1,4 +1,4 @@
-import { formProblemsOf } from '@/features/counter/payouts';
+import { formProblemsOf } from '@/features/payout/logic/payouts';
 import { useCounter, useCounterState } from '@/features/payout/useCounter';
 
 /** The props that bind a text field to the counter's form. */

@@ -8,7 +8,7 @@ import QueryState from '@/components/molecules/QueryState/QueryState';
 import Screen from '@/components/molecules/Screen/Screen';
 import StaleNotice from '@/components/molecules/StaleNotice/StaleNotice';
 import { useCashout } from '@/data/cashouts';
-import { receiptKindOf, receiptOf } from '@/features/counter/receipt';
+import { receiptKindOf, receiptOf } from '@/features/payout/logic/receipt';
 import { useCounter, useCounterState } from '@/features/payout/useCounter';
 import { useHasElapsed } from '@/hooks/useHasElapsed';
 import { useStore } from '@/session/store';

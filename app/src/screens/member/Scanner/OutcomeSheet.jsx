@@ -7,7 +7,7 @@ import Button from '@/components/atoms/Button/Button';
 import Icon from '@/components/atoms/Icon/Icon';
 import Row from '@/components/atoms/Row/Row';
 import Text from '@/components/atoms/Text/Text';
-import { verdictOf } from '@/features/counter/notices';
+import { verdictOf } from '@/features/payout/logic/notices';
 import { useCounter } from '@/features/payout/useCounter';
 import { colors, tints } from '@/theme';
 import Sheet from './Sheet';

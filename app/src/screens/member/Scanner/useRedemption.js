@@ -3,7 +3,7 @@ import { parseVoucherCode } from '@store-staff/core/codes';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useCustomer } from '@/data/customers';
 import { buzzAccepted, buzzRead, buzzRefused } from '@/device/haptics';
-import { scanOf } from '@/features/counter/scans';
+import { scanOf } from '@/features/payout/logic/scans';
 import { useChosenCustomer, useCounter, useCounterState } from '@/features/payout/useCounter';
 
 // The camera reports a code that stays in view about twice a second.

@@ -2,7 +2,7 @@
 import { t } from '@store-staff/core/language';
 import { messages } from '@store-staff/core/messages';
 import { formatMoney } from '@store-staff/core/money';
-import { shortName } from '../customers/shortName.js';
+import { shortName } from '../../customers/shortName.js';
 import { isSamePayout, mayCorrect, payoutOfForm } from './payouts.js';
 import { payoutOfScan } from './scans.js';
 

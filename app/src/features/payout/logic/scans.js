@@ -1,5 +1,5 @@
 // What is known of the voucher in hand and of the unsaved ones. `lookUps` has the server's answers by code.
-import { hasFreshResult } from '../attempts/attempts.js';
+import { hasFreshResult } from '../../attempts/attempts.js';
 import { codeOf } from './payouts.js';
 
 const VERDICTS = { already_redeemed: 'redeemed', voucher_invalid: 'invalid' };

@@ -1,6 +1,6 @@
 // What the Cashout form and the scanner hold, decided from events. `notices.js` and `receipt.js` say what staff
 // are told of this state. The screens only draw it, and the simulation drives this very module.
-import { createAttempts, hasFreshResult } from '../attempts/attempts.js';
+import { createAttempts, hasFreshResult } from '../../attempts/attempts.js';
 import {
   BLANK_FORM,
   codeOf,

@@ -1,6 +1,6 @@
 // The counter's events for vouchers: one in hand at a time, looked up once, and replaced only by a tap.
 import { parseVoucherCode } from '@store-staff/core/codes';
-import { hasFreshResult } from '../attempts/attempts.js';
+import { hasFreshResult } from '../../attempts/attempts.js';
 import { codeOf } from './payouts.js';
 import { codeInDoubt, isAttemptOpen, isVerdict, lookUpOfError, scanOf } from './scans.js';
 
