@@ -14,21 +14,18 @@ const RARE_MATCHES = 400;
 // Longer searches are rare, and come in too many mixes of words and numbers to keep a statement for each.
 const MOST_TERMS_KEPT = 3;
 
-const page = (db, afterName, afterSeq) =>
+const page = (db, $) =>
   db
     .selectFrom('customers')
     .select([...CUSTOMER_COLUMNS, 'foldedName', 'seq'])
-    .where(sql`("foldedName", seq)`, '>', sql`(${afterName}, ${afterSeq})`)
+    .where(sql`("foldedName", seq)`, '>', sql`(${$.afterName}, ${$.afterSeq})`)
     .orderBy('foldedName')
     .orderBy('seq')
     .limit(sql.lit(PAGE_PROBE));
 
-const firstKind = (db, $) =>
-  page(db, $.firstAfterName, $.firstAfterSeq)
-    .where('storeId', '=', $.storeId)
-    .where('foldedName', '<', $.prefixEnd);
-
-const startingWith = prepared(firstKind);
+const startingWith = prepared((db, $) =>
+  page(db, $).where('storeId', '=', $.storeId).where('foldedName', '<', $.prefixEnd),
+);
 
 const DIALECTS = {
   sqlite: {
@@ -64,18 +61,15 @@ const termValues = ({ toPart, toList }, { text, digits, nationalForms }, index) 
 
 const statements = new Map();
 
-const statementFor = (dialectName, areNumbers, hasCandidates, hasFirstKind) => {
-  const key = `${dialectName} ${areNumbers} ${hasCandidates} ${hasFirstKind}`;
+const statementFor = (dialectName, areNumbers, hasCandidates) => {
+  const key = `${dialectName} ${areNumbers} ${hasCandidates}`;
   if (statements.has(key)) return statements.get(key);
 
   const dialect = DIALECTS[dialectName];
   const isKept = areNumbers.length <= MOST_TERMS_KEPT;
-  const others = (db, $) =>
+  const build = (db, $) =>
     areNumbers
-      .reduce(
-        (query, isNumber, index) => query.where(termMatches(dialect, $, isNumber, index)),
-        page(db, $.afterName, $.afterSeq),
-      )
+      .reduce((query, isNumber, index) => query.where(termMatches(dialect, $, isNumber, index)), page(db, $))
       .where(sql`("foldedName" < ${$.prefix} or "foldedName" >= ${$.prefixEnd})`)
       .where(
         // The plus sign keeps SQLite's planner on the few rows named, and off the store's whole index.
@@ -83,14 +77,7 @@ const statementFor = (dialectName, areNumbers, hasCandidates, hasFirstKind) => {
           ? sql`+"storeId" = ${$.storeId} and seq in (select value from json_each(${$.candidates}))`
           : sql`"storeId" = ${$.storeId}`,
       );
-  // The second part is not run once the first has filled the page.
-  const both = (db, $) =>
-    db
-      .selectFrom(firstKind(db, $).as('first'))
-      .selectAll()
-      .unionAll(db.selectFrom(others(db, $).as('others')).selectAll())
-      .limit(sql.lit(PAGE_PROBE));
-  const statement = prepared(hasFirstKind ? both : others, { keepPlan: isKept && dialect.keepsPlan });
+  const statement = prepared(build, { keepPlan: isKept && dialect.keepsPlan });
   if (isKept) statements.set(key, statement);
   return statement;
 };
@@ -122,12 +109,12 @@ const rareCandidates = async (db, terms) => {
   return count > RARE_MATCHES ? null : candidates;
 };
 
-const containing = async (db, terms, values, hasFirstKind = false) => {
+const containing = async (db, terms, values) => {
   const dialectName = dialectOf(db);
   const candidates = dialectName === 'sqlite' ? await rareCandidates(db, terms) : null;
   const areNumbers = terms.map(({ digits }) => digits !== '');
   const ofTerms = terms.map((term, index) => termValues(DIALECTS[dialectName], term, index));
-  const statement = statementFor(dialectName, areNumbers, candidates !== null, hasFirstKind);
+  const statement = statementFor(dialectName, areNumbers, candidates !== null);
   return statement(db, Object.assign({ candidates }, values, ...ofTerms));
 };
 
@@ -136,16 +123,18 @@ export const searchCustomerRows = async ({ db, storeId }, query, after) => {
   const isNumber = terms.length === 1 && terms[0].digits !== '';
   // A number has no first kind of match, so its slice of the names is empty.
   const prefixEnd = isNumber ? prefix : prefix + LAST_CHARACTER;
+  const from = ({ key, seq }) => ({ storeId, prefix, prefixEnd, afterName: key, afterSeq: seq });
+
+  // Two whole words leave few matches, and then one query finds both kinds.
+  if (!after && terms.filter(({ text }) => text.length >= TRIGRAM_LENGTH).length > 1) {
+    const all = await containing(db, terms, { ...from(START), prefixEnd: prefix });
+    const startsName = ({ foldedName }) => foldedName.startsWith(prefix);
+    if (all.length < PAGE_PROBE) return all.sort((a, b) => startsName(b) - startsName(a));
+  }
+
   const isInFirstKind = !isNumber && (!after || after.key.startsWith(prefix));
-  const { key: firstAfterName, seq: firstAfterSeq } = after ?? { key: prefix, seq: 0 };
-  const { key: afterName, seq: afterSeq } = after && !isInFirstKind ? after : START;
-  const values = { storeId, prefix, prefixEnd, firstAfterName, firstAfterSeq, afterName, afterSeq };
-
-  // A round trip to PostgreSQL is a fifth of the server's time for a search.
-  if (isInFirstKind && prefix !== '' && dialectOf(db) === 'postgres')
-    return containing(db, terms, values, true);
-
-  const first = isInFirstKind ? await startingWith(db, values) : [];
+  const first = isInFirstKind ? await startingWith(db, from(after ?? { key: prefix, seq: 0 })) : [];
   if (first.length === PAGE_PROBE || prefix === '') return first;
-  return [...first, ...(await containing(db, terms, values))];
+  const rest = await containing(db, terms, from(after && !isInFirstKind ? after : START));
+  return [...first, ...rest];
 };
