@@ -2,7 +2,7 @@
 import { strFromU8, unzipSync, zipSync } from 'fflate';
 
 const STYLES_PATH = /(^|\/)styles\.xml$/;
-const SHEET_PATH = /(^|\/)worksheets\/[^/]+\.xml$/;
+export const SHEET_PATH = /(^|\/)worksheets\/[^/]+\.xml$/;
 const LITERAL = /"[^"]*"|\\./g;
 
 // Only of these styles, since `replace` holds all its matches at once, and a wide sheet's would fill the heap.

@@ -177,3 +177,9 @@ test('a file that cannot be read at all is refused with the cause and the way ou
   ];
   for (const [file, message] of cases) await assert.rejects(read(file), { code: 'invalid', message });
 });
+
+test('a workbook of far too many rows is refused before its cells are read', async () => {
+  const unreadable = '<row><c r="?"><v>1</v></c></row>';
+  await assert.rejects(read(workbookOf({ List: unreadable })), /is damaged/);
+  await assert.rejects(read(workbookOf({ List: unreadable.repeat(150_000) })), /more than 50,000 rows/);
+});

@@ -5,7 +5,7 @@ import { unzipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/universal';
 import { MAX_IMPORT_ROWS } from '#core/limits';
 import { findHeader, HEADER_WITHIN_ROWS } from './columns.js';
-import { withDrawnZeros } from './numberFormats.js';
+import { SHEET_PATH, withDrawnZeros } from './numberFormats.js';
 import { refusal, REFUSALS } from './refusals.js';
 
 const SEPARATORS = [',', ';', '\t'];
@@ -19,7 +19,8 @@ const CSV_OPTIONS = {
 const MAX_RECORDS = 2 * MAX_IMPORT_ROWS + HEADER_WITHIN_ROWS;
 const BLANK_BYTES = new Set(Buffer.from(`${SEPARATORS.join('')} \r\n`));
 const BYTE_ORDER_MARK = Buffer.from('\ufeff');
-const MAX_UNPACKED_BYTES = 40 * 1024 * 1024;
+// About 14 columns of the longest list. Reading takes up to eight times as much memory.
+const MAX_UNPACKED_BYTES = 32 * 1024 * 1024;
 const ZIP = 'PK\x03\x04';
 // An .xls or a workbook with a password, and a PDF.
 const OTHER_FORMATS = ['\xd0\xcf\x11\xe0', '%PDF'];
@@ -79,12 +80,28 @@ const unpackedBytes = (bytes) => {
 // A spreadsheet shows a rounded number as 5.55201E+09. Some store an exact one as 5.5520133E9.
 const parseNumber = (stored) => (/e\+|^0\d/i.test(stored) ? stored : String(Number(stored)));
 
-const readSheets = async (bytes) =>
-  unpackedBytes(bytes) > MAX_UNPACKED_BYTES ? null : readWorkbook(withDrawnZeros(bytes), { parseNumber });
+// Only a cell that holds something has a closing tag.
+const FILLED_ROW_END = '</c></row>';
+
+const isTooLong = ({ buffer, byteOffset, length }) => {
+  const xml = Buffer.from(buffer, byteOffset, length);
+  let count = 0;
+  for (let at = xml.indexOf(FILLED_ROW_END); at >= 0; at = xml.indexOf(FILLED_ROW_END, at + 1)) count += 1;
+  return count > MAX_RECORDS;
+};
+
+/** `{ sheets }`, or why the workbook is `refused`. */
+const readSheets = async (bytes) => {
+  if (unpackedBytes(bytes) > MAX_UNPACKED_BYTES) return { refused: REFUSALS.tooMuch };
+  // The reader cannot stop early, and may take half a minute over 350,000 rows.
+  if (Object.values(unzipSync(bytes, { filter: ({ name }) => SHEET_PATH.test(name) })).some(isTooLong))
+    return { refused: REFUSALS.tooManyRows };
+  return { sheets: await readWorkbook(withDrawnZeros(bytes), { parseNumber }) };
+};
 
 const readXlsx = async (bytes) => {
-  const sheets = await readSheets(bytes).catch(() => Promise.reject(refusal(REFUSALS.otherFormat)));
-  if (!sheets) throw refusal(REFUSALS.tooMuch);
+  const { sheets, refused } = await readSheets(bytes).catch(() => ({ refused: REFUSALS.otherFormat }));
+  if (refused) throw refusal(refused);
   const toRow = (cells, index) => ({ row: index + 1, cells });
   const lists = sheets
     .map(({ sheet, data }) => ({ sheet, rows: data.map(toRow).filter(isFilled) }))
