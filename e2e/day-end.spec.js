@@ -1,10 +1,11 @@
 import { DAY_MS, HOUR_MS } from '#core/dates';
 import { shiftForm } from '#server/testing/store.js';
+import { TODAY } from './fixtures/days.js';
 import { expect, test } from './fixtures/index.js';
+import { lockDay, OWN_REPORT, ownReportOn } from './fixtures/shifts.js';
 import { setVisibility } from './fixtures/visibility.js';
 import { HomeScreen } from './page-models/HomeScreen.js';
 import { ShiftReportScreen } from './page-models/ShiftReportScreen.js';
-import { lockDay, OWN_REPORT, ownReportOn, TODAY } from './shiftData.js';
 
 test('after Submit, the next day’s tap on Shift opens that day’s report', async ({
   phone,
@@ -74,12 +75,12 @@ test('Home lists every unfinished report, and says who reopened one and why', as
   await staff.post(`${OWN_REPORT}/submit`, shiftForm(await manager.addMachines(2)));
   server.clock.advance(9 * DAY_MS);
   await staff.put(ownReportOn('2027-03-11'), { startCents: 100 });
-  const office = await newPhone();
-  await office.open(manager, `/days/${TODAY}/shifts/${staff.id}`);
-  await office.button('Reopen').click();
-  await office.fill({ 'Reason (optional)': 'Machine 2 cannot be 0' });
-  await office.dialog.getByRole('button', { name: 'Reopen' }).click();
-  await expect(office.text('Not submitted')).toBeVisible();
+  const managersPhone = await newPhone();
+  await managersPhone.open(manager, `/days/${TODAY}/shifts/${staff.id}`);
+  await managersPhone.button('Reopen').click();
+  await managersPhone.fill({ 'Reason (optional)': 'Machine 2 cannot be 0' });
+  await managersPhone.dialog.getByRole('button', { name: 'Reopen' }).click();
+  await expect(managersPhone.text('Not submitted')).toBeVisible();
 
   const home = new HomeScreen(phone.page);
   await phone.open(staff);

@@ -35,10 +35,10 @@ test('acceptance check 2: voucher redemption, in three taps after the scan', asy
   staff,
 }) => {
   const dana = await addRegular(staff);
-  const office = await newPhone();
-  await office.open(manager, VouchersScreen.path);
-  await new VouchersScreen(office.page).issue('50');
-  await camera.show(await qrOnScreen(office), { degrees: 8 });
+  const managersPhone = await newPhone();
+  await managersPhone.open(manager, VouchersScreen.path);
+  await new VouchersScreen(managersPhone.page).issue('50');
+  await camera.show(await qrOnScreen(managersPhone), { degrees: 8 });
 
   const scanner = new ScannerScreen(page);
   await phone.open(staff);
@@ -82,9 +82,9 @@ test('acceptance check 3: voucher reuse', async ({
 }) => {
   const dana = await addRegular(staff);
   const voucher = await manager.issueVoucher(5000);
-  const office = await newPhone();
-  await office.open(manager, `${VouchersScreen.path}/${voucher.id}`);
-  const paper = await new VouchersScreen(office.page).print();
+  const managersPhone = await newPhone();
+  await managersPhone.open(manager, `${VouchersScreen.path}/${voucher.id}`);
+  const paper = await new VouchersScreen(managersPhone.page).print();
   await camera.show(await paper.getByRole('article').screenshot(), {
     heightPx: 300,
     degrees: -25,

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '#core/dates';
 import { expect, test } from './fixtures/index.js';
+import { keptForOffline, OWN_REPORT, ownReportOn } from './fixtures/shifts.js';
 import { ShiftReportScreen } from './page-models/ShiftReportScreen.js';
-import { keptForOffline, OWN_REPORT, ownReportOn } from './shiftData.js';
 
 test.describe('with the phone in Honolulu and its clock years behind', () => {
   test.use({ timezoneId: 'Pacific/Honolulu', serverOptions: { now: '2027-07-04T23:30:00.000Z' } });

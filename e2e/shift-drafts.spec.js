@@ -1,7 +1,7 @@
 import { readingOf } from '#server/testing/client.js';
 import { expect, test } from './fixtures/index.js';
+import { keptForOffline, lockDay, OWN_REPORT } from './fixtures/shifts.js';
 import { ShiftReportScreen } from './page-models/ShiftReportScreen.js';
-import { keptForOffline, lockDay, OWN_REPORT } from './shiftData.js';
 
 const openReport = async (phone, member) => {
   await phone.open(member, '/shift');

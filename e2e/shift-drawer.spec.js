@@ -1,8 +1,8 @@
 import { readingOf } from '#server/testing/client.js';
-import { YESTERDAY } from './fixtures/days.js';
+import { TODAY, YESTERDAY } from './fixtures/days.js';
 import { expect, test } from './fixtures/index.js';
+import { keptForOffline, OWN_REPORT, ownReportOn } from './fixtures/shifts.js';
 import { ShiftReportScreen } from './page-models/ShiftReportScreen.js';
-import { keptForOffline, OWN_REPORT, ownReportOn, TODAY } from './shiftData.js';
 
 test('a drawer counted offline, bill by bill, is $5 short, and a later cashout does not erase that', async ({
   phone,

@@ -1,8 +1,8 @@
-import { YESTERDAY } from './fixtures/days.js';
+import { TODAY, YESTERDAY } from './fixtures/days.js';
 import { expect, test } from './fixtures/index.js';
+import { keptForOffline, OWN_REPORT, ownReportOn } from './fixtures/shifts.js';
 import { ManageScreens } from './page-models/ManageScreens.js';
 import { ShiftReportScreen } from './page-models/ShiftReportScreen.js';
-import { keptForOffline, OWN_REPORT, ownReportOn, TODAY } from './shiftData.js';
 
 const totals = (inDollars, outDollars) => ({ in1Cents: inDollars * 100, out1Cents: outDollars * 100 });
 

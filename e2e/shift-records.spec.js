@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { readingOf, withoutProof } from '#server/testing/client.js';
-import { afternoonOf } from './fixtures/days.js';
+import { afternoonOf, TODAY } from './fixtures/days.js';
 import { expect, test } from './fixtures/index.js';
+import { keptForOffline, lockDay, OWN_REPORT } from './fixtures/shifts.js';
 import { CashoutScreen } from './page-models/CashoutScreen.js';
 import { ShiftReportScreen } from './page-models/ShiftReportScreen.js';
-import { keptForOffline, lockDay, OWN_REPORT, TODAY } from './shiftData.js';
 
 test('Payout holds a cashout that was paid just before the connection went', async ({
   phone,

@@ -1,7 +1,8 @@
 import { readingOf, withoutProof } from '#server/testing/client.js';
+import { TODAY } from './fixtures/days.js';
 import { expect, test } from './fixtures/index.js';
+import { OWN_REPORT } from './fixtures/shifts.js';
 import { ShiftReportScreen } from './page-models/ShiftReportScreen.js';
-import { OWN_REPORT, TODAY } from './shiftData.js';
 
 test('Payout leaves a pending cashout out, and follows its approval after Submit', async ({
   phone,

@@ -3,7 +3,7 @@ import { devices } from '@playwright/test';
 import { CREATE, NOT_SAVED, RETIRED, SETTLE, test } from './fixtures/cashoutForm.js';
 import { expect } from './fixtures/index.js';
 import { offerInstallPrompt } from './fixtures/installPrompt.js';
-import { OWN_REPORT } from './shiftData.js';
+import { OWN_REPORT } from './fixtures/shifts.js';
 import { Guide } from './tour/Guide.js';
 import { allowLargeText } from './tour/largeText.js';
 

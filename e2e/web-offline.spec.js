@@ -1,11 +1,11 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { expect } from './fixtures/index.js';
+import { keptForOffline, OWN_REPORT } from './fixtures/shifts.js';
 import { cachedPaths, storedOnPhone, test, upgradedApp } from './fixtures/webApp.js';
 import { AppScreen } from './page-models/AppScreen.js';
 import { CashoutScreen } from './page-models/CashoutScreen.js';
 import { ScannerScreen } from './page-models/ScannerScreen.js';
-import { keptForOffline, OWN_REPORT } from './shiftData.js';
 
 const NEW_VERSION = 'A new version is ready';
 

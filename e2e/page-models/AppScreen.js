@@ -40,6 +40,14 @@ export class AppScreen {
     return this.page.getByRole('dialog');
   }
 
+  dialogButton(name) {
+    return this.dialog.getByRole('button', { name, exact: true });
+  }
+
+  byTestId(id) {
+    return this.page.getByTestId(id).filter(VISIBLE);
+  }
+
   /** Types into fields by label: `fill({ Name: 'Dana Ruiz' })`. */
   async fill(values) {
     for (const [label, value] of Object.entries(values)) await this.field(label).fill(value);

@@ -7,7 +7,7 @@ export class CustomersScreen extends AppScreen {
   }
 
   get rows() {
-    return this.page.getByTestId('customer-row').filter({ visible: true });
+    return this.byTestId('customer-row');
   }
 
   get totals() {
@@ -23,7 +23,7 @@ export class CustomersScreen extends AppScreen {
   }
 
   get history() {
-    return this.page.getByTestId('cashout-row').filter({ visible: true });
+    return this.byTestId('cashout-row');
   }
 
   row(name) {

@@ -13,7 +13,7 @@ export class DaysScreen extends StoreReportScreen {
 
   /** The period's `profit`, `totals` or `cashouts`, or each `person`. */
   part(name) {
-    return this.page.getByTestId(`period-${name}`).filter({ visible: true });
+    return this.byTestId(`period-${name}`);
   }
 
   /** The list draws only the days near the screen. */

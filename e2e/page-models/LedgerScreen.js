@@ -2,7 +2,7 @@ import { AppScreen } from './AppScreen.js';
 
 export class LedgerScreen extends AppScreen {
   get rows() {
-    return this.page.getByTestId('cashout-row').filter({ visible: true });
+    return this.byTestId('cashout-row');
   }
 
   get subtotals() {

@@ -16,7 +16,7 @@ export class ManageScreens extends AppScreen {
   }
 
   confirm(label) {
-    return this.dialog.getByRole('button', { name: label, exact: true }).click();
+    return this.dialogButton(label).click();
   }
 
   async addMachine(name) {

@@ -29,7 +29,7 @@ export class ProfileScreen extends AppScreen {
   }
 
   confirm(label) {
-    return this.dialog.getByRole('button', { name: label, exact: true }).click();
+    return this.dialogButton(label).click();
   }
 
   async switchStore(name) {

@@ -2,7 +2,7 @@ import { AppScreen } from './AppScreen.js';
 
 export class ReceiptScreen extends AppScreen {
   get slip() {
-    return this.page.getByTestId('receipt').filter({ visible: true });
+    return this.byTestId('receipt');
   }
 
   /** Any heading that tells staff to hand over cash. */

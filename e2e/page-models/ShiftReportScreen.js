@@ -3,24 +3,20 @@ import { AppScreen } from './AppScreen.js';
 const FIGURES = ['IN 1', 'IN 2', 'OUT 1', 'OUT 2'];
 
 export class ShiftReportScreen extends AppScreen {
-  #byTestId(id) {
-    return this.page.getByTestId(id).filter({ visible: true });
-  }
-
   get payout() {
-    return this.#byTestId('shift-payout');
+    return this.byTestId('shift-payout');
   }
 
   get final() {
-    return this.#byTestId('shift-final');
+    return this.byTestId('shift-final');
   }
 
   get badge() {
-    return this.#byTestId('sync-badge');
+    return this.byTestId('sync-badge');
   }
 
   get drawer() {
-    return this.#byTestId('drawer');
+    return this.byTestId('drawer');
   }
 
   get inputs() {
@@ -52,10 +48,6 @@ export class ShiftReportScreen extends AppScreen {
   /** The lines of a draft that the server refused. */
   get refusedLines() {
     return this.page.getByRole('list', { name: 'Kept on this phone' }).getByRole('listitem');
-  }
-
-  dialogButton(name) {
-    return this.dialog.getByRole('button', { name, exact: true });
   }
 
   fillMachine(label, texts) {

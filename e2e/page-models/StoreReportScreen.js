@@ -18,7 +18,7 @@ export class StoreReportScreen extends AppScreen {
   }
 
   get badge() {
-    return this.page.getByTestId('sync-badge').filter({ visible: true });
+    return this.byTestId('sync-badge');
   }
 
   get inputs() {
@@ -34,7 +34,7 @@ export class StoreReportScreen extends AppScreen {
   }
 
   confirm(label) {
-    return this.dialog.getByRole('button', { name: label, exact: true }).click();
+    return this.dialogButton(label).click();
   }
 
   async pickDate(date) {

@@ -35,7 +35,7 @@ export class VouchersScreen extends AppScreen {
   }
 
   async shownCode() {
-    return normalizeCode(await this.page.getByTestId('voucher-code').filter({ visible: true }).innerText());
+    return normalizeCode(await this.byTestId('voucher-code').innerText());
   }
 
   async issue(amount, count = '1') {
