@@ -1,9 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
+import { useEarlyQuery } from './earlyQuery';
 import { useStoreApi, useStoreWrite } from './storeScope';
 
 export const useMachines = () => {
   const api = useStoreApi();
-  return useQuery({
+  return useEarlyQuery({
     queryKey: api.key('machines'),
     queryFn: async ({ signal }) => (await api.get('/machines', { signal })).items,
   });

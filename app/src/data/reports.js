@@ -1,4 +1,5 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
+import { useEarlyQuery } from './earlyQuery';
 import { useStoreApi, useStoreWrite } from './storeScope';
 
 /** Where a `shift-report` or `store-report` lives in the cache. Drafts put each of the server's replies there. */
@@ -7,7 +8,7 @@ export const reportKey = (api, name, date) => api.key('days', date, name);
 /** Kept on the phone, so that its draft opens offline. */
 export const useReport = (name, date, options) => {
   const api = useStoreApi();
-  return useQuery({
+  return useEarlyQuery({
     queryKey: reportKey(api, name, date),
     queryFn: ({ signal }) => api.get(`/days/${date}/${name}`, { signal }),
     meta: { persist: true },

@@ -1,10 +1,11 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
+import { useEarlyQuery } from './earlyQuery';
 import { reloadUser } from './profile';
 import { usePagedList, useStoreApi, useStoreWrite } from './storeScope';
 
 export const useStaff = () => {
   const api = useStoreApi();
-  return useQuery({
+  return useEarlyQuery({
     queryKey: api.key('staff'),
     queryFn: async ({ signal }) => (await api.get('/staff', { signal })).items,
   });

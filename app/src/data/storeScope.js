@@ -1,7 +1,8 @@
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import http from '@/http/client';
 import { useScope } from '@/session/store';
+import { useEarlyInfiniteQuery, useEarlyQuery } from './earlyQuery';
 import { queryClient } from './queryClient';
 
 const KEY_ROOT = 'store';
@@ -41,7 +42,7 @@ export const useStoreApi = () => {
 /** A GET within the open store, cached under `api.key(...keyParts)`. Other options go to `useQuery`. */
 export const useStoreQuery = (keyParts, path, { params, ...options } = {}) => {
   const api = useStoreApi();
-  return useQuery({
+  return useEarlyQuery({
     queryKey: api.key(...keyParts),
     queryFn: ({ signal }) => api.get(path, { params, signal }),
     ...options,
@@ -69,7 +70,7 @@ const joinPages = ({ pages }) => pages.flatMap((page) => page.items);
  */
 export const usePagedList = (path, params = {}, options = {}) => {
   const api = useStoreApi();
-  const query = useInfiniteQuery({
+  const query = useEarlyInfiniteQuery({
     queryKey: api.key(...path.split('/').filter(Boolean), 'list', params),
     queryFn: ({ pageParam, signal }) => api.get(path, { params: { ...params, cursor: pageParam }, signal }),
     initialPageParam: undefined,

@@ -1,5 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
 import http from '@/http/client';
+import { useEarlyQuery } from './earlyQuery';
 import { useStoreApi } from './storeScope';
 
 // Years of many stores take longer than anything that a queue waits for.
@@ -9,7 +9,7 @@ const SUMMARY_TIMEOUT_MS = 60 * 1000;
 const usePeriodQuery = (name, { from, to, compare, problem }, read, more) => {
   const api = useStoreApi();
   const params = { from, to, compare, ...more };
-  return useQuery({
+  return useEarlyQuery({
     queryKey: api.key(name, params),
     queryFn: ({ signal }) => (problem ? null : read(api, { params, signal, timeout: SUMMARY_TIMEOUT_MS })),
   });

@@ -1,7 +1,8 @@
 // A code is as good as cash, so no query here is kept on the phone and no code goes into a URL.
 import { normalizeCode } from '@store-staff/core/codes';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useDebounced } from '@/hooks/useDebounced';
+import { useEarlyQuery } from './earlyQuery';
 import { queryClient } from './queryClient';
 import { usePagedList, useStoreApi, useStoreQuery } from './storeScope';
 
@@ -44,7 +45,7 @@ export const useVoucher = (voucherId) =>
 /** The vouchers that were issued together. `batchId` is their `clientRequestId`. */
 export const useVoucherBatch = (batchId) => {
   const api = useStoreApi();
-  return useQuery({
+  return useEarlyQuery({
     queryKey: api.key('vouchers', 'batch', batchId),
     queryFn: async ({ signal }) => (await api.get(batchPath(batchId), { signal })).items,
   });
