@@ -17,9 +17,10 @@ export const SYNC_LOOKS = translated({
   locked: { label: msg('Locked'), tone: 'neutral', icon: 'lock-closed' },
 });
 
-export const lookNameOf = ({ draft, isSyncing, saveFailed }) => {
+export const lookNameOf = ({ draft, isSyncing, syncFailed, saveFailed }) => {
   if (isClosed(draft)) return draft.status;
   const state = syncStateOf(draft);
   if (saveFailed && state !== 'synced' && state !== 'empty') return 'unsaved';
-  return isSyncing && state === 'waiting' ? 'syncing' : state;
+  // Typing is sent after a pause, which must not look like a lost connection.
+  return state === 'waiting' && (isSyncing || !syncFailed) ? 'syncing' : state;
 };

@@ -52,7 +52,7 @@ const useWhileFocused = (store, selector) => {
   );
 };
 
-/** Follows part of `{ draft, isSyncing, saveFailed }`. The selection is compared shallowly. */
+/** Follows part of `{ draft, isSyncing, syncFailed, saveFailed }`. The selection is compared shallowly. */
 export const useDraftState = (draft, selector) =>
   useWhileFocused(draft.store, (state) => selector(draft.select(state)));
 

@@ -49,7 +49,7 @@ export const liveDraft = ({ kind, date, api, clock, get, set, persist, onReport,
         lastFailure = error;
         throw error;
       } finally {
-        set({ isSyncing: false });
+        set({ isSyncing: false, syncFailed: lastFailure !== null });
       }
     });
 

@@ -8,7 +8,7 @@ import { isAheadOf, joinTabs } from './tabs.js';
 
 const DRAFT_FORMAT = 1;
 
-const UNTOUCHED = { draft: EMPTY_DRAFT, isSyncing: false, saveFailed: false };
+const UNTOUCHED = { draft: EMPTY_DRAFT, isSyncing: false, syncFailed: false, saveFailed: false };
 
 // A record that is damaged, or comes from another version of the app, must not cost the other drafts.
 const parseRecord = (json) => {
