@@ -62,6 +62,7 @@ test('a manager closes yesterday, with a late shift and a pending cashout', asyn
   await expect(screen.badge).toContainText('Locked');
   await expect(screen.inputs).toHaveCount(0);
   await expect(screen.button('Reopen')).toBeHidden();
+  await screen.button('Audit trail').click();
   await expect(screen.text('Alex Rivera locked the day: Profit $680.00, Final $1,180.00')).toBeVisible();
   await expect(screen.text('Alex Rivera approved Sam Okafor’s cashout of $20.00')).toBeVisible();
   expect(await readStoreReport(manager, YESTERDAY)).toMatchObject({ status: 'locked', finalCents: 118000 });
@@ -150,4 +151,18 @@ test('locking today needs a submitted report and its own confirmation, with the 
   await screen.dialog.getByRole('checkbox').click();
   await screen.confirm('Lock');
   await expect(screen.text('Wed, Mar 3 is locked')).toBeVisible();
+});
+
+test('a lock leads on to the oldest day that still needs one', async ({ phone, server, manager }) => {
+  server.clock.set(afternoonOf(TODAY));
+  await submitStoreReport(manager, TODAY);
+  server.clock.set(afternoonOf('2027-03-05'));
+  await phone.open(manager, '/store-report');
+  await screen.button('Lock day').click();
+  await expect(screen.text('No pending cashouts')).toBeVisible();
+  await screen.button('Lock day').click();
+  await screen.confirm('Lock');
+  await expect(screen.notice('1 past day is not locked')).toBeVisible();
+  await screen.button('Open Wed, Mar 3').click();
+  await expect(screen.figure('Profit', '$600.00')).toBeVisible();
 });

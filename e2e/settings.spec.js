@@ -12,7 +12,8 @@ test('each answer shows what it does, and Save sends only those that were change
   await phone.page.getByRole('button', { name: /^Settings/ }).click();
   await expect(phone.text('A cashout at 12:30 AM on Saturday counts on Saturday.')).toBeVisible();
   await expect(phone.text('Does the machines’ cash go into that drawer?')).toBeHidden();
-  await answer(phone, 'last report in', '6 AM').click();
+  await phone.text('Midnight').click();
+  await phone.button('6 AM').click();
   await expect(phone.text(/^A cashout at 5:30 AM on Saturday counts on Friday/)).toBeVisible();
   await answer(phone, 'count their own drawer', 'Yes').click();
   await expect(answer(phone, 'go into that drawer', 'Yes')).toHaveAttribute('aria-pressed', 'true');

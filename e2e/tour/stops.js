@@ -104,7 +104,7 @@ export const closingStops = {
   StoreReport: async (guide, { dates }) => {
     await guide.visit(`/store-report?date=${dates.today}`, 'Before you lock');
     await guide.peek('Print, share or export', 'Share PDF');
-    await guide.visit(`/store-report?date=${dates.locked}`, 'locked the day');
+    await guide.visit(`/store-report?date=${dates.locked}`, 'Audit trail');
     await guide.visit(`/store-report?date=${dates.submitted}`, 'Loss');
   },
   LockDay: async (guide, { dates }) => {
@@ -144,6 +144,8 @@ export const managingStops = {
   },
   Settings: async (guide) => {
     await guide.visit('/manage/settings', 'Where is the store?');
+    await guide.phone.text('Midnight').click();
+    await guide.look('well after closing');
     await guide.tap('7 AM');
     await guide.look('keeps its date');
     await guide.peek('Back', 'Leave without saving?');

@@ -73,7 +73,7 @@ const KINDS = {
     title: t('Repeated bonuses'),
     who: paidByNames.join(', '),
     detail: t(
-      '{customerName} got {count, plural, one {# bonus} other {# bonuses}}. The first is left out of this amount.',
+      '{customerName} got {count, plural, one {# bonus} other {# bonuses}}. This sums all but the first.',
       { customerName, count },
     ),
     linkOf: toCustomer,

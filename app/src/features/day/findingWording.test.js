@@ -33,7 +33,7 @@ test('each kind names its amount and its person, and leads to its evidence', () 
     'Same reading twice: Machine 2 | $100.00 | Sam (Mar 3), Lee | Each report holds IN $70.00 and OUT $30.00, and each is counted. | StaffShift',
     'Meter jumps | $100.00 | Lee | Machine 2, IN 1: $60.00 counted twice. Machine 2, IN 1: $40.00 missed. | StaffShift',
     'Meter reset: Machine 2 | $100.00 | Lee | No meter backs IN $70.00 and OUT $30.00: “New board” | StaffShift',
-    'Repeated bonuses | $100.00 | Lee, Sam | Dana got 3 bonuses. The first is left out of this amount. | CustomerDetail',
+    'Repeated bonuses | $100.00 | Lee, Sam | Dana got 3 bonuses. This sums all but the first. | CustomerDetail',
     'Customer changed after being paid | $100.00 | Lee | Dana, 555 0100, is now Leo, 555 0101. | CustomerDetail',
   ]);
 });

@@ -10,6 +10,7 @@ import Text from '@/components/atoms/Text/Text';
 import Touchable from '@/components/atoms/Touchable/Touchable';
 import DatePicker from '@/components/molecules/DatePicker/DatePicker';
 import Notice from '@/components/molecules/Notice/Notice';
+import { useLayout } from '@/hooks/scaling';
 import { styles } from './styles';
 import { periodLabels } from './wording';
 
@@ -20,6 +21,7 @@ const NO_PERIOD = { period: undefined, from: undefined, to: undefined };
 const PeriodFilter = ({ period }) => {
   const navigation = useNavigation();
   const [endToPick, setEndToPick] = useState(null);
+  const isWide = useLayout().columns > 1;
   const { from, to, today, problem } = period;
   const choose = (params) => navigation.setParams({ ...NO_PERIOD, ...params });
 
@@ -32,7 +34,7 @@ const PeriodFilter = ({ period }) => {
             label={label}
             selected={name === period.name}
             onPress={() => choose({ period: name })}
-            style={styles.chip}
+            style={!isWide && styles.chip}
           />
         ))}
       </Row>

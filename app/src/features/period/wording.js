@@ -23,9 +23,12 @@ export const profitTerms = () => [
 export const formatRange = ({ from, to }, today) =>
   from === to ? formatNearDate(from, today) : `${formatNearDate(from, today)} – ${formatNearDate(to, today)}`;
 
-export const describeChange = ({ profitCents, previous }, today) => {
+export const describeChange = ({ profitCents, previous, to, provisional }, today) => {
   const [change, before] = [profitCents - previous.profitCents, formatRange(previous, today)];
   if (change === 0) return t('The same as {before}', { before });
+  // Today's reports are mostly still to come, and the period before has all of its own.
+  if (change < 0 && to === today && provisional)
+    return t('So far, {amount} less than {before}', { amount: formatMoney(-change), before });
   return change > 0
     ? t('{amount} more than {before}', { amount: formatMoney(change), before })
     : t('{amount} less than {before}', { amount: formatMoney(-change), before });

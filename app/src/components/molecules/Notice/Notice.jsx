@@ -31,14 +31,16 @@ const Notice = ({
       {...props}
     >
       <Icon name={icon} tone={tone} />
-      <View style={styles.words}>
-        {title ? (
-          <Text variant="strong" tone={tone}>
-            {title}
-          </Text>
-        ) : null}
-        {message ? <Text tone={tone}>{message}</Text> : null}
-        {children}
+      <View style={styles.content}>
+        <View style={[styles.words, (message || children) && styles.longWords]}>
+          {title ? (
+            <Text variant="strong" tone={tone}>
+              {title}
+            </Text>
+          ) : null}
+          {message ? <Text tone={tone}>{message}</Text> : null}
+          {children}
+        </View>
         {action ? <Button variant="link" style={styles.action} {...action} /> : null}
       </View>
     </View>

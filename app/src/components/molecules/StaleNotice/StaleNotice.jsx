@@ -10,7 +10,7 @@ const StaleNotice = ({ query }) =>
       tone="waiting"
       icon={isOffline(query) ? 'cloud-offline-outline' : 'warning-outline'}
       title={isOffline(query) ? t('Offline') : query.error.message}
-      message={t('This is what was last loaded, and it may have changed since.')}
+      message={t('This may be out of date.')}
       action={{ label: t('Refresh'), busy: query.isFetching, onPress: () => query.refetch() }}
     />
   ) : null;

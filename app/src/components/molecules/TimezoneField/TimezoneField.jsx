@@ -2,9 +2,8 @@ import { t } from '@store-staff/core/language';
 import { useState } from 'react';
 import { View } from 'react-native';
 import FieldMessage from '@/components/atoms/FieldMessage/FieldMessage';
-import Icon from '@/components/atoms/Icon/Icon';
+import SelectBox from '@/components/atoms/SelectBox/SelectBox';
 import Text from '@/components/atoms/Text/Text';
-import Touchable from '@/components/atoms/Touchable/Touchable';
 import CheckRow from '@/components/molecules/CheckRow/CheckRow';
 import Dialog from '@/components/molecules/Dialog/Dialog';
 import SearchField from '@/components/molecules/SearchField/SearchField';
@@ -45,7 +44,7 @@ const Picker = ({ value, onChoose, onClose }) => {
 };
 
 /** Takes a text field's props, so that `<FormField as={TimezoneField} />` binds it. */
-const TimezoneField = ({ ref, label = t('Timezone'), value, onChangeText, error }) => {
+const TimezoneField = ({ ref, label = t('Timezone'), hideLabel, value, onChangeText, error }) => {
   const [isOpen, setOpen] = useState(false);
   const shown = value ? describeTimezone(value) : t('Choose…');
   const choose = (timezone) => {
@@ -54,15 +53,12 @@ const TimezoneField = ({ ref, label = t('Timezone'), value, onChangeText, error 
   };
   return (
     <View style={styles.field}>
-      <Text variant="strong" tone="muted" aria-hidden>
-        {label}
-      </Text>
-      <Touchable ref={ref} aria-label={`${label}: ${shown}`} onPress={() => setOpen(true)} style={styles.box}>
-        <Text variant="heading" weight="regular" style={styles.value}>
-          {shown}
+      {hideLabel ? null : (
+        <Text variant="strong" tone="muted" aria-hidden>
+          {label}
         </Text>
-        <Icon name="chevron-down" tone="muted" />
-      </Touchable>
+      )}
+      <SelectBox ref={ref} label={label} shown={shown} onPress={() => setOpen(true)} />
       <FieldMessage error={error} hint={t('Dates and times follow this clock, on every phone.')} />
       {isOpen && <Picker value={value} onChoose={choose} onClose={() => setOpen(false)} />}
     </View>

@@ -14,6 +14,7 @@ import { papers } from '@/device/papers';
 import FindingsCard from '@/features/day/FindingsCard';
 import SheetDialog from '@/features/day/paper/SheetDialog';
 import { hasActivity } from '@/features/day/trend';
+import UnlockedDays from '@/features/day/UnlockedDays';
 import CashoutsCard from '@/features/period/CashoutsCard';
 import PeriodFilter from '@/features/period/PeriodFilter';
 import { paramsOf } from '@/features/period/periodOf';
@@ -27,7 +28,6 @@ import { periodSheet } from './periodSheet';
 import ProfitCard from './ProfitCard';
 import Ranking from './Ranking';
 import { styles } from './styles';
-import Waiting from './Waiting';
 
 const keyByDate = (day) => day.businessDate;
 
@@ -44,7 +44,7 @@ const Period = ({ period }) => {
 
   const header = (
     <>
-      <Waiting today={period.today} />
+      <UnlockedDays today={period.today} />
       <PeriodFilter period={period} />
       {summary && <ProfitCard summary={summary} />}
       {summary?.days.some(hasActivity) && (

@@ -9,8 +9,12 @@ import Row from '@/components/atoms/Row/Row';
 import Text from '@/components/atoms/Text/Text';
 import Touchable from '@/components/atoms/Touchable/Touchable';
 import HeroCard from '@/components/molecules/HeroCard/HeroCard';
+import { useLayout } from '@/hooks/scaling';
 import { useUser } from '@/session/store';
 import { styles } from './styles';
+
+// Below this width, the two ways to pay share a row only at their compact size.
+const FULL_ACTIONS_DP = 375;
 
 const Part = ({ label, cents, onPress }) => (
   <Touchable onPress={onPress} style={styles.part}>
@@ -26,6 +30,8 @@ const Part = ({ label, cents, onPress }) => (
 const Totals = ({ home, isStale }) => {
   const navigation = useNavigation();
   const user = useUser();
+  const compact = useLayout().width < FULL_ACTIONS_DP;
+  const look = { variant: 'light', compact, style: compact ? styles.compactAction : styles.action };
   const openLedger = (filter) => navigation.navigate('Ledger', { date: home?.businessDate, ...filter });
 
   return (
@@ -53,18 +59,16 @@ const Totals = ({ home, isStale }) => {
       </View>
       <Row wrap>
         <Button
-          variant="light"
+          {...look}
           icon="scan-outline"
           label={t('Scan voucher')}
           onPress={() => navigation.navigate('Scanner')}
-          style={styles.action}
         />
         <Button
-          variant="light"
+          {...look}
           icon="cash-outline"
           label={t('Pay cash')}
           onPress={() => navigation.navigate('Cashout')}
-          style={styles.action}
         />
       </Row>
     </HeroCard>

@@ -13,6 +13,7 @@ export const styles = StyleSheet.create({
   },
   part: { minHeight: sizes.touch, maxWidth: '100%', justifyContent: 'center', paddingHorizontal: space.md },
   action: { flexGrow: 1, flexBasis: 150 },
+  compactAction: { flexGrow: 1, minHeight: sizes.control, paddingHorizontal: space.sm },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   tile: { flexGrow: 1, flexBasis: '40%', justifyContent: 'space-between', padding: space.md },
   tabletTile: { flexBasis: '30%' },

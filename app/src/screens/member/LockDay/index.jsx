@@ -15,6 +15,7 @@ import EventsCard from '@/features/day/EventsCard';
 import FindingsCard from '@/features/day/FindingsCard';
 import { dayTitle, describeLock, shiftsLeftOut } from '@/features/day/labels';
 import OnRouteDate from '@/features/day/OnRouteDate';
+import UnlockedDays from '@/features/day/UnlockedDays';
 import { useOpenDay } from '@/features/day/useOpenDay';
 import { changesBetween } from './changes';
 import Checklist from './Checklist';
@@ -107,7 +108,10 @@ const DayToLock = ({ navigation, date }) => {
               <EventsCard report={report} />
             </>
           ) : (
-            <Locked report={report} onOpenReport={openReport} />
+            <>
+              <Locked report={report} onOpenReport={openReport} />
+              <UnlockedDays today={report.today} />
+            </>
           )
         }
       </QueryState>

@@ -63,7 +63,7 @@ const SettingsForm = ({ query }) => {
       <StaleNotice query={query} />
       <SectionCard title={t('The day')}>
         <Question title={t('Where is the store?')}>
-          <FormField control={control} name="timezone" as={TimezoneField} />
+          <FormField control={control} name="timezone" as={TimezoneField} hideLabel />
         </Question>
         <Divider />
         <DayEndQuestion control={control} />

@@ -11,6 +11,13 @@ import FigureRow from './FigureRow';
 
 const startRequired = () => shiftSubmitSchema.shape.startCents.safeParse(null).error.issues[0].message;
 
+const describeBonus = (paidCents) =>
+  paidCents > 0
+    ? t('Bonus is added to Payout, which already holds {amount} in bonus cashouts.', {
+        amount: formatMoney(paidCents),
+      })
+    : t('Bonus is added to Payout.');
+
 const MyFigures = ({ draft, chain, report, showsMissing }) => {
   const lastCount = report?.lastCount;
   const lacksStart =
@@ -33,13 +40,7 @@ const MyFigures = ({ draft, chain, report, showsMissing }) => {
           })}
         />
       ) : null}
-      {report && (
-        <FieldMessage
-          hint={t('Bonus is added to Payout, which already holds {amount} in bonus cashouts.', {
-            amount: formatMoney(report.cashouts.byType.bonus),
-          })}
-        />
-      )}
+      {report && <FieldMessage hint={describeBonus(report.cashouts.byType.bonus)} />}
     </SectionCard>
   );
 };

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { addDays } from '@store-staff/core/dates';
 import { t } from '@store-staff/core/language';
 import { useState } from 'react';
+import Button from '@/components/atoms/Button/Button';
 import IconButton from '@/components/atoms/IconButton/IconButton';
 import DatePicker from '@/components/molecules/DatePicker/DatePicker';
 import Notice from '@/components/molecules/Notice/Notice';
@@ -30,7 +31,6 @@ import RunningProfit from './RunningProfit';
 import ShiftsCard from './ShiftsCard';
 import Standing from './Standing';
 import Summary from './Summary';
-import TrailCard from './TrailCard';
 import { useSubmit } from './useSubmit';
 
 const nearnessOf = (date, today) => ({ [today]: t('today'), [addDays(today, -1)]: t('yesterday') })[date];
@@ -146,7 +146,14 @@ const Day = ({ date }) => {
               />
               <Note report={report} draft={draft} chain={chain} />
               {report && <EventsCard report={report} />}
-              {report?.lock && <TrailCard date={date} />}
+              {report?.lock && (
+                <Button
+                  variant="link"
+                  icon="time-outline"
+                  label={t('Audit trail')}
+                  onPress={() => navigation.navigate('AuditTrail', { date })}
+                />
+              )}
             </>
           }
         />

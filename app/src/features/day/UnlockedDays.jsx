@@ -5,8 +5,8 @@ import { useUnlockedDays } from '@/data/days';
 import { dayTitle } from '@/features/day/labels';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 
-/** The days that wait for a lock, within the period or before it. */
-const Waiting = ({ today }) => {
+/** Counts the past days that wait for a lock, and opens the oldest. */
+const UnlockedDays = ({ today }) => {
   const navigation = useNavigation();
   const unlocked = useUnlockedDays();
   useRefetchOnFocus(unlocked);
@@ -22,11 +22,11 @@ const Waiting = ({ today }) => {
         })}
         action={{
           label: t('Open {date}', { date: dayTitle(date, today) }),
-          onPress: () => navigation.navigate('StoreReport', { date }),
+          onPress: () => navigation.navigate('StoreReport', { date }, { pop: true }),
         }}
       />
     )
   );
 };
 
-export default Waiting;
+export default UnlockedDays;
