@@ -52,7 +52,9 @@ test('a whole day is reported, locked, printed and exported in Spanish', async (
   await screen.dialog.getByRole('checkbox').click();
   await screen.confirm('Lock');
   await screen.button('See the report').click();
+  await screen.button('Audit trail').click();
   await expectSpanish('Alex Rivera bloqueó el día: Ganancia $200.10, Final $2,200.10');
+  await screen.button('Back').click();
   expect(await manager.get(`/days/${TODAY}/store-report`)).toMatchObject({
     status: 'locked',
     finalCents: 2200_10,
