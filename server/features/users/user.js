@@ -12,7 +12,7 @@ export const isDeactivated = (stores) => stores.length > 0 && stores.every(({ ac
 
 export const manages = ({ role, active }) => role === 'manager' && Boolean(active);
 
-/** The fields of the spec's StaffUser that are the same in every store. */
+/** The fields of a user that are the same in every store. */
 export const presentPerson = (user, timezone) => ({
   id: user.id,
   displayName: user.displayName,
