@@ -3,6 +3,7 @@ import { msg, translated } from '#core/language';
 import { MAX_IMPORT_ROWS, MAX_NAME_LENGTH, MAX_NOTE_LENGTH, PHONE_DIGITS } from '#core/limits';
 import { notedCustomerSchema } from '#core/schemas/customers';
 import { digitsOf } from '#core/text';
+import { DAMAGED_LETTERS, FORMULA_ERROR, hasTextMark, TOTAL_LABEL, withoutTextMark } from '../textMark.js';
 import { findHeader } from './columns.js';
 import { readTable } from './readTable.js';
 import { refusal, REFUSALS } from './refusals.js';
@@ -31,13 +32,6 @@ const SHIFTED = msg(
   'This row has more cells than there are headings. Put quotation marks around text with a comma in it',
 );
 
-// What is left of é or ’ once UTF-8 has been opened as another encoding, or another encoding as UTF-8.
-const DAMAGED_LETTERS = /\ufffd|[ÃÂ][\u0080-\u00bf‰‘“šœ]|â€|√[°©≠≥∫±]/;
-const FORMULA_ERROR = /^#(N\/[AD]|[¡¿]?[A-Z/0]+[!?])$/;
-
-// Exports, ours too, mark text in these ways so that a spreadsheet takes it for neither a formula nor a number.
-const withoutTextMark = (text) => text.replace(/^'(?=[=+\-@＝＋－＠]|\d+$)/, '').replace(/^="(.*)"$/, '$1');
-
 const textOf = (cell) => String((cell instanceof Date ? cell.toJSON()?.slice(0, 10) : cell) ?? '').trim();
 
 const textsIn = (cells, columns) =>
@@ -48,8 +42,9 @@ const couldBePhone = (text) => digitsOf(text).length >= PHONE_DIGITS.min;
 const misreading = (cells, header, typed) => {
   const read = [...header.name, ...header.phone].map((column) => cells[column]);
   if (read.some((cell) => cell instanceof Date || FORMULA_ERROR.test(cell))) return NOT_TEXT();
-  if (/^(grand |sub)?total(s|es)?:?$/i.test(typed.name)) return TOTAL();
-  if (DAMAGED_LETTERS.test(typed.name + typed.note)) return DAMAGED();
+  const unmarked = (columns) => columns.map((column) => textOf(cells[column])).filter((text) => !hasTextMark(text));
+  if (TOTAL_LABEL.test(typed.name) && unmarked(header.name).some(Boolean)) return TOTAL();
+  if (unmarked([...header.name, ...header.note]).some((text) => DAMAGED_LETTERS.test(text))) return DAMAGED();
   if (typed.phone.split('/').filter(couldBePhone).length > 1) return NOT_ONE_NUMBER();
   // A stray separator before the phone shows itself there. One after it would cut a name short unnoticed.
   const endsWithText = Math.max(...header.name, ...header.note) > Math.min(...header.phone);
