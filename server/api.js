@@ -4,6 +4,7 @@ import { auditRoutes } from './features/audit/routes.js';
 import { cashoutRoutes } from './features/cashouts/routes.js';
 import { customerRoutes } from './features/customers/routes.js';
 import { dayRoutes } from './features/days/routes.js';
+import { translateStandInNames } from './features/erasure/standInName.js';
 import { exportRoutes } from './features/exports/routes.js';
 import { findingRoutes } from './features/findings/routes.js';
 import { healthRoutes } from './features/health/routes.js';
@@ -57,6 +58,7 @@ export const apiRoutes = async (api) => {
   secureApi(api);
   enforceAccess(api);
   acceptInput(api);
+  translateStandInNames(api);
   api.setNotFoundHandler(() => {
     throw new AppError('not_found');
   });

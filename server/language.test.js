@@ -109,3 +109,20 @@ test('what a Spanish request stores or exports is what an English one would', as
   assert.match(await exportIn('es'), /Paid by.*,Bonus,Completed,/s);
   assert.equal(await exportIn('es'), await exportIn('en'));
 });
+
+test('an erased person’s stand-in name is translated in replies, and stays English in an export', async () => {
+  const person = await manager.hire('Robin Vale');
+  await person.pay(await person.addCustomer('Former staff 9', '5550109'), 1500);
+  await person.call('POST', '/me/deletion-request');
+  const erased = await ask('es', 'POST', `/staff/${person.id}/erase`);
+  assert.equal(erased.displayName, 'Expersonal 1');
+  for (const [language, name] of [
+    ['es', 'Expersonal 1'],
+    ['', 'Former staff 1'],
+  ]) {
+    const { items } = await ask(language, 'GET', '/cashouts');
+    const { staffName, customerName } = items.find(({ staffId }) => staffId === person.id);
+    assert.deepEqual([staffName, customerName], [name, 'Former staff 9']);
+  }
+  assert.match(await ask('es', 'GET', `/exports/cashouts.csv?from=${TEST_TODAY}&to=${TEST_TODAY}`), /Former staff 1/);
+});

@@ -12,14 +12,14 @@ import { forgetAttemptsOn } from '../throttle/service.js';
 import { deleteResetsOf, selectUser, updateUser } from '../users/queries.js';
 import { inEachStoreOf } from '../users/user.js';
 import { countErased, deactivateEverywhere, selectLastAgreement, selectRequestedBy } from './queries.js';
+import { standInName } from './standInName.js';
 
 const LONGEST_LIKELY_DOWNTIME_MS = 180 * DAY_MS;
 
 /** Within `writeAccounts`. Records hold only the user's id, so from here on they show the stand-in name. */
 export const eraseUser = async (scope, { id, email }) => {
   await updateUser(scope, id, {
-    // eslint-disable-next-line lingui/no-unlocalized-strings -- Stored as the name, and read in every language.
-    displayName: `Former staff ${(await countErased(scope)) + 1}`,
+    displayName: standInName((await countErased(scope)) + 1),
     email: null,
     passwordHash: null,
     phone: null,
