@@ -126,3 +126,12 @@ test('an erased person’s stand-in name is translated in replies, and stays Eng
   }
   assert.match(await ask('es', 'GET', `/exports/cashouts.csv?from=${TEST_TODAY}&to=${TEST_TODAY}`), /Former staff 1/);
 });
+
+test('a redeemed voucher’s refusal gives its time in each language', async () => {
+  const { code } = await manager.issueVoucher(5000);
+  const customer = await manager.addCustomer('Ana Soto', '5550110');
+  await manager.pay(customer, undefined, { type: 'voucher', voucherCode: code });
+  const refusalIn = async (language) => (await ask(language, 'POST', '/vouchers/lookup', { code })).message;
+  assert.equal(await refusalIn('es'), 'Ya se canjeó: 1:00 PM');
+  assert.equal(await refusalIn('en'), 'Already redeemed at 1:00 PM');
+});

@@ -30,7 +30,7 @@ export const presentVoucher = (scope, { seq, batchIndex, ...voucher }) => ({
 const refuseIfRedeemed = (scope, voucher) => {
   if (voucher.status !== 'redeemed') return;
   const { redeemedAt, amountCents, redeemedCashoutId, cashoutStatus, paidByName, customerName } = voucher;
-  const message = messages.alreadyRedeemed(formatStoreMoment(redeemedAt, scope));
+  const message = () => messages.alreadyRedeemed(formatStoreMoment(redeemedAt, scope));
   const details = { redeemedAt, amountCents, redeemedCashoutId, cashoutStatus, paidByName, customerName };
   throw new AppError('already_redeemed', { message, ...details });
 };
