@@ -29,13 +29,13 @@ test('a whole day is reported, locked, printed and exported in Spanish', async (
   await expect(shift.badge).toContainText('Enviado');
   expect.soft(await englishOn(phone.page)).toEqual([]);
 
-  const office = await newPhone({ locale: 'es-MX' });
-  const screen = new DaysScreen(findInSpanish(office.page));
+  const managerPhone = await newPhone({ locale: 'es-MX' });
+  const screen = new DaysScreen(findInSpanish(managerPhone.page));
   const expectSpanish = async (text) => {
     await expect(screen.text(text)).toBeVisible();
-    expect.soft(await englishOn(office.page), text).toEqual([]);
+    expect.soft(await englishOn(managerPhone.page), text).toEqual([]);
   };
-  await office.open(manager, '/store-report');
+  await managerPhone.open(manager, '/store-report');
   await expect(screen.row('Faltante en caja')).toContainText('$70.10Sam Okafor');
   await screen.button('Submit').click();
   await expectSpanish('Escribe el Fondo inicial, aunque sea 0');
@@ -70,7 +70,7 @@ test('a whole day is reported, locked, printed and exported in Spanish', async (
   await expectSpanish('Faltante en caja: $50.10');
   const sheet = await screen.printPeriod();
   await expect(sheet).toContainText('Todos los días con actividad están bloqueados.');
-  await office.page.locator('#print-frame').evaluate(({ style }) => (style.width = '190mm'));
+  await managerPhone.page.locator('#print-frame').evaluate(({ style }) => (style.width = '190mm'));
   expect(await sheet.evaluate((body) => body.scrollWidth - body.clientWidth), 'beyond the page').toBe(0);
   await screen.openExport();
   const { bytes } = await screen.downloadCsv('Days');

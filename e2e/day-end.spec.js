@@ -16,7 +16,7 @@ test('after Submit, the next day’s tap on Shift opens that day’s report', as
   await phone.open(staff, '/shift');
   await shift.fill({ Start: '200' });
   await shift.submit();
-  await expect(shift.text('Submitted at 1:00 PM')).toBeVisible();
+  await expect(shift.text('Submitted 1:00 PM')).toBeVisible();
 
   server.clock.advance(DAY_MS);
   await phone.tab('Shift').click();
@@ -92,7 +92,7 @@ test('Home lists every unfinished report, and says who reopened one and why', as
   await home.shiftCards.nth(1).click();
   await expect(phone.text('Reason: Machine 2 cannot be 0')).toBeVisible();
   await new ShiftReportScreen(phone.page).submit();
-  await expect(phone.text('Submitted at 1:00 PM')).toBeVisible();
+  await expect(phone.text('Submitted 1:00 PM')).toBeVisible();
 });
 
 test('after the day’s end on Wi-Fi that hangs, Home is marked out of date without an answer', async ({
@@ -130,7 +130,7 @@ test('a Submit that hangs can be left, and the report shows how it ended', async
 
   hanging.release();
   await phone.tab('Shift').click();
-  await expect(shift.text('Submitted at 1:00 PM')).toBeVisible();
+  await expect(shift.text('Submitted 1:00 PM')).toBeVisible();
 });
 
 test('a locked date with no report says so, and the lock lasts until the day’s end', async ({

@@ -2,6 +2,30 @@ import { expect, test } from './fixtures/index.js';
 import { ManageScreens } from './page-models/ManageScreens.js';
 import { ProfileScreen } from './page-models/ProfileScreen.js';
 
+test('a shift report with no machines leads a manager to them, and tells staff who adds them', async ({
+  phone,
+  newPhone,
+  manager,
+  staff,
+}) => {
+  const WHO_ADDS = 'A manager adds the store’s machines under Manage.';
+  const staffPhone = await newPhone();
+  await staffPhone.open(staff, '/shift');
+  await expect(staffPhone.text(WHO_ADDS)).toBeVisible();
+  await expect(staffPhone.button('Add machines')).toBeHidden();
+
+  const manage = new ManageScreens(phone.page);
+  await phone.open(manager, '/shift');
+  await expect(manage.text('No machines to read')).toBeVisible();
+  await expect(manage.text(WHO_ADDS)).toBeHidden();
+  await manage.button('Add machines').click();
+  await expect(manage.text('No machines yet')).toBeVisible();
+  await manage.addMachine('Corner');
+  await expect(manage.machines).toHaveCount(1);
+  await manage.button('Back').click();
+  await expect(manage.field('Corner OUT 1')).toBeVisible();
+});
+
 test('machines are added singly or as a run, renamed, deactivated and reactivated', async ({
   phone,
   manager,

@@ -57,16 +57,16 @@ test('8 PM to 4 AM across the change to daylight saving is one report, with the 
   await shift.fillMachine('Machine 1', ['900.10', '0', '600', '0']);
   await shift.fill({ 'To safe': '300', Counted: '500.10' });
   await shift.submit();
-  await expect(shift.text('Submitted at Mar 14, 4:00 AM')).toBeVisible();
+  await expect(shift.text('Submitted Mar 14, 4:00 AM')).toBeVisible();
   await expect(shift.drawer).toContainText('Right to the cent');
 
   const day = await manager.post(`/days/${SATURDAY}/store-report/submit`, { bankStartCents: 0 });
   expect(day.shifts).toMatchObject([
     { payoutCents: 60000, finalCents: 20010, expectedCashCents: 50010, overShortCents: 0 },
   ]);
-  const office = await newPhone();
-  const report = new StoreReportScreen(office.page);
-  await office.open(manager, `/store-report/lock?date=${SATURDAY}`);
+  const managerPhone = await newPhone();
+  const report = new StoreReportScreen(managerPhone.page);
+  await managerPhone.open(manager, `/store-report/lock?date=${SATURDAY}`);
   await report.button('Lock day').click();
   await expect(report.notice('No cashout can be paid for the next 2 hours')).toBeVisible();
   await report.dialog.getByRole('checkbox').click();

@@ -21,7 +21,7 @@ test.describe('with the phone in Honolulu and its clock years behind', () => {
     await expect(shift.date('Monday, June 28')).toBeVisible();
     await shift.fill({ Start: '28' });
     await shift.submit();
-    await expect(shift.text('Submitted at 12:30 AM')).toBeVisible();
+    await expect(shift.text('Submitted 12:30 AM')).toBeVisible();
     expect((await manager.get(ownReportOn('2027-06-28'))).startCents).toBe(2800);
 
     await phone.goTo('/shift?date=2027-07-06');

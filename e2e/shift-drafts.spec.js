@@ -134,7 +134,7 @@ test('lost replies cause no conflict and no second report', async ({ phone, staf
 
   phone.network.loseReply('POST /submit');
   await shift.submit();
-  await expect(shift.text('Submitted at 1:00 PM')).toBeVisible();
+  await expect(shift.text('Submitted 1:00 PM')).toBeVisible();
   await expect(shift.dialog).toBeHidden();
   expect(await staff.get(OWN_REPORT)).toMatchObject({ status: 'submitted', startCents: 20000 });
 });

@@ -31,7 +31,7 @@ test('Payout leaves a pending cashout out, and follows its approval after Submit
   await expect(shift.text('Without $20.00 pending')).toBeVisible();
 
   await shift.submit();
-  await expect(shift.text('Submitted at 1:00 PM')).toBeVisible();
+  await expect(shift.text('Submitted 1:00 PM')).toBeVisible();
   await expect(shift.field('Start')).not.toBeEditable();
   expect(await staff.get(OWN_REPORT)).toMatchObject({
     status: 'submitted',

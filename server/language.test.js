@@ -124,7 +124,10 @@ test('an erased person’s stand-in name is translated in replies, and stays Eng
     const { staffName, customerName } = items.find(({ staffId }) => staffId === person.id);
     assert.deepEqual([staffName, customerName], [name, 'Former staff 9']);
   }
-  assert.match(await ask('es', 'GET', `/exports/cashouts.csv?from=${TEST_TODAY}&to=${TEST_TODAY}`), /Former staff 1/);
+  assert.match(
+    await ask('es', 'GET', `/exports/cashouts.csv?from=${TEST_TODAY}&to=${TEST_TODAY}`),
+    /Former staff 1/,
+  );
 });
 
 test('a redeemed voucher’s refusal gives its time in each language', async () => {

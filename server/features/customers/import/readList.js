@@ -42,7 +42,8 @@ const couldBePhone = (text) => digitsOf(text).length >= PHONE_DIGITS.min;
 const misreading = (cells, header, typed) => {
   const read = [...header.name, ...header.phone].map((column) => cells[column]);
   if (read.some((cell) => cell instanceof Date || FORMULA_ERROR.test(cell))) return NOT_TEXT();
-  const unmarked = (columns) => columns.map((column) => textOf(cells[column])).filter((text) => !hasTextMark(text));
+  const unmarked = (columns) =>
+    columns.map((column) => textOf(cells[column])).filter((text) => !hasTextMark(text));
   if (TOTAL_LABEL.test(typed.name) && unmarked(header.name).some(Boolean)) return TOTAL();
   if (unmarked([...header.name, ...header.note]).some((text) => DAMAGED_LETTERS.test(text))) return DAMAGED();
   if (typed.phone.split('/').filter(couldBePhone).length > 1) return NOT_ONE_NUMBER();

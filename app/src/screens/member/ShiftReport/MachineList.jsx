@@ -3,13 +3,13 @@ import { chunk } from 'es-toolkit/array/chunk';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import Notice from '@/components/molecules/Notice/Notice';
 import SectionLabel from '@/components/molecules/SectionLabel/SectionLabel';
 import WindowedRows from '@/components/molecules/WindowedRows/WindowedRows';
 import { splitField } from '@/features/drafts/logic/kinds';
 import { memoPerLanguage } from '@/hooks/language';
 import { useLayout } from '@/hooks/scaling';
 import MachineCard from './MachineCard';
+import NoMachines from './NoMachines';
 import Progress from './Progress';
 import { styles } from './styles';
 
@@ -51,14 +51,7 @@ const Cards = ({ draft, chain, sheet: { machines, settings }, showsMissing }) =>
 
 const MachineList = ({ showsMissing, ...form }) => {
   const { machines, settings } = form.sheet;
-  if (machines.length === 0) {
-    return (
-      <Notice
-        title={t('No machines to read')}
-        message={t('A manager adds the store’s machines under Manage.')}
-      />
-    );
-  }
+  if (machines.length === 0) return <NoMachines />;
   return (
     <>
       <SectionLabel

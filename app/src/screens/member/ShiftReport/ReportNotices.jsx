@@ -16,7 +16,7 @@ const WhyReadOnly = ({ report }) => {
     return (
       <Notice
         tone="good"
-        title={t('Submitted at {time}', { time: report.submittedAtLabel })}
+        title={t('Submitted {time}', { time: report.submittedAtLabel })}
         message={
           isManager
             ? t('It is read-only now. To change it, reopen it from the store report.')
@@ -33,7 +33,7 @@ const WhyReadOnly = ({ report }) => {
       title={t('This day is locked')}
       message={
         report.submittedAt
-          ? t('Submitted at {time}. It is read-only for good.', { time: report.submittedAtLabel })
+          ? t('Submitted {time}. It is read-only for good.', { time: report.submittedAtLabel })
           : t('This report was not submitted, so its figures do not count. It is read-only for good.')
       }
     />

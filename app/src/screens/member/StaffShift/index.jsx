@@ -32,7 +32,7 @@ const Standing = ({ report }) => {
     return (
       <Notice
         tone="good"
-        title={t('Submitted at {time}', { time: report.submittedAtLabel })}
+        title={t('Submitted {time}', { time: report.submittedAtLabel })}
         message={message}
       />
     );
