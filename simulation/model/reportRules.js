@@ -88,11 +88,17 @@ export const readStoreReport = (books, request, date) => {
 const writing = (read, change) => (books, request, date) => {
   const day = books.day(date);
   if (day.isLocked) return refusal('day_locked');
+  // A request that was on its way while the store was closed for days looks like a jump of the server's clock.
+  const hoursSince = (instantMs) => (request.nowMs - instantMs) / 3_600_000;
+  const hoursUnderWay = hoursSince(Date.parse(request.body.phoneTime));
+  if (hoursUnderWay > 1 && hoursSince(books.clocksAgreedAtMs) > 48) return refusal('clock_wrong');
   // With no reply to learn a version from.
   const code =
     read(books, { ...request, reply: {} }, date).code ??
     change({ books, day, request, shift: books.shift(date, request.userId) });
-  return code ? refusal(code) : read(books, request, date);
+  if (code) return refusal(code);
+  if (hoursUnderWay <= 1) books.clocksAgreedAtMs = request.nowMs;
+  return read(books, request, date);
 };
 
 const saveDraft = (day, report, request) => {
