@@ -94,6 +94,11 @@ const adapter = async (request) => {
  * is 0 with `no_connection`. Beside axios's own options, a request takes `anonymous: true` to go without a
  * session, and `userId` to go under that user's session or not at all.
  */
-const http = axios.create({ adapter, timeout: TIMEOUT_MS });
+const http = axios.create({
+  adapter,
+  timeout: TIMEOUT_MS,
+  // The API uses no cookies. Asking a browser for one holds each request back until the screen is drawn.
+  withXSRFToken: false,
+});
 
 export default http;
