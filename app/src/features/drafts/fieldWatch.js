@@ -26,5 +26,9 @@ export const watchFields = (draft, names, listener) => {
     ...names.map((name) => byField.get(name) ?? byField.set(name, new Set()).get(name)),
   ];
   groups.forEach((group) => group.add(listener));
-  return () => groups.forEach((group) => group.delete(listener));
+  return () => {
+    groups.forEach((group) => group.delete(listener));
+    // Or each keystroke would still compare the fields of every machine that was ever scrolled past.
+    names.filter((name) => byField.get(name)?.size === 0).forEach((name) => byField.delete(name));
+  };
 };

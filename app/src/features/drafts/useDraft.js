@@ -43,24 +43,27 @@ export const useDraft = (kind, date, report) => {
 };
 
 const ignoreChanges = () => () => {};
+const atOnce = (redraw) => redraw();
 
 // Home lies beneath the form, and would otherwise be drawn again while someone types.
-const useWhileFocused = (store, selector) => {
+const useWhileFocused = (store, selector, when = atOnce) => {
   const select = useShallow(selector);
-  return useSyncExternalStore(useIsFocused() ? store.subscribe : ignoreChanges, () =>
-    select(store.getState()),
-  );
+  const subscribe = useCallback((notify) => store.subscribe(() => when(notify)), [store, when]);
+  return useSyncExternalStore(useIsFocused() ? subscribe : ignoreChanges, () => select(store.getState()));
 };
 
-/** Follows part of `{ draft, isSyncing, syncFailed, saveFailed }`. The selection is compared shallowly. */
-export const useDraftState = (draft, selector) =>
-  useWhileFocused(draft.store, (state) => selector(draft.select(state)));
+/**
+ * Follows part of `{ draft, isSyncing, syncFailed, saveFailed }`. The selection is compared shallowly.
+ * A total gives `afterPaint` as `when`, so that the typed digit does not wait for it.
+ */
+export const useDraftState = (draft, selector, when) =>
+  useWhileFocused(draft.store, (state) => selector(draft.select(state)), when);
 
 const NO_FIELDS = [];
 
-const useWatched = (draft, names, read) =>
+const useWatched = (draft, names, read, when = atOnce) =>
   useSyncExternalStore(
-    useCallback((notify) => watchFields(draft, names, notify), [draft, names]),
+    useCallback((notify) => watchFields(draft, names, () => when(notify)), [draft, names, when]),
     () => read(draft.getState().draft),
   );
 
@@ -76,11 +79,12 @@ export const useDraftField = (draft, name) => {
 };
 
 /** Follows what `selector` makes of these fields, each `{ text, value }`, compared shallowly. Keep `names` stable. */
-export const useDraftFields = (draft, names, selector) =>
+export const useDraftFields = (draft, names, selector, when) =>
   useWatched(
     draft,
     names,
     useShallow((current) => selector(names.map((name) => shownField(current, name)))),
+    when,
   );
 
 /** These fields' values by name: null when blank, undefined when unreadable. Show no total over undefined. */

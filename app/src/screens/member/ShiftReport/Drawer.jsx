@@ -5,6 +5,7 @@ import { useState } from 'react';
 import Button from '@/components/atoms/Button/Button';
 import FieldMessage from '@/components/atoms/FieldMessage/FieldMessage';
 import SectionCard from '@/components/molecules/SectionCard/SectionCard';
+import { afterPaint } from '@/device/afterPaint';
 import { useDraftFields, useIsReadOnly } from '@/features/drafts/useDraft';
 import DrawerTerms, { DrawerVerdict } from '@/features/shift/DrawerTerms';
 import { memoPerLanguage } from '@/hooks/language';
@@ -16,7 +17,7 @@ import { useFigures } from './useFigures';
 const Hint = memoPerLanguage(FieldMessage);
 
 const Outcome = ({ draft, sheet, report }) => {
-  const figures = useFigures(draft, sheet, report);
+  const figures = useFigures(draft, sheet, report, afterPaint);
   if (!report) return <Hint hint={t('Over or short shows once your cashouts have loaded.')} />;
   if (report.status === 'locked' && !report.submittedAt) return null;
   if (figures.overShortCents === null)

@@ -3,6 +3,7 @@ import { t } from '@store-staff/core/language';
 import { figuresOfMachine } from '@store-staff/core/readings';
 import { View } from 'react-native';
 import Button from '@/components/atoms/Button/Button';
+import { afterPaint } from '@/device/afterPaint';
 import { fieldsOfMachine, splitField, YES } from '@/features/drafts/logic/kinds';
 import { useIsReadOnly } from '@/features/drafts/useDraft';
 import Amount from './Amount';
@@ -33,11 +34,11 @@ const MachineFoot = (card) => {
   const { draft, chain, machine, kind } = card;
   const isReadOnly = useIsReadOnly(draft);
   const names = fieldsOfMachine(machine.id);
-  const { isUntouched, isTyped, inCents, outCents } = useMachineEntry(card, (entry) => ({
+  const { isUntouched, isTyped } = useMachineEntry(card, (entry) => ({
     isUntouched: entry.isUntouched,
     isTyped: entry.isTyped,
-    ...totalsOf(entry),
   }));
+  const { inCents, outCents } = useMachineEntry(card, totalsOf, afterPaint);
   const clearable = isTyped && !isReadOnly && whyClearable(card);
 
   const markNoActivity = () => {

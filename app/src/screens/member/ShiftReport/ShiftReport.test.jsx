@@ -1,6 +1,7 @@
 import { summarizeCashouts } from '@store-staff/core/cashoutTotals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform, TextInput } from 'react-native';
+import { afterPaint } from '@/device/afterPaint';
 import { renderScreen } from '@/testing/render';
 import { startScriptedServer } from '@/testing/scriptedServer';
 import { signIn } from '@/testing/session';
@@ -37,7 +38,11 @@ const report = {
 };
 
 const field = (label) => screen.getByLabelText(label);
-const type = (label, text) => act(async () => fireEvent.changeText(field(label), text));
+const type = (label, text) =>
+  act(async () => {
+    fireEvent.changeText(field(label), text);
+    await new Promise(afterPaint);
+  });
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const lastFocused = () => TextInput.prototype.focus.mock.contexts.at(-1).props['aria-label'];
 

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Icon from '@/components/atoms/Icon/Icon';
 import Text from '@/components/atoms/Text/Text';
 import Touchable from '@/components/atoms/Touchable/Touchable';
+import { afterPaint } from '@/device/afterPaint';
 import { fieldLabel } from '@/features/drafts/wording';
 import { negativeFinalOf } from '@/features/shift/FinalTerms';
 import Amount from './Amount';
@@ -20,7 +21,7 @@ const Warning = ({ children }) => (
 );
 
 const Totals = ({ draft, chain, sheet, report }) => {
-  const { payoutCents, finalCents, bonusCents, unreadable } = useFigures(draft, sheet, report);
+  const { payoutCents, finalCents, bonusCents, unreadable } = useFigures(draft, sheet, report, afterPaint);
   const finalTone = finalCents < 0 ? 'bad' : 'good';
 
   return (
