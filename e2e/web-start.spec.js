@@ -55,3 +55,9 @@ test('the cut fonts draw Spanish, accented names and icons', async ({ phone, pag
   for (const tab of ['Home', 'Customers'])
     expect(await areFontsOwn(page, phone.tab(tab).locator('[aria-hidden]'))).toEqual([true]);
 });
+
+test('a request does not wait for the browser’s cookies', async ({ phone, page, staff }) => {
+  await page.addInitScript(() => (window.cookieStore.get = () => new Promise(() => {})));
+  await phone.open(staff, '/');
+  await expect(phone.text('Cashouts paid today')).toBeVisible();
+});
