@@ -5,7 +5,7 @@ import { ProfileScreen } from './page-models/ProfileScreen.js';
 
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 // Written apart from the table's own flags, so that a row which forgets `managerOnly` fails.
-const DENIED_TO_STAFF = /^\/(manage|store-report|days|audit|access-denied)\b/;
+const DENIED_TO_STAFF = /^\/(manage|store-report|days|all-stores|audit|access-denied)\b/;
 
 // Read as text, since Node takes the app's .js files for CommonJS.
 const table = readFileSync(new URL('../app/src/screens/member/routes.js', import.meta.url), 'utf8');

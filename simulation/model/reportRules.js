@@ -42,7 +42,7 @@ const stateOf = ({ changes, shifts }) => {
 };
 
 const noteVersion = (day, report, version) => {
-  if (report.versions.has(version)) return;
+  if (!version || report.versions.has(version)) return;
   const { edits, values } = report;
   report.versions.set(version, { edits, values: { ...values }, dayState: stateOf(day) });
 };
