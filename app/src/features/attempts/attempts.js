@@ -55,6 +55,7 @@ export const createAttempts = ({
   // Since the last Save. A suspended app is handed its reply only on waking, when a colleague may have paid.
   let hasStayedInView = true;
   let settling = null;
+  let isAskingServer = false;
   let onShownOrMissed = null;
   // Unsaved orders that another tab has put away, and may have saved since.
   let takenOver = [];
@@ -108,6 +109,7 @@ export const createAttempts = ({
 
   const settleAttempt = async () => {
     const { attempt } = state;
+    isAskingServer = true;
     try {
       const result = await api.settle(attempt.id).catch((error) => {
         if (error.code === 'request_conflict') return null;
@@ -119,6 +121,8 @@ export const createAttempts = ({
       return { ...IDLE, status: 'found', attempt, result, unsaved: except(attempt) };
     } catch (error) {
       return { error };
+    } finally {
+      isAskingServer = false;
     }
   };
 
@@ -138,19 +142,25 @@ export const createAttempts = ({
     }
   };
 
+  const wasTakenOver = (order) => takenOver.some((other) => kind.replaces(order, other));
+
+  /** Before any wait for a settle, so that a relaunch brings back this form and not the one in doubt. */
+  const storeAsKept = (order) => {
+    update({ unsaved: keeping(order) });
+    return record.write(state);
+  };
+
   const sendOrHold = async (order) => {
     await adoptStored();
-    if (takenOver.some((other) => kind.replaces(order, other))) {
+    if (wasTakenOver(order)) {
       takenOver = notReplacedBy(order, takenOver);
       throw new AppError('other_tab');
     }
-    if (state.status === 'found') return kind.isSame(order, state.attempt) ? {} : { unsaved: keeping(order) };
-    if (state.status !== 'unknown') return send(order);
+    if (state.status === 'found' && kind.isSame(order, state.attempt)) return {};
+    if (state.status !== 'found' && state.status !== 'unknown') return send(order);
 
-    // Stored before the wait, so that a relaunch brings back this form and not the one in doubt.
-    update({ unsaved: keeping(order) });
-    await record.write(state);
-    update(await settleAttempt());
+    await storeAsKept(order);
+    if (state.status === 'unknown') update(await settleAttempt());
     return state.status === 'idle' ? send(order) : {};
   };
 
@@ -172,8 +182,11 @@ export const createAttempts = ({
       const refusedId = DEFINITE_REFUSALS.includes(state.refusal?.error.status) && state.refusal.order.id;
       const unsaved = state.unsaved.filter(({ id }) => id !== refusedId);
       update({ isSaving: true, refusal: null, unsaved });
+      // A settle can hang for seconds, and holds the turn meanwhile. A failed write is tried again in ours.
+      const storing = isAskingServer && !wasTakenOver(order) && storeAsKept(order).catch(() => {});
       await new Promise((resolve, reject) => {
         inTurn(async () => {
+          await storing;
           const outcome = await sendOrHold(order).catch((error) => ({ refusal: { order, error } }));
           update({ ...outcome, isSaving: false });
           resolve();

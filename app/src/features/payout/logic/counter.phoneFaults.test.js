@@ -108,3 +108,15 @@ describe('storage that fails', () => {
     expect(statusOf(counter)).toBe('idle');
   });
 });
+
+test('a correction whose Save waits behind a hanging settle survives a relaunch', async () => {
+  setup.faults.create.push(cut);
+  await save(counter, { ...DANA, amount: '630' });
+  setup.faults.settle.push(never);
+  counter.settle();
+  await nextTick();
+  save(counter, { amount: '63' });
+  await nextTick();
+  await relaunch();
+  expect(counter.getState().form.amount).toBe('63.00');
+});
