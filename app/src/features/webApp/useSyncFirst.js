@@ -1,4 +1,5 @@
 import { formatDate } from '@store-staff/core/dates';
+import { AppError } from '@store-staff/core/errors';
 import { t } from '@store-staff/core/language';
 import { useMutation } from '@tanstack/react-query';
 import { isSynced, refusalOf } from '@/features/drafts/logic/draft';
@@ -13,11 +14,12 @@ const syncStore = async ({ id }) => {
     ({ draft }) => !isSynced(draft) && !refusalOf(draft),
   );
   if (left)
-    throw new Error(
-      t('Your report for {date} has not synced. Try again once it has.', {
-        date: formatDate(left.date, 'long'),
-      }),
-    );
+    throw new AppError('no_connection', {
+      message: () =>
+        t('Your report for {date} has not synced. Try again once it has.', {
+          date: formatDate(left.date, 'long'),
+        }),
+    });
 };
 
 /** A mutation that syncs the drafts of all the user's stores and then runs `step`, or fails naming one that is left. */

@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 import { ENGLISH } from '#core/language';
 import { refusal, REFUSALS } from './refusals.js';
 
-const READER = fileURLToPath(new URL('readerProcess.js', import.meta.url));
+const READER = fileURLToPath(new URL('./readerProcess.js', import.meta.url));
 const HEAP_LIMITS = ['--max-old-space-size=128', '--max-semi-space-size=4'];
 const OPTIONS = { timeout: 30_000, maxBuffer: Infinity };
 // How Node ends on Windows when its heap is full. Elsewhere that is a signal, as the timeout is.
