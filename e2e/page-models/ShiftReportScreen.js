@@ -34,10 +34,13 @@ export class ShiftReportScreen extends AppScreen {
 
   /** Only the cards near the screen are drawn, so this goes down the list until it comes to that one. */
   async scrollToMachine(label) {
-    const lastDrawn = this.page.getByRole('group').last();
-    while ((await this.machine(label).count()) === 0)
-      await lastDrawn.evaluate((card) => card.scrollIntoView());
-    await this.machine(label).scrollIntoViewIfNeeded();
+    // Found and scrolled to in one step, or the last scroll could take the card away in between.
+    const scrollNearer = (cards, wanted) => {
+      const found = cards.find((card) => card.ariaLabel === wanted);
+      (found ?? cards.at(-1))?.scrollIntoView({ block: found ? 'center' : 'start' });
+      return Boolean(found);
+    };
+    while (!(await this.page.getByRole('group').evaluateAll(scrollNearer, label)));
   }
 
   /** `progress('31 of 40')`, above the machines. */
