@@ -102,4 +102,14 @@ export const maxScale = {
 
 export const shadow = { boxShadow: '0 1px 4px rgba(29, 32, 48, 0.12)' };
 
+export const fieldFrame = {
+  minHeight: 48,
+  paddingHorizontal: space.md,
+  paddingVertical: space.sm,
+  borderWidth: 1,
+  borderColor: colors.fieldLine,
+  borderRadius: radius.control,
+  backgroundColor: colors.field,
+};
+
 export const disabledLook = { opacity: 0.5 };

@@ -1,16 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { colors, fonts, radius, space } from '@/theme';
+import { colors, fieldFrame, fonts } from '@/theme';
 
 export const styles = StyleSheet.create({
   input: {
     width: '100%',
-    minHeight: 48,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderWidth: 1,
-    borderColor: colors.fieldLine,
-    borderRadius: radius.control,
-    backgroundColor: colors.field,
+    ...fieldFrame,
     color: colors.text,
     fontFamily: fonts.regular,
     fontSize: 16,
